@@ -1,0 +1,43 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@?expo',
+  '@formatjs',
+  '@gorhom',
+  'kdbush',
+  'lucide-react-native',
+  'p-throttle',
+  'standard-navigation',
+  'supercluster',
+  'franc-min',
+  'trigram-utils',
+  'n-gram',
+  'collapse-white-space',
+];
+
+function createProject(displayName, preset, testDirectories) {
+  return {
+    displayName,
+    preset: `jest-expo/${preset.haste.defaultPlatform}`,
+    testMatch: testDirectories.map((directory) => `<rootDir>/test/${directory}/**/*.test.{ts,tsx}`),
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  };
+}
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    createProject('unit', iosPreset, ['unit']),
+    createProject('ios', iosPreset, ['adapters', 'acceptance']),
+    createProject('android', androidPreset, ['adapters', 'acceptance']),
+  ],
+};
