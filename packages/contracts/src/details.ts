@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { languageSchema } from './language';
+import { isPartialSchema, placeIdSchema } from './places';
+
+/** The limit on the sum of all sources' `text` lengths. */
+export const MAX_SOURCE_TEXT_LENGTH = 6_000;
+export const MAX_PHOTO_BYTES = 1_000_000;
+
+export const detailsRequestSchema = z.object({ id: placeIdSchema, language: languageSchema });
+export type DetailsRequest = z.infer<typeof detailsRequestSchema>;
+
+export const factSchema = z.object({ name: z.string(), value: z.string() });
+export type Fact = z.infer<typeof factSchema>;
+
+export const sourceSchema = z.object({
+  title: z.string(),
+  url: z.string(),
+  language: z.string().describe('The Wikipedia edition, which can be outside the ten app languages'),
+  license: z.string(),
+  text: z.string(),
+  isAboutSubject: z
+    .boolean()
+    .optional()
+    .describe('True when the article describes what a memorial commemorates, not the sight'),
+});
+export type Source = z.infer<typeof sourceSchema>;
+
+export const photoCreditSchema = z.object({ author: z.string(), license: z.string(), pageUrl: z.string() });
+export type PhotoCredit = z.infer<typeof photoCreditSchema>;
+
+export const outlineSchema = z
+  .array(z.tuple([z.number(), z.number()]))
+  .describe('A closed ring of [lng, lat]');
+export type Outline = z.infer<typeof outlineSchema>;
+
+export const placeDetailsSchema = z.object({
+  facts: z.array(factSchema),
+  sources: z.array(sourceSchema),
+  photo: photoCreditSchema.nullable(),
+  outline: outlineSchema.nullable(),
+  isPartial: isPartialSchema,
+});
+export type PlaceDetails = z.infer<typeof placeDetailsSchema>;
+
+export const photoRequestSchema = z.object({ id: placeIdSchema });

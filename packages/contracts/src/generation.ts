@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+export const MAX_SYSTEM_LENGTH = 4_000;
+export const MAX_USER_LENGTH = 24_000;
+
+export const generateRequestSchema = z.object({
+  system: z.string().trim().min(1).max(MAX_SYSTEM_LENGTH),
+  user: z.string().trim().min(1).max(MAX_USER_LENGTH),
+});
+export type GenerateRequest = z.infer<typeof generateRequestSchema>;
+
+export const generateResponseSchema = z.object({ text: z.string() });
+export type GenerateResponse = z.infer<typeof generateResponseSchema>;

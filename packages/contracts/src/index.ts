@@ -1,0 +1,6 @@
+export * from './addresses';
+export * from './details';
+export * from './errors';
+export * from './generation';
+export * from './language';
+export * from './places';

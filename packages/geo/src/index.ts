@@ -1,0 +1,3 @@
+export * from './boundingBoxes';
+export * from './coordinates';
+export * from './normalizeName';
