@@ -1,0 +1,13 @@
+import { LANDMARK_PROMINENCE, type Place, placeSchema } from '@tour-guide/contracts';
+import { z } from 'zod';
+
+export const sightSchema = placeSchema.extend({ fetchedAt: z.iso.datetime() });
+export type Sight = z.infer<typeof sightSchema>;
+
+export function createSight(place: Place): Sight {
+  return { ...place, fetchedAt: new Date().toISOString() };
+}
+
+export function isLandmark(place: Place): boolean {
+  return place.prominence >= LANDMARK_PROMINENCE;
+}

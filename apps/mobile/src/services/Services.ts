@@ -1,0 +1,24 @@
+import type { AddressService } from './AddressService';
+import type { AudioSessionService } from './AudioSessionService';
+import type { LocationService } from './LocationService';
+import type { NarrationService } from './NarrationService';
+import type { NetworkService } from './NetworkService';
+import type { PhotoFileService } from './PhotoFileService';
+import type { PlacesService } from './PlacesService';
+import type { SpeechService } from './SpeechService';
+import type { StorageService } from './StorageService';
+import type { SystemService } from './SystemService';
+
+/** Everything outside the app's own logic. An entry point creates these and passes them to `createRuntime`. */
+export interface Services {
+  addressService: AddressService;
+  audioSessionService: AudioSessionService;
+  locationService: LocationService;
+  narrationService: NarrationService;
+  networkService: NetworkService;
+  photoFileService: PhotoFileService;
+  placesService: PlacesService;
+  speechService: SpeechService;
+  storageService: StorageService;
+  systemService: SystemService;
+}

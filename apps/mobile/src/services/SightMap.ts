@@ -1,0 +1,29 @@
+import type { Coordinates } from '@tour-guide/geo';
+import type { ComponentType, ReactElement } from 'react';
+import type { MapRegion } from '../domain/mapRegion';
+
+export interface MapMarker extends Coordinates {
+  /** Changes whenever `icon` looks different, so a map can draw each icon once. */
+  key: string;
+  /** Centered on the coordinates. */
+  icon: ReactElement;
+  accessibilityLabel: string;
+  zIndex: number;
+  onPress: () => void;
+}
+
+export interface SightMapProps {
+  /** The map starts here, and moves whenever it receives a different object. */
+  targetRegion: MapRegion;
+  markers: readonly MapMarker[];
+  /** Drawn as a dashed line. */
+  path?: { points: readonly Coordinates[]; color: string };
+  showsUserLocation: boolean;
+  /** Fires when the map comes to rest, after a gesture or a new `targetRegion`. */
+  onRegionChange?: (region: MapRegion) => void;
+  /** Fires for a press that hits no marker. */
+  onBackgroundPress?: () => void;
+}
+
+/** Fills its parent view. */
+export type SightMapComponent = ComponentType<SightMapProps>;

@@ -1,0 +1,20 @@
+import type { Language } from '@tour-guide/contracts';
+import type { SpeechRate } from '../domain/settings';
+
+export interface Utterance {
+  text: string;
+  language: Language;
+  rate: SpeechRate;
+  /** Can also fire after `stop()`, as it does on iOS. */
+  onDone: () => void;
+  /** The engine reported an error or did not start in time. */
+  onError: () => void;
+}
+
+export interface SpeechService {
+  /** Whether an offline voice is installed. A `false` result is never cached. */
+  hasVoice: (language: Language) => Promise<boolean>;
+  /** Queues behind an utterance in progress; call `stop()` first to replace it. */
+  speak: (utterance: Utterance) => void;
+  stop: () => void;
+}

@@ -1,0 +1,15 @@
+import type { Place } from '@tour-guide/contracts';
+
+/** Single calls into the operating system. */
+export interface SystemService {
+  /** The user's BCP 47 language tags, most preferred first. */
+  getLanguageTags: () => string[];
+  createUuid: () => string;
+  /** Share targets often ignore `title`, so `message` must be complete by itself. */
+  shareText: (content: { title: string; message: string }) => Promise<void>;
+  openUrl: (url: string) => Promise<void>;
+  openAppSettings: () => Promise<void>;
+  /** Opens walking directions in the phone's maps app. */
+  openDirections: (destination: Place) => Promise<void>;
+  vibrateDevice: () => void;
+}

@@ -1,0 +1,32 @@
+import type { NearbyRequest, Place, SearchRequest } from '@tour-guide/contracts';
+import type { CatalogPlace, Names, WikimediaReference } from './catalogTypes';
+
+/** A place from one source, with what is needed to recognize it in another source. */
+export interface PlaceCandidate extends Omit<Place, 'name' | 'localName'>, WikimediaReference {
+  names: Names;
+  isMinorPlaque: boolean;
+}
+
+/** Each call rejects when the source is unavailable. */
+export interface PlaceSource {
+  findNearby: (request: NearbyRequest) => Promise<PlaceCandidate[]>;
+  searchPlaces: (request: SearchRequest) => Promise<PlaceCandidate[]>;
+}
+
+/** What the catalog and the bundled sights together know about one sight. */
+export type SightRecord = Pick<
+  CatalogPlace,
+  | 'lat'
+  | 'lng'
+  | 'names'
+  | 'category'
+  | 'countryCode'
+  | 'wikidataId'
+  | 'article'
+  | 'subject'
+  | 'facts'
+  | 'outline'
+>;
+
+/** Resolves `osm:` and `bundled:` ids. `isPartial` is true when the database did not answer. */
+export type FindSightRecord = (id: string) => Promise<{ record: SightRecord | null; isPartial: boolean }>;
