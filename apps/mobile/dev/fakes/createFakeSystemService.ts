@@ -1,0 +1,55 @@
+import type { Place } from '@tour-guide/contracts';
+import type { SystemService } from '../../src/services/SystemService';
+
+interface SystemCalls {
+  shares: { title: string; message: string }[];
+  openedUrls: string[];
+  directions: Place[];
+  appSettingsCount: number;
+  vibrationCount: number;
+}
+
+export interface FakeSystemService extends SystemService {
+  calls: SystemCalls;
+}
+
+// Shared by all instances, so that ids stay unique when a test restarts the app on the same storage.
+let uuidCount = 0;
+
+export function createFakeSystemService(languageTags = ['en-US']): FakeSystemService {
+  const calls: SystemCalls = {
+    shares: [],
+    openedUrls: [],
+    directions: [],
+    appSettingsCount: 0,
+    vibrationCount: 0,
+  };
+
+  return {
+    calls,
+    getLanguageTags: () => languageTags,
+    createUuid() {
+      uuidCount += 1;
+      return `00000000-0000-4000-8000-${String(uuidCount).padStart(12, '0')}`;
+    },
+    shareText(content) {
+      calls.shares.push(content);
+      return Promise.resolve();
+    },
+    openUrl(url) {
+      calls.openedUrls.push(url);
+      return Promise.resolve();
+    },
+    openAppSettings() {
+      calls.appSettingsCount += 1;
+      return Promise.resolve();
+    },
+    openDirections(destination) {
+      calls.directions.push(destination);
+      return Promise.resolve();
+    },
+    vibrateDevice() {
+      calls.vibrationCount += 1;
+    },
+  };
+}
