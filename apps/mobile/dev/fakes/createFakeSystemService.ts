@@ -1,16 +1,19 @@
 import type { Place } from '@tour-guide/contracts';
-import type { SystemService } from '../../src/services/SystemService';
+import type { ConfirmationDialog, SystemService } from '../../src/services/SystemService';
 
 interface SystemCalls {
   shares: { title: string; message: string }[];
   openedUrls: string[];
   directions: Place[];
+  confirmations: ConfirmationDialog[];
   appSettingsCount: number;
   vibrationCount: number;
 }
 
 export interface FakeSystemService extends SystemService {
   calls: SystemCalls;
+  /** Sets the user's answer to later dialogs, which is true by default. */
+  setConfirmationResult: (isConfirmed: boolean) => void;
 }
 
 // Shared by all instances, so that ids stay unique when a test restarts the app on the same storage.
@@ -21,12 +24,21 @@ export function createFakeSystemService(languageTags = ['en-US']): FakeSystemSer
     shares: [],
     openedUrls: [],
     directions: [],
+    confirmations: [],
     appSettingsCount: 0,
     vibrationCount: 0,
   };
+  let confirmationResult = true;
 
   return {
     calls,
+    setConfirmationResult(isConfirmed) {
+      confirmationResult = isConfirmed;
+    },
+    confirmAction(dialog) {
+      calls.confirmations.push(dialog);
+      return Promise.resolve(confirmationResult);
+    },
     getLanguageTags: () => languageTags,
     createUuid() {
       uuidCount += 1;

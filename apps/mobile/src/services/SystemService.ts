@@ -1,5 +1,13 @@
 import type { Place } from '@tour-guide/contracts';
 
+export interface ConfirmationDialog {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive: boolean;
+}
+
 /** Single calls into the operating system. */
 export interface SystemService {
   /** The user's BCP 47 language tags, most preferred first. */
@@ -12,4 +20,6 @@ export interface SystemService {
   /** Opens walking directions in the phone's maps app. */
   openDirections: (destination: Place) => Promise<void>;
   vibrateDevice: () => void;
+  /** Resolves to false when the user cancels or dismisses the dialog. */
+  confirmAction: (dialog: ConfirmationDialog) => Promise<boolean>;
 }
