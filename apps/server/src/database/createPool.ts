@@ -1,0 +1,38 @@
+import { userInfo } from 'node:os';
+import { type ClientConfig, Pool } from 'pg';
+import { parseIntoClientConfig } from 'pg-connection-string';
+import type { Logger } from '../http/Logger';
+
+// A connection and a query together stay under the app's 8 s timeout for place requests.
+const CONNECTION_TIMEOUT_MS = 2_500;
+const QUERY_TIMEOUT_MS = 2_500;
+
+interface PoolOptions {
+  /** Removes the query timeout, for imports. */
+  allowsLongStatements?: boolean;
+}
+
+export function buildClientConfig(databaseUrl: string): ClientConfig {
+  const config = parseIntoClientConfig(databaseUrl);
+  // pg takes the default user from $USER, which containers and service managers leave unset.
+  const user = [config.user, process.env.PGUSER].find(Boolean) ?? userInfo().username;
+  return { ...config, user };
+}
+
+export function createPool(databaseUrl: string, logger: Logger, options: PoolOptions = {}): Pool {
+  const queryTimeoutMs = options.allowsLongStatements ? undefined : QUERY_TIMEOUT_MS;
+  const pool = new Pool({
+    ...buildClientConfig(databaseUrl),
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // PostgreSQL enforces statement_timeout; query_timeout covers a server that no longer answers.
+    statement_timeout: queryTimeoutMs,
+    query_timeout: queryTimeoutMs,
+  });
+
+  // An error event with no listener ends the process. The pool listens only on idle clients.
+  const logDatabaseError = (error: Error): void => logger.logError('database_failed', error);
+  pool.on('error', logDatabaseError);
+  pool.on('connect', (client) => client.on('error', logDatabaseError));
+  return pool;
+}

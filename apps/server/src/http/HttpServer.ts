@@ -1,0 +1,45 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { compileValidator } from './compileValidator';
+import { createErrorHandler, handleNotFound } from './errorHandlers';
+import type { Logger } from './Logger';
+
+/** A Fastify instance whose routes take zod schemas and infer their types from them. */
+export type HttpServer = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+const DEFAULT_BODY_LIMIT_BYTES = 16_384;
+/** The time that a client has to send its request. */
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/** Returns a server with validation, error handling and response headers, and no routes. */
+export async function createHttpServer(logger: Logger, trustedProxies: string[] = []): Promise<HttpServer> {
+  const handleError = createErrorHandler(logger);
+  const server = fastify({
+    // Fastify's own log holds client addresses, URLs and error messages.
+    logger: false,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // Fastify's 503 during shutdown does not have the contract's error shape.
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  server.removeContentTypeParser('text/plain');
+  server.setValidatorCompiler(compileValidator);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(handleNotFound);
+  await server.register(helmet);
+  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  return server;
+}

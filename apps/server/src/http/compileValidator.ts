@@ -1,0 +1,71 @@
+import { get, uniq } from 'es-toolkit/compat';
+import { z } from 'zod';
+import { ApiError } from './ApiError';
+
+type JsonSchema = z.core.JSONSchema.JSONSchema;
+type Validator = (body: unknown) => { value: unknown } | { error: ApiError };
+
+const MAX_QUOTED_LENGTH = 100;
+
+function findParameterSchema(bodySchema: JsonSchema, path: PropertyKey[]): JsonSchema {
+  return path.reduce((schema: JsonSchema, key) => {
+    const property = schema.properties?.[String(key)];
+    return typeof property === 'object' ? property : {};
+  }, bodySchema);
+}
+
+function describeRange(schema: JsonSchema): string {
+  if (schema.enum) return `one of ${schema.enum.join(', ')}`;
+  const numberRange = `from ${String(schema.minimum)} to ${String(schema.maximum)}`;
+  switch (schema.type) {
+    case 'number':
+      return `a number ${numberRange}`;
+    case 'integer':
+      return `an integer ${numberRange}`;
+    case 'string':
+      return schema.pattern
+        ? `a string of at most ${String(schema.maxLength)} characters that matches ${schema.pattern}`
+        : `a string of ${String(schema.minLength)} to ${String(schema.maxLength)} characters`;
+    case 'boolean':
+      return 'true or false';
+    default:
+      return 'a JSON object';
+  }
+}
+
+function describeTypedText(value: unknown): string {
+  if (typeof value !== 'string') return `a ${typeof value}`;
+  const isBlank = value !== '' && value.trim() === '';
+  return isBlank ? `0 characters after trimming ${value.length} of whitespace` : `${value.length} characters`;
+}
+
+function describeValue(value: unknown, schema: JsonSchema): string {
+  if (value === undefined) return 'nothing';
+  if (value === null) return 'null';
+  if (typeof value === 'object') return Array.isArray(value) ? 'an array' : 'an object';
+  // A free-form string is what a user typed, so it is never echoed.
+  const isTypedText = schema.type === 'string' && !schema.enum && !schema.pattern;
+  const isTooLongToQuote = typeof value === 'string' && value.length > MAX_QUOTED_LENGTH;
+  if (isTypedText || isTooLongToQuote) return describeTypedText(value);
+  // JSON.parse reads 1e999 as Infinity, which JSON.stringify writes as null.
+  return typeof value === 'number' ? String(value) : JSON.stringify(value);
+}
+
+/** Builds a route's body validator. Its error names each invalid parameter, its range and its value. */
+export function compileValidator({ schema }: { schema: z.ZodType }): Validator {
+  // A zod issue holds only the violated bound; the JSON Schema holds the whole range.
+  const bodySchema = z.toJSONSchema(schema, { io: 'input' });
+
+  return (body) => {
+    const result = schema.safeParse(body);
+    if (result.success) return { value: result.data };
+
+    const messages = result.error.issues.map(({ path }) => {
+      const parameterSchema = findParameterSchema(bodySchema, path);
+      const value: unknown = path.length === 0 ? body : get(body, path);
+      const name = path.join('.') || 'body';
+      return `${name} must be ${describeRange(parameterSchema)}, received ${describeValue(value, parameterSchema)}`;
+    });
+    return { error: new ApiError('invalid_request', uniq(messages).join('; ')) };
+  };
+}
