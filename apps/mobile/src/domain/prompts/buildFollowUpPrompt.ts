@@ -1,0 +1,42 @@
+import type { GenerateRequest } from '@tour-guide/contracts';
+import type { FollowUp } from '../followUp';
+import type { Tour } from '../tour';
+import { DATA_RULE, FORMAT_RULE, formatElement, formatSightElements } from './promptData';
+import { formatLanguageRule, formatLength } from './promptLanguage';
+
+const MAX_EARLIER_FOLLOW_UPS = 6;
+const MAX_ANSWER_WORD_COUNT = 120;
+
+function formatEarlierFollowUps(followUps: readonly FollowUp[]): string[] {
+  return followUps
+    .flatMap(({ question, answer }) => (answer === null ? [] : [{ question, answer }]))
+    .slice(-MAX_EARLIER_FOLLOW_UPS)
+    .flatMap(({ question, answer }) => [
+      formatElement('earlier_question', question),
+      formatElement('earlier_answer', answer),
+    ]);
+}
+
+export function buildFollowUpPrompt(
+  tour: Tour,
+  { question, currentSentence }: Pick<FollowUp, 'question' | 'currentSentence'>,
+): GenerateRequest {
+  const rules = [
+    "You are a warm, precise tour guide. A visitor at the sight has heard your narration. Answer the visitor's question directly.",
+    formatLanguageRule(tour.language),
+    `Length: at most ${formatLength(MAX_ANSWER_WORD_COUNT, tour.language)}.`,
+    'Words such as "that part" refer to current_sentence, which the visitor was hearing when they asked.',
+    'Take dates, names and numbers from the facts and sources. When the answer is neither there nor widely established, say that you do not know.',
+    'State uncertainty rather than invent facts. Call a legend a legend.',
+    FORMAT_RULE,
+    DATA_RULE,
+  ];
+  const elements = [
+    ...formatSightElements(tour.sight, tour),
+    formatElement('narration', tour.narration),
+    ...formatEarlierFollowUps(tour.followUps),
+    ...(currentSentence === null ? [] : [formatElement('current_sentence', currentSentence)]),
+    formatElement('question', question),
+  ];
+  return { system: rules.join('\n'), user: elements.join('\n') };
+}

@@ -1,0 +1,124 @@
+import {
+  factSchema,
+  languageSchema,
+  outlineSchema,
+  photoCreditSchema,
+  type PlaceDetails,
+  sourceSchema,
+} from '@tour-guide/contracts';
+import { z } from 'zod';
+import { failFollowUp, followUpSchema } from './followUp';
+import { type GenerationFailure, generationFailureSchema } from './generationFailure';
+import { NARRATION_LENGTHS, type Settings } from './settings';
+import { type Sight, sightSchema } from './sight';
+
+export const tourSchema = z.object({
+  id: z.string(),
+  sight: sightSchema,
+  language: languageSchema,
+  length: z.enum(NARRATION_LENGTHS),
+  status: z.enum(['generating', 'ready', 'failed']),
+  failure: generationFailureSchema.nullable(),
+  /** Plain text with a blank line between paragraphs. Empty until the tour is ready. */
+  narration: z.string(),
+  /** `partial`: one of the backend's sources failed. `missing`: no details arrived. */
+  detailsStatus: z.enum(['complete', 'partial', 'missing']),
+  facts: z.array(factSchema),
+  sources: z.array(sourceSchema),
+  outline: outlineSchema.nullable(),
+  photoCredit: photoCreditSchema.nullable(),
+  /** Null until the photo is saved, which happens after the tour is ready. */
+  photoFileName: z.string().nullable(),
+  followUps: z.array(followUpSchema),
+  createdAt: z.iso.datetime(),
+});
+export type Tour = z.infer<typeof tourSchema>;
+
+export type TourRequest = Pick<Tour, 'sight' | 'language' | 'length'>;
+
+export interface TourContent {
+  narration: string;
+  /** Null when the details request failed. */
+  details: PlaceDetails | null;
+}
+
+export function createTourRequest(sight: Sight, settings: Settings): TourRequest {
+  return { sight, language: settings.language, length: settings.narrationLength };
+}
+
+export function isSameRequest(first: TourRequest, second: TourRequest): boolean {
+  return (
+    first.sight.id === second.sight.id && first.language === second.language && first.length === second.length
+  );
+}
+
+export function createTour(id: string, { sight, language, length }: TourRequest): Tour {
+  return {
+    id,
+    sight,
+    language,
+    length,
+    status: 'generating',
+    failure: null,
+    narration: '',
+    detailsStatus: 'missing',
+    facts: [],
+    sources: [],
+    outline: null,
+    photoCredit: null,
+    photoFileName: null,
+    followUps: [],
+    createdAt: new Date().toISOString(),
+  };
+}
+
+export function completeTour(tour: Tour, { narration, details }: TourContent): Tour {
+  if (tour.status !== 'generating') return tour;
+  if (!details) return { ...tour, status: 'ready', narration };
+  return {
+    ...tour,
+    status: 'ready',
+    narration,
+    detailsStatus: details.isPartial ? 'partial' : 'complete',
+    facts: details.facts,
+    sources: details.sources,
+    outline: details.outline,
+    photoCredit: details.photo,
+  };
+}
+
+export function failTour(tour: Tour, failure: GenerationFailure): Tour {
+  return tour.status === 'generating' ? { ...tour, status: 'failed', failure } : tour;
+}
+
+export function restartTour(tour: Tour): Tour {
+  return tour.status === 'failed' ? { ...tour, status: 'generating', failure: null } : tour;
+}
+
+/** For a stored tour: its requests ended with the process that made them. */
+export function failInterruptedRequests(tour: Tour): Tour {
+  const followUps = tour.followUps.map((followUp) => failFollowUp(followUp, 'other'));
+  return { ...failTour(tour, 'other'), followUps };
+}
+
+export function hasPendingFollowUp(tour: Tour): boolean {
+  return tour.followUps.some((followUp) => followUp.status === 'pending');
+}
+
+/** True when a failure left the narration without sources, so generating it again can improve it. */
+export function isMissingSources(tour: Tour): boolean {
+  return tour.status === 'ready' && tour.sources.length === 0 && tour.detailsStatus !== 'complete';
+}
+
+export function findTour(
+  tours: readonly Tour[],
+  request: TourRequest,
+  status: Tour['status'],
+): Tour | undefined {
+  return tours.find((tour) => tour.status === status && isSameRequest(tour, request));
+}
+
+/** Returns the tour that makes a new request unnecessary: a ready one, or else one that is generating. */
+export function findReusableTour(tours: readonly Tour[], request: TourRequest): Tour | undefined {
+  return findTour(tours, request, 'ready') ?? findTour(tours, request, 'generating');
+}

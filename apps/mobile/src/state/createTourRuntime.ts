@@ -1,0 +1,85 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Services } from '../services/Services';
+import { DetailsLoader } from './generation/DetailsLoader';
+import { FollowUpGenerator } from './generation/FollowUpGenerator';
+import { NarrationClient } from './generation/NarrationClient';
+import { TourDownloader } from './generation/TourDownloader';
+import { TourGenerator } from './generation/TourGenerator';
+import { TourPrefetcher } from './generation/TourPrefetcher';
+import { NarrationPlayer } from './playback/NarrationPlayer';
+import { VoiceStore } from './playback/VoiceStore';
+import { SettingsStore } from './SettingsStore';
+import { RecordStorage } from './storage/RecordStorage';
+import { WriteQueue } from './storage/WriteQueue';
+import { ProgressStore } from './tours/ProgressStore';
+import { TourStore } from './tours/TourStore';
+
+export interface TourRuntime {
+  detailsLoader: DetailsLoader;
+  followUpGenerator: FollowUpGenerator;
+  narrationPlayer: NarrationPlayer;
+  progressStore: ProgressStore;
+  recordStorage: RecordStorage;
+  settingsStore: SettingsStore;
+  tourDownloader: TourDownloader;
+  tourGenerator: TourGenerator;
+  tourPrefetcher: TourPrefetcher;
+  tourStore: TourStore;
+  voiceStore: VoiceStore;
+  writeQueue: WriteQueue;
+  /** Await it once before using the other members. Never rejects. */
+  loadStoredData: () => Promise<void>;
+  /**
+   * Cancels all requests, and removes every storage key and photo. When removal fails it rejects and keeps
+   * the settings, so that the user stays on the Settings screen and can try again.
+   */
+  deleteAllData: () => Promise<void>;
+}
+
+/** Connects the objects that store, generate and play tours. */
+export function createTourRuntime(services: Services, queryClient: QueryClient): TourRuntime {
+  const writeQueue = new WriteQueue();
+  const recordStorage = new RecordStorage(services.storageService, writeQueue);
+  const settingsStore = new SettingsStore(recordStorage, services.systemService.getLanguageTags());
+  const progressStore = new ProgressStore(recordStorage);
+  const tourStore = new TourStore({ ...services, progressStore, recordStorage, writeQueue });
+  const voiceStore = new VoiceStore(services.speechService);
+  const stores = { progressStore, settingsStore, tourStore, voiceStore };
+
+  const narrationPlayer = new NarrationPlayer({ ...services, ...stores });
+  const detailsLoader = new DetailsLoader(services.placesService, queryClient);
+  const narrationClient = new NarrationClient({ ...services, detailsLoader });
+  const dependencies = { ...services, ...stores, detailsLoader, narrationClient, narrationPlayer };
+  const tourPrefetcher = new TourPrefetcher(dependencies);
+  const tourDownloader = new TourDownloader(dependencies);
+
+  async function loadStoredData(): Promise<void> {
+    await Promise.all([settingsStore.loadSettings(), progressStore.loadProgress(), tourStore.loadTours()]);
+  }
+
+  async function deleteAllData(): Promise<void> {
+    tourPrefetcher.cancelPrefetch();
+    tourDownloader.cancelAllDownloads();
+    tourStore.deleteAllTours();
+    narrationPlayer.stopPlayback();
+    detailsLoader.clearCache();
+    // This also waits for a photo write in progress, so it precedes deleteAllPhotos.
+    await recordStorage.deleteAllRecords();
+    await services.photoFileService.deleteAllPhotos();
+    settingsStore.resetSettings();
+  }
+
+  return {
+    ...stores,
+    detailsLoader,
+    followUpGenerator: new FollowUpGenerator(dependencies),
+    narrationPlayer,
+    recordStorage,
+    tourDownloader,
+    tourGenerator: new TourGenerator({ ...dependencies, tourPrefetcher }),
+    tourPrefetcher,
+    writeQueue,
+    loadStoredData,
+    deleteAllData,
+  };
+}

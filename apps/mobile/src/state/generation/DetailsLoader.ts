@@ -1,0 +1,62 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Language, PlaceDetails } from '@tour-guide/contracts';
+import type { EncodedImage, PlacesService } from '../../services/PlacesService';
+
+const DETAILS_CACHE_TIME_MS = 10 * 60_000;
+/** Shorter because a photo takes up to 1 MB, but longer than a generation, after which the tour needs it. */
+const PHOTO_CACHE_TIME_MS = 60_000;
+
+/** By default TanStack Query retries, and pauses while offline. Both would delay a narration. */
+const SINGLE_ATTEMPT = { retry: false, networkMode: 'always' } as const;
+
+type SightQuery<T> = typeof SINGLE_ATTEMPT & {
+  queryKey: string[];
+  queryFn: () => Promise<T>;
+  staleTime: number | ((query: { state: { data: T | undefined } }) => number);
+  gcTime: number;
+};
+
+/**
+ * Shares details and photos between the sight sheet, which passes the queries to `useQuery`, and generation.
+ * The queries ignore TanStack's abort signal, or closing the sheet would cancel a request that a tour awaits.
+ */
+export class DetailsLoader {
+  constructor(
+    private readonly placesService: PlacesService,
+    private readonly queryClient: QueryClient,
+  ) {}
+
+  getDetailsQuery(sightId: string, language: Language): SightQuery<PlaceDetails> {
+    return {
+      ...SINGLE_ATTEMPT,
+      queryKey: ['sight', sightId, 'details', language],
+      queryFn: () => this.placesService.getDetails({ id: sightId, language }),
+      staleTime: ({ state }) => (state.data?.isPartial ? 0 : DETAILS_CACHE_TIME_MS),
+      gcTime: DETAILS_CACHE_TIME_MS,
+    };
+  }
+
+  getPhotoQuery(sightId: string): SightQuery<EncodedImage> {
+    return {
+      ...SINGLE_ATTEMPT,
+      queryKey: ['sight', sightId, 'photo'],
+      queryFn: () => this.placesService.getPhoto(sightId),
+      staleTime: Infinity,
+      gcTime: PHOTO_CACHE_TIME_MS,
+    };
+  }
+
+  /** Resolves to null when the request fails, because a tour can be generated without details. */
+  loadDetails(sightId: string, language: Language): Promise<PlaceDetails | null> {
+    return this.queryClient.query(this.getDetailsQuery(sightId, language)).catch(() => null);
+  }
+
+  /** Resolves to null when the request fails, because a tour is usable without its photo. */
+  loadPhoto(sightId: string): Promise<EncodedImage | null> {
+    return this.queryClient.query(this.getPhotoQuery(sightId)).catch(() => null);
+  }
+
+  clearCache(): void {
+    this.queryClient.removeQueries({ queryKey: ['sight'] });
+  }
+}

@@ -1,0 +1,46 @@
+import type { GenerateRequest } from '@tour-guide/contracts';
+import { convertToPlainText } from '../../domain/convertToPlainText';
+import type { FollowUp } from '../../domain/followUp';
+import type { GenerationFailure } from '../../domain/generationFailure';
+import { buildFollowUpPrompt } from '../../domain/prompts/buildFollowUpPrompt';
+import { buildNarrationPrompt } from '../../domain/prompts/buildNarrationPrompt';
+import type { Tour, TourContent, TourRequest } from '../../domain/tour';
+import type { GenerateOptions, NarrationService } from '../../services/NarrationService';
+import type { NetworkService } from '../../services/NetworkService';
+import { ServiceError } from '../../services/ServiceError';
+import type { DetailsLoader } from './DetailsLoader';
+
+interface Dependencies {
+  detailsLoader: DetailsLoader;
+  narrationService: NarrationService;
+  networkService: NetworkService;
+}
+
+/** Turns a tour request or a question into plain text from the backend. Stores nothing. */
+export class NarrationClient {
+  constructor(private readonly dependencies: Dependencies) {}
+
+  async fetchTourContent(request: TourRequest, options: GenerateOptions): Promise<TourContent> {
+    const details = await this.dependencies.detailsLoader.loadDetails(request.sight.id, request.language);
+    options.signal?.throwIfAborted();
+    const evidence = { facts: details?.facts ?? [], sources: details?.sources ?? [] };
+    const narration = await this.fetchText(buildNarrationPrompt({ ...request, ...evidence }), options);
+    return { narration, details };
+  }
+
+  fetchAnswer(tour: Tour, followUp: FollowUp, signal: AbortSignal): Promise<string> {
+    return this.fetchText(buildFollowUpPrompt(tour, followUp), { signal });
+  }
+
+  classifyFailure(error: unknown): GenerationFailure {
+    if (error instanceof ServiceError && error.failure === 'busy') return 'busy';
+    return this.dependencies.networkService.isOnline() ? 'other' : 'offline';
+  }
+
+  private async fetchText(prompt: GenerateRequest, options: GenerateOptions): Promise<string> {
+    const response = await this.dependencies.narrationService.generate(prompt, options);
+    const text = convertToPlainText(response.text);
+    if (text === '') throw new ServiceError('failed');
+    return text;
+  }
+}

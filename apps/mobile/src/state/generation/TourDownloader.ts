@@ -1,0 +1,100 @@
+import type { GenerationFailure } from '../../domain/generationFailure';
+import {
+  completeTour,
+  createTour,
+  findTour,
+  isMissingSources,
+  type Tour,
+  type TourRequest,
+} from '../../domain/tour';
+import type { NetworkService } from '../../services/NetworkService';
+import { ServiceError } from '../../services/ServiceError';
+import type { SystemService } from '../../services/SystemService';
+import type { TourStore } from '../tours/TourStore';
+import type { DetailsLoader } from './DetailsLoader';
+import { downloadPhoto } from './downloadPhoto';
+import type { NarrationClient } from './NarrationClient';
+import { runWithDeadline } from './runWithDeadline';
+
+export type DownloadResult =
+  | { status: 'ready'; tourId: string }
+  | { status: 'failed'; failure: GenerationFailure; retryAfterMs: number | null }
+  | { status: 'cancelled' };
+
+interface Dependencies {
+  detailsLoader: DetailsLoader;
+  narrationClient: NarrationClient;
+  networkService: NetworkService;
+  systemService: SystemService;
+  tourStore: TourStore;
+}
+
+/** Prepares tours for later. It plays nothing, and stores a tour only once it is ready. */
+export class TourDownloader {
+  private cancelAllController = new AbortController();
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /**
+   * Resolves once the photo is saved or has failed, and never rejects. An existing tour is reused, unless it
+   * is missing sources that are available now.
+   */
+  async downloadTour(request: TourRequest, callerSignal: AbortSignal): Promise<DownloadResult> {
+    const { narrationClient, networkService } = this.dependencies;
+    const cancelSignal = AbortSignal.any([callerSignal, this.cancelAllController.signal]);
+    try {
+      const { id } = await runWithDeadline(
+        (signal) => this.findOrGenerateTour(request, signal),
+        cancelSignal,
+      );
+      if (networkService.isOnline()) {
+        await runWithDeadline(() => downloadPhoto(id, this.dependencies), cancelSignal);
+      }
+      return { status: 'ready', tourId: id };
+    } catch (error) {
+      if (cancelSignal.aborted) return { status: 'cancelled' };
+      const retryAfterMs = error instanceof ServiceError ? error.retryAfterMs : null;
+      return { status: 'failed', failure: narrationClient.classifyFailure(error), retryAfterMs };
+    }
+  }
+
+  cancelAllDownloads(): void {
+    this.cancelAllController.abort();
+    this.cancelAllController = new AbortController();
+  }
+
+  private async findOrGenerateTour(request: TourRequest, signal: AbortSignal): Promise<Tour> {
+    const { narrationClient, networkService, systemService, tourStore } = this.dependencies;
+    await this.waitWhileGenerating(request);
+    signal.throwIfAborted();
+    const readyTour = findTour(tourStore.getTours(), request, 'ready');
+    if (readyTour && !(await this.canImproveTour(readyTour))) return readyTour;
+    if (!networkService.isOnline()) throw new ServiceError('unreachable');
+
+    const content = await narrationClient.fetchTourContent(request, { signal });
+    signal.throwIfAborted();
+    const tour = completeTour(createTour(systemService.createUuid(), request), content);
+    tourStore.addTour(tour);
+    return tour;
+  }
+
+  private async canImproveTour(tour: Tour): Promise<boolean> {
+    const { detailsLoader, networkService } = this.dependencies;
+    if (!isMissingSources(tour) || !networkService.isOnline()) return false;
+    const details = await detailsLoader.loadDetails(tour.sight.id, tour.language);
+    return details !== null && (!details.isPartial || details.sources.length > 0);
+  }
+
+  /** Lets a "Listen" for the same tour finish first, so that the two share one request. */
+  private async waitWhileGenerating(request: TourRequest): Promise<void> {
+    const { tourStore } = this.dependencies;
+    if (!findTour(tourStore.getTours(), request, 'generating')) return;
+    await new Promise<void>((resolve) => {
+      const unsubscribe = tourStore.store.subscribe(({ tours }) => {
+        if (findTour(tours, request, 'generating')) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+}
