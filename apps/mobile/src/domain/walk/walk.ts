@@ -1,0 +1,64 @@
+import { coordinatesSchema, languageSchema } from '@tour-guide/contracts';
+import { z } from 'zod';
+import { settingsSchema } from '../settings';
+import { type Sight, sightSchema } from '../sight';
+
+export const MIN_STOP_COUNT = 2;
+
+export const WALK_PACES = ['normal', 'relaxed'] as const;
+export type WalkPace = (typeof WALK_PACES)[number];
+
+const walkStopSchema = z.object({ sight: sightSchema, status: z.enum(['pending', 'visited', 'skipped']) });
+export type WalkStop = z.infer<typeof walkStopSchema>;
+
+/** A stop holds no tour id: its tour is the reusable one for its sight, `language` and `narrationLength`. */
+const walkPlanSchema = z.object({
+  start: coordinatesSchema,
+  pace: z.enum(WALK_PACES),
+  isRoundTrip: z.boolean(),
+  language: languageSchema,
+  narrationLength: settingsSchema.shape.narrationLength,
+  /** Only for the time estimate. Playback uses the current setting. */
+  speechRate: settingsSchema.shape.speechRate,
+  stops: z.array(walkStopSchema).min(MIN_STOP_COUNT),
+});
+export type WalkPlan = z.infer<typeof walkPlanSchema>;
+
+export const walkSchema = walkPlanSchema.extend({
+  id: z.string(),
+  createdAt: z.iso.datetime(),
+});
+export type Walk = z.infer<typeof walkSchema>;
+
+export type WalkStatus = 'planned' | 'started' | 'completed';
+
+export function getWalkStatus({ stops }: WalkPlan): WalkStatus {
+  const pendingCount = stops.filter(({ status }) => status === 'pending').length;
+  if (pendingCount === 0) return 'completed';
+  return pendingCount === stops.length ? 'planned' : 'started';
+}
+
+export function getSightsByStatus({ stops }: WalkPlan, status: WalkStop['status']): Sight[] {
+  return stops.filter((stop) => stop.status === status).map(({ sight }) => sight);
+}
+
+export function canRemoveStop({ stops }: WalkPlan): boolean {
+  return stops.length > MIN_STOP_COUNT;
+}
+
+/** Keeps the order of the other stops. Changes nothing unless `canRemoveStop`. */
+export function removeStop<Plan extends WalkPlan>(plan: Plan, sightId: string): Plan {
+  if (!canRemoveStop(plan)) return plan;
+  return { ...plan, stops: plan.stops.filter(({ sight }) => sight.id !== sightId) };
+}
+
+export function setStopStatus(walk: Walk, sightId: string, status: WalkStop['status']): Walk {
+  return {
+    ...walk,
+    stops: walk.stops.map((stop) => (stop.sight.id === sightId ? { ...stop, status } : stop)),
+  };
+}
+
+export function resetProgress(walk: Walk): Walk {
+  return { ...walk, stops: walk.stops.map((stop) => ({ ...stop, status: 'pending' })) };
+}
