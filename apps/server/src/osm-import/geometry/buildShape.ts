@@ -1,0 +1,44 @@
+import { minBy } from 'es-toolkit';
+import { isClosed, joinPaths } from './joinPaths';
+import { containsPosition, getRingAreaSquareMeters } from './measurements';
+import { unwrapLongitude } from './projection';
+import { MIN_RING_LENGTH, type Position, type Shape } from './shapeTypes';
+
+/** Paths of node ids. A path of one id is a point. */
+export interface Topology {
+  outerPaths: number[][];
+  innerPaths: number[][];
+  /** False when a closed path is a loop, such as a city wall, and its interior is not part of the object. */
+  isArea: boolean;
+}
+
+type FindPosition = (nodeId: number) => Position | null;
+
+/** A ring with missing nodes becomes a line through the nodes present. Returns null when none is present. */
+export function buildShape(topology: Topology, findNodePosition: FindPosition): Shape | null {
+  const shape: Shape = { polygons: [], lines: [] };
+  let referenceLng: number | undefined;
+
+  function findPositions(path: number[]): Position[] {
+    const positions = path.map(findNodePosition).filter((position) => position !== null);
+    return positions.map(([lng, lat]) => [unwrapLongitude(lng, (referenceLng ??= lng)), lat]);
+  }
+
+  for (const path of joinPaths(topology.outerPaths)) {
+    const positions = findPositions(path);
+    if (topology.isArea && isCompleteRing(path, positions)) shape.polygons.push([positions]);
+    else if (positions.length > 0) shape.lines.push(positions);
+  }
+
+  for (const path of joinPaths(topology.innerPaths)) {
+    const hole = findPositions(path);
+    if (!isCompleteRing(path, hole)) continue;
+    const enclosingPolygons = shape.polygons.filter(([outerRing]) => containsPosition([outerRing], hole[0]));
+    minBy(enclosingPolygons, ([outerRing]) => getRingAreaSquareMeters(outerRing))?.push(hole);
+  }
+  return shape.polygons.length + shape.lines.length > 0 ? shape : null;
+}
+
+function isCompleteRing(path: number[], positions: Position[]): boolean {
+  return isClosed(path) && path.length >= MIN_RING_LENGTH && positions.length === path.length;
+}

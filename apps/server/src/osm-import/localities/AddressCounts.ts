@@ -1,0 +1,37 @@
+import type { Coordinates } from '@tour-guide/geo';
+import { sum } from 'es-toolkit';
+import { cleanText } from '../tags/tags';
+import { getCellId, getSurroundingCellIds } from './gridCells';
+
+/** A single address can hold a typing error. */
+const MIN_ADDRESS_COUNT = 2;
+
+/** Counts the values of one address tag in each grid cell, for areas whose settlement is outside the file. */
+export class AddressCounts {
+  private readonly countsByCellId = new Map<number, Map<string, number>>();
+
+  addAddress(point: Coordinates, value: string | undefined): void {
+    if (!value) return;
+    const cellId = getCellId(point);
+    const counts = this.countsByCellId.get(cellId) ?? new Map<string, number>();
+    counts.set(value, (counts.get(value) ?? 0) + 1);
+    this.countsByCellId.set(cellId, counts);
+  }
+
+  /** Returns the value that more than half of the addresses around `point` have. */
+  findMajorityValue(point: Coordinates): string | null {
+    const totals = new Map<string, number>();
+    for (const cellId of getSurroundingCellIds(getCellId(point))) {
+      for (const [value, count] of this.countsByCellId.get(cellId) ?? []) {
+        totals.set(value, (totals.get(value) ?? 0) + count);
+      }
+    }
+
+    const addressCount = sum([...totals.values()]);
+    for (const [value, count] of totals) {
+      if (count >= MIN_ADDRESS_COUNT && count > addressCount / 2)
+        return cleanText(value.split(';')[0]) || null;
+    }
+    return null;
+  }
+}

@@ -1,0 +1,60 @@
+import type { Coordinates } from '@tour-guide/geo';
+import { sortBy } from 'es-toolkit';
+import { AreaIndex } from '../geometry/AreaIndex';
+import { findMarker } from '../geometry/findMarker';
+import { formatPlaceId, type MapObject } from '../map-objects/mapObjectTypes';
+import { readLocalName } from '../tags/names';
+import { findBoundaryRule, findSettlementRule, type SettlementRule } from './settlementRules';
+
+/** `shape` has polygons when the file holds the settlement's whole boundary. */
+export interface Settlement extends MapObject {
+  rule: SettlementRule;
+  center: Coordinates;
+  mergedIds: string[];
+}
+
+/** Returns each settlement once, although most are mapped both as a node and as one or more boundaries. */
+export function findSettlements(territories: MapObject[]): Settlement[] {
+  const areas = territories.filter(({ shape }) => shape.polygons.length > 0);
+  const areaIndex = new AreaIndex(areas);
+  const unusedAreas = new Set(areas);
+  const settlements: Settlement[] = [];
+
+  function addSettlement(object: MapObject, rule: SettlementRule | undefined): void {
+    if (!rule) return;
+    const center = findMarker(object.shape);
+    const ownAreas = areaIndex
+      .findContaining(center)
+      .filter((area) => unusedAreas.has(area) && isSameSettlement(object, rule, area));
+    // A province can have the name of its capital, so the Wikidata id decides, and then the smaller area.
+    const boundary = ownAreas.find((area) => hasSameWikidataId(object, area)) ?? ownAreas.at(0);
+    for (const area of ownAreas) unusedAreas.delete(area);
+    settlements.push({
+      ...object,
+      tags: new Map([...(boundary?.tags ?? []), ...object.tags]),
+      shape: boundary?.shape ?? object.shape,
+      rule,
+      center,
+      mergedIds: boundary && boundary !== object ? [formatPlaceId(boundary)] : [],
+    });
+  }
+
+  // A city takes its boundary before a district of the same name can.
+  const nodes = territories.filter(({ type }) => type === 'node');
+  for (const node of sortBy(nodes, [({ tags }) => -(findSettlementRule(tags)?.radiusMeters ?? 0)])) {
+    addSettlement(node, findSettlementRule(node.tags));
+  }
+  for (const area of unusedAreas)
+    addSettlement(area, findSettlementRule(area.tags) ?? findBoundaryRule(area.tags));
+  return settlements;
+}
+
+function isSameSettlement(object: MapObject, rule: SettlementRule, area: MapObject): boolean {
+  if (hasSameWikidataId(object, area)) return true;
+  const areaLevel = findSettlementRule(area.tags)?.level ?? rule.level;
+  return areaLevel === rule.level && readLocalName(area.tags) === readLocalName(object.tags);
+}
+
+function hasSameWikidataId(first: MapObject, second: MapObject): boolean {
+  return first.tags.has('wikidata') && first.tags.get('wikidata') === second.tags.get('wikidata');
+}

@@ -1,0 +1,114 @@
+import { buildShape } from '../geometry/buildShape';
+import { AddressCounts } from '../localities/AddressCounts';
+import type {
+  ElementType,
+  ElementVisitor,
+  OsmNode,
+  OsmRelation,
+  OsmWay,
+  RelationMember,
+} from '../pbf/elementTypes';
+import type { Shape } from '../geometry/shapeTypes';
+import type { MapObject, MapObjects } from './mapObjectTypes';
+import { NodePositions } from './NodePositions';
+import { isArea, isShapeMember, type Selection, selectElement } from './selectElement';
+
+/** Keeps the selected elements and what their shapes need. It must visit relations, then ways, then nodes. */
+export class MapObjectCollector implements ElementVisitor {
+  private readonly relations: (Selection & { id: number; members: RelationMember[] })[] = [];
+  private readonly ways: (Selection & { id: number; nodeIds: number[] })[] = [];
+  /** A member's list is empty until its way is visited. */
+  private readonly nodeIdsByMemberWayId = new Map<number, number[]>();
+  private nodePositions: NodePositions | undefined;
+  private readonly objects: MapObjects = {
+    sights: [],
+    territories: [],
+    streets: [],
+    addressCounts: { city: new AddressCounts(), district: new AddressCounts() },
+  };
+
+  visitRelation({ id, tags, members: allMembers }: OsmRelation): void {
+    const selection = selectElement('relation', tags);
+    if (!selection) return;
+
+    const members = allMembers.filter(isShapeMember);
+    this.relations.push({ ...selection, id, members });
+    for (const member of members) {
+      if (member.type === 'way') this.nodeIdsByMemberWayId.set(member.id, []);
+    }
+  }
+
+  visitWay({ id, tags, nodeIds }: OsmWay): void {
+    if (this.nodeIdsByMemberWayId.has(id)) this.nodeIdsByMemberWayId.set(id, nodeIds);
+    const selection = selectElement('way', tags);
+    if (selection) this.ways.push({ ...selection, id, nodeIds });
+  }
+
+  visitNode({ id, lat, lng, tags }: OsmNode): void {
+    this.getNodePositions().set(id, lng, lat);
+    if (!tags) return;
+
+    this.objects.addressCounts.city.addAddress({ lat, lng }, tags.get('addr:city'));
+    this.objects.addressCounts.district.addAddress({ lat, lng }, tags.get('addr:suburb'));
+    const selection = selectElement('node', tags);
+    if (selection) this.addObject('node', id, selection, { polygons: [], lines: [[[lng, lat]]] });
+  }
+
+  /** Each list is sorted, so that the order of the file cannot change the catalog. */
+  buildObjects(): MapObjects {
+    for (const way of this.ways) this.addObject('way', way.id, way, this.buildShape(way, [way.nodeIds], []));
+    for (const relation of this.relations) {
+      const outerPaths = this.getMemberPaths(relation.members.filter(({ role }) => role !== 'inner'));
+      const innerPaths = this.getMemberPaths(relation.members.filter(({ role }) => role === 'inner'));
+      this.addObject('relation', relation.id, relation, this.buildShape(relation, outerPaths, innerPaths));
+    }
+
+    const { sights, territories, streets, addressCounts } = this.objects;
+    return {
+      sights: sortUniqueObjects(sights),
+      territories: sortUniqueObjects(territories),
+      streets: sortUniqueObjects(streets),
+      addressCounts,
+    };
+  }
+
+  private addObject(
+    type: ElementType,
+    id: number,
+    { tags, listNames }: Selection,
+    shape: Shape | null,
+  ): void {
+    // Editors give negative ids to objects that are not uploaded, which therefore have no stable id.
+    if (!shape || id <= 0) return;
+    for (const listName of listNames) this.objects[listName].push({ type, id, tags, shape });
+  }
+
+  private buildShape({ tags }: Selection, outerPaths: number[][], innerPaths: number[][]): Shape | null {
+    const positions = this.getNodePositions();
+    return buildShape({ outerPaths, innerPaths, isArea: isArea(tags) }, (nodeId) => positions.get(nodeId));
+  }
+
+  private getMemberPaths(members: RelationMember[]): number[][] {
+    return members.map(({ type, id }) =>
+      type === 'node' ? [id] : (this.nodeIdsByMemberWayId.get(id) ?? []),
+    );
+  }
+
+  private getNodePositions(): NodePositions {
+    return (this.nodePositions ??= new NodePositions([
+      ...this.ways.map(({ nodeIds }) => nodeIds),
+      ...this.relations.flatMap(({ members }) => this.getMemberPaths(members)),
+    ]));
+  }
+}
+
+/** A file merged from overlapping extracts can hold an object twice. */
+function sortUniqueObjects(objects: MapObject[]): MapObject[] {
+  return objects
+    .sort(compareObjects)
+    .filter((object, index) => index === 0 || compareObjects(objects[index - 1], object) !== 0);
+}
+
+function compareObjects(first: MapObject, second: MapObject): number {
+  return first.id - second.id || first.type.localeCompare(second.type);
+}

@@ -1,0 +1,106 @@
+import type { TagPattern } from '../tags/tags';
+
+interface ExclusionRule {
+  tags: TagPattern;
+  unless?: TagPattern;
+}
+
+const VISITED: TagPattern = { tourism: ['attraction', 'museum', 'artwork', 'viewpoint'] };
+
+function createLifecyclePattern(prefixes: string[], keys: string[]): TagPattern {
+  return Object.fromEntries(prefixes.flatMap((prefix) => keys.map((key) => [`${prefix}:${key}`, '*'])));
+}
+
+/** An object that matches one of these is not a sight, whatever `SIGHT_RULES` say. */
+export const EXCLUSION_RULES: ExclusionRule[] = [
+  // Signs, stops and rental stations carry the name of the sight beside them.
+  {
+    tags: {
+      information: ['board', 'guidepost', 'map', 'terminal'],
+      amenity: ['bicycle_rental', 'bicycle_parking', 'parking', 'parking_entrance', 'taxi', 'toilets'],
+      highway: ['bus_stop', 'elevator'],
+      public_transport: ['platform', 'stop_position'],
+      railway: ['subway_entrance', 'tram_stop', 'platform'],
+    },
+    unless: { memorial: '*', heritage: '*' },
+  },
+  { tags: { tourism: ['information'] }, unless: { building: '*', memorial: '*' } },
+  // Enclosures and rides are parts of a zoo or a theme park.
+  { tags: { attraction: ['animal', 'water_slide', 'kiddie_ride'], zoo: ['enclosure', 'aviary'] } },
+  {
+    tags: { attraction: ['amusement_ride', 'carousel', 'dark_ride', 'roller_coaster', 'train'] },
+    unless: { historic: '*', heritage: '*' },
+  },
+  // Nothing is left to see.
+  {
+    tags: {
+      ...createLifecyclePattern(
+        ['demolished', 'destroyed', 'razed', 'removed'],
+        ['building', 'historic', 'man_made', 'tourism'],
+      ),
+      demolished: '*',
+      razed: '*',
+      building: ['demolished', 'destroyed', 'razed'],
+    },
+    unless: {
+      tourism: ['museum', 'artwork'],
+      historic: ['archaeological_site', 'memorial', 'ruins'],
+      leisure: '*',
+    },
+  },
+  // A closed museum or church remains a sight only as a building or a ruin.
+  {
+    tags: { ...createLifecyclePattern(['abandoned', 'closed', 'disused', 'was'], ['amenity', 'tourism']) },
+    unless: { ...VISITED, amenity: '*', building: '*', historic: '*', leisure: '*' },
+  },
+  {
+    tags: { disused: '*', abandoned: '*' },
+    unless: { building: '*', historic: '*', man_made: '*', tourism: ['attraction'] },
+  },
+  // Former roads and tracks, and administrative areas, are tagged as historic too.
+  {
+    tags: {
+      historic: ['abandoned', 'disused', 'highway', 'railway', 'construction'],
+      railway: ['abandoned', 'disused', 'razed', 'rail', 'light_rail', 'subway', 'tram'],
+      boundary: ['administrative'],
+      place: ['city', 'town', 'village', 'borough', 'suburb'],
+    },
+    unless: { building: '*' },
+  },
+  // The name and the article of a business describe the business, not its building.
+  {
+    tags: {
+      tourism: ['apartment', 'guest_house', 'hostel', 'hotel', 'motel'],
+      amenity: [
+        'bank',
+        'bar',
+        'cafe',
+        'cinema',
+        'clinic',
+        'college',
+        'embassy',
+        'fast_food',
+        'fire_station',
+        'hospital',
+        'kindergarten',
+        'nightclub',
+        'police',
+        'pub',
+        'restaurant',
+        'school',
+        'social_facility',
+      ],
+      building: ['hospital', 'hotel', 'office', 'school'],
+      office: '*',
+      shop: '*',
+    },
+    unless: {
+      ...VISITED,
+      historic: '*',
+      heritage: '*',
+      amenity: ['marketplace', 'place_of_worship', 'theatre', 'townhall'],
+      government: ['parliament', 'legislative', 'presidency'],
+      building: ['palace', 'train_station'],
+    },
+  },
+];

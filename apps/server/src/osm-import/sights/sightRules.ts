@@ -1,0 +1,161 @@
+import type { Category } from '@tour-guide/contracts';
+import type { TagPattern } from '../tags/tags';
+
+/**
+ * What an object needs besides the rule's tags; `tourism=attraction` satisfies both.
+ * - `record`: a Wikidata item, a Wikipedia article or a heritage listing
+ * - `article`: a Wikipedia article
+ */
+export type Evidence = 'record' | 'article';
+
+export interface SightRule {
+  category: Category;
+  /** The prominence of such a sight when nothing else is known about it. */
+  baseScore: number;
+  tags: TagPattern;
+  /** A second pattern that must match too. */
+  and?: TagPattern;
+  evidence?: Evidence;
+}
+
+const PLAQUES = ['plaque', 'blue_plaque', 'pavement_plaque', 'stolperstein', 'stolperschwelle', 'ghost_bike'];
+const RELIGIOUS_BUILDINGS = ['church', 'chapel', 'monastery', 'mosque', 'shrine', 'synagogue', 'temple'];
+const CIVIC_AMENITIES = ['townhall', 'courthouse', 'library', 'casino', 'public_bath', 'university'];
+
+/** The first rule that matches decides, so specific rules come before general ones. */
+export const SIGHT_RULES: SightRule[] = [
+  {
+    category: 'plaque',
+    baseScore: 0,
+    tags: { memorial: PLAQUES, 'memorial:type': PLAQUES, historic: PLAQUES, artwork_type: PLAQUES },
+  },
+  {
+    category: 'castle',
+    baseScore: 18,
+    tags: { historic: ['castle', 'palace', 'fort', 'fortress', 'citadel'] },
+  },
+  { category: 'worship', baseScore: 22, tags: { building: ['cathedral', 'basilica'] } },
+  { category: 'museum', baseScore: 22, tags: { tourism: ['museum', 'aquarium'], amenity: ['planetarium'] } },
+  { category: 'museum', baseScore: 14, tags: { tourism: ['gallery'] }, evidence: 'record' },
+  {
+    category: 'worship',
+    baseScore: 12,
+    tags: { amenity: ['place_of_worship', 'monastery'], building: RELIGIOUS_BUILDINGS },
+    evidence: 'record',
+  },
+  // The second pattern leaves out congregations that meet in a room of an ordinary building.
+  {
+    category: 'worship',
+    baseScore: 8,
+    tags: { amenity: ['place_of_worship', 'monastery'] },
+    and: { building: '*', landuse: ['religious'], religion: ['buddhist', 'hindu', 'shinto', 'taoist'] },
+  },
+  { category: 'worship', baseScore: 12, tags: { historic: RELIGIOUS_BUILDINGS } },
+  { category: 'worship', baseScore: 4, tags: { historic: ['wayside_shrine', 'wayside_cross'] } },
+  {
+    category: 'ruins',
+    baseScore: 14,
+    tags: { historic: ['archaeological_site', 'ruins', 'aqueduct', 'citywalls', 'city_wall'] },
+  },
+  {
+    category: 'theater',
+    baseScore: 12,
+    tags: { amenity: ['theatre', 'concert_hall', 'arts_centre'], building: ['theatre', 'opera_house'] },
+    evidence: 'record',
+  },
+  { category: 'market', baseScore: 14, tags: { amenity: ['marketplace'] }, evidence: 'record' },
+  { category: 'market', baseScore: 6, tags: { amenity: ['marketplace'] } },
+  {
+    category: 'bridge',
+    baseScore: 8,
+    tags: { man_made: ['bridge'], building: ['bridge'] },
+    evidence: 'record',
+  },
+  { category: 'bridge', baseScore: 8, tags: { historic: ['bridge'] } },
+  { category: 'bridge', baseScore: 8, tags: { tourism: ['attraction'] }, and: { bridge: '*' } },
+  {
+    category: 'monument',
+    baseScore: 16,
+    tags: { historic: ['monument', 'city_gate', 'triumphal_arch'], building: ['triumphal_arch'] },
+  },
+  { category: 'square', baseScore: 14, tags: { place: ['square'] }, evidence: 'record' },
+  { category: 'monument', baseScore: 10, tags: { historic: ['memorial', 'statue'], man_made: ['obelisk'] } },
+  {
+    category: 'monument',
+    baseScore: 4,
+    tags: { historic: ['tomb', 'boundary_stone', 'milestone', 'stone', 'rune_stone'] },
+  },
+  { category: 'artwork', baseScore: 8, tags: { tourism: ['artwork'], amenity: ['fountain'] } },
+  {
+    category: 'landmark',
+    baseScore: 16,
+    tags: { man_made: ['tower', 'communications_tower', 'lighthouse', 'windmill'] },
+    evidence: 'record',
+  },
+  { category: 'viewpoint', baseScore: 12, tags: { tourism: ['viewpoint'] } },
+  { category: 'park', baseScore: 16, tags: { tourism: ['zoo', 'theme_park'], 'garden:type': ['botanical'] } },
+  { category: 'park', baseScore: 10, tags: { leisure: ['park', 'garden'] }, evidence: 'record' },
+  { category: 'square', baseScore: 6, tags: { place: ['square'] } },
+  { category: 'park', baseScore: 5, tags: { leisure: ['park'] } },
+  {
+    category: 'park',
+    baseScore: 4,
+    tags: { landuse: ['cemetery'], amenity: ['grave_yard'] },
+    evidence: 'record',
+  },
+  {
+    category: 'square',
+    baseScore: 10,
+    tags: { highway: ['pedestrian'] },
+    and: { area: '*', type: ['multipolygon'] },
+    evidence: 'article',
+  },
+  {
+    category: 'nature',
+    baseScore: 8,
+    tags: {
+      natural: ['arch', 'beach', 'cave_entrance', 'geyser', 'hot_spring', 'peak', 'volcano'],
+      waterway: ['waterfall'],
+      leisure: ['nature_reserve'],
+      boundary: ['national_park'],
+      denotation: ['natural_monument'],
+    },
+  },
+  {
+    category: 'nature',
+    baseScore: 6,
+    tags: {
+      natural: ['cape', 'cliff', 'glacier', 'gorge', 'hill', 'rock', 'spring', 'stone', 'tree'],
+      water: ['lake', 'pond', 'lagoon', 'reservoir'],
+    },
+    evidence: 'record',
+  },
+  {
+    category: 'building',
+    baseScore: 12,
+    tags: { building: ['palace', 'castle'], historic: ['manor'], amenity: ['townhall'] },
+    evidence: 'record',
+  },
+  { category: 'landmark', baseScore: 12, tags: { tourism: ['attraction'] } },
+  {
+    category: 'building',
+    baseScore: 8,
+    tags: { historic: ['building', 'heritage_building', 'house', 'manor', 'tower'] },
+  },
+  { category: 'building', baseScore: 6, tags: { historic: '*', heritage: '*' }, and: { building: '*' } },
+  {
+    category: 'building',
+    baseScore: 6,
+    tags: { man_made: ['observatory', 'water_tower', 'watermill', 'pier'], leisure: ['stadium'] },
+    evidence: 'article',
+  },
+  {
+    category: 'building',
+    baseScore: 6,
+    tags: { amenity: CIVIC_AMENITIES, architect: '*' },
+    and: { building: '*' },
+    evidence: 'record',
+  },
+  { category: 'building', baseScore: 2, tags: { building: '*' }, evidence: 'article' },
+  { category: 'other', baseScore: 4, tags: { historic: '*' } },
+];
