@@ -11,7 +11,7 @@ export type WalkPace = (typeof WALK_PACES)[number];
 const walkStopSchema = z.object({ sight: sightSchema, status: z.enum(['pending', 'visited', 'skipped']) });
 export type WalkStop = z.infer<typeof walkStopSchema>;
 
-/** A stop holds no tour id: its tour is the reusable one for its sight, `language` and `narrationLength`. */
+/** A stop holds no tour id, which a deletion could invalidate: `findStopTour` looks its tour up. */
 const walkPlanSchema = z.object({
   start: coordinatesSchema,
   pace: z.enum(WALK_PACES),
@@ -38,8 +38,14 @@ export function getWalkStatus({ stops }: WalkPlan): WalkStatus {
   return pendingCount === stops.length ? 'planned' : 'started';
 }
 
-export function getSightsByStatus({ stops }: WalkPlan, status: WalkStop['status']): Sight[] {
-  return stops.filter((stop) => stop.status === status).map(({ sight }) => sight);
+export function findStop({ stops }: WalkPlan, sightId: string): WalkStop | undefined {
+  return stops.find(({ sight }) => sight.id === sightId);
+}
+
+/** Returns the first queued stop, or else the first pending stop in the walk's order. */
+export function findNextStop(plan: WalkPlan, queuedSightIds: readonly string[]): WalkStop | undefined {
+  if (queuedSightIds.length > 0) return findStop(plan, queuedSightIds[0]);
+  return plan.stops.find(({ status }) => status === 'pending');
 }
 
 export function canRemoveStop({ stops }: WalkPlan): boolean {

@@ -1,0 +1,132 @@
+import { delay, Semaphore } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+import type { GenerationFailure } from '../../domain/generationFailure';
+import type { Sight } from '../../domain/sight';
+import { getStoredStatus, type RequestStatus, type WalkDownload } from '../../domain/walk/downloadProgress';
+import { createStopRequest, findStopTour } from '../../domain/walk/stopTour';
+import { findStop, type Walk } from '../../domain/walk/walk';
+import type { TourDownloader } from '../generation/TourDownloader';
+import type { TourStore } from '../tours/TourStore';
+import type { WalkStore } from './WalkStore';
+
+const MAX_CONCURRENT_REQUESTS = 4;
+const MAX_ATTEMPT_COUNT = 3;
+/** Covers a per-minute limit. A longer `Retry-After` is a daily limit, which fails the remaining stops. */
+const MAX_RATE_LIMIT_WAIT_MS = 90_000;
+
+interface Dependencies {
+  tourDownloader: TourDownloader;
+  tourStore: TourStore;
+  walkStore: WalkStore;
+}
+
+/** What the requests of one download share. */
+interface DownloadContext {
+  walk: Walk;
+  signal: AbortSignal;
+  /** When the server accepts requests again. */
+  retryTimeMs: number;
+}
+
+export class WalkDownloader {
+  /** By walk id. `getDownloadProgress` combines an entry with the stored tours. */
+  readonly store = createStore<Partial<Record<string, WalkDownload>>>(() => ({}));
+
+  private readonly controllersByWalkId = new Map<string, AbortController>();
+  private readonly semaphore = new Semaphore(MAX_CONCURRENT_REQUESTS);
+
+  constructor(private readonly dependencies: Dependencies) {
+    dependencies.walkStore.store.subscribe(() => this.cancelDeletedWalks());
+  }
+
+  /** Requests only the stops that are missing or incomplete, so a retry is the same call. */
+  async downloadWalk(walkId: string): Promise<void> {
+    const walk = this.dependencies.walkStore.getWalk(walkId);
+    if (!walk || this.controllersByWalkId.has(walkId)) return;
+
+    const controller = new AbortController();
+    this.controllersByWalkId.set(walkId, controller);
+    this.store.setState({ [walkId]: { isActive: true, requestStatuses: {}, failure: null } });
+    const context = { walk, signal: controller.signal, retryTimeMs: 0 };
+    await Promise.all(this.getSightsToDownload(walk).map((sight) => this.downloadStop(context, sight)));
+    if (controller.signal.aborted) return;
+
+    this.controllersByWalkId.delete(walkId);
+    this.updateDownload(context, { isActive: false });
+  }
+
+  /** Aborts the requests in flight, and keeps the tours that have arrived. */
+  cancelDownload(walkId: string): void {
+    this.controllersByWalkId.get(walkId)?.abort();
+    this.controllersByWalkId.delete(walkId);
+    this.store.setState({ [walkId]: undefined });
+  }
+
+  private cancelDeletedWalks(): void {
+    for (const walkId of this.controllersByWalkId.keys()) {
+      if (!this.dependencies.walkStore.getWalk(walkId)) this.cancelDownload(walkId);
+    }
+  }
+
+  private getSightsToDownload(walk: Walk): Sight[] {
+    const tours = this.dependencies.tourStore.getTours();
+    return walk.stops
+      .map(({ sight }) => sight)
+      .filter((sight) => getStoredStatus(findStopTour(tours, walk, sight)) !== 'ready');
+  }
+
+  private async downloadStop(context: DownloadContext, sight: Sight): Promise<void> {
+    this.setRequestStatus(context, sight, 'queued');
+    await this.semaphore.acquire();
+    try {
+      if (this.isStopRemoved(context.walk.id, sight)) return;
+      const failure = await this.requestWithRetries(context, sight);
+      this.setRequestStatus(context, sight, failure ? 'failed' : undefined);
+      if (failure) this.updateDownload(context, { failure });
+    } catch (error) {
+      // Cancellation rejects the wait for the rate limit.
+      if (!context.signal.aborted) throw error;
+    } finally {
+      this.semaphore.release();
+    }
+  }
+
+  private async requestWithRetries(
+    context: DownloadContext,
+    sight: Sight,
+  ): Promise<GenerationFailure | null> {
+    const request = createStopRequest(context.walk, sight);
+    for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
+      // Another stop's response can postpone retryTimeMs during the wait.
+      while (context.retryTimeMs > Date.now()) {
+        const waitMs = context.retryTimeMs - Date.now();
+        if (waitMs > MAX_RATE_LIMIT_WAIT_MS) return 'busy';
+        this.setRequestStatus(context, sight, 'waiting');
+        await delay(waitMs, { signal: context.signal });
+      }
+
+      this.setRequestStatus(context, sight, 'downloading');
+      const result = await this.dependencies.tourDownloader.downloadTour(request, context.signal);
+      if (result.status !== 'failed') return null;
+      if (result.retryAfterMs === null) return result.failure;
+      context.retryTimeMs = Math.max(context.retryTimeMs, Date.now() + result.retryAfterMs);
+    }
+    return 'busy';
+  }
+
+  private isStopRemoved(walkId: string, sight: Sight): boolean {
+    const walk = this.dependencies.walkStore.getWalk(walkId);
+    return !walk || !findStop(walk, sight.id);
+  }
+
+  private setRequestStatus(context: DownloadContext, sight: Sight, status: RequestStatus | undefined): void {
+    const requestStatuses = this.store.getState()[context.walk.id]?.requestStatuses;
+    this.updateDownload(context, { requestStatuses: { ...requestStatuses, [sight.id]: status } });
+  }
+
+  /** Does nothing after cancellation, when the walk's entry can belong to a newer download. */
+  private updateDownload({ walk, signal }: DownloadContext, changes: Partial<WalkDownload>): void {
+    const download = this.store.getState()[walk.id];
+    if (download && !signal.aborted) this.store.setState({ [walk.id]: { ...download, ...changes } });
+  }
+}

@@ -1,0 +1,203 @@
+import type { Coordinates } from '@tour-guide/geo';
+import { createStore } from 'zustand/vanilla';
+import type { LocationFix } from '../../domain/location';
+import type { Sight } from '../../domain/sight';
+import { type Course, getCourse } from '../../domain/walk/course';
+import { detectArrival } from '../../domain/walk/detectArrival';
+import { findStopTour } from '../../domain/walk/stopTour';
+import {
+  findNextStop,
+  findStop,
+  getWalkStatus,
+  resetProgress,
+  setStopStatus,
+  type Walk,
+} from '../../domain/walk/walk';
+import type { SystemService } from '../../services/SystemService';
+import type { NarrationPlayer, PlayerState } from '../playback/NarrationPlayer';
+import type { TourStore } from '../tours/TourStore';
+import type { WalkStore } from './WalkStore';
+import type { WalkTexts } from './WalkTexts';
+import type { WalkTracker } from './WalkTracker';
+
+interface GuideState {
+  /** The running walk. */
+  walkId: string | null;
+  /** The stop that played last. It outlasts a completed walk, so that a user with no voice can read it. */
+  currentSight: Sight | null;
+  /** Stops that were reached while the player was busy, oldest first. They stay `pending` until they play. */
+  queuedSightIds: readonly string[];
+}
+
+const IDLE_STATE: GuideState = { walkId: null, currentSight: null, queuedSightIds: [] };
+
+interface Dependencies {
+  narrationPlayer: NarrationPlayer;
+  systemService: SystemService;
+  tourStore: TourStore;
+  walkStore: WalkStore;
+  walkTexts: WalkTexts;
+  walkTracker: WalkTracker;
+}
+
+/** Runs one walk at a time. Fixes and player events drive it, because Android suspends background timers. */
+export class WalkGuide {
+  readonly store = createStore(() => IDLE_STATE);
+
+  private isAnnouncementPending = false;
+
+  constructor(private readonly dependencies: Dependencies) {
+    dependencies.narrationPlayer.store.subscribe((state) => this.handlePlayerChange(state));
+    dependencies.walkStore.store.subscribe(() => this.handleWalksChange());
+  }
+
+  /** Resumes from the saved progress, or repeats a completed walk. Call it in the foreground. */
+  async startWalk(walkId: string): Promise<void> {
+    const { walkStore, walkTexts, walkTracker } = this.dependencies;
+    if (walkId === this.store.getState().walkId) return;
+    walkStore.updateWalk(walkId, (walk) =>
+      getWalkStatus(walk) === 'completed' ? resetProgress(walk) : walk,
+    );
+    const walk = walkStore.getWalk(walkId);
+    if (!walk) return;
+
+    this.store.setState({ ...IDLE_STATE, walkId });
+    this.announceNextStop(walk);
+    await walkTracker.startTracking({
+      notification: walkTexts.getNotification(),
+      onFix: (fix) => this.handleFix(fix),
+    });
+  }
+
+  /** Stops tracking and speech, and keeps the progress. */
+  endWalk(): void {
+    if (this.store.getState().walkId === null) return;
+    this.finishWalk();
+    this.store.setState(IDLE_STATE);
+    this.dependencies.narrationPlayer.stopPlayback();
+  }
+
+  /** Plays any stop of the running walk from its beginning, in place of the current track. */
+  playStop(sightId: string): void {
+    const { narrationPlayer, tourStore, walkTexts } = this.dependencies;
+    const walk = this.getRunningWalk();
+    const sight = walk && findStop(walk, sightId)?.sight;
+    if (!sight) return;
+
+    this.completeStop(walk, sightId, 'visited');
+    this.store.setState({ currentSight: sight });
+    const tour = findStopTour(tourStore.getTours(), walk, sight);
+    // Generating a missing tour on arrival would tell the server where the user is.
+    if (tour) narrationPlayer.playFromPosition(tour.id, 0);
+    else this.playAnnouncement(walk, walkTexts.formatMissingTour(walk.language, sight.name));
+  }
+
+  skipStop(sightId: string): void {
+    const walk = this.getRunningWalk();
+    if (!walk || findStop(walk, sightId)?.status !== 'pending') return;
+    this.completeStop(walk, sightId, 'skipped');
+    this.advanceWalk();
+    this.finishPausedWalk();
+  }
+
+  private getRunningWalk(): Walk | undefined {
+    const { walkId } = this.store.getState();
+    return walkId === null ? undefined : this.dependencies.walkStore.getWalk(walkId);
+  }
+
+  private completeStop({ id }: Walk, sightId: string, status: 'visited' | 'skipped'): void {
+    this.isAnnouncementPending = true;
+    this.dependencies.walkStore.updateWalk(id, (walk) => setStopStatus(walk, sightId, status));
+  }
+
+  private handleFix(fix: LocationFix): void {
+    const walk = this.getRunningWalk();
+    if (!walk) return;
+    const { queuedSightIds } = this.store.getState();
+    const targets = walk.stops.map(({ sight, status }) => ({
+      sight,
+      outline: findStopTour(this.dependencies.tourStore.getTours(), walk, sight)?.outline ?? null,
+      isReached: status !== 'pending' || queuedSightIds.includes(sight.id),
+    }));
+    const reachedSight = detectArrival(fix, targets);
+    if (!reachedSight) return;
+
+    this.dependencies.systemService.vibrateDevice();
+    this.store.setState({ queuedSightIds: [...queuedSightIds, reachedSight.id] });
+    this.advanceWalk();
+  }
+
+  private handlePlayerChange({ status }: PlayerState): void {
+    if (status === 'ended' || status === 'idle') this.advanceWalk();
+    else this.finishPausedWalk();
+  }
+
+  private handleWalksChange(): void {
+    const walk = this.getRunningWalk();
+    if (!walk) {
+      this.endWalk();
+      return;
+    }
+    this.store.setState(({ queuedSightIds }) => ({
+      queuedSightIds: queuedSightIds.filter((sightId) => findStop(walk, sightId)?.status === 'pending'),
+    }));
+  }
+
+  /** Plays the next queued stop or else the pending announcement, unless the player is busy. */
+  private advanceWalk(): void {
+    const walk = this.getRunningWalk();
+    if (!walk || isPlayerBusy(this.dependencies.narrationPlayer.store.getState())) return;
+
+    const queuedSightId = this.store.getState().queuedSightIds.at(0);
+    if (queuedSightId) this.playStop(queuedSightId);
+    else if (this.isAnnouncementPending) this.announceNextStop(walk);
+  }
+
+  private announceNextStop(walk: Walk): void {
+    const { walkTexts } = this.dependencies;
+    this.isAnnouncementPending = false;
+    const sight = findNextStop(walk, [])?.sight;
+    if (sight) {
+      this.playAnnouncement(
+        walk,
+        walkTexts.formatNextStop(walk.language, sight.name, this.getCourseTo(sight)),
+      );
+      return;
+    }
+    const courseToStart = walk.isRoundTrip ? this.getCourseTo(walk.start) : null;
+    this.playAnnouncement(walk, walkTexts.formatWalkEnd(walk.language, courseToStart));
+    this.finishWalk();
+  }
+
+  /** The last narration may never be resumed, and tracking must not wait for it. */
+  private finishPausedWalk(): void {
+    const walk = this.getRunningWalk();
+    const isPaused = this.dependencies.narrationPlayer.store.getState().status === 'paused';
+    if (walk && isPaused && getWalkStatus(walk) === 'completed') this.finishWalk();
+  }
+
+  private finishWalk(): void {
+    this.store.setState({ walkId: null });
+    void this.dependencies.walkTracker.stopTracking();
+  }
+
+  private getCourseTo(destination: Coordinates): Course | null {
+    const origin =
+      this.dependencies.walkTracker.store.getState().position ?? this.store.getState().currentSight;
+    return origin && getCourse(origin, destination);
+  }
+
+  private playAnnouncement({ language }: Walk, text: string): void {
+    const { narrationPlayer, walkTexts } = this.dependencies;
+    narrationPlayer.playAnnouncement({ title: walkTexts.getNotification().title, text, language });
+  }
+}
+
+/**
+ * A playing announcement can be replaced. A pause counts as busy unless the speech engine caused it,
+ * because it can mean a call or unplugged headphones.
+ */
+function isPlayerBusy({ status, tourId, hasSpeechError }: PlayerState): boolean {
+  if (status === 'paused') return !hasSpeechError;
+  return status === 'playing' && tourId !== null;
+}

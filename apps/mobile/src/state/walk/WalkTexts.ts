@@ -1,0 +1,15 @@
+import type { Language } from '@tour-guide/contracts';
+import type { Course } from '../../domain/walk/course';
+import type { TrackingOptions } from '../../services/LocationService';
+
+/** The translated texts of a running walk. The `format` functions return complete sentences for speech. */
+export interface WalkTexts {
+  /** In the app's language. Its title is also on the lock screen during an announcement. */
+  getNotification: () => TrackingOptions['notification'];
+  /** `course` is null while the user's position is unknown. */
+  formatNextStop: (language: Language, sightName: string, course: Course | null) => string;
+  /** For an arrival at a stop whose tour is not downloaded. */
+  formatMissingTour: (language: Language, sightName: string) => string;
+  /** `courseToStart` is null for a one-way walk, and while the user's position is unknown. */
+  formatWalkEnd: (language: Language, courseToStart: Course | null) => string;
+}

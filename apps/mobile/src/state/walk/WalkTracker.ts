@@ -1,0 +1,95 @@
+import type { Coordinates } from '@tour-guide/geo';
+import { Mutex } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+import { isPermissionGranted, type LocationFix } from '../../domain/location';
+import { isAccurateFix } from '../../domain/walk/detectArrival';
+import type { LocationService, TrackingMode, TrackingOptions } from '../../services/LocationService';
+import type { LocationStore } from '../LocationStore';
+
+/**
+ * Why arrivals are not detected, so that the user steps through the walk by hand.
+ * `disabled`: location services are off. `unavailable`: the platform failed to start updates.
+ */
+export type ManualReason = 'denied' | 'approximate' | 'disabled' | 'unavailable';
+
+export type TrackerStatus = 'stopped' | 'starting' | TrackingMode | ManualReason;
+
+interface TrackerState {
+  status: TrackerStatus;
+  /** The latest accurate fix. It is never stored or sent. */
+  position: Coordinates | null;
+}
+
+interface Dependencies {
+  locationService: LocationService;
+  locationStore: LocationStore;
+}
+
+/** Runs the location updates of a walk. */
+export class WalkTracker {
+  readonly store = createStore<TrackerState>(() => ({ status: 'stopped', position: null }));
+
+  /** Orders the platform calls, so that a stop cannot overtake a start that is still pending. */
+  private readonly mutex = new Mutex();
+  /** Null while no walk is running. */
+  private options: TrackingOptions | null = null;
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Shows the permission prompt, if permission is missing and the platform still offers it. */
+  async startTracking(options: TrackingOptions): Promise<void> {
+    const { locationService, locationStore } = this.dependencies;
+    this.options = options;
+    this.store.setState({ status: 'starting', position: null });
+    if (!isPermissionGranted(await locationService.getPermission())) await locationStore.requestPermission();
+    await this.refreshTracking();
+  }
+
+  stopTracking(): Promise<void> {
+    this.options = null;
+    this.store.setState({ status: 'stopped', position: null });
+    return this.refreshTracking();
+  }
+
+  /** Applies changes made in system settings. Call it when the app returns to the foreground. */
+  async refreshTracking(): Promise<void> {
+    await this.mutex.acquire();
+    const { options } = this;
+    // Native location errors have no common type.
+    const status = await this.applyOptions(options).catch((): TrackerStatus => 'unavailable');
+    if (this.options === options) this.store.setState({ status });
+    this.mutex.release();
+  }
+
+  private async applyOptions(options: TrackingOptions | null): Promise<TrackerStatus> {
+    const { locationService } = this.dependencies;
+    const manualReason = options && (await this.findManualReason());
+    if (!options || manualReason) {
+      this.store.setState({ position: null });
+      await locationService.stopTracking();
+      return manualReason ?? 'stopped';
+    }
+
+    const { status } = this.store.getState();
+    if (status === 'background' || status === 'foreground') return status;
+
+    await locationService.stopTracking();
+    return locationService.startTracking({ ...options, onFix: (fix) => this.handleFix(fix) });
+  }
+
+  private async findManualReason(): Promise<ManualReason | null> {
+    const { locationService } = this.dependencies;
+    // With location services off, iOS also reports the permission as denied.
+    if (!(await locationService.isEnabled())) return 'disabled';
+
+    const permission = await locationService.getPermission();
+    if (permission === 'precise') return null;
+    return permission === 'approximate' ? 'approximate' : 'denied';
+  }
+
+  private handleFix(fix: LocationFix): void {
+    if (!this.options) return;
+    if (isAccurateFix(fix)) this.store.setState({ position: fix });
+    this.options.onFix(fix);
+  }
+}
