@@ -1,0 +1,5 @@
+export * from './localizeNames';
+export * from './nearby';
+export * from './places';
+export * from './records';
+export * from './searchBundledRecords';
