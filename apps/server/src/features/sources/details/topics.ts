@@ -1,0 +1,92 @@
+import type { Category } from '@tour-guide/contracts';
+import { getDistanceMeters } from '@tour-guide/geo';
+import { compact } from 'es-toolkit';
+import type { WikimediaReference } from '../../places/catalogTypes';
+import type { SightRecord } from '../../places/PlaceSource';
+import { classifyEntity } from '../wikimedia/classifyEntity';
+import { findLocalEdition } from '../wikimedia/editions';
+import { type Entity, getCoordinates, hasClaim } from '../wikimedia/Entity';
+import type { Wikimedia } from '../wikimedia/Wikimedia';
+import type { Article } from '../wikimedia/WikipediaApi';
+
+/** A title is easily a namesake's, so its article must be close. */
+const TITLE_TOLERANCE_METERS = 2_000;
+/** For a Wikidata id, and for sights so extensive that two sources can mark distant points of them. */
+const WIDE_TOLERANCE_METERS = 25_000;
+const EXTENSIVE_CATEGORIES: Category[] = ['park', 'nature', 'ruins', 'bridge', 'settlement'];
+/** A sight of these categories can be a whole district or village. */
+const DISTRICT_CATEGORIES: Category[] = ['settlement', 'landmark', 'square', 'market', 'nature', 'other'];
+
+/** What Wikimedia has about one thing. `article` is set when the thing was found by its title. */
+export interface Topic {
+  entity: Entity | null;
+  article: Article | null;
+}
+
+export interface Topics {
+  sight: Topic | null;
+  /** What the sight commemorates or exhibits. */
+  subject: Topic | null;
+  localEdition: string;
+}
+
+async function loadTopic(
+  { wikipedia, wikidata }: Wikimedia,
+  reference: WikimediaReference | null,
+): Promise<Topic | null> {
+  const entity = reference?.wikidataId ? await wikidata.findEntity(reference.wikidataId) : null;
+  if (entity) return { entity, article: null };
+
+  const article = reference?.article ? await wikipedia.findArticle(reference.article) : null;
+  if (!article) return null;
+  return { entity: article.wikidataId ? await wikidata.findEntity(article.wikidataId) : null, article };
+}
+
+/** True for a person, an event, and a class of things such as an aircraft type. */
+function isSubjectEntity(entity: Entity): boolean {
+  const kind = classifyEntity(entity);
+  const isClass = hasClaim(entity, 'subclassOf') && !hasClaim(entity, 'coordinates');
+  return kind === 'person' || kind === 'event' || isClass;
+}
+
+function isAboutSight({ entity, article }: Topic, record: SightRecord): boolean {
+  const isAboutSettlement = entity !== null && classifyEntity(entity) === 'settlement';
+  if (isAboutSettlement && !DISTRICT_CATEGORIES.includes(record.category)) return false;
+
+  const isFoundById = article === null;
+  const points = compact([article?.coordinates, entity && getCoordinates(entity)]);
+  if (points.length === 0) return isFoundById;
+
+  const hasWideTolerance = isFoundById || EXTENSIVE_CATEGORIES.includes(record.category);
+  const toleranceMeters = hasWideTolerance ? WIDE_TOLERANCE_METERS : TITLE_TOLERANCE_METERS;
+  return points.some((point) => getDistanceMeters(point, record) <= toleranceMeters);
+}
+
+/** Follows the record's Wikidata ids and article titles, and drops a link that leads to another place. */
+export async function findRecordTopics(wikimedia: Wikimedia, record: SightRecord): Promise<Topics> {
+  const [topic, subject] = await Promise.all([
+    loadTopic(wikimedia, record),
+    loadTopic(wikimedia, record.subject),
+  ]);
+  // A map tag names the region's language, such as Catalan; the bundled sights always name English.
+  const taggedEdition = record.article?.language ?? 'en';
+  const localEdition = taggedEdition === 'en' ? findLocalEdition(record) : taggedEdition;
+
+  // Mappers often link a statue to its person as if that were the statue's own article.
+  if (topic?.entity && isSubjectEntity(topic.entity))
+    return { sight: null, subject: subject ?? topic, localEdition };
+  return { sight: topic && isAboutSight(topic, record) ? topic : null, subject, localEdition };
+}
+
+/** Returns null when the item does not exist or is not a place. */
+export async function findItemTopics({ wikidata }: Wikimedia, wikidataId: string): Promise<Topics | null> {
+  const entity = await wikidata.findEntity(wikidataId);
+  if (!entity) return null;
+  const point = getCoordinates(entity);
+  if (!point && isSubjectEntity(entity)) return null;
+  return {
+    sight: { entity, article: null },
+    subject: null,
+    localEdition: point ? findLocalEdition(point) : 'en',
+  };
+}

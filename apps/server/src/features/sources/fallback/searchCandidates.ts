@@ -1,0 +1,65 @@
+import { iso1A2Code } from '@rapideditor/country-coder';
+import type { Language, SearchRequest } from '@tour-guide/contracts';
+import { type Coordinates, normalizeName } from '@tour-guide/geo';
+import { compact, uniq, zip } from 'es-toolkit';
+import type { PlaceCandidate } from '../../places/PlaceSource';
+import { getUnlistedClassIds } from '../wikimedia/classifyEntity';
+import { findLocalEdition } from '../wikimedia/editions';
+import { type Entity, getItemIds } from '../wikimedia/Entity';
+import { findReadableLabel } from '../wikimedia/labels';
+import type { Wikimedia } from '../wikimedia/Wikimedia';
+import type { Page } from '../wikimedia/WikipediaApi';
+import { buildCandidate } from './buildCandidate';
+import { loadPageEntities } from './loadPageEntities';
+
+const MAX_EDITION_COUNT = 2;
+const MAX_PAGES_PER_EDITION = 10;
+
+function selectEditions({ language, locationBias }: SearchRequest): string[] {
+  const editions = compact([language, locationBias && findLocalEdition(locationBias), 'en']);
+  return uniq(editions).slice(0, MAX_EDITION_COUNT);
+}
+
+/**
+ * Drops pages that only mention the query. The first result is exempt, because it can be the match for
+ * another name of the place or for a corrected spelling.
+ */
+function selectMatchingPages(pages: Page[], query: string): Page[] {
+  const words = normalizeName(query).split(' ');
+  return pages
+    .filter(({ title }, index) => index === 0 || words.some((word) => normalizeName(title).includes(word)))
+    .slice(0, MAX_PAGES_PER_EDITION);
+}
+
+function getAreaIds(entity: Entity): string[] {
+  return getItemIds(entity, 'administrativeArea').slice(0, 1);
+}
+
+function findCountryName({ lat, lng }: Coordinates, language: Language): string | undefined {
+  const countryCode = iso1A2Code([lng, lat]);
+  return countryCode ? new Intl.DisplayNames(language, { type: 'region' }).of(countryCode) : undefined;
+}
+
+/** Returns the sights and settlements that match the query, best first, each with its area and country. */
+export async function searchCandidates(
+  { wikipedia, wikidata }: Wikimedia,
+  request: SearchRequest,
+): Promise<PlaceCandidate[]> {
+  const { query, language } = request;
+  const results = await Promise.all(
+    selectEditions(request).map((edition) => wikipedia.searchPages(edition, query)),
+  );
+  const interleavedPages = compact(zip(...results.map((pages) => selectMatchingPages(pages, query))).flat());
+  const pageEntities = await loadPageEntities(wikidata, interleavedPages);
+  const labels = await wikidata.findLabels(
+    pageEntities.flatMap(({ entity }) => [...getUnlistedClassIds(entity), ...getAreaIds(entity)]),
+  );
+
+  return pageEntities.flatMap(({ page, entity }) => {
+    const candidate = buildCandidate(page, entity, labels);
+    if (!candidate) return [];
+    const areaNames = getAreaIds(entity).map((id) => findReadableLabel(labels.get(id), language));
+    const addressParts = uniq(compact([...areaNames, findCountryName(candidate, language)]));
+    return [{ ...candidate, address: addressParts.join(', ') || null }];
+  });
+}
