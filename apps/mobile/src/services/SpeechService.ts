@@ -14,7 +14,7 @@ export interface Utterance {
 export interface SpeechService {
   /** Whether an offline voice is installed. A `false` result is never cached. */
   hasVoice: (language: Language) => Promise<boolean>;
-  /** Queues behind an utterance in progress; call `stop()` first to replace it. */
+  /** Requires that `hasVoice` resolved to true since the last error, and that no utterance is in progress. */
   speak: (utterance: Utterance) => void;
   stop: () => void;
 }

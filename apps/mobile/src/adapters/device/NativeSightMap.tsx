@@ -1,0 +1,104 @@
+import { type Coordinates, wrapLongitude } from '@tour-guide/geo';
+import { sortBy } from 'es-toolkit';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
+import MapView, { type LatLng, type MapStyleElement, Marker, Polyline, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { MapRegion } from '../../domain/mapRegion';
+import type { SightMapProps } from '../../services/SightMap';
+
+const ANIMATION_DURATION_MS = 400;
+/** Apple Maps also reports a marker press as a map press, once it has ruled out a double tap. */
+const DUPLICATE_PRESS_INTERVAL_MS = 600;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const PATH_WIDTH = 3;
+/** Android measures dashes in pixels, and iOS in points. */
+const DASH_LENGTH = Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(8) : 8;
+
+/** Google Maps ignores `showsPointsOfInterests`. */
+const GOOGLE_MAP_STYLE: MapStyleElement[] = [
+  { featureType: 'poi', elementType: 'labels', stylers: [{ visibility: 'off' }] },
+];
+
+export function NativeSightMap({
+  targetRegion,
+  markers,
+  path,
+  showsUserLocation,
+  onRegionChange,
+  onBackgroundPress,
+}: SightMapProps): ReactElement {
+  const mapRef = useRef<MapView>(null);
+  const markerPressTimeRef = useRef(-Infinity);
+  const [initialRegion] = useState(() => toNativeRegion(targetRegion));
+  const [isReady, setIsReady] = useState(false);
+  const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+
+  useEffect(() => {
+    // The native map drops animateToRegion until it is ready.
+    if (isReady) mapRef.current?.animateToRegion(toNativeRegion(targetRegion), durationMs);
+  }, [isReady, targetRegion, durationMs]);
+
+  return (
+    <MapView
+      ref={mapRef}
+      testID="sight-map"
+      style={StyleSheet.absoluteFill}
+      initialRegion={initialRegion}
+      showsUserLocation={showsUserLocation}
+      showsMyLocationButton={false}
+      showsPointsOfInterests={false}
+      customMapStyle={GOOGLE_MAP_STYLE}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      // A MapRegion describes only a flat map with north at the top.
+      pitchEnabled={false}
+      rotateEnabled={false}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={(region) => onRegionChange?.(toMapRegion(region))}
+      onPress={({ timeStamp }) => {
+        if (timeStamp - markerPressTimeRef.current > DUPLICATE_PRESS_INTERVAL_MS) onBackgroundPress?.();
+      }}
+    >
+      {/* Reordering children makes the native map remove and add them again. */}
+      {sortBy(markers, ['key']).map((marker) => (
+        <Marker
+          key={marker.key}
+          coordinate={toLatLng(marker)}
+          anchor={CENTER_ANCHOR}
+          zIndex={marker.zIndex}
+          accessibilityLabel={marker.accessibilityLabel}
+          onPress={({ timeStamp }) => {
+            markerPressTimeRef.current = timeStamp;
+            marker.onPress();
+          }}
+        >
+          {marker.icon}
+        </Marker>
+      ))}
+      {path && (
+        <Polyline
+          coordinates={path.points.map(toLatLng)}
+          strokeColor={path.color}
+          strokeWidth={PATH_WIDTH}
+          lineCap="butt"
+          lineDashPattern={[DASH_LENGTH, DASH_LENGTH]}
+        />
+      )}
+    </MapView>
+  );
+}
+
+function toLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+function toNativeRegion(region: MapRegion): Region {
+  return { ...toLatLng(region), latitudeDelta: region.latDelta, longitudeDelta: region.lngDelta };
+}
+
+function toMapRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): MapRegion {
+  // Android subtracts the west edge from the east edge, which is negative across the antimeridian.
+  const lngDelta = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
+  return { lat: latitude, lng: wrapLongitude(longitude), latDelta: latitudeDelta, lngDelta };
+}

@@ -1,0 +1,61 @@
+import {
+  generateResponseSchema,
+  placeDetailsSchema,
+  placesResponseSchema,
+  reverseResponseSchema,
+} from '@tour-guide/contracts';
+import type { ZodType } from 'zod';
+import { PLACES_TIMEOUT_MS } from '../../services/PlacesService';
+import type { Services } from '../../services/Services';
+import { postJson } from './postJson';
+import { readImage, readJson } from './responseReaders';
+
+export type HttpServices = Pick<Services, 'addressService' | 'narrationService' | 'placesService'>;
+
+export function createHttpServices(apiUrl: string): HttpServices {
+  const baseUrl = apiUrl.trim().replace(/\/$/, '');
+
+  function postQuery<Result>(
+    path: string,
+    body: object,
+    schema: ZodType<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result> {
+    return postJson(`${baseUrl}${path}`, {
+      body,
+      signal,
+      timeoutMs: PLACES_TIMEOUT_MS,
+      readResponse: (response) => readJson(response, schema),
+    });
+  }
+
+  return {
+    addressService: {
+      async reverse(request, signal) {
+        const { address } = await postQuery('/addresses/reverse', request, reverseResponseSchema, signal);
+        return address;
+      },
+    },
+    narrationService: {
+      generate: (prompt, { signal, isPrefetch } = {}) =>
+        postJson(`${baseUrl}/generate`, {
+          body: prompt,
+          headers: isPrefetch ? { Purpose: 'prefetch' } : {},
+          signal,
+          readResponse: (response) => readJson(response, generateResponseSchema),
+        }),
+    },
+    placesService: {
+      nearby: (request, signal) => postQuery('/places/nearby', request, placesResponseSchema, signal),
+      search: (request, signal) => postQuery('/places/search', request, placesResponseSchema, signal),
+      getDetails: (request, signal) => postQuery('/places/details', request, placeDetailsSchema, signal),
+      getPhoto: (sightId, signal) =>
+        postJson(`${baseUrl}/places/photo`, {
+          body: { id: sightId },
+          signal,
+          timeoutMs: PLACES_TIMEOUT_MS,
+          readResponse: readImage,
+        }),
+    },
+  };
+}
