@@ -10,7 +10,9 @@ const NON_TAG_ANGLE_BRACKET = /<(?!\/?[a-z][a-z\d_]*(?:\s*\/?>|\s+[a-z-]+=)|http
 
 const HTML_LINE_BREAK = /<br\s*\/?>|<\/(?:p|li|div|h\d)>/g;
 const LIST_BULLET = /^[ \t]*[-*+•][ \t]+/gm;
-const CITATION_OR_UNPAIRED_EMPHASIS = / ?\[\d{1,2}\]|\*{2,}/g;
+const CITATION = / ?\[\d{1,2}\]/g;
+/** Markers that remove-markdown could not pair. It spares "(* 1781)" and "Besucher*innen". */
+const UNPAIRED_EMPHASIS = /\*{2,}|(?<!\S)[*_]+(?=\S)|(?<=[^\s(])[*_]+(?![\p{L}\p{N}])/gu;
 
 /** Removes Markdown and HTML, which a voice would read aloud, and puts one blank line between paragraphs. */
 export function convertToPlainText(markup: string): string {
@@ -23,7 +25,8 @@ export function convertToPlainText(markup: string): string {
   // stripListLeaders would also delete the ordinal from a paragraph that starts with "3. Mai 1945".
   const text = removeMarkdown(maskedMarkup, { stripListLeaders: false, useImgAltText: false })
     .replace(LIST_BULLET, '')
-    .replace(CITATION_OR_UNPAIRED_EMPHASIS, '')
+    .replace(CITATION, '')
+    .replace(UNPAIRED_EMPHASIS, '')
     .replaceAll(TILDE_PLACEHOLDER, '~')
     .replaceAll(ANGLE_BRACKET_PLACEHOLDER, '<');
 

@@ -1,5 +1,5 @@
 import type { Language } from '@tour-guide/contracts';
-import { splitSentences } from './sentences';
+import { type Sentence, splitSentences } from './sentences';
 import type { SpeechRate } from './settings';
 
 const SKIP_BACK_SECONDS = 15;
@@ -9,11 +9,7 @@ const LATIN_CHARACTERS_PER_SECOND = 15;
 const CJK_CHARACTERS_PER_SECOND: Partial<Record<Language, number>> = { zh: 4.5, ja: 6.5, ko: 7 };
 
 /** Returns the sentence at `positionChar` and those after it. Empty when the position is the end of `text`. */
-export function getRemainingSentences(
-  text: string,
-  language: Language,
-  positionChar: number,
-): ReturnType<typeof splitSentences> {
+export function getRemainingSentences(text: string, language: Language, positionChar: number): Sentence[] {
   return splitSentences(text, language).filter(
     (sentence) => sentence.startIndex + sentence.text.length > positionChar,
   );

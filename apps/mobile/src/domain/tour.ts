@@ -1,7 +1,7 @@
 import {
   factSchema,
   languageSchema,
-  outlineSchema,
+  type Outline,
   photoCreditSchema,
   type PlaceDetails,
   sourceSchema,
@@ -11,6 +11,13 @@ import { failFollowUp, followUpSchema } from './followUp';
 import { type GenerationFailure, generationFailureSchema } from './generationFailure';
 import { NARRATION_LENGTHS, type Settings } from './settings';
 import { type Sight, sightSchema } from './sight';
+
+/** Replaces the contract's `outlineSchema`, whose zod tuples would take most of the time to load tours. */
+function isOutline(value: unknown): boolean {
+  const isPoint = (point: unknown): boolean =>
+    Array.isArray(point) && point.length === 2 && point.every(Number.isFinite);
+  return Array.isArray(value) && value.every(isPoint);
+}
 
 export const tourSchema = z.object({
   id: z.string(),
@@ -25,7 +32,7 @@ export const tourSchema = z.object({
   detailsStatus: z.enum(['complete', 'partial', 'missing']),
   facts: z.array(factSchema),
   sources: z.array(sourceSchema),
-  outline: outlineSchema.nullable(),
+  outline: z.custom<Outline>(isOutline).nullable(),
   photoCredit: photoCreditSchema.nullable(),
   /** Null until the photo is saved, which happens after the tour is ready. */
   photoFileName: z.string().nullable(),

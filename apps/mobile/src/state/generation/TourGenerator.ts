@@ -6,7 +6,7 @@ import {
   createTourRequest,
   failTour,
   findReusableTour,
-  findTour,
+  isSameRequest,
   restartTour,
   type Tour,
   type TourContent,
@@ -60,9 +60,8 @@ export class TourGenerator {
   /** "Tell it again": generates a narration although a ready tour exists, and keeps that tour. */
   regenerateTour(request: TourRequest): ListenResult {
     const { networkService, systemService, tourStore } = this.dependencies;
-    const tours = tourStore.getTours();
-    const unfinishedTour = findTour(tours, request, 'generating') ?? findTour(tours, request, 'failed');
-    if (unfinishedTour) return this.retryTour(unfinishedTour.id);
+    const latestTour = tourStore.getTours().find((tour) => isSameRequest(tour, request));
+    if (latestTour && latestTour.status !== 'ready') return this.retryTour(latestTour.id);
     if (!networkService.isOnline()) return { status: 'offline' };
 
     const tour = createTour(systemService.createUuid(), request);

@@ -1,0 +1,117 @@
+import { createSampleSight } from '../../../dev/fixtures/sights';
+import { createReadyTour } from '../../../dev/fixtures/tours';
+import { finishSpeech, startPlayback } from '../../support/startPlayback';
+import { flushPromises, startTourRuntime } from '../../support/startTourRuntime';
+
+jest.useFakeTimers();
+
+const FOUNTAIN = createSampleSight({ id: 'osm:n2', name: 'Trevi Fountain' });
+
+describe('narrations', () => {
+  test('"Listen" on a reusable tour plays it', async () => {
+    const { speechService, tourGenerator } = await startTourRuntime({ tours: [createReadyTour()] });
+
+    tourGenerator.listenToSight(createSampleSight());
+    await flushPromises();
+
+    expect(speechService.getCurrentText()).toBe('This is sample text.');
+  });
+
+  test.each([1_000, 9_000])(
+    'only the tour requested last plays when an earlier one takes %i ms',
+    async (delayMs) => {
+      const { audioSessionService, narrationService, speechService, tourGenerator } =
+        await startTourRuntime();
+      narrationService.setBehavior({ delayMs });
+      tourGenerator.listenToSight(createSampleSight());
+      await flushPromises();
+
+      narrationService.setBehavior({ delayMs: 5_000 });
+      tourGenerator.listenToSight(FOUNTAIN);
+      await jest.advanceTimersByTimeAsync(10_000);
+
+      expect(audioSessionService.getTitle()).toBe('Trevi Fountain');
+      expect(speechService.utterances).toHaveLength(1);
+    },
+  );
+
+  test('a tour that becomes ready does not interrupt one that the user played since', async () => {
+    const { narrationPlayer, tourGenerator } = await startTourRuntime({ tours: [createReadyTour()] });
+    tourGenerator.listenToSight(FOUNTAIN);
+
+    narrationPlayer.playTour('tour-1');
+    await flushPromises();
+
+    expect(narrationPlayer.store.getState()).toMatchObject({ status: 'playing', tourId: 'tour-1' });
+  });
+});
+
+describe('an answer arrives while the story plays', () => {
+  async function receiveAnswerDuringSecondSentence() {
+    const runtime = await startPlayback();
+    runtime.speechService.finishUtterance();
+    runtime.followUpGenerator.askQuestion('tour-1', 'Why?');
+    await flushPromises();
+    return runtime;
+  }
+
+  test('the answer is read instead of the story', async () => {
+    const { speechService } = await receiveAnswerDuringSecondSentence();
+
+    expect(speechService.queue).toMatchObject([{ text: 'This is a sample answer.' }]);
+  });
+
+  test('the story stays paused after the answer', async () => {
+    const { narrationPlayer, speechService } = await receiveAnswerDuringSecondSentence();
+
+    finishSpeech(speechService);
+
+    expect(narrationPlayer.store.getState()).toMatchObject({
+      status: 'paused',
+      tourId: 'tour-1',
+      followUpId: null,
+    });
+  });
+
+  test('the story keeps its position', async () => {
+    const { narrationPlayer, speechService } = await receiveAnswerDuringSecondSentence();
+    finishSpeech(speechService);
+
+    narrationPlayer.resumePlayback();
+    await flushPromises();
+
+    expect(speechService.getCurrentText()).toBe('Look up at the dome.');
+  });
+
+  test('an answer that a call interrupts continues after the call', async () => {
+    const { audioSessionService, speechService } = await receiveAnswerDuringSecondSentence();
+    speechService.finishUtterance();
+
+    audioSessionService.emitPause();
+    audioSessionService.emitPlay();
+    await flushPromises();
+
+    expect(speechService.getCurrentText()).toBe('A real one replies to your question.');
+  });
+});
+
+test("an answer does not interrupt another tour's narration", async () => {
+  const { followUpGenerator, speechService, tourStore } = await startPlayback();
+  tourStore.addTour(createReadyTour({ id: 'tour-2' }));
+
+  followUpGenerator.askQuestion('tour-2', 'Why?');
+  await flushPromises();
+
+  expect(speechService.queue).toMatchObject([{ text: 'This is sample text.' }]);
+});
+
+test('the player is idle after an answer about a finished narration', async () => {
+  const { followUpGenerator, narrationPlayer, speechService } = await startPlayback();
+  finishSpeech(speechService);
+  followUpGenerator.askQuestion('tour-1', 'Why?');
+  await flushPromises();
+
+  finishSpeech(speechService);
+
+  expect(narrationPlayer.store.getState().status).toBe('idle');
+});

@@ -1,0 +1,66 @@
+import { delay } from 'es-toolkit';
+import { createReadyTour } from '../../../dev/fixtures/tours';
+import { startPlayback } from '../../support/startPlayback';
+import { flushPromises, startTourRuntime } from '../../support/startTourRuntime';
+
+jest.useFakeTimers();
+
+async function playWithoutVoice() {
+  const runtime = await startTourRuntime({ tours: [createReadyTour()] });
+  runtime.speechService.setVoiceLanguages([]);
+  runtime.narrationPlayer.playTour('tour-1');
+  await flushPromises();
+  return runtime;
+}
+
+test('a missing voice gives reading mode, with no speech or audio session', async () => {
+  const { audioSessionService, speechService, voiceStore } = await playWithoutVoice();
+
+  expect(voiceStore.store.getState()).toEqual({ en: false });
+  expect(speechService.utterances).toEqual([]);
+  expect(audioSessionService.getStatus()).toBe('inactive');
+});
+
+test('installing the voice ends reading mode at the next play', async () => {
+  const { narrationPlayer, speechService, voiceStore } = await playWithoutVoice();
+  speechService.setVoiceLanguages(['en']);
+
+  narrationPlayer.playTour('tour-1');
+  await flushPromises();
+
+  expect(voiceStore.store.getState()).toEqual({ en: true });
+});
+
+test('the voice list is empty at launch and full a second later: speech works, with no reading mode', async () => {
+  const { narrationPlayer, speechService, voiceStore } = await startTourRuntime({
+    tours: [createReadyTour()],
+  });
+  jest.spyOn(speechService, 'hasVoice').mockImplementation(() => delay(1_000).then(() => true));
+  narrationPlayer.playTour('tour-1');
+
+  await jest.advanceTimersByTimeAsync(999);
+  expect(voiceStore.store.getState()).toEqual({});
+
+  await jest.advanceTimersByTimeAsync(1);
+  expect(speechService.getCurrentText()).toBe('This is sample text.');
+});
+
+test('an engine error pauses playback and is reported', async () => {
+  const { narrationPlayer, speechService } = await startPlayback();
+
+  speechService.failUtterance();
+
+  expect(narrationPlayer.store.getState()).toMatchObject({ status: 'paused', hasSpeechError: true });
+});
+
+test('play after an engine error repeats the sentence and clears the error', async () => {
+  const { narrationPlayer, speechService } = await startPlayback();
+  speechService.finishUtterance();
+  speechService.failUtterance();
+
+  narrationPlayer.playTour('tour-1');
+  await flushPromises();
+
+  expect(speechService.getCurrentText()).toBe('Look up at the dome.');
+  expect(narrationPlayer.store.getState().hasSpeechError).toBe(false);
+});

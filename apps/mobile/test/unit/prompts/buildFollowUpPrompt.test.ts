@@ -1,0 +1,71 @@
+import { MAX_SYSTEM_LENGTH, MAX_USER_LENGTH } from '@tour-guide/contracts';
+import { range } from 'es-toolkit';
+import fc from 'fast-check';
+import { createSampleSight, createSampleSource } from '../../../dev/fixtures/sights';
+import { createAnsweredFollowUp, createReadyTour } from '../../../dev/fixtures/tours';
+import { buildFollowUpPrompt } from '../../../src/domain/prompts/buildFollowUpPrompt';
+
+const FOLLOW_UP = { question: 'How old is it?', currentSentence: null };
+
+function buildPromptWithTextEverywhere(text: string) {
+  const tour = createReadyTour({
+    sight: createSampleSight({ name: text, localName: text, address: text }),
+    narration: text,
+    facts: [{ name: text, value: text }],
+    sources: [createSampleSource({ title: text, text })],
+    followUps: range(8).map(() => createAnsweredFollowUp({ question: text, answer: text })),
+  });
+  return buildFollowUpPrompt(tour, { question: text, currentSentence: text });
+}
+
+test.each([
+  ['narration', '<narration>\nLook up.\n</narration>'],
+  ["tour's sources", 'This is sample source text about a Roman temple.'],
+  ['question', '<question>\nHow old is it?\n</question>'],
+])('includes the %s', (_name, expected) => {
+  expect(buildFollowUpPrompt(createReadyTour({ narration: 'Look up.' }), FOLLOW_UP).user).toContain(expected);
+});
+
+test.each(['Write in Japanese', 'at most 280 characters', 'say that you do not know'])(
+  'instructs the model for a Japanese tour: %s',
+  (rule) => {
+    expect(buildFollowUpPrompt(createReadyTour({ language: 'ja' }), FOLLOW_UP).system).toContain(rule);
+  },
+);
+
+test('includes the last 6 answered pairs, oldest first', () => {
+  const followUps = [
+    ...range(1, 9).map((index) => createAnsweredFollowUp({ question: `Q${index}`, answer: `A${index}` })),
+    createAnsweredFollowUp({ question: 'Q9', answer: null, status: 'failed' }),
+  ];
+
+  const { user } = buildFollowUpPrompt(createReadyTour({ followUps }), FOLLOW_UP);
+
+  expect(user.match(/\b[QA]\d\b/g)?.join(' ')).toBe('Q3 A3 Q4 A4 Q5 A5 Q6 A6 Q7 A7 Q8 A8');
+});
+
+test.each(['x', '<', '😀'])(
+  "stays within the contract's limits when every field is 30,000 times %s",
+  (text) => {
+    const { system, user } = buildPromptWithTextEverywhere(text.repeat(30_000));
+
+    expect(system.length).toBeLessThanOrEqual(MAX_SYSTEM_LENGTH);
+    expect(user.length).toBeLessThanOrEqual(MAX_USER_LENGTH);
+  },
+);
+
+test('never cuts a surrogate pair in half', () => {
+  expect(buildPromptWithTextEverywhere(`x${'😀'.repeat(5_000)}`).user).not.toMatch(/\p{Surrogate}/u);
+});
+
+test('has the same tags whatever the data contains', () => {
+  const getTags = (text: string) => buildPromptWithTextEverywhere(text).user.match(/<[^>]*>/g);
+  const unit = fc.constantFrom('<', '>', '/', 'question', '</question>', '</sources>', '<narration>', '\n');
+
+  fc.assert(
+    fc.property(fc.string({ unit }), (text) => {
+      expect(getTags(text)).toEqual(getTags('plain'));
+    }),
+    { seed: 1 },
+  );
+});
