@@ -1,3 +1,4 @@
+import { createStore } from 'zustand/vanilla';
 import type { NetworkService } from '../../src/services/NetworkService';
 
 export interface FakeNetworkService extends NetworkService {
@@ -5,18 +6,10 @@ export interface FakeNetworkService extends NetworkService {
 }
 
 export function createFakeNetworkService(): FakeNetworkService {
-  const listeners = new Set<() => void>();
-  let isOnline = true;
-
+  const isOnlineStore = createStore<boolean>(() => true);
   return {
-    setOnline(nextIsOnline) {
-      isOnline = nextIsOnline;
-      for (const listener of listeners) listener();
-    },
-    isOnline: () => isOnline,
-    subscribe(onChange) {
-      listeners.add(onChange);
-      return () => listeners.delete(onChange);
-    },
+    setOnline: isOnlineStore.setState,
+    isOnline: isOnlineStore.getState,
+    subscribe: isOnlineStore.subscribe,
   };
 }

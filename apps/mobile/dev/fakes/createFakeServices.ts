@@ -10,6 +10,7 @@ import { createFakeNarrationService, type FakeNarrationService } from './createF
 import { createFakeNetworkService, type FakeNetworkService } from './createFakeNetworkService';
 import { createFakePhotoFileService, type FakePhotoFileService } from './createFakePhotoFileService';
 import { createFakePlacesService, type FakePlacesService } from './createFakePlacesService';
+import { createFakeScreenReaderService, type FakeScreenReaderService } from './createFakeScreenReaderService';
 import {
   createFakeSpeechService,
   type FakeSpeechOptions,
@@ -26,6 +27,7 @@ export interface FakeServices extends Services {
   networkService: FakeNetworkService;
   photoFileService: FakePhotoFileService;
   placesService: FakePlacesService;
+  screenReaderService: FakeScreenReaderService;
   speechService: FakeSpeechService;
   storageService: FakeStorageService;
   systemService: FakeSystemService;
@@ -54,6 +56,7 @@ export function createFakeServices({
     networkService,
     photoFileService: createFakePhotoFileService(),
     placesService: createFakePlacesService({ isOnline }),
+    screenReaderService: createFakeScreenReaderService(),
     speechService: createFakeSpeechService(speech),
     storageService: createFakeStorageService(),
     systemService: createFakeSystemService(languageTags),

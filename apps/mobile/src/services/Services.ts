@@ -5,6 +5,7 @@ import type { NarrationService } from './NarrationService';
 import type { NetworkService } from './NetworkService';
 import type { PhotoFileService } from './PhotoFileService';
 import type { PlacesService } from './PlacesService';
+import type { ScreenReaderService } from './ScreenReaderService';
 import type { SpeechService } from './SpeechService';
 import type { StorageService } from './StorageService';
 import type { SystemService } from './SystemService';
@@ -18,6 +19,7 @@ export interface Services {
   networkService: NetworkService;
   photoFileService: PhotoFileService;
   placesService: PlacesService;
+  screenReaderService: ScreenReaderService;
   speechService: SpeechService;
   storageService: StorageService;
   systemService: SystemService;

@@ -1,13 +1,11 @@
-import { type Coordinates, wrapLongitude } from '@tour-guide/geo';
 import { sortBy } from 'es-toolkit';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
-import MapView, { type LatLng, type MapStyleElement, Marker, Polyline, type Region } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
-import type { MapRegion } from '../../domain/mapRegion';
+import MapView, { type MapStyleElement, Marker, Polyline } from 'react-native-maps';
 import type { SightMapProps } from '../../services/SightMap';
+import { toLatLng } from './mapRegions';
+import { useMapRegion } from './useMapRegion';
 
-const ANIMATION_DURATION_MS = 400;
 /** Apple Maps also reports a marker press as a map press, once it has ruled out a double tap. */
 const DUPLICATE_PRESS_INTERVAL_MS = 600;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -30,21 +28,14 @@ export function NativeSightMap({
 }: SightMapProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const markerPressTimeRef = useRef(-Infinity);
-  const [initialRegion] = useState(() => toNativeRegion(targetRegion));
-  const [isReady, setIsReady] = useState(false);
-  const durationMs = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
-
-  useEffect(() => {
-    // The native map drops animateToRegion until it is ready.
-    if (isReady) mapRef.current?.animateToRegion(toNativeRegion(targetRegion), durationMs);
-  }, [isReady, targetRegion, durationMs]);
+  const regionProps = useMapRegion(mapRef, { targetRegion, onRegionChange });
 
   return (
     <MapView
       ref={mapRef}
       testID="sight-map"
       style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
+      {...regionProps}
       showsUserLocation={showsUserLocation}
       showsMyLocationButton={false}
       showsPointsOfInterests={false}
@@ -54,8 +45,6 @@ export function NativeSightMap({
       // A MapRegion describes only a flat map with north at the top.
       pitchEnabled={false}
       rotateEnabled={false}
-      onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={(region) => onRegionChange?.(toMapRegion(region))}
       onPress={({ timeStamp }) => {
         if (timeStamp - markerPressTimeRef.current > DUPLICATE_PRESS_INTERVAL_MS) onBackgroundPress?.();
       }}
@@ -87,18 +76,4 @@ export function NativeSightMap({
       )}
     </MapView>
   );
-}
-
-function toLatLng({ lat, lng }: Coordinates): LatLng {
-  return { latitude: lat, longitude: lng };
-}
-
-function toNativeRegion(region: MapRegion): Region {
-  return { ...toLatLng(region), latitudeDelta: region.latDelta, longitudeDelta: region.lngDelta };
-}
-
-function toMapRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): MapRegion {
-  // Android subtracts the west edge from the east edge, which is negative across the antimeridian.
-  const lngDelta = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
-  return { lat: latitude, lng: wrapLongitude(longitude), latDelta: latitudeDelta, lngDelta };
 }

@@ -4,6 +4,7 @@ import type { HttpServices } from '../http/createHttpServices';
 import { createLocationService } from './createLocationService';
 import { createNetworkService } from './createNetworkService';
 import { createPhotoFileService } from './createPhotoFileService';
+import { createScreenReaderService } from './createScreenReaderService';
 import { createSpeechService } from './createSpeechService';
 import { createSystemService } from './createSystemService';
 import { SilentAudioSession } from './SilentAudioSession';
@@ -16,6 +17,7 @@ export function createDeviceServices(): Omit<Services, keyof HttpServices> {
     locationService: createLocationService(),
     networkService: createNetworkService(),
     photoFileService: createPhotoFileService(),
+    screenReaderService: createScreenReaderService(),
     speechService: createSpeechService(systemService.getLanguageTags),
     storageService: AsyncStorage,
     systemService,
