@@ -2,16 +2,17 @@ import { type Category, MAX_NEARBY_LIMIT, type NearbyRequest } from '@tour-guide
 import { type Area, createNearbyRequest, selectSightsInArea } from '../area';
 import { solveOrienteering } from '../orienteering';
 import type { Sight } from '../sight';
-import { estimateLeg, estimateRangeMeters, estimateStopSeconds } from './estimateWalk';
+import { createWalkProblem } from './createWalkProblem';
+import { estimateRangeMeters, estimateStopSeconds } from './estimateWalk';
 import { scoreSights } from './scoreSights';
-import { MIN_STOP_COUNT, type WalkPlan } from './walk';
+import { MIN_STOP_COUNT, type WalkParameters, type WalkPlan } from './walk';
 
 const MAX_STOP_COUNT = 12;
 const MAX_CANDIDATE_COUNT = MAX_NEARBY_LIMIT;
 
 export const WALK_DURATIONS_MINUTES = [30, 60, 120] as const;
 
-export interface WalkOptions extends Omit<WalkPlan, 'stops'> {
+export interface WalkOptions extends WalkParameters {
   durationMinutes: (typeof WALK_DURATIONS_MINUTES)[number];
   /** Empty means every category. */
   interests: readonly Category[];
@@ -62,45 +63,9 @@ function getReachableArea(options: WalkOptions): Area {
 }
 
 function selectStops(sights: readonly Sight[], options: WalkOptions): Sight[] {
-  const { isRoundTrip } = options;
   const candidates = scoreSights(sights).slice(0, MAX_CANDIDATE_COUNT);
-  const costs = createCostMatrix(
-    candidates.map(({ sight }) => sight),
-    options,
-  );
-  const costLimit = options.durationMinutes * 60;
-
-  const isPairFeasible = (first: number, second: number): boolean =>
-    first !== second &&
-    costs[0][first] + costs[first][second] + (isRoundTrip ? costs[second][0] : 0) <= costLimit;
-  const nodes = candidates.map((_, index) => index + 1);
-  // A distant landmark that leaves no time for a second stop would outscore a valid walk of minor sights.
-  const scores = nodes.map((node) => {
-    const allowsSecondStop = nodes.some(
-      (other) => isPairFeasible(node, other) || isPairFeasible(other, node),
-    );
-    return allowsSecondStop ? candidates[node - 1].score : 0;
-  });
-
-  const route = solveOrienteering({
-    costs,
-    scores: [0, ...scores],
-    costLimit,
-    isRoundTrip,
-    maxStopCount: MAX_STOP_COUNT,
-  });
+  const route = solveOrienteering(createWalkProblem(candidates, options.durationMinutes * 60, options));
   return route.slice(1).map((node) => candidates[node - 1].sight);
-}
-
-/** Node 0 is the start. Each cost is the seconds of walking to a node and of staying there. */
-function createCostMatrix(sights: readonly Sight[], options: WalkOptions): number[][] {
-  const points = [options.start, ...sights];
-  const stopSeconds = estimateStopSeconds(options);
-  return points.map((from) =>
-    points.map(
-      (to, node) => estimateLeg(from, to, options.pace).durationSeconds + (node === 0 ? 0 : stopSeconds),
-    ),
-  );
 }
 
 function createPlan(sights: readonly Sight[], options: WalkOptions): WalkPlan {

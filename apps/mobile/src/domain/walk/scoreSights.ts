@@ -6,7 +6,7 @@ const BASE_SCORE = 0.01;
 const CATEGORY_DECAY = 0.8;
 const MIN_CATEGORY_WEIGHT = 0.5;
 
-interface ScoredSight {
+export interface ScoredSight {
   sight: Sight;
   score: number;
 }

@@ -23,6 +23,7 @@ const walkPlanSchema = z.object({
   stops: z.array(walkStopSchema).min(MIN_STOP_COUNT),
 });
 export type WalkPlan = z.infer<typeof walkPlanSchema>;
+export type WalkParameters = Omit<WalkPlan, 'stops'>;
 
 export const walkSchema = walkPlanSchema.extend({
   id: z.string(),

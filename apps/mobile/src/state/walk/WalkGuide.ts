@@ -1,8 +1,6 @@
-import type { Coordinates } from '@tour-guide/geo';
 import { createStore } from 'zustand/vanilla';
 import type { LocationFix } from '../../domain/location';
 import type { Sight } from '../../domain/sight';
-import { type Course, getCourse } from '../../domain/walk/course';
 import { detectArrival } from '../../domain/walk/detectArrival';
 import { findStopTour } from '../../domain/walk/stopTour';
 import {
@@ -16,6 +14,7 @@ import {
 import type { SystemService } from '../../services/SystemService';
 import type { NarrationPlayer, PlayerState } from '../playback/NarrationPlayer';
 import type { TourStore } from '../tours/TourStore';
+import type { WalkAnnouncer } from './WalkAnnouncer';
 import type { WalkStore } from './WalkStore';
 import type { WalkTexts } from './WalkTexts';
 import type { WalkTracker } from './WalkTracker';
@@ -35,6 +34,7 @@ interface Dependencies {
   narrationPlayer: NarrationPlayer;
   systemService: SystemService;
   tourStore: TourStore;
+  walkAnnouncer: WalkAnnouncer;
   walkStore: WalkStore;
   walkTexts: WalkTexts;
   walkTracker: WalkTracker;
@@ -62,7 +62,7 @@ export class WalkGuide {
     if (!walk) return;
 
     this.store.setState({ ...IDLE_STATE, walkId });
-    this.announceNextStop(walk);
+    this.announceProgress(walk);
     await walkTracker.startTracking({
       notification: walkTexts.getNotification(),
       onFix: (fix) => this.handleFix(fix),
@@ -79,7 +79,7 @@ export class WalkGuide {
 
   /** Plays any stop of the running walk from its beginning, in place of the current track. */
   playStop(sightId: string): void {
-    const { narrationPlayer, tourStore, walkTexts } = this.dependencies;
+    const { narrationPlayer, tourStore, walkAnnouncer } = this.dependencies;
     const walk = this.getRunningWalk();
     const sight = walk && findStop(walk, sightId)?.sight;
     if (!sight) return;
@@ -89,7 +89,7 @@ export class WalkGuide {
     const tour = findStopTour(tourStore.getTours(), walk, sight);
     // Generating a missing tour on arrival would tell the server where the user is.
     if (tour) narrationPlayer.playFromPosition(tour.id, 0);
-    else this.playAnnouncement(walk, walkTexts.formatMissingTour(walk.language, sight.name));
+    else walkAnnouncer.announceMissingTour(walk, sight);
   }
 
   skipStop(sightId: string): void {
@@ -141,6 +141,8 @@ export class WalkGuide {
     this.store.setState(({ queuedSightIds }) => ({
       queuedSightIds: queuedSightIds.filter((sightId) => findStop(walk, sightId)?.status === 'pending'),
     }));
+    const isLastStopRemoved = !this.isAnnouncementPending && getWalkStatus(walk) === 'completed';
+    if (isLastStopRemoved) this.finishWalk();
   }
 
   /** Plays the next queued stop or else the pending announcement, unless the player is busy. */
@@ -150,23 +152,22 @@ export class WalkGuide {
 
     const queuedSightId = this.store.getState().queuedSightIds.at(0);
     if (queuedSightId) this.playStop(queuedSightId);
-    else if (this.isAnnouncementPending) this.announceNextStop(walk);
+    else if (this.isAnnouncementPending) this.announceProgress(walk);
   }
 
-  private announceNextStop(walk: Walk): void {
-    const { walkTexts } = this.dependencies;
+  /** Announces the next stop, or finishes the walk when none is left. */
+  private announceProgress(walk: Walk): void {
+    const { walkAnnouncer, walkTracker } = this.dependencies;
+    const { currentSight, queuedSightIds } = this.store.getState();
+    const origin = walkTracker.store.getState().position ?? currentSight;
+    const nextStop = findNextStop(walk, queuedSightIds);
     this.isAnnouncementPending = false;
-    const sight = findNextStop(walk, [])?.sight;
-    if (sight) {
-      this.playAnnouncement(
-        walk,
-        walkTexts.formatNextStop(walk.language, sight.name, this.getCourseTo(sight)),
-      );
-      return;
+    if (nextStop) {
+      walkAnnouncer.announceNextStop(walk, nextStop.sight, origin);
+    } else {
+      walkAnnouncer.announceWalkEnd(walk, origin);
+      this.finishWalk();
     }
-    const courseToStart = walk.isRoundTrip ? this.getCourseTo(walk.start) : null;
-    this.playAnnouncement(walk, walkTexts.formatWalkEnd(walk.language, courseToStart));
-    this.finishWalk();
   }
 
   /** The last narration may never be resumed, and tracking must not wait for it. */
@@ -179,17 +180,6 @@ export class WalkGuide {
   private finishWalk(): void {
     this.store.setState({ walkId: null });
     void this.dependencies.walkTracker.stopTracking();
-  }
-
-  private getCourseTo(destination: Coordinates): Course | null {
-    const origin =
-      this.dependencies.walkTracker.store.getState().position ?? this.store.getState().currentSight;
-    return origin && getCourse(origin, destination);
-  }
-
-  private playAnnouncement({ language }: Walk, text: string): void {
-    const { narrationPlayer, walkTexts } = this.dependencies;
-    narrationPlayer.playAnnouncement({ title: walkTexts.getNotification().title, text, language });
   }
 }
 

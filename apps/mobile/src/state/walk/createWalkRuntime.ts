@@ -1,6 +1,7 @@
 import type { Services } from '../../services/Services';
 import type { TourRuntime } from '../createTourRuntime';
 import type { LocationStore } from '../LocationStore';
+import { WalkAnnouncer } from './WalkAnnouncer';
 import { WalkDownloader } from './WalkDownloader';
 import { WalkGuide } from './WalkGuide';
 import { WalkStore } from './WalkStore';
@@ -26,6 +27,7 @@ interface Dependencies
 
 /** Connects the objects that store, download and run walks. */
 export function createWalkRuntime(dependencies: Dependencies): WalkRuntime {
+  const walkAnnouncer = new WalkAnnouncer(dependencies.narrationPlayer, dependencies.walkTexts);
   const walkStore = new WalkStore(dependencies);
   const walkTracker = new WalkTracker(dependencies);
 
@@ -36,7 +38,7 @@ export function createWalkRuntime(dependencies: Dependencies): WalkRuntime {
 
   return {
     walkDownloader: new WalkDownloader({ ...dependencies, walkStore }),
-    walkGuide: new WalkGuide({ ...dependencies, walkStore, walkTracker }),
+    walkGuide: new WalkGuide({ ...dependencies, walkAnnouncer, walkStore, walkTracker }),
     walkStore,
     walkTracker,
     restoreWalks,

@@ -1,0 +1,91 @@
+import { removeStop } from '../../../src/domain/walk/walk';
+import { flushPromises, launchWalkRuntime } from '../../support/launchWalkRuntime';
+import { GATE, PALACE, startSampleWalk, TOWER } from '../../support/startSampleWalk';
+
+test.each([
+  [{ permission: 'undetermined', promptResult: 'precise' }, 'background', true],
+  [{ trackingMode: 'foreground' }, 'foreground', true],
+  [{ promptResult: 'denied' }, 'denied', false],
+  [{ permission: 'blocked' }, 'denied', false],
+  [{ permission: 'approximate' }, 'approximate', false],
+  [{ isEnabled: false }, 'disabled', false],
+  [{ trackingMode: null }, 'unavailable', false],
+])('with location %j, has status %s', async (location, expectedStatus, expectedIsTracking) => {
+  const { locationService, walkTracker } = await startSampleWalk({ location });
+
+  expect(walkTracker.store.getState().status).toBe(expectedStatus);
+  expect(locationService.isTracking()).toBe(expectedIsTracking);
+});
+
+test('detects arrivals once precise location is granted in system settings', async () => {
+  const { emitFixAt, locationService, speechService, walkTracker } = await startSampleWalk({
+    location: { permission: 'approximate' },
+  });
+
+  locationService.setState({ permission: 'precise' });
+  await walkTracker.refreshTracking();
+  await emitFixAt([0, 200]);
+
+  expect(speechService.getCurrentText()).toBe('About Gate.');
+});
+
+test('does not restart running updates on a refresh', async () => {
+  const { locationService, walkTracker } = await startSampleWalk();
+  const startTrackingSpy = jest.spyOn(locationService, 'startTracking');
+
+  await walkTracker.refreshTracking();
+
+  expect(startTrackingSpy).not.toHaveBeenCalled();
+});
+
+describe('stops tracking', () => {
+  test.each([
+    ['the user ends the walk', ({ walkGuide }) => walkGuide.endWalk()],
+    ['the walk is deleted', ({ walkId, walkStore }) => walkStore.deleteWalk(walkId)],
+    ['all walks are deleted', ({ walkStore }) => walkStore.deleteAllWalks()],
+    ['the last stop is skipped', ({ skipStops }) => skipStops(PALACE)],
+    [
+      'the last stop is removed',
+      ({ walkId, walkStore }) => walkStore.updateWalk(walkId, (walk) => removeStop(walk, PALACE.id)),
+    ],
+    ['a new process launches', ({ services }) => launchWalkRuntime(services)],
+  ])('when %s', async (_title, performAction) => {
+    const runtime = await startSampleWalk();
+    await runtime.skipStops(GATE, TOWER);
+
+    await performAction(runtime);
+    await flushPromises();
+
+    expect(runtime.locationService.isTracking()).toBe(false);
+  });
+
+  test.each([
+    ['ends', ({ finishUtterance }) => finishUtterance()],
+    ['is paused', ({ narrationPlayer }) => narrationPlayer.pausePlayback()],
+  ])('when the last narration %s', async (_title, performAction) => {
+    const runtime = await startSampleWalk();
+    await runtime.skipStops(GATE, TOWER);
+    await runtime.playStop(PALACE);
+
+    await performAction(runtime);
+    await flushPromises();
+
+    expect(runtime.locationService.isTracking()).toBe(false);
+  });
+
+  test('when the stop request arrives while the platform is starting updates', async () => {
+    const { locationService, walkTracker } = await launchWalkRuntime();
+    const { startTracking } = locationService;
+    jest.spyOn(locationService, 'startTracking').mockImplementation(async (options) => {
+      walkTracker.stopTracking();
+      await flushPromises();
+      return startTracking(options);
+    });
+
+    await walkTracker.startTracking({ notification: { title: 'Walk', body: '' }, onFix: jest.fn() });
+    await flushPromises();
+
+    expect(locationService.isTracking()).toBe(false);
+    expect(walkTracker.store.getState().status).toBe('stopped');
+  });
+});
