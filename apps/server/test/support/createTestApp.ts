@@ -1,13 +1,15 @@
 import { onTestFinished } from 'vitest';
+import { createFakeModel } from '../../dev/createFakeModel';
 import { createApp } from '../../src/app';
 import { loadConfig } from '../../src/config';
 import { createPool } from '../../src/database/createPool';
+import { createProviderModel } from '../../src/features/generation/createProviderModel';
 import { createLogger } from '../../src/http/Logger';
 import type { Environment } from '../../src/readEnvironment';
 
 interface TestAppOptions {
   databaseUrl: string;
-  /** The only variables that the app sees. WIKIMEDIA_ENABLED is false unless it is set here. */
+  /** The only variables that the app sees. By default Wikimedia is disabled and the model is the fake. */
   environment?: Environment;
 }
 
@@ -17,8 +19,10 @@ export async function createTestApp({ databaseUrl, environment }: TestAppOptions
   const logLines: string[] = [];
   const logger = createLogger((line) => logLines.push(line));
   const pool = createPool(config.databaseUrl, logger);
-  const app = await createApp({ config, pool, logger });
+  const model = config.model ? createProviderModel(config.model, logger) : createFakeModel();
+  const app = await createApp({ config, pool, logger, model });
   onTestFinished(async () => {
+    app.server.closeAllConnections();
     await app.close();
     await pool.end();
   });

@@ -1,0 +1,83 @@
+import type { Pool } from 'pg';
+import { RateLimitError } from '../../http/ApiError';
+import type { Logger } from '../../http/Logger';
+
+const DAY_MS = 86_400_000;
+
+/** How many generations one replica admits per day without the database. */
+const OUTAGE_ALLOWANCE = 50;
+const OUTAGE_RETRY_AFTER_MS = 30_000;
+
+// The row lock makes the count exact over replicas. Asynchronous commit keeps a disk write out of that lock,
+// so a burst of generations does not hold the connections that place queries need.
+const INCREMENT_COUNT_SQL = `
+  INSERT INTO generation_usage (usage_date, generation_count)
+  SELECT $1, 1 FROM set_config('synchronous_commit', 'off', true) WHERE $2 > 0
+  ON CONFLICT (usage_date) DO UPDATE SET generation_count = generation_usage.generation_count + 1
+  WHERE generation_usage.generation_count < $2
+  RETURNING generation_count`;
+
+/** What this replica knows about one UTC day. */
+interface DailyUsage {
+  date: string;
+  /** The highest count seen in the database. */
+  storedCount: number;
+  /** Generations admitted while the database did not answer. */
+  outageCount: number;
+}
+
+/** Enforces MAX_GENERATIONS_PER_DAY over all replicas. */
+export class DailyLimit {
+  private usage: DailyUsage | null = null;
+
+  constructor(
+    private readonly limit: number,
+    private readonly pool: Pool,
+    private readonly logger: Logger,
+  ) {}
+
+  /** Counts one generation. Once `usableShare` of the limit is used, it throws a RateLimitError instead. */
+  async chargeGeneration(usableShare: number): Promise<void> {
+    const usage = this.getCurrentUsage();
+    const maxCount = Math.ceil(this.limit * usableShare);
+
+    let newCount: number | undefined;
+    try {
+      newCount = await this.incrementStoredCount(usage.date, maxCount);
+    } catch (error) {
+      this.logger.logError('database_failed', error);
+      this.chargeOutageAllowance(usage, usableShare);
+      return;
+    }
+
+    usage.storedCount = Math.max(usage.storedCount, newCount ?? maxCount);
+    if (usage.storedCount >= this.limit) this.logger.logError('daily_limit_reached');
+    if (newCount === undefined) {
+      throw new RateLimitError('The daily generation limit is reached', DAY_MS - (Date.now() % DAY_MS));
+    }
+  }
+
+  private getCurrentUsage(): DailyUsage {
+    const date = new Date().toISOString().slice(0, 'YYYY-MM-DD'.length);
+    if (this.usage?.date !== date) this.usage = { date, storedCount: 0, outageCount: 0 };
+    return this.usage;
+  }
+
+  /** Returns the new count, or undefined when the count has already reached `maxCount`. */
+  private async incrementStoredCount(date: string, maxCount: number): Promise<number | undefined> {
+    const { rows } = await this.pool.query<{ generation_count: number }>(INCREMENT_COUNT_SQL, [
+      date,
+      maxCount,
+    ]);
+    return rows.at(0)?.generation_count;
+  }
+
+  private chargeOutageAllowance(usage: DailyUsage, usableShare: number): void {
+    const isAllowanceUsed = usage.outageCount >= OUTAGE_ALLOWANCE * usableShare;
+    const isLimitUsed = usage.storedCount + usage.outageCount >= this.limit * usableShare;
+    if (isAllowanceUsed || isLimitUsed) {
+      throw new RateLimitError('Generations are limited until the database answers', OUTAGE_RETRY_AFTER_MS);
+    }
+    usage.outageCount += 1;
+  }
+}
