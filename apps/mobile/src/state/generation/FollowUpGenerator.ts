@@ -67,6 +67,7 @@ export class FollowUpGenerator {
 
   private async generateAnswer(tour: Tour, followUp: FollowUp): Promise<void> {
     const { narrationClient, narrationPlayer, tourStore } = this.dependencies;
+    narrationPlayer.playAnswer(tour.id, followUp.id);
     try {
       const answer = await runWithDeadline(
         (signal) => narrationClient.fetchAnswer(tour, followUp, signal),
@@ -77,12 +78,7 @@ export class FollowUpGenerator {
       this.updateFollowUp(followUp, (current) =>
         failFollowUp(current, narrationClient.classifyFailure(error)),
       );
-      return;
     }
-
-    const { status, tourId } = narrationPlayer.store.getState();
-    const isPlayingAnotherTour = status === 'playing' && tourId !== null && tourId !== tour.id;
-    if (!isPlayingAnotherTour) narrationPlayer.playAnswer(tour.id, followUp.id);
   }
 
   private updateFollowUp({ id, tourId }: FollowUp, update: (followUp: FollowUp) => FollowUp): void {

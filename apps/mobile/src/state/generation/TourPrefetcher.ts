@@ -13,7 +13,7 @@ import type { DetailsLoader } from './DetailsLoader';
 import type { NarrationClient } from './NarrationClient';
 import { runWithDeadline } from './runWithDeadline';
 
-const PREFETCH_DELAY_MS = 1_000;
+export const PREFETCH_DELAY_MS = 1_000;
 
 interface Dependencies {
   detailsLoader: DetailsLoader;

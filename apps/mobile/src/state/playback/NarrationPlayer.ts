@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { FollowUp } from '../../domain/followUp';
 import { getRemainingSentences, getSkipBackPosition } from '../../domain/playbackPosition';
 import type { SpeechRate } from '../../domain/settings';
 import type { SettingsStore } from '../SettingsStore';
@@ -43,6 +44,8 @@ export class NarrationPlayer {
   private stopSpeech: (() => void) | null = null;
   /** The generating tour that plays when it becomes ready. */
   private awaitedTourId: string | null = null;
+  /** The pending follow-up whose answer plays when it arrives. */
+  private awaitedFollowUp: FollowUp | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
     dependencies.tourStore.store.subscribe(() => this.handleToursChange());
@@ -68,11 +71,15 @@ export class NarrationPlayer {
     this.playTrack(createNarrationTrack(tour), positionChar);
   }
 
-  /** The narration keeps its position, and stays paused after the answer. */
+  /**
+   * The narration keeps its position, and stays paused after the answer. A pending answer plays when it
+   * arrives, unless another tour is played first.
+   */
   playAnswer(tourId: string, followUpId: string): void {
     const tour = this.dependencies.tourStore.getTour(tourId);
-    const track = tour && createAnswerTrack(tour, followUpId);
-    if (track) this.playTrack(track, 0);
+    const followUp = tour?.followUps.find(({ id }) => id === followUpId);
+    this.awaitedFollowUp = followUp?.status === 'pending' ? followUp : null;
+    if (tour && followUp?.answer) this.playTrack(createAnswerTrack(tour, followUpId, followUp.answer), 0);
   }
 
   playAnnouncement(announcement: Announcement): void {
@@ -152,6 +159,7 @@ export class NarrationPlayer {
 
   private playTrack(track: Track, positionChar: number): void {
     const { tourId, followUpId, title, text, language } = track;
+    if (track.kind === 'narration' && tourId !== this.awaitedFollowUp?.tourId) this.awaitedFollowUp = null;
     this.stopSpeech?.();
     this.track = track;
     this.setPosition(positionChar);
@@ -160,7 +168,7 @@ export class NarrationPlayer {
         sentences: getRemainingSentences(text, language, positionChar),
         language,
         rate: this.getRate(tourId),
-        audioSession: { title, onPause: () => this.pausePlayback(), onPlay: () => this.resumePlayback() },
+        audioSession: { title, onPause: () => this.handleSystemPause(), onPlay: () => this.resumePlayback() },
         onSentenceStart: (sentence) => this.setPosition(sentence.startIndex),
         onEnd: (outcome) => this.handleTrackEnd(track, outcome),
       },
@@ -181,6 +189,13 @@ export class NarrationPlayer {
     this.store.setState(state);
     // A subscriber may have started the next track. It keeps the session, which iOS cannot restart in the background.
     if (!this.isPlaying()) this.dependencies.audioSessionService.deactivate();
+  }
+
+  /** During a call, or without headphones, a response that arrives must not start speech either. */
+  private handleSystemPause(): void {
+    this.awaitedTourId = null;
+    this.awaitedFollowUp = null;
+    this.pausePlayback();
   }
 
   private handleTrackEnd(track: Track, outcome: SpeechOutcome): void {
@@ -212,5 +227,6 @@ export class NarrationPlayer {
     const loadedTourId = this.track?.tourId;
     if (loadedTourId && !this.dependencies.tourStore.getTour(loadedTourId)) this.stopPlayback();
     if (this.awaitedTourId !== null) this.playTour(this.awaitedTourId);
+    if (this.awaitedFollowUp) this.playAnswer(this.awaitedFollowUp.tourId, this.awaitedFollowUp.id);
   }
 }

@@ -20,13 +20,8 @@ export function createNarrationTrack({ id, sight, narration, language }: Tour): 
   return { kind: 'narration', tourId: id, followUpId: null, title: sight.name, text: narration, language };
 }
 
-/** Returns null when the follow-up has no answer. */
-export function createAnswerTrack(
-  { id, sight, followUps, language }: Tour,
-  followUpId: string,
-): Track | null {
-  const text = followUps.find((followUp) => followUp.id === followUpId)?.answer;
-  return text ? { kind: 'answer', tourId: id, followUpId, title: sight.name, text, language } : null;
+export function createAnswerTrack({ id, sight, language }: Tour, followUpId: string, answer: string): Track {
+  return { kind: 'answer', tourId: id, followUpId, title: sight.name, text: answer, language };
 }
 
 export function createAnnouncementTrack(announcement: Announcement): Track {

@@ -1,5 +1,6 @@
 import { createSampleSight } from '../../../dev/fixtures/sights';
 import { createReadyTour } from '../../../dev/fixtures/tours';
+import type { TourRuntime } from '../../../src/state/createTourRuntime';
 import { finishSpeech, startPlayback } from '../../support/startPlayback';
 import { flushPromises, startTourRuntime } from '../../support/startTourRuntime';
 
@@ -95,11 +96,25 @@ describe('an answer arrives while the story plays', () => {
   });
 });
 
-test("an answer does not interrupt another tour's narration", async () => {
-  const { followUpGenerator, speechService, tourStore } = await startPlayback();
-  tourStore.addTour(createReadyTour({ id: 'tour-2' }));
+test.each<[string, (runtime: TourRuntime) => unknown]>([
+  ['a narration', ({ tourGenerator }) => tourGenerator.listenToSight(FOUNTAIN)],
+  ['an answer', ({ followUpGenerator }) => followUpGenerator.askQuestion('tour-1', 'Why?')],
+])('%s that arrives after a call has paused the story is not spoken', async (_name, startRequest) => {
+  const runtime = await startPlayback();
+  startRequest(runtime);
 
-  followUpGenerator.askQuestion('tour-2', 'Why?');
+  runtime.audioSessionService.emitPause();
+  await flushPromises();
+
+  expect(runtime.speechService.queue).toEqual([]);
+});
+
+test('an answer does not interrupt another tour that the user played since', async () => {
+  const { followUpGenerator, narrationPlayer, speechService, tourStore } = await startPlayback();
+  tourStore.addTour(createReadyTour({ id: 'tour-2' }));
+  followUpGenerator.askQuestion('tour-1', 'Why?');
+
+  narrationPlayer.playTour('tour-2');
   await flushPromises();
 
   expect(speechService.queue).toMatchObject([{ text: 'This is sample text.' }]);
