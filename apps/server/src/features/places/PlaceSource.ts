@@ -1,9 +1,13 @@
 import type { NearbyRequest, Place, SearchRequest } from '@tour-guide/contracts';
 import type { CatalogPlace, Names, WikimediaReference } from './catalogTypes';
 
+/** What nearby, search and addresses read of a place in the catalog or among the bundled sights. */
+export type PlaceRecord = Omit<CatalogPlace, 'mergedIds' | 'facts' | 'outline' | 'subject'>;
+
 /** A place from one source, with what is needed to recognize it in another source. */
 export interface PlaceCandidate extends Omit<Place, 'name' | 'localName'>, WikimediaReference {
   names: Names;
+  aliases?: string[];
   isMinorPlaque: boolean;
 }
 

@@ -55,16 +55,13 @@ function buildSearchKeyRows(regionId: number, places: CatalogPlace[]): TableRows
 }
 
 function buildStreetRows(regionId: number, streets: CatalogStreet[], localities: LocalityTable): TableRows {
-  return {
-    table: 'street_groups',
-    columns: ['region_id', 'street_cell', 'locality_index', 'streets'],
-    rows: groupStreets(streets, localities).map((group) => [
-      regionId,
-      group.cell,
-      group.localityIndex,
-      group.streets,
-    ]),
-  };
+  function* generateRows(): Generator<Row> {
+    for (const group of groupStreets(streets, localities)) {
+      yield [regionId, group.cell, group.localityIndex, group.streets];
+    }
+  }
+  const columns = ['region_id', 'street_cell', 'locality_index', 'streets'];
+  return { table: 'street_groups', columns, rows: generateRows() };
 }
 
 function buildLocalityRows(regionId: number, { localities }: LocalityTable): TableRows {

@@ -4,7 +4,7 @@ import { range, uniq } from 'es-toolkit';
 // Stored rows depend on these sizes: after a change, every region must be imported again.
 const LATITUDE_BAND_DEGREES = 0.005;
 const SEARCH_CELL_DEGREES = 1;
-const STREET_CELL_DEGREES = 0.005;
+const STREET_CELL_DEGREES = 0.01;
 
 /** About 28 km from north to south. */
 const SEARCH_MARGIN_DEGREES = SEARCH_CELL_DEGREES / 4;

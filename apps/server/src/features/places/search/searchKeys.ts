@@ -1,6 +1,7 @@
-import { clamp, range, uniq } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import type { CatalogPlace } from '../catalogTypes';
 import { isStopWord } from './isStopWord';
+import { listNames } from './searchNames';
 import { splitSearchWords } from './splitSearchWords';
 
 const MAX_KEY_LENGTH = 24;
@@ -15,10 +16,6 @@ type SearchablePlace = Pick<CatalogPlace, 'names' | 'aliases' | 'prominence'>;
 /** A key has no spaces, so that "Bode Museum", "Bode-Museum" and "Bodemuseum" find each other. */
 export function buildSearchKey(words: string[]): string {
   return words.join('').slice(0, MAX_KEY_LENGTH);
-}
-
-export function listNames({ names, aliases }: Pick<CatalogPlace, 'names' | 'aliases'>): string[] {
-  return uniq([...Object.values(names), ...aliases]);
 }
 
 function getTier(prominence: number, wordIndex: number): number {

@@ -1,0 +1,65 @@
+import { iso1A2Code } from '@rapideditor/country-coder';
+import { localizeNames } from '@tour-guide/bundled-sights';
+import type { Address, ReverseRequest } from '@tour-guide/contracts';
+import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
+import type { Pool } from 'pg';
+import { ApiError } from '../../http/ApiError';
+import { completeCity } from '../places/bundled/completeCity';
+import type { Locality } from '../places/catalogTypes';
+import { isSettlement } from '../places/isSettlement';
+import type { CatalogDependencies } from '../places/PlaceDependencies';
+import type { PlaceRecord } from '../places/PlaceSource';
+import { SourceCalls } from '../places/SourceCalls';
+import { type AddressParts, buildAddress } from './formatAddress';
+import { queryNearestPlace } from './queryNearestPlace';
+import { queryNearestStreet } from './queryNearestStreet';
+
+/** A request this close to a sight's marker is about that sight, so its own street and number apply. */
+const SAME_SIGHT_RADIUS_METERS = 5;
+const STREET_RADIUS_METERS = 150;
+const DISTRICT_RADIUS_METERS = 300;
+const CITY_RADIUS_METERS = 3_000;
+
+function findCountryCode({ lat, lng }: Coordinates): string | null {
+  return iso1A2Code([lng, lat], { level: 'territory' });
+}
+
+/** A settlement is itself the district or the city of the points around it. */
+function getLocalityAround(place: PlaceRecord): Locality {
+  const { names, district, city, countryCode } = place;
+  if (!isSettlement(place)) return { district, city, countryCode };
+  return city ? { district: names, city, countryCode } : { district: null, city: names, countryCode };
+}
+
+async function queryAddressParts(pool: Pool, request: ReverseRequest): Promise<AddressParts | null> {
+  const place = await queryNearestPlace(pool, request, DISTRICT_RADIUS_METERS);
+  if (place?.street && getDistanceMeters(request, place) <= SAME_SIGHT_RADIUS_METERS) return place;
+
+  const street = await queryNearestStreet(pool, request, STREET_RADIUS_METERS);
+  if (street) return { ...street.locality, street: localizeNames(street.names, request.language).name };
+  if (place) return { ...getLocalityAround(place), street: null };
+
+  const distantPlace = await queryNearestPlace(pool, request, CITY_RADIUS_METERS);
+  if (distantPlace?.countryCode !== findCountryCode(request)) return null;
+  return { ...getLocalityAround(distantPlace), district: null, street: null };
+}
+
+/** Returns null where no street, district or city is known, as at sea. */
+export async function findAddress(
+  { pool, logger }: CatalogDependencies,
+  request: ReverseRequest,
+): Promise<Address | null> {
+  const calls = new SourceCalls(logger);
+  const catalogParts = await calls.callCatalog(() => queryAddressParts(pool, request));
+  const parts = catalogParts ?? {
+    street: null,
+    district: null,
+    city: null,
+    countryCode: findCountryCode(request),
+  };
+  const city = completeCity({ ...parts, lat: request.lat, lng: request.lng });
+  if (parts.street ?? parts.district ?? city) return buildAddress({ ...parts, city }, request.language);
+
+  if (calls.isPartial) throw new ApiError('unavailable', 'The database does not answer');
+  return null;
+}

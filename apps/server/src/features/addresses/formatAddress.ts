@@ -1,0 +1,49 @@
+import { localizeNames } from '@tour-guide/bundled-sights';
+import type { Address, Language } from '@tour-guide/contracts';
+import { compact, uniq } from 'es-toolkit';
+import { completeCity } from '../places/bundled/completeCity';
+import type { Locality, Names } from '../places/catalogTypes';
+import { isSettlement } from '../places/isSettlement';
+import type { PlaceRecord } from '../places/PlaceSource';
+import { getCountryName } from './countryNames';
+
+/** These languages write an address from the country down to the street. */
+const COUNTRY_FIRST_LANGUAGES: Language[] = ['zh', 'ja', 'ko'];
+
+export interface AddressParts extends Locality {
+  street: string | null;
+}
+
+function localizeName(names: Names | null, language: Language): string | null {
+  return names && localizeNames(names, language).name;
+}
+
+function joinParts(parts: (string | null)[], language: Language): string {
+  const distinctParts = uniq(compact(parts));
+  return COUNTRY_FIRST_LANGUAGES.includes(language)
+    ? distinctParts.reverse().join(' ')
+    : distinctParts.join(', ');
+}
+
+export function buildAddress(parts: AddressParts, language: Language): Address {
+  const district = localizeName(parts.district, language);
+  const city = localizeName(parts.city, language);
+  const country = parts.countryCode && getCountryName(parts.countryCode, language);
+  return { displayName: joinParts([parts.street, district, city, country], language), city, country };
+}
+
+/** A settlement without a city is one itself, however close to a bundled city it lies. */
+export function getCity(record: PlaceRecord): Names | null {
+  return isSettlement(record) && !record.city ? null : completeCity(record);
+}
+
+/** Returns the street, district, city and country, as far as they are known. */
+export function formatFullAddress(record: PlaceRecord, language: Language): string | null {
+  return buildAddress({ ...record, city: getCity(record) }, language).displayName || null;
+}
+
+/** Returns the street or else the district, and the city. */
+export function formatShortAddress(record: PlaceRecord, language: Language): string | null {
+  const streetOrDistrict = record.street ?? localizeName(record.district, language);
+  return joinParts([streetOrDistrict, localizeName(getCity(record), language)], language) || null;
+}

@@ -1,0 +1,20 @@
+import { localizeNames } from '@tour-guide/bundled-sights';
+import type { Language, PlacesResponse } from '@tour-guide/contracts';
+import { ApiError } from '../../http/ApiError';
+import type { PlaceCandidate } from './PlaceSource';
+
+/** Throws `unavailable` for an empty partial result, which a client would take for an area without sights. */
+export function buildPlacesResponse(
+  candidates: PlaceCandidate[],
+  language: Language,
+  isPartial: boolean,
+): PlacesResponse {
+  if (isPartial && candidates.length === 0) {
+    throw new ApiError('unavailable', 'A place source does not answer, and the others found no place');
+  }
+  const places = candidates.map(({ id, names, lat, lng, category, address, prominence }) => {
+    const { name, localName } = localizeNames(names, language);
+    return { id, name, localName, lat, lng, category, address, prominence };
+  });
+  return { places, isPartial };
+}

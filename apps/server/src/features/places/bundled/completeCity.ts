@@ -1,0 +1,30 @@
+import { type Coordinates, sortByDistance } from '@tour-guide/geo';
+import type { Locality, Names } from '../catalogTypes';
+import { isSettlement } from '../isSettlement';
+import { findBundledPlacesInCircle } from './bundledPlaces';
+
+/** A point this close to the center of a major city is taken to be in it. */
+const CITY_RADIUS_METERS = 10_000;
+
+/** Addresses add "city" or "metropolis" to the name: 京都市, 東京都, 서울특별시. */
+const CJK_CITY_SUFFIX = /(?:市|都|특별시|광역시|시)$/;
+
+function findBundledCityAround(point: Coordinates, countryCode: string | null): Names | null {
+  const cities = findBundledPlacesInCircle(point, CITY_RADIUS_METERS).filter(
+    (place) => isSettlement(place) && place.countryCode === countryCode,
+  );
+  return sortByDistance(cities, point).at(0)?.names ?? null;
+}
+
+/** Returns the city of a point. A bundled city supplies the name or the translations that a small extract lacks. */
+export function completeCity(point: Coordinates & Locality): Names | null {
+  const { city, countryCode } = point;
+  if (city?.en) return city;
+
+  const bundledCity = findBundledCityAround(point, countryCode);
+  if (!city || !bundledCity) return city ?? bundledCity;
+
+  const spellings = [city.local, city.local.replace(CJK_CITY_SUFFIX, '')];
+  const isSameCity = Object.values(bundledCity).some((name) => spellings.includes(name));
+  return isSameCity ? { ...bundledCity, ...city } : city;
+}

@@ -1,0 +1,5 @@
+import type { Place } from '@tour-guide/contracts';
+
+export function isSettlement({ category }: Pick<Place, 'category'>): boolean {
+  return category === 'settlement';
+}

@@ -1,0 +1,31 @@
+import type { NearbyRequest, PlacesResponse } from '@tour-guide/contracts';
+import { formatShortAddress } from '../../addresses/formatAddress';
+import { buildPlacesResponse } from '../buildPlacesResponse';
+import { findBundledPlacesInCircle } from '../bundled/bundledPlaces';
+import { queryNearbyRecords } from '../catalog/queryNearbyRecords';
+import { mergeCandidates } from '../merging/mergeCandidates';
+import type { PlaceDependencies } from '../PlaceDependencies';
+import { SourceCalls } from '../SourceCalls';
+import { isSparse, MIN_DENSE_SIGHT_COUNT, selectNearbySights } from './selectNearbySights';
+
+export async function findNearbyPlaces(
+  { pool, logger, fallbackSource }: PlaceDependencies,
+  request: NearbyRequest,
+): Promise<PlacesResponse> {
+  const calls = new SourceCalls(logger);
+  // A small limit must not make a dense area look sparse.
+  const limit = Math.max(request.limit, MIN_DENSE_SIGHT_COUNT);
+  const catalogRecords =
+    (await calls.callCatalog(() => queryNearbyRecords(pool, { ...request, limit }))) ?? [];
+  const fallbackCandidates =
+    fallbackSource && isSparse(catalogRecords)
+      ? await calls.callFallback(() => fallbackSource.findNearby(request))
+      : null;
+
+  const records = [...catalogRecords, ...findBundledPlacesInCircle(request, request.radius)];
+  const candidates = mergeCandidates([
+    ...records.map((record) => ({ ...record, address: formatShortAddress(record, request.language) })),
+    ...(fallbackCandidates ?? []),
+  ]);
+  return buildPlacesResponse(selectNearbySights(candidates, request), request.language, calls.isPartial);
+}

@@ -1,0 +1,69 @@
+import { isStopWord } from './isStopWord';
+import type { SearchName } from './searchNames';
+import { canHaveTypo, findTypoMatchEnds } from './typos';
+
+/** The examples are matches of "Old National Gallery". */
+export const MATCH_SCORES = {
+  /** "old national gallery" */
+  wholeName: 1,
+  /** "old national" */
+  leadingWords: 0.78,
+  /** "national" */
+  innerWords: 0.72,
+  /** "old nat" */
+  leadingPrefix: 0.65,
+  /** "gallery old" */
+  scatteredWords: 0.6,
+  /** "nat" */
+  innerPrefix: 0.55,
+};
+
+/** Returns the offset of each word in `text`, and the end of the last. */
+function getWordBoundaries({ words }: SearchName): number[] {
+  let offset = 0;
+  return [0, ...words.map((word) => (offset += word.length))];
+}
+
+function scoreSpan(name: SearchName, boundaries: number[], wordIndex: number, endOffset: number): number {
+  const isLeading = name.words.slice(0, wordIndex).every(isStopWord);
+  if (isLeading && endOffset === name.text.length) return MATCH_SCORES.wholeName;
+  if (boundaries.includes(endOffset)) return isLeading ? MATCH_SCORES.leadingWords : MATCH_SCORES.innerWords;
+  return isLeading ? MATCH_SCORES.leadingPrefix : MATCH_SCORES.innerPrefix;
+}
+
+function findExactMatchEnds(text: string, startOffset: number, phrase: string): number[] {
+  return text.startsWith(phrase, startOffset) ? [startOffset + phrase.length] : [];
+}
+
+/** Scores the best match of `phrase`, which has no spaces, at a word start of any name. 0 means no match. */
+export function scorePhrase(names: SearchName[], phrase: string, allowsTypo: boolean): number {
+  const isFuzzy = allowsTypo && canHaveTypo(phrase);
+  const findMatchEnds = isFuzzy ? findTypoMatchEnds : findExactMatchEnds;
+  let bestScore = 0;
+  for (const name of names) {
+    if (!isFuzzy && !name.text.includes(phrase)) continue;
+    const boundaries = getWordBoundaries(name);
+    for (const wordIndex of name.words.keys()) {
+      for (const endOffset of findMatchEnds(name.text, boundaries[wordIndex], phrase)) {
+        bestScore = Math.max(bestScore, scoreSpan(name, boundaries, wordIndex, endOffset));
+      }
+    }
+  }
+  return bestScore;
+}
+
+function hasEveryWord(names: SearchName[], words: string[], allowsTypo: boolean): boolean {
+  const missingWords = words.filter((word) => scorePhrase(names, word, false) === 0);
+  if (missingWords.length === 0) return true;
+  return allowsTypo && missingWords.length === 1 && scorePhrase(names, missingWords[0], true) > 0;
+}
+
+/** Scores the words as a phrase, or else in any order and without their stop words. 0 means no match. */
+export function scoreNames(names: SearchName[], words: string[], allowsTypo: boolean): number {
+  const phraseScore = scorePhrase(names, words.join(''), allowsTypo);
+  if (phraseScore > 0 || words.length === 1) return phraseScore;
+
+  const requiredWords = words.filter((word) => !isStopWord(word));
+  const isMatch = requiredWords.length > 0 && hasEveryWord(names, requiredWords, allowsTypo);
+  return isMatch ? MATCH_SCORES.scatteredWords : 0;
+}

@@ -1,0 +1,34 @@
+import { uniq } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+import type { PlaceCandidate } from '../PlaceSource';
+import { splitSearchWords } from './splitSearchWords';
+
+export interface SearchName {
+  words: string[];
+  /** The words, joined without spaces. */
+  text: string;
+}
+
+type NamedPlace = Pick<PlaceCandidate, 'names' | 'aliases'>;
+
+// Normalization is most of the cost of matching, and the names of cities and landmarks recur in every request.
+const searchNamesByName = new LRUCache<string, SearchName>({
+  max: 20_000,
+  memoMethod: (name) => {
+    const words = splitSearchWords(name);
+    return { words, text: words.join('') };
+  },
+});
+
+export function listNames({ names, aliases = [] }: NamedPlace): string[] {
+  return uniq([...Object.values(names), ...aliases]);
+}
+
+/** Omits names that have no letter or digit. */
+export function normalizeSearchNames(names: string[]): SearchName[] {
+  return names.map((name) => searchNamesByName.memo(name)).filter(({ text }) => text !== '');
+}
+
+export function getSearchNames(place: NamedPlace): SearchName[] {
+  return normalizeSearchNames(listNames(place));
+}

@@ -1,0 +1,69 @@
+import type { PlacesResponse, SearchRequest } from '@tour-guide/contracts';
+import { partition } from 'es-toolkit';
+import type { Pool } from 'pg';
+import { formatFullAddress } from '../../addresses/formatAddress';
+import { buildPlacesResponse } from '../buildPlacesResponse';
+import { findBundledPlacesByKey } from '../bundled/findBundledPlacesByKey';
+import { queryRecordsByKey } from '../catalog/queryRecordsByKey';
+import { mergeCandidates } from '../merging/mergeCandidates';
+import type { PlaceDependencies } from '../PlaceDependencies';
+import type { PlaceCandidate } from '../PlaceSource';
+import { SourceCalls } from '../SourceCalls';
+import { findMatchingRecords, MAX_SEARCH_RESULT_COUNT, type RecordMatches } from './findMatchingRecords';
+import type { SearchQuery } from './rankRecords';
+import { scoreNames } from './scoreNames';
+import { getSearchNames } from './searchNames';
+import { splitSearchWords } from './splitSearchWords';
+
+/** Merging at most halves the records, since a place has at most one twin among them. */
+const MAX_RECORD_COUNT = 2 * MAX_SEARCH_RESULT_COUNT;
+
+function searchCatalogAndBundled(pool: Pool, query: SearchQuery): Promise<RecordMatches> {
+  return findMatchingRecords(
+    async (ranges, centers) => [
+      ...(await queryRecordsByKey(pool, ranges, centers)),
+      ...findBundledPlacesByKey(ranges),
+    ],
+    query,
+  );
+}
+
+function searchBundled(query: SearchQuery): Promise<RecordMatches> {
+  return findMatchingRecords((ranges) => Promise.resolve(findBundledPlacesByKey(ranges)), query);
+}
+
+/** Wikipedia also matches an article's text, and such a result is less likely than a typo. */
+function orderWithFallback(
+  typoMatches: PlaceCandidate[],
+  fallbackResults: PlaceCandidate[],
+  words: string[],
+): PlaceCandidate[] {
+  const [nameMatches, textMatches] = partition(
+    fallbackResults,
+    (candidate) => scoreNames(getSearchNames(candidate), words, false) > 0,
+  );
+  return [...nameMatches, ...typoMatches, ...textMatches];
+}
+
+export async function searchPlaces(
+  { pool, logger, fallbackSource }: PlaceDependencies,
+  request: SearchRequest,
+): Promise<PlacesResponse> {
+  const { language, locationBias, isSubmitted } = request;
+  const query = { words: splitSearchWords(request.query), locationBias };
+  if (query.words.length === 0) return { places: [], isPartial: false };
+
+  const calls = new SourceCalls(logger);
+  const { records, isLiteral } =
+    (await calls.callCatalog(() => searchCatalogAndBundled(pool, query))) ?? (await searchBundled(query));
+  const fallbackResults =
+    fallbackSource && isSubmitted && !isLiteral
+      ? await calls.callFallback(() => fallbackSource.searchPlaces(request))
+      : null;
+
+  const matches = records
+    .slice(0, MAX_RECORD_COUNT)
+    .map((record) => ({ ...record, address: formatFullAddress(record, language) }));
+  const candidates = mergeCandidates(orderWithFallback(matches, fallbackResults ?? [], query.words));
+  return buildPlacesResponse(candidates.slice(0, MAX_SEARCH_RESULT_COUNT), language, calls.isPartial);
+}
