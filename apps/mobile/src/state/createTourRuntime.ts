@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { QueryClient } from '@tanstack/react-query';
 import type { Services } from '../services/Services';
 import { DetailsLoader } from './generation/DetailsLoader';
 import { FollowUpGenerator } from './generation/FollowUpGenerator';
@@ -36,8 +36,8 @@ export interface TourRuntime {
   deleteAllData: () => Promise<void>;
 }
 
-/** Connects the objects that store, generate and play tours. */
-export function createTourRuntime(services: Services, queryClient: QueryClient): TourRuntime {
+/** Connects the objects that store, generate and play tours. Screens share requests through `queryClient`. */
+export function createTourRuntime(services: Services, queryClient = new QueryClient()): TourRuntime {
   const writeQueue = new WriteQueue();
   const recordStorage = new RecordStorage(services.storageService, writeQueue);
   const settingsStore = new SettingsStore(recordStorage, services.systemService.getLanguageTags());
