@@ -1,0 +1,3 @@
+export function createWordSet(whitespaceSeparatedWords: string): ReadonlySet<string> {
+  return new Set(whitespaceSeparatedWords.match(/\S+/g));
+}
