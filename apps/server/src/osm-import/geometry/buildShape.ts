@@ -12,6 +12,7 @@ export interface Topology {
   isArea: boolean;
 }
 
+/** Returns a new array on each call, or null for a missing node. */
 type FindPosition = (nodeId: number) => Position | null;
 
 /** A ring with missing nodes becomes a line through the nodes present. Returns null when none is present. */
@@ -19,24 +20,27 @@ export function buildShape(topology: Topology, findNodePosition: FindPosition): 
   const shape: Shape = { polygons: [], lines: [] };
   let referenceLng: number | undefined;
 
-  function findPositions(path: number[]): Position[] {
-    const positions = path.map(findNodePosition).filter((position) => position !== null);
-    return positions.map(([lng, lat]) => [unwrapLongitude(lng, (referenceLng ??= lng)), lat]);
-  }
-
   for (const path of joinPaths(topology.outerPaths)) {
-    const positions = findPositions(path);
+    const positions = findPositions(path, findNodePosition, referenceLng);
+    referenceLng ??= positions.at(0)?.[0];
     if (topology.isArea && isCompleteRing(path, positions)) shape.polygons.push([positions]);
     else if (positions.length > 0) shape.lines.push(positions);
   }
 
   for (const path of joinPaths(topology.innerPaths)) {
-    const hole = findPositions(path);
+    const hole = findPositions(path, findNodePosition, referenceLng);
     if (!isCompleteRing(path, hole)) continue;
     const enclosingPolygons = shape.polygons.filter(([outerRing]) => containsPosition([outerRing], hole[0]));
     minBy(enclosingPolygons, ([outerRing]) => getRingAreaSquareMeters(outerRing))?.push(hole);
   }
   return shape.polygons.length + shape.lines.length > 0 ? shape : null;
+}
+
+function findPositions(path: number[], findNodePosition: FindPosition, referenceLng?: number): Position[] {
+  const positions = path.map(findNodePosition).filter((position) => position !== null);
+  for (const position of positions)
+    position[0] = unwrapLongitude(position[0], referenceLng ?? positions[0][0]);
+  return positions;
 }
 
 function isCompleteRing(path: number[], positions: Position[]): boolean {

@@ -8,7 +8,7 @@ import {
   getExtentMeters,
   getPaths,
 } from './measurements';
-import { createProjection, normalizePosition } from './projection';
+import { normalizePosition, Projection } from './projection';
 import type { Polygon, Position, Shape } from './shapeTypes';
 
 /** The precision of the search for an interior point, as a fraction of the polygon's extent. */
@@ -40,10 +40,10 @@ function findInteriorPosition(polygon: Polygon): Position | null {
     findNearestPosition(polygon, center).distanceMeters >= extentMeters * MIN_CLEARANCE_RATIO;
   if (hasClearance && containsPosition(polygon, center)) return center;
 
-  const { toMeters, toDegrees } = createProjection(center);
-  const projectedPolygon = polygon.map((ring) => ring.map(toMeters));
+  const projection = new Projection(center);
+  const projectedPolygon = polygon.map((ring) => ring.map((position) => projection.toMeters(position)));
   const [x, y] = polylabel(projectedPolygon, extentMeters * PRECISION_RATIO);
-  const position = toDegrees([x, y]);
+  const position = projection.toDegrees([x, y]);
   return containsPosition(polygon, position) ? position : null;
 }
 
@@ -51,11 +51,11 @@ function findNearestPosition(
   paths: Position[][],
   target: Position,
 ): { position: Position; distanceMeters: number } {
-  const { toMeters, toDegrees } = createProjection(target);
+  const projection = new Projection(target);
   let nearestPoint: Position = [0, 0];
   let minSquaredDistance = Infinity;
   for (const path of paths) {
-    const points = path.map(toMeters);
+    const points = path.map((position) => projection.toMeters(position));
     for (let index = 0; index < points.length; index++) {
       const point = findPointNearestOrigin(points[Math.max(0, index - 1)], points[index]);
       const squaredDistance = point[0] ** 2 + point[1] ** 2;
@@ -64,7 +64,7 @@ function findNearestPosition(
       minSquaredDistance = squaredDistance;
     }
   }
-  return { position: toDegrees(nearestPoint), distanceMeters: Math.sqrt(minSquaredDistance) };
+  return { position: projection.toDegrees(nearestPoint), distanceMeters: Math.sqrt(minSquaredDistance) };
 }
 
 function findPointNearestOrigin([startX, startY]: Position, [endX, endY]: Position): Position {

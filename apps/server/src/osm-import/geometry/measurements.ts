@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { BoundingBox } from '@tour-guide/geo';
 import { maxBy, sumBy } from 'es-toolkit';
-import { createProjection, getMetersPerLongitudeDegree, METERS_PER_DEGREE } from './projection';
+import { getMetersPerLongitudeDegree, METERS_PER_DEGREE, Projection } from './projection';
 import type { Polygon, Position, Shape } from './shapeTypes';
 
 export function containsPosition(polygon: Polygon, position: Position): boolean {
@@ -43,7 +43,7 @@ export function padBoundingBox(
 /** Returns the length of the bounding box's diagonal. */
 export function getExtentMeters(shape: Shape): number {
   const { west, south, east, north } = getBoundingBox(shape);
-  return Math.hypot(...createProjection([west, south]).toMeters([east, north]));
+  return Math.hypot(...new Projection([west, south]).toMeters([east, north]));
 }
 
 /** Uses the shoelace formula. */

@@ -6,21 +6,24 @@ export const METERS_PER_DEGREE = EARTH_RADIUS_METERS * toRadians(1);
 /** OpenStreetMap stores coordinates with 7 decimals. */
 const UNITS_PER_DEGREE = 1e7;
 
-interface Projection {
-  toMeters: (position: Position) => Position;
-  toDegrees: (point: Position) => Position;
-}
+/** An equirectangular projection, which is accurate near its origin. */
+export class Projection {
+  private readonly metersPerLongitudeDegree: number;
 
-/** Creates an equirectangular projection, which is accurate near `origin`. */
-export function createProjection([originLng, originLat]: Position): Projection {
-  const metersPerLongitudeDegree = getMetersPerLongitudeDegree(originLat);
-  return {
-    toMeters: ([lng, lat]) => [
-      (lng - originLng) * metersPerLongitudeDegree,
-      (lat - originLat) * METERS_PER_DEGREE,
-    ],
-    toDegrees: ([x, y]) => [originLng + x / metersPerLongitudeDegree, originLat + y / METERS_PER_DEGREE],
-  };
+  constructor(private readonly origin: Position) {
+    this.metersPerLongitudeDegree = getMetersPerLongitudeDegree(origin[1]);
+  }
+
+  toMeters([lng, lat]: Position): Position {
+    return [
+      (lng - this.origin[0]) * this.metersPerLongitudeDegree,
+      (lat - this.origin[1]) * METERS_PER_DEGREE,
+    ];
+  }
+
+  toDegrees([x, y]: Position): Position {
+    return [this.origin[0] + x / this.metersPerLongitudeDegree, this.origin[1] + y / METERS_PER_DEGREE];
+  }
 }
 
 export function getMetersPerLongitudeDegree(lat: number): number {

@@ -1,5 +1,5 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
-import { minBy } from 'es-toolkit';
+import { memoize, minBy } from 'es-toolkit';
 import type { Locality, Names } from '../../features/places/catalogTypes';
 import { AreaIndex } from '../geometry/AreaIndex';
 import { getBoundingBox, padBoundingBox } from '../geometry/measurements';
@@ -13,81 +13,120 @@ import { getAdminLevel, type SettlementLevel } from './settlementRules';
 
 const STATE_ADMIN_LEVEL = 4;
 
-interface NamedSettlement extends Settlement {
-  names: Names;
+/** What a point lies in, as far as the file holds the boundaries. */
+interface Jurisdiction {
   countryCode: string | null;
+  state: MapObject | undefined;
+  city: Settlement | undefined;
+  district: Settlement | undefined;
 }
 
 /**
  * Finds the district and the city of a point. It tries the boundaries that contain the point, then the nearest
- * settlement whose boundary is unknown, then the addresses around the point.
+ * settlement whose boundary is unknown, then the addresses around the point. All points of a settlement get
+ * the same `Names` object.
  */
 export class LocalityIndex {
   private readonly countries = new CountryIndex();
-  private readonly boundedSettlements: AreaIndex<NamedSettlement>;
-  private readonly unboundedSettlements: SpatialIndex<NamedSettlement>;
   private readonly states: AreaIndex<MapObject>;
+  private readonly boundedSettlements: AreaIndex<Settlement>;
+  private readonly unboundedSettlements: SpatialIndex<Settlement>;
+  private readonly settlementNames: Set<string>;
+  private readonly territoryTagsByName: Map<string, Tags>;
   private readonly addressCounts: MapObjects['addressCounts'];
-  /** A boundary that is cut at the extract's edge still translates the name in an address. */
-  private readonly cutBoundaryTagsByName: Map<string, Tags>;
+
+  private readonly getCountryCode = memoize(({ center }: Settlement) =>
+    this.countries.findCountryCode(center),
+  );
+  private readonly getJurisdiction = memoize(({ center }: Settlement) => this.findJurisdiction(center));
+  private readonly getNames = memoize((settlement: Settlement) =>
+    readNames(settlement.tags, this.getCountryCode(settlement)),
+  );
+  private readonly addressNamesByLocalName = new Map<string, Names>();
 
   constructor(settlements: Settlement[], { territories, addressCounts }: MapObjects) {
-    const namedSettlements = settlements.map((settlement) => {
-      const countryCode = this.countries.findCountryCode(settlement.center);
-      return { ...settlement, countryCode, names: readNames(settlement.tags, countryCode) };
-    });
-    this.boundedSettlements = new AreaIndex(namedSettlements);
+    this.states = new AreaIndex(territories.filter(({ tags }) => getAdminLevel(tags) === STATE_ADMIN_LEVEL));
+    this.boundedSettlements = new AreaIndex(settlements);
     this.unboundedSettlements = new SpatialIndex(
-      namedSettlements.filter(({ shape }) => shape.polygons.length === 0),
+      settlements.filter(({ shape }) => shape.polygons.length === 0),
       ({ shape, rule }) => padBoundingBox(getBoundingBox(shape), rule.radiusMeters),
     );
-    this.states = new AreaIndex(territories.filter(({ tags }) => getAdminLevel(tags) === STATE_ADMIN_LEVEL));
+    this.settlementNames = new Set(settlements.map(({ tags }) => readLocalName(tags)));
+    this.territoryTagsByName = new Map(territories.map(({ tags }) => [readLocalName(tags), tags]));
     this.addressCounts = addressCounts;
-    this.cutBoundaryTagsByName = new Map(
-      territories
-        .filter(({ type, shape }) => type === 'relation' && shape.polygons.length === 0)
-        .map(({ tags }) => [readLocalName(tags), tags]),
-    );
   }
 
   findLocality(point: Coordinates): Locality {
-    const containingSettlements = this.boundedSettlements.findContaining(point);
-    const city = containingSettlements.find(({ rule }) => rule.level === 'city');
-    const district = containingSettlements.find(({ rule }) => rule.level === 'district');
-    // A city's boundary follows a national border more exactly than the country outlines do.
-    const countryCode = city?.countryCode ?? this.countries.findCountryCode(point);
+    const jurisdiction = this.findJurisdiction(point);
+    const city = this.findNames('city', point, jurisdiction);
+    const district = this.findNames('district', point, jurisdiction);
     return {
-      district: district?.names ?? this.inferNames('district', point, countryCode),
-      city: city?.names ?? this.inferNames('city', point, countryCode),
-      countryCode,
+      district: district?.local === city?.local ? null : district,
+      city,
+      countryCode: jurisdiction.countryCode,
     };
   }
 
-  private inferNames(level: SettlementLevel, point: Coordinates, countryCode: string | null): Names | null {
-    const settlement = this.findNearestSettlement(level, point, countryCode);
-    if (settlement) return settlement.names;
+  private findJurisdiction(point: Coordinates): Jurisdiction {
+    const settlements = this.boundedSettlements.findContaining(point);
+    const largestSettlement = settlements.at(-1);
+    return {
+      // A settlement's boundary follows a national border more exactly than the country outlines do.
+      countryCode: largestSettlement
+        ? this.getCountryCode(largestSettlement)
+        : this.countries.findCountryCode(point),
+      state: this.states.findContaining(point).at(0),
+      city: settlements.find(({ rule }) => rule.level === 'city'),
+      district: settlements.find(({ rule }) => rule.level === 'district'),
+    };
+  }
 
-    const name = this.addressCounts[level].findMajorityValue(point);
-    if (!name) return null;
-    return readNames(this.cutBoundaryTagsByName.get(name) ?? new Map([['name', name]]), countryCode);
+  private findNames(level: SettlementLevel, point: Coordinates, jurisdiction: Jurisdiction): Names | null {
+    const enclosingSettlement = jurisdiction[level];
+    // Far from its center, a municipality can contain villages with names of their own.
+    const settlement =
+      enclosingSettlement && getRelativeDistance(enclosingSettlement, point) <= 1
+        ? enclosingSettlement
+        : (this.findNearestSettlement(level, point, jurisdiction) ?? enclosingSettlement);
+    return settlement ? this.getNames(settlement) : this.findAddressNames(level, point, jurisdiction);
   }
 
   private findNearestSettlement(
     level: SettlementLevel,
     point: Coordinates,
-    countryCode: string | null,
-  ): NamedSettlement | undefined {
-    const getRelativeDistance = ({ center, rule }: Settlement): number =>
-      getDistanceMeters(center, point) / rule.radiusMeters;
-    const candidates = this.unboundedSettlements
-      .findAtPoint(point)
-      .filter((settlement) => settlement.rule.level === level && settlement.countryCode === countryCode)
-      .filter((settlement) => getRelativeDistance(settlement) <= 1)
-      .filter(({ center }) => level === 'district' || this.findState(center) === this.findState(point));
-    return minBy(candidates, getRelativeDistance);
+    jurisdiction: Jurisdiction,
+  ): Settlement | undefined {
+    const candidates = this.unboundedSettlements.findAtPoint(point).filter((settlement) => {
+      if (settlement.rule.level !== level) return false;
+      const { countryCode, state, city } = this.getJurisdiction(settlement);
+      return (
+        countryCode === jurisdiction.countryCode &&
+        state === jurisdiction.state &&
+        (!jurisdiction.city || city === jurisdiction.city)
+      );
+    });
+    const nearest = minBy(candidates, (settlement) => getRelativeDistance(settlement, point));
+    return nearest && getRelativeDistance(nearest, point) <= 1 ? nearest : undefined;
   }
 
-  private findState(point: Coordinates): MapObject | undefined {
-    return this.states.findContaining(point).at(0);
+  private findAddressNames(
+    level: SettlementLevel,
+    point: Coordinates,
+    { countryCode }: Jurisdiction,
+  ): Names | null {
+    const name = this.addressCounts[level].findMajorityValue(point);
+    // A settlement of the file has been ruled out already, so these addresses are across its border.
+    if (!name || this.settlementNames.has(name)) return null;
+
+    // A boundary that is cut at the extract's edge still has the translations.
+    const tags = this.territoryTagsByName.get(name) ?? new Map([['name', name]]);
+    const names = this.addressNamesByLocalName.get(name) ?? readNames(tags, countryCode);
+    this.addressNamesByLocalName.set(name, names);
+    return names;
   }
+}
+
+/** Returns the distance from the settlement's center as a multiple of its assumed radius. */
+function getRelativeDistance({ center, rule }: Settlement, point: Coordinates): number {
+  return getDistanceMeters(center, point) / rule.radiusMeters;
 }

@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit';
 import type { CatalogPlace } from '../../features/places/catalogTypes';
 import { formatPlaceId } from '../map-objects/mapObjectTypes';
-import { scaleLogarithmically } from '../sights/getProminence';
+import { scaleLogarithmically } from '../scaleLogarithmically';
 import { countNameLanguages, readAliases, readNames } from '../tags/names';
 import { readFacts } from '../tags/readFacts';
 import { readWikimediaLinks } from '../tags/readWikimediaLinks';

@@ -2,9 +2,13 @@ import type { Coordinates } from '@tour-guide/geo';
 import { sortBy } from 'es-toolkit';
 import { AreaIndex } from '../geometry/AreaIndex';
 import { findMarker } from '../geometry/findMarker';
+import { getExtentMeters } from '../geometry/measurements';
 import { formatPlaceId, type MapObject } from '../map-objects/mapObjectTypes';
 import { readLocalName } from '../tags/names';
 import { findBoundaryRule, findSettlementRule, type SettlementRule } from './settlementRules';
+
+/** A larger area with a settlement's name is the province around it. */
+const MAX_NAMESAKE_EXTENT_METERS = 80_000;
 
 /** `shape` has polygons when the file holds the settlement's whole boundary. */
 export interface Settlement extends MapObject {
@@ -52,7 +56,11 @@ export function findSettlements(territories: MapObject[]): Settlement[] {
 function isSameSettlement(object: MapObject, rule: SettlementRule, area: MapObject): boolean {
   if (hasSameWikidataId(object, area)) return true;
   const areaLevel = findSettlementRule(area.tags)?.level ?? rule.level;
-  return areaLevel === rule.level && readLocalName(area.tags) === readLocalName(object.tags);
+  return (
+    areaLevel === rule.level &&
+    readLocalName(area.tags) === readLocalName(object.tags) &&
+    getExtentMeters(area.shape) <= MAX_NAMESAKE_EXTENT_METERS
+  );
 }
 
 function hasSameWikidataId(first: MapObject, second: MapObject): boolean {

@@ -16,9 +16,9 @@ const RULE_BY_PLACE_TAG = new Map<string | undefined, SettlementRule>([
   ['town', { level: 'city', radiusMeters: 4_000, prominence: [0.7, 0.88] }],
   ['village', { level: 'city', radiusMeters: 2_000, prominence: [0.5, 0.7] }],
   ['borough', { level: 'district', radiusMeters: 3_000, prominence: [0.45, 0.6] }],
-  ['suburb', { level: 'district', radiusMeters: 1_500, prominence: [0.45, 0.6] }],
-  ['quarter', { level: 'district', radiusMeters: 800, prominence: [0.4, 0.55] }],
-  ['neighbourhood', { level: 'district', radiusMeters: 500, prominence: [0.3, 0.5] }],
+  ['suburb', { level: 'district', radiusMeters: 2_000, prominence: [0.45, 0.6] }],
+  ['quarter', { level: 'district', radiusMeters: 1_000, prominence: [0.4, 0.55] }],
+  ['neighbourhood', { level: 'district', radiusMeters: 800, prominence: [0.3, 0.5] }],
   ['hamlet', { level: 'district', radiusMeters: 500, prominence: [0.3, 0.5] }],
 ]);
 
@@ -37,7 +37,7 @@ export function isTerritory(tags: Tags): boolean {
   return findSettlementRule(tags) !== undefined || getAdminLevel(tags) > 0;
 }
 
-/** In most countries, level 8 is the municipality and the levels after it divide it. */
+/** In most countries the levels after 8 divide a municipality. Those without a Wikidata item are mostly numbered wards. */
 export function findBoundaryRule(tags: Tags): SettlementRule | undefined {
-  return getAdminLevel(tags) > 8 ? RULE_BY_PLACE_TAG.get('quarter') : undefined;
+  return getAdminLevel(tags) > 8 && tags.has('wikidata') ? RULE_BY_PLACE_TAG.get('quarter') : undefined;
 }

@@ -11,13 +11,13 @@ import type {
 import type { Shape } from '../geometry/shapeTypes';
 import type { MapObject, MapObjects } from './mapObjectTypes';
 import { NodePositions } from './NodePositions';
-import { isArea, isShapeMember, type Selection, selectElement } from './selectElement';
+import { isArea, isShapeMember, type SelectedRelation, type Selection, selectElement } from './selectElement';
 
 /** Keeps the selected elements and what their shapes need. It must visit relations, then ways, then nodes. */
 export class MapObjectCollector implements ElementVisitor {
-  private readonly relations: (Selection & { id: number; members: RelationMember[] })[] = [];
-  private readonly ways: (Selection & { id: number; nodeIds: number[] })[] = [];
-  /** A member's list is empty until its way is visited. */
+  private readonly ways: { id: number; selection: Selection; nodeIds: number[] }[] = [];
+  // In both maps, a member's list is empty until the member is visited.
+  private readonly membersByChildRelationId = new Map<number, RelationMember[]>();
   private readonly nodeIdsByMemberWayId = new Map<number, number[]>();
   private nodePositions: NodePositions | undefined;
   private readonly objects: MapObjects = {
@@ -27,21 +27,29 @@ export class MapObjectCollector implements ElementVisitor {
     addressCounts: { city: new AddressCounts(), district: new AddressCounts() },
   };
 
-  visitRelation({ id, tags, members: allMembers }: OsmRelation): void {
-    const selection = selectElement('relation', tags);
-    if (!selection) return;
-
-    const members = allMembers.filter(isShapeMember);
-    this.relations.push({ ...selection, id, members });
-    for (const member of members) {
-      if (member.type === 'way') this.nodeIdsByMemberWayId.set(member.id, []);
+  constructor(private readonly relations: SelectedRelation[]) {
+    for (const { members } of relations) {
+      this.selectMemberWays(members);
+      for (const { type, id } of members) {
+        if (type === 'relation') this.membersByChildRelationId.set(id, []);
+      }
     }
   }
 
+  /** Resolves one level of nesting, such as the multipolygons of a site. */
+  visitRelation({ id, decodeMembers }: OsmRelation): void {
+    if (!this.membersByChildRelationId.has(id)) return;
+    const shapeMembers = decodeMembers().filter(
+      (member) => member.type !== 'relation' && isShapeMember(member),
+    );
+    this.membersByChildRelationId.set(id, shapeMembers);
+    this.selectMemberWays(shapeMembers);
+  }
+
   visitWay({ id, tags, nodeIds }: OsmWay): void {
-    if (this.nodeIdsByMemberWayId.has(id)) this.nodeIdsByMemberWayId.set(id, nodeIds);
+    if (this.nodeIdsByMemberWayId.has(id)) this.nodeIdsByMemberWayId.set(id, nodeIds.decodeDeltas());
     const selection = selectElement('way', tags);
-    if (selection) this.ways.push({ ...selection, id, nodeIds });
+    if (selection) this.ways.push({ id, selection, nodeIds: nodeIds.decodeDeltas() });
   }
 
   visitNode({ id, lat, lng, tags }: OsmNode): void {
@@ -56,11 +64,15 @@ export class MapObjectCollector implements ElementVisitor {
 
   /** Each list is sorted, so that the order of the file cannot change the catalog. */
   buildObjects(): MapObjects {
-    for (const way of this.ways) this.addObject('way', way.id, way, this.buildShape(way, [way.nodeIds], []));
+    for (const { id, selection, nodeIds } of this.ways) {
+      this.addObject('way', id, selection, this.buildShape(selection, [nodeIds], []));
+    }
     for (const relation of this.relations) {
-      const outerPaths = this.getMemberPaths(relation.members.filter(({ role }) => role !== 'inner'));
-      const innerPaths = this.getMemberPaths(relation.members.filter(({ role }) => role === 'inner'));
-      this.addObject('relation', relation.id, relation, this.buildShape(relation, outerPaths, innerPaths));
+      const { id, selection } = relation;
+      const members = this.flattenMembers(relation);
+      const outerPaths = this.getMemberPaths(members.filter(({ role }) => role !== 'inner'));
+      const innerPaths = this.getMemberPaths(members.filter(({ role }) => role === 'inner'));
+      this.addObject('relation', id, selection, this.buildShape(selection, outerPaths, innerPaths));
     }
 
     const { sights, territories, streets, addressCounts } = this.objects;
@@ -88,6 +100,18 @@ export class MapObjectCollector implements ElementVisitor {
     return buildShape({ outerPaths, innerPaths, isArea: isArea(tags) }, (nodeId) => positions.get(nodeId));
   }
 
+  private selectMemberWays(members: RelationMember[]): void {
+    for (const { type, id } of members) {
+      if (type === 'way') this.nodeIdsByMemberWayId.set(id, []);
+    }
+  }
+
+  private flattenMembers({ members }: SelectedRelation): RelationMember[] {
+    return members.flatMap((member) =>
+      member.type === 'relation' ? (this.membersByChildRelationId.get(member.id) ?? []) : member,
+    );
+  }
+
   private getMemberPaths(members: RelationMember[]): number[][] {
     return members.map(({ type, id }) =>
       type === 'node' ? [id] : (this.nodeIdsByMemberWayId.get(id) ?? []),
@@ -97,7 +121,7 @@ export class MapObjectCollector implements ElementVisitor {
   private getNodePositions(): NodePositions {
     return (this.nodePositions ??= new NodePositions([
       ...this.ways.map(({ nodeIds }) => nodeIds),
-      ...this.relations.flatMap(({ members }) => this.getMemberPaths(members)),
+      ...this.relations.flatMap((relation) => this.getMemberPaths(this.flattenMembers(relation))),
     ]));
   }
 }

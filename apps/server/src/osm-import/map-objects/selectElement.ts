@@ -11,6 +11,12 @@ export interface Selection {
   listNames: ('sights' | 'territories' | 'streets')[];
 }
 
+export interface SelectedRelation {
+  id: number;
+  selection: Selection;
+  members: RelationMember[];
+}
+
 const STREET_HIGHWAYS = new Set([
   'trunk',
   'primary',
@@ -66,6 +72,6 @@ export function isArea(tags: Tags): boolean {
   return tags.has('building') || tags.get('type') === 'multipolygon' || !matchesPattern(tags, LINEAR_OBJECTS);
 }
 
-export function isShapeMember({ type, role }: RelationMember): boolean {
-  return type !== 'relation' && !IGNORED_MEMBER_ROLES.has(role);
+export function isShapeMember({ role }: RelationMember): boolean {
+  return !IGNORED_MEMBER_ROLES.has(role);
 }

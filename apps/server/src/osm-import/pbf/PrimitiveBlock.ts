@@ -7,8 +7,10 @@ import {
   type OsmNode,
   type OsmRelation,
   type OsmWay,
+  type RelationMember,
 } from './elementTypes';
 import { EncodedTags } from './EncodedTags';
+import { PackedField } from './PackedField';
 import { PbfFormatError } from './PbfFormatError';
 import { StringTable } from './StringTable';
 
@@ -33,6 +35,7 @@ const NANODEGREES_PER_DEGREE = 1e9;
 export class PrimitiveBlock {
   readonly groups: ElementGroup[] = [];
   private readonly reader: PbfReader;
+  private readonly packedFieldReader: PbfReader;
   private readonly strings: StringTable;
   private readonly granularity: number = 100;
   private readonly latOffset: number = 0;
@@ -41,6 +44,7 @@ export class PrimitiveBlock {
   constructor(bytes: Buffer) {
     const reader = new PbfReader(bytes);
     this.reader = reader;
+    this.packedFieldReader = new PbfReader(bytes);
     this.strings = new StringTable(bytes);
     for (let field; (field = reader.nextField());) {
       if (field === BLOCK_FIELDS.stringTable) this.readStringTable();
@@ -135,38 +139,40 @@ export class PrimitiveBlock {
   }
 
   private readWay(): OsmWay {
-    const { reader } = this;
     const end = this.readFieldEnd();
-    const way: OsmWay = { id: 0, tags: new EncodedTags(this.strings), nodeIds: [] };
-    for (let field; (field = reader.nextField(end));) {
-      if (field === ELEMENT_FIELDS.id) way.id = reader.readVarint(true);
-      else if (field === WAY_FIELDS.nodeIds) way.nodeIds = this.readDeltaCodedIds();
+    const way = { id: 0, tags: new EncodedTags(this.strings), nodeIds: PackedField.EMPTY };
+    for (let field; (field = this.reader.nextField(end));) {
+      if (field === ELEMENT_FIELDS.id) way.id = this.reader.readVarint(true);
+      else if (field === WAY_FIELDS.nodeIds) way.nodeIds = this.readPackedField();
       else this.readTagField(field, way.tags);
     }
     return way;
   }
 
   private readRelation(): OsmRelation {
-    const { reader } = this;
     const end = this.readFieldEnd();
     const tags = new EncodedTags(this.strings);
-    const roleIndexes: number[] = [];
-    const memberTypes: number[] = [];
-    let memberIds: number[] = [];
-    let id = 0;
-    for (let field; (field = reader.nextField(end));) {
-      if (field === ELEMENT_FIELDS.id) id = reader.readVarint(true);
-      else if (field === RELATION_FIELDS.roles) reader.readPackedVarint(roleIndexes);
-      else if (field === RELATION_FIELDS.memberIds) memberIds = this.readDeltaCodedIds();
-      else if (field === RELATION_FIELDS.memberTypes) reader.readPackedVarint(memberTypes);
+    let [id, ids, types, roles] = [0, PackedField.EMPTY, PackedField.EMPTY, PackedField.EMPTY];
+    for (let field; (field = this.reader.nextField(end));) {
+      if (field === ELEMENT_FIELDS.id) id = this.reader.readVarint(true);
+      else if (field === RELATION_FIELDS.memberIds) ids = this.readPackedField();
+      else if (field === RELATION_FIELDS.memberTypes) types = this.readPackedField();
+      else if (field === RELATION_FIELDS.roles) roles = this.readPackedField();
       else this.readTagField(field, tags);
     }
-    const members = memberIds.map((memberId, index) => ({
-      type: ELEMENT_TYPES[memberTypes[index]],
-      id: memberId,
-      role: this.strings.get(roleIndexes[index]),
-    }));
-    return { id, tags, members };
+    return { id, tags, decodeMembers: this.decodeMembers.bind(this, ids, types, roles) };
+  }
+
+  private decodeMembers(ids: PackedField, types: PackedField, roles: PackedField): RelationMember[] {
+    const typeIndexes = types.decode();
+    const roleIndexes = roles.decode();
+    return ids
+      .decodeDeltas()
+      .map((id, index) => ({
+        type: ELEMENT_TYPES[typeIndexes[index]],
+        id,
+        role: this.strings.get(roleIndexes[index]),
+      }));
   }
 
   private readTagField(field: number, tags: EncodedTags): void {
@@ -174,10 +180,11 @@ export class PrimitiveBlock {
     else if (field === ELEMENT_FIELDS.values) this.reader.readPackedVarint(tags.valueIndexes);
   }
 
-  private readDeltaCodedIds(): number[] {
-    const ids = this.reader.readPackedSVarint();
-    for (let index = 1; index < ids.length; index++) ids[index] += ids[index - 1];
-    return ids;
+  private readPackedField(): PackedField {
+    const end = this.readFieldEnd();
+    const packedField = new PackedField(this.packedFieldReader, this.reader.pos, end);
+    this.reader.pos = end;
+    return packedField;
   }
 
   /** Reads a field's length prefix and returns the position after the field. */

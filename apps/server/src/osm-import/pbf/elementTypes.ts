@@ -1,4 +1,5 @@
 import type { EncodedTags } from './EncodedTags';
+import type { PackedField } from './PackedField';
 
 /** In the order of a sorted file, which is also the order of the format's MemberType enum. */
 export const ELEMENT_TYPES = ['node', 'way', 'relation'] as const;
@@ -15,7 +16,7 @@ export interface OsmNode {
 export interface OsmWay {
   id: number;
   tags: EncodedTags;
-  nodeIds: number[];
+  nodeIds: PackedField;
 }
 
 export interface RelationMember {
@@ -27,7 +28,7 @@ export interface RelationMember {
 export interface OsmRelation {
   id: number;
   tags: EncodedTags;
-  members: RelationMember[];
+  decodeMembers: () => RelationMember[];
 }
 
 export interface ElementVisitor {

@@ -7,12 +7,14 @@ import { normalizePosition } from '../geometry/projection';
 import type { LocalityIndex } from '../localities/LocalityIndex';
 import { formatPlaceId, type MapObject } from '../map-objects/mapObjectTypes';
 import { formatStreetAddress } from '../streets/formatStreetAddress';
+import { isWorldHeritage } from '../tags/heritage';
 import { readAliases, readNames } from '../tags/names';
 import { readFacts } from '../tags/readFacts';
 import { matchesPattern } from '../tags/tags';
 import { createSight, type Sight } from './createSight';
 import { groupDuplicates } from './groupDuplicates';
 import { mergeSights } from './mergeSights';
+import { promoteLocalLandmarks } from './promoteLocalLandmarks';
 
 const MAX_EXTENT_METERS = 5_000;
 const MAX_MINOR_PLAQUE_PROMINENCE = 0.3;
@@ -23,15 +25,24 @@ export function buildSightPlaces(objects: MapObject[], localities: LocalityIndex
     .map(createSight)
     .filter((sight) => sight !== null)
     .filter((sight) => !isScattered(sight) && !isZooExhibit(sight, zoos));
-  return groupDuplicates(sights).map((duplicates) => buildPlace(duplicates, localities));
+  const places = groupDuplicates(sights).flatMap((duplicates) => {
+    const sight = mergeSights(duplicates);
+    return isTooLong(sight) ? [] : [buildPlace(sight, duplicates, localities)];
+  });
+  return promoteLocalLandmarks(places);
 }
 
-/** No single marker stands for a former border or for a set of buildings across a city. */
-function isScattered({ tags, shape }: Sight): boolean {
-  const isContiguous =
-    tags.get('type') !== 'site' &&
-    (shape.polygons.length > 0 || matchesPattern(tags, { tourism: ['attraction'] }));
-  return !isContiguous && getExtentMeters(shape) > MAX_EXTENT_METERS;
+/** A heritage listing of many buildings is not one place, even when the extract holds only a few of them. */
+function isScattered({ tags, shape, rule }: Sight): boolean {
+  if (tags.get('type') !== 'site') return false;
+  if (rule.category === 'other' && isWorldHeritage(tags)) return true;
+  return shape.polygons.length > 0 && getExtentMeters(shape) > MAX_EXTENT_METERS;
+}
+
+/** No marker stands for a border or a road across a city, but a wall or an attraction is visited anywhere along it. */
+function isTooLong({ tags, shape, rule }: Sight): boolean {
+  if (shape.polygons.length > 0 || getExtentMeters(shape) <= MAX_EXTENT_METERS) return false;
+  return rule.category !== 'ruins' && !matchesPattern(tags, { tourism: ['attraction'] });
 }
 
 /** Many enclosures have no tag but `tourism=attraction`. */
@@ -40,8 +51,7 @@ function isZooExhibit({ rule, tags, shape }: Sight, zoos: AreaIndex<MapObject>):
   return zoos.findContaining(findMarker(shape)).length > 0;
 }
 
-function buildPlace(duplicates: Sight[], localities: LocalityIndex): CatalogPlace {
-  const sight = mergeSights(duplicates);
+function buildPlace(sight: Sight, duplicates: Sight[], localities: LocalityIndex): CatalogPlace {
   const { tags, shape, rule, prominence } = sight;
   const id = formatPlaceId(sight);
   const marker = findMarker(shape);

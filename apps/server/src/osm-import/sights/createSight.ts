@@ -11,10 +11,10 @@ export interface Sight extends MapObject {
 }
 
 /** Returns null when the object is not a sight. */
-export function createSight(object: MapObject): Sight | null {
-  const rule = findSightRule(object.tags);
+export function createSight({ type, id, tags, shape }: MapObject): Sight | null {
+  const rule = findSightRule(tags);
   if (!rule) return null;
 
-  const sight = { ...object, rule, links: readWikimediaLinks(object.tags) };
-  return { ...sight, prominence: getProminence(sight) };
+  const links = readWikimediaLinks(tags);
+  return { type, id, tags, shape, rule, links, prominence: getProminence({ tags, shape, rule, links }) };
 }

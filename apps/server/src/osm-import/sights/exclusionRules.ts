@@ -5,7 +5,10 @@ interface ExclusionRule {
   unless?: TagPattern;
 }
 
-const VISITED: TagPattern = { tourism: ['attraction', 'museum', 'artwork', 'viewpoint'] };
+const ATTRACTIONS: TagPattern = {
+  tourism: ['attraction', 'museum', 'artwork', 'viewpoint'],
+  attraction: ['yes'],
+};
 
 function createLifecyclePattern(prefixes: string[], keys: string[]): TagPattern {
   return Object.fromEntries(prefixes.flatMap((prefix) => keys.map((key) => [`${prefix}:${key}`, '*'])));
@@ -50,8 +53,8 @@ export const EXCLUSION_RULES: ExclusionRule[] = [
   },
   // A closed museum or church remains a sight only as a building or a ruin.
   {
-    tags: { ...createLifecyclePattern(['abandoned', 'closed', 'disused', 'was'], ['amenity', 'tourism']) },
-    unless: { ...VISITED, amenity: '*', building: '*', historic: '*', leisure: '*' },
+    tags: createLifecyclePattern(['abandoned', 'closed', 'disused', 'was'], ['amenity', 'tourism']),
+    unless: { ...ATTRACTIONS, amenity: '*', building: '*', historic: '*', leisure: '*' },
   },
   {
     tags: { disused: '*', abandoned: '*' },
@@ -67,6 +70,8 @@ export const EXCLUSION_RULES: ExclusionRule[] = [
     },
     unless: { building: '*' },
   },
+  // A chain store in a listed building gives the building its own name.
+  { tags: { brand: '*' }, unless: ATTRACTIONS },
   // The name and the article of a business describe the business, not its building.
   {
     tags: {
@@ -95,9 +100,10 @@ export const EXCLUSION_RULES: ExclusionRule[] = [
       shop: '*',
     },
     unless: {
-      ...VISITED,
+      ...ATTRACTIONS,
       historic: '*',
       heritage: '*',
+      architect: '*',
       amenity: ['marketplace', 'place_of_worship', 'theatre', 'townhall'],
       government: ['parliament', 'legislative', 'presidency'],
       building: ['palace', 'train_station'],

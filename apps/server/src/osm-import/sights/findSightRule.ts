@@ -1,10 +1,14 @@
 import type { EncodedTags } from '../pbf/EncodedTags';
+import { HERITAGE_KEYS, isListedHeritage } from '../tags/heritage';
+import { countNameLanguages } from '../tags/names';
 import { readWikimediaLinks } from '../tags/readWikimediaLinks';
 import { matchesPattern, type Tags } from '../tags/tags';
 import { EXCLUSION_RULES } from './exclusionRules';
 import { type Evidence, SIGHT_RULES, type SightRule } from './sightRules';
 
-const EVIDENCE_KEYS = new Set(['tourism', 'wikidata', 'wikipedia', 'heritage']);
+const MIN_NAME_LANGUAGE_COUNT = 9;
+
+const EVIDENCE_KEYS = new Set(['tourism', 'wikidata', 'wikipedia', ...HERITAGE_KEYS]);
 const PATTERNS_WITHOUT_EVIDENCE = SIGHT_RULES.filter((rule) => !rule.evidence).map((rule) => rule.tags);
 const KEYS_WITHOUT_EVIDENCE = new Set(PATTERNS_WITHOUT_EVIDENCE.flatMap(Object.keys));
 
@@ -32,8 +36,15 @@ function matchesRule(tags: Tags, rule: SightRule): boolean {
 
 function hasEvidence(tags: Tags, evidence: Evidence): boolean {
   const { article, wikidataId } = readWikimediaLinks(tags);
-  if (article || matchesPattern(tags, { tourism: ['attraction'] })) return true;
-  return evidence === 'record' && (wikidataId !== null || matchesPattern(tags, { heritage: '*' }));
+  const isAttraction = matchesPattern(tags, { tourism: ['attraction'] });
+  switch (evidence) {
+    case 'record':
+      return isAttraction || article !== null || wikidataId !== null || isListedHeritage(tags);
+    case 'article':
+      return isAttraction || article !== null;
+    case 'translations':
+      return article !== null && countNameLanguages(tags) >= MIN_NAME_LANGUAGE_COUNT;
+  }
 }
 
 function isExcluded(tags: Tags): boolean {

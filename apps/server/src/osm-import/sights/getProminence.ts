@@ -1,11 +1,12 @@
 import { clamp, round, sumBy } from 'es-toolkit';
 import { getAreaSquareMeters } from '../geometry/measurements';
+import { scaleLogarithmically } from '../scaleLogarithmically';
+import { isListedHeritage, isWorldHeritage } from '../tags/heritage';
 import { countNameLanguages } from '../tags/names';
-import { isWorldHeritage } from '../tags/readFacts';
 import { matchesPattern, type TagPattern } from '../tags/tags';
 import type { Sight } from './createSight';
 
-type UnratedSight = Omit<Sight, 'prominence'>;
+type UnratedSight = Pick<Sight, 'tags' | 'shape' | 'rule' | 'links'>;
 
 interface Signal {
   maxScore: number;
@@ -25,19 +26,20 @@ const DETAIL_KEYS = [
 
 /** Scores are in hundredths of prominence, and add to the `baseScore` of the sight's rule. */
 const SIGNALS: Signal[] = [
-  { maxScore: 12, measure: ({ links }) => links.wikidataId !== null || links.article !== null },
+  { maxScore: 12, measure: isDocumented },
   { maxScore: 8, measure: ({ links }) => links.article !== null },
-  // Mappers from abroad translate the names of the sights that they have heard of.
-  { maxScore: 34, measure: ({ tags }) => scaleLogarithmically(countNameLanguages(tags), 1.5, 30) },
-  {
-    maxScore: 12,
-    measure: createTagMeasure({ tourism: ['attraction'], attraction: ['yes'], landmark: '*' }),
-  },
+  // Elsewhere an English article shows interest from abroad; an English name gets fewer translations.
+  { maxScore: 4, measure: ({ links }) => links.article?.language === 'en' },
+  // Mappers translate the names of sights that they have heard of, but in some cities every name.
+  { maxScore: 34, measure: (sight) => measureTranslations(sight) * (isDocumented(sight) ? 1 : 0.5) },
+  { maxScore: 11, measure: createTagMeasure({ tourism: ['attraction'], attraction: '*', landmark: '*' }) },
   { maxScore: 10, measure: ({ tags }) => isWorldHeritage(tags) },
-  { maxScore: 4, measure: createTagMeasure({ heritage: '*' }) },
+  { maxScore: 3, measure: ({ tags }) => isListedHeritage(tags) },
   { maxScore: 6, measure: createTagMeasure({ importance: ['international', 'national'] }) },
-  { maxScore: 8, measure: ({ shape }) => scaleLogarithmically(getAreaSquareMeters(shape), 200, 20_000) },
-  { maxScore: 6, measure: ({ tags }) => Math.min(1, DETAIL_KEYS.filter((key) => tags.has(key)).length / 4) },
+  { maxScore: 8, measure: ({ shape }) => scaleLogarithmically(getAreaSquareMeters(shape), 200, 10_000) },
+  { maxScore: 8, measure: measureHeight },
+  { maxScore: 4, measure: measureAge },
+  { maxScore: 4, measure: ({ tags }) => Math.min(1, DETAIL_KEYS.filter((key) => tags.has(key)).length / 4) },
   { maxScore: 2, measure: ({ links }) => links.subject !== null },
 ];
 
@@ -53,9 +55,25 @@ export function getProminence(sight: UnratedSight): number {
   return round(clamp(compressedScore / 100, 0, MAX_SIGHT_PROMINENCE), 3);
 }
 
-/** Returns 0 up to `min` and 1 from `max`. */
-export function scaleLogarithmically(value: number, min: number, max: number): number {
-  return Math.log(clamp(value, min, max) / min) / Math.log(max / min);
+function isDocumented({ links, tags }: UnratedSight): boolean {
+  const hasSection = tags.has('wikipedia') && matchesPattern(tags, { tourism: ['attraction', 'museum'] });
+  return links.wikidataId !== null || links.article !== null || hasSection;
+}
+
+function measureTranslations({ tags }: UnratedSight): number {
+  return scaleLogarithmically(countNameLanguages(tags), 1.5, 30);
+}
+
+/** A tall church or tower marks the skyline, whereas a tall office block is ordinary. */
+function measureHeight({ tags, rule }: UnratedSight): number {
+  const heightMeters = Number.parseFloat(tags.get('height') ?? '') || 0;
+  return rule.category === 'building' ? 0 : scaleLogarithmically(heightMeters, 30, 120);
+}
+
+/** Returns 0 from the year 1800 and 1 up to 1400. */
+function measureAge({ tags }: UnratedSight): number {
+  const year = /\b\d{3,4}\b/.exec(tags.get('start_date') ?? '');
+  return year ? clamp((1800 - Number(year[0])) / 400, 0, 1) : 0;
 }
 
 function createTagMeasure(pattern: TagPattern): Signal['measure'] {

@@ -1,12 +1,20 @@
+import type { Category } from '@tour-guide/contracts';
 import { type BoundingBox, normalizeName } from '@tour-guide/geo';
+import { compact, uniq } from 'es-toolkit';
 import { appendValue } from '../appendValue';
 import { getBoundingBox, padBoundingBox } from '../geometry/measurements';
 import { SpatialIndex } from '../geometry/SpatialIndex';
-import { readLocalName } from '../tags/names';
+import { getFirstValue } from '../tags/tags';
 import type { Sight } from './createSight';
 
-/** The largest gap between the bounding boxes of two objects that are one sight. */
-const MAX_GAP_METERS = { sameLink: 1_000, sameName: 150, samePlaqueName: 10 };
+// The largest gaps between the bounding boxes of two objects that are one sight.
+const SAME_LINK_GAP_METERS = 1_000;
+const SAME_NAME_GAP_METERS = 150;
+const SAME_NAME_GAP_METERS_BY_CATEGORY: Partial<Record<Category, number>> = {
+  plaque: 30,
+  museum: 400,
+  ruins: 1_000,
+};
 
 interface Identifier {
   key: string;
@@ -51,23 +59,21 @@ function findDuplicates(sights: Sight[]): Map<Sight, Sight[]> {
   return duplicatesBySight;
 }
 
-function getIdentifiers({ tags, rule, links: { wikidataId, article } }: Sight): Identifier[] {
-  const localName = readLocalName(tags);
-  const name = normalizeName(localName).replaceAll(' ', '') || localName;
+function getIdentifiers({ tags, rule: { category }, links: { wikidataId, article } }: Sight): Identifier[] {
   // A plaque often has the name of the building or the statue beside it.
-  const identifiers = [
-    rule.category === 'plaque'
-      ? { key: `plaque:${name}`, maxGapMeters: MAX_GAP_METERS.samePlaqueName }
-      : { key: `name:${name}`, maxGapMeters: MAX_GAP_METERS.sameName },
+  const namespace = category === 'plaque' ? 'plaque' : 'name';
+  const names = compact([getFirstValue(tags, 'name'), getFirstValue(tags, 'name:en')]);
+  const nameKeys = uniq(
+    names.map((name) => `${namespace} ${normalizeName(name).replaceAll(' ', '') || name}`),
+  );
+  const linkKeys = compact([wikidataId, article && `${article.language}:${article.title}`]);
+  return [
+    ...nameKeys.map((key) => ({
+      key,
+      maxGapMeters: SAME_NAME_GAP_METERS_BY_CATEGORY[category] ?? SAME_NAME_GAP_METERS,
+    })),
+    ...linkKeys.map((key) => ({ key, maxGapMeters: SAME_LINK_GAP_METERS })),
   ];
-  if (wikidataId) identifiers.push({ key: `wikidata:${wikidataId}`, maxGapMeters: MAX_GAP_METERS.sameLink });
-  if (article) {
-    identifiers.push({
-      key: `article:${article.language}:${article.title}`,
-      maxGapMeters: MAX_GAP_METERS.sameLink,
-    });
-  }
-  return identifiers;
 }
 
 /** Removes from `unvisitedItems`, and returns, the items that a breadth-first search reaches from `start`. */

@@ -2,11 +2,12 @@ import type { Category } from '@tour-guide/contracts';
 import type { TagPattern } from '../tags/tags';
 
 /**
- * What an object needs besides the rule's tags; `tourism=attraction` satisfies both.
- * - `record`: a Wikidata item, a Wikipedia article or a heritage listing
- * - `article`: a Wikipedia article
+ * What an object needs besides the rule's tags:
+ * - `record`: a Wikidata item, a Wikipedia article, a heritage listing or `tourism=attraction`
+ * - `article`: a Wikipedia article or `tourism=attraction`
+ * - `translations`: a Wikipedia article and a name in many languages
  */
-export type Evidence = 'record' | 'article';
+export type Evidence = 'record' | 'article' | 'translations';
 
 export interface SightRule {
   category: Category;
@@ -19,11 +20,27 @@ export interface SightRule {
 }
 
 const PLAQUES = ['plaque', 'blue_plaque', 'pavement_plaque', 'stolperstein', 'stolperschwelle', 'ghost_bike'];
-const RELIGIOUS_BUILDINGS = ['church', 'chapel', 'monastery', 'mosque', 'shrine', 'synagogue', 'temple'];
+const RELIGIOUS_BUILDINGS = [
+  'church',
+  'chapel',
+  'monastery',
+  'mosque',
+  'pagoda',
+  'shrine',
+  'synagogue',
+  'temple',
+];
+const GATES = ['city_gate', 'gate', 'gatehouse', 'triumphal_arch'];
 const CIVIC_AMENITIES = ['townhall', 'courthouse', 'library', 'casino', 'public_bath', 'university'];
 
 /** The first rule that matches decides, so specific rules come before general ones. */
 export const SIGHT_RULES: SightRule[] = [
+  {
+    category: 'artwork',
+    baseScore: 8,
+    tags: { memorial: PLAQUES },
+    and: { artwork_type: ['statue', 'sculpture'] },
+  },
   {
     category: 'plaque',
     baseScore: 0,
@@ -31,11 +48,11 @@ export const SIGHT_RULES: SightRule[] = [
   },
   {
     category: 'castle',
-    baseScore: 18,
+    baseScore: 20,
     tags: { historic: ['castle', 'palace', 'fort', 'fortress', 'citadel'] },
   },
-  { category: 'worship', baseScore: 22, tags: { building: ['cathedral', 'basilica'] } },
-  { category: 'museum', baseScore: 22, tags: { tourism: ['museum', 'aquarium'], amenity: ['planetarium'] } },
+  { category: 'worship', baseScore: 20, tags: { building: ['cathedral', 'basilica'] } },
+  { category: 'museum', baseScore: 20, tags: { tourism: ['museum', 'aquarium'], amenity: ['planetarium'] } },
   { category: 'museum', baseScore: 14, tags: { tourism: ['gallery'] }, evidence: 'record' },
   {
     category: 'worship',
@@ -51,6 +68,7 @@ export const SIGHT_RULES: SightRule[] = [
     and: { building: '*', landuse: ['religious'], religion: ['buddhist', 'hindu', 'shinto', 'taoist'] },
   },
   { category: 'worship', baseScore: 12, tags: { historic: RELIGIOUS_BUILDINGS } },
+  { category: 'worship', baseScore: 12, tags: { tourism: ['attraction'] }, and: { place_of_worship: '*' } },
   { category: 'worship', baseScore: 4, tags: { historic: ['wayside_shrine', 'wayside_cross'] } },
   {
     category: 'ruins',
@@ -67,7 +85,7 @@ export const SIGHT_RULES: SightRule[] = [
   { category: 'market', baseScore: 6, tags: { amenity: ['marketplace'] } },
   {
     category: 'bridge',
-    baseScore: 8,
+    baseScore: 4,
     tags: { man_made: ['bridge'], building: ['bridge'] },
     evidence: 'record',
   },
@@ -75,15 +93,23 @@ export const SIGHT_RULES: SightRule[] = [
   { category: 'bridge', baseScore: 8, tags: { tourism: ['attraction'] }, and: { bridge: '*' } },
   {
     category: 'monument',
-    baseScore: 16,
-    tags: { historic: ['monument', 'city_gate', 'triumphal_arch'], building: ['triumphal_arch'] },
+    baseScore: 20,
+    tags: { historic: ['monument', ...GATES], building: GATES, barrier: ['city_gate'] },
+    evidence: 'article',
   },
+  { category: 'monument', baseScore: 12, tags: { historic: ['monument', ...GATES] } },
   { category: 'square', baseScore: 14, tags: { place: ['square'] }, evidence: 'record' },
   { category: 'monument', baseScore: 10, tags: { historic: ['memorial', 'statue'], man_made: ['obelisk'] } },
   {
     category: 'monument',
     baseScore: 4,
     tags: { historic: ['tomb', 'boundary_stone', 'milestone', 'stone', 'rune_stone'] },
+  },
+  {
+    category: 'landmark',
+    baseScore: 18,
+    tags: { tourism: ['artwork'] },
+    and: { artwork_type: ['architecture'] },
   },
   { category: 'artwork', baseScore: 8, tags: { tourism: ['artwork'], amenity: ['fountain'] } },
   {
@@ -154,8 +180,18 @@ export const SIGHT_RULES: SightRule[] = [
     baseScore: 6,
     tags: { amenity: CIVIC_AMENITIES, architect: '*' },
     and: { building: '*' },
-    evidence: 'record',
+    evidence: 'article',
   },
   { category: 'building', baseScore: 2, tags: { building: '*' }, evidence: 'article' },
+  {
+    category: 'landmark',
+    baseScore: 12,
+    tags: {
+      highway: ['primary', 'secondary', 'tertiary', 'residential', 'pedestrian', 'steps'],
+      junction: '*',
+      waterway: ['canal'],
+    },
+    evidence: 'translations',
+  },
   { category: 'other', baseScore: 4, tags: { historic: '*' } },
 ];

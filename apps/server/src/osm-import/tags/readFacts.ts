@@ -1,5 +1,6 @@
 import type { Fact } from '@tour-guide/contracts';
-import { cleanText, getValues, matchesPattern, type Tags } from './tags';
+import { isListedHeritage, isWorldHeritage } from './heritage';
+import { cleanText, getValues, type Tags } from './tags';
 
 interface FactRule {
   name: string;
@@ -48,11 +49,6 @@ export function readFacts(tags: Tags): Fact[] {
   ].filter(({ value }) => value !== '');
 }
 
-export function isWorldHeritage(tags: Tags): boolean {
-  // heritage=1 alone is often a mapper's way to write "yes" or a national grade.
-  return matchesPattern(tags, { 'heritage:operator': ['whc'], 'ref:whc': '*' });
-}
-
 function formatValue(tags: Tags, { keys, format }: FactRule): string {
   const key = keys.find((candidate) => tags.has(candidate));
   if (!key) return '';
@@ -71,5 +67,5 @@ function formatLength(value: string): string {
 
 function formatHeritageStatus(tags: Tags): string {
   if (isWorldHeritage(tags)) return 'UNESCO World Heritage';
-  return matchesPattern(tags, { heritage: '*' }) ? 'listed in a heritage register' : '';
+  return isListedHeritage(tags) ? 'listed in a heritage register' : '';
 }
