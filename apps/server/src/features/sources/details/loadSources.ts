@@ -2,8 +2,8 @@ import { type Language, LANGUAGES, MAX_SOURCE_TEXT_LENGTH, type Source } from '@
 import { compact, uniq } from 'es-toolkit';
 import type { ArticleReference } from '../../places/catalogTypes';
 import type { Article, WikipediaApi } from '../wikimedia/WikipediaApi';
-import type { Topic, Topics } from './topics';
 import { selectExcerpt } from './selectExcerpt';
+import type { Topic, Topics } from './topics';
 
 const TEXT_LICENSE = 'CC BY-SA 4.0';
 const MAX_STUB_SIZE = 1_000;

@@ -1,5 +1,5 @@
 import type { Category } from '@tour-guide/contracts';
-import { getDistanceMeters } from '@tour-guide/geo';
+import { getDistanceMeters, normalizeName } from '@tour-guide/geo';
 import { compact } from 'es-toolkit';
 import type { WikimediaReference } from '../../places/catalogTypes';
 import type { SightRecord } from '../../places/PlaceSource';
@@ -49,9 +49,15 @@ function isSubjectEntity(entity: Entity): boolean {
   return kind === 'person' || kind === 'event' || isClass;
 }
 
+function isSurroundingSettlement(entity: Entity, record: SightRecord): boolean {
+  if (classifyEntity(entity) !== 'settlement' || DISTRICT_CATEGORIES.includes(record.category)) return false;
+  // An inhabited fortress is a settlement too, but one that has the sight's name.
+  const sightNames = Object.values(record.names).map(normalizeName);
+  return !compact(Object.values(entity.labels)).some((label) => sightNames.includes(normalizeName(label)));
+}
+
 function isAboutSight({ entity, article }: Topic, record: SightRecord): boolean {
-  const isAboutSettlement = entity !== null && classifyEntity(entity) === 'settlement';
-  if (isAboutSettlement && !DISTRICT_CATEGORIES.includes(record.category)) return false;
+  if (entity && isSurroundingSettlement(entity, record)) return false;
 
   const isFoundById = article === null;
   const points = compact([article?.coordinates, entity && getCoordinates(entity)]);

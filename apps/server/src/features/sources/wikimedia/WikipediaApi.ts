@@ -10,7 +10,7 @@ import type { WikimediaClient } from './WikimediaClient';
 export const MAX_GEOSEARCH_RESULTS = 500;
 const MAX_SEARCH_RESULTS = 20;
 const ARTICLE_CACHE_BYTES = 32_000_000;
-const PAGE_LIST_CACHE_BYTES = 8_000_000;
+const PAGE_LIST_CACHE_BYTES = 16_000_000;
 /** A dense town queues many geosearch requests, which must not delay the article of an open sight. */
 const GEOSEARCH_PRIORITY = -1;
 /** In `titles`, `#` starts a section name, and `|` and U+001F separate several titles. */

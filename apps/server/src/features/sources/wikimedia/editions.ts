@@ -1,7 +1,8 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
 import type { BoundingBox, Coordinates } from '@tour-guide/geo';
+import { memoize } from 'es-toolkit';
 
-/** The editions that cover their own countries better than the English one does. */
+/** The editions that are large enough to be asked about their own countries in place of the English one. */
 const LOCAL_EDITIONS = new Set(
   `ar az bg bs ca cs da de el es et fa fi fr he hr hu hy id is it ja ka ko lt lv mk nl no pl pt ro ru sk sl sq
   sr sv th tr uk uz vi zh`.split(/\s+/),
@@ -17,6 +18,12 @@ const LANGUAGE_REGIONS: (BoundingBox & { name: string; countryCode: string; edit
   { name: 'Romandy', countryCode: 'CH', edition: 'fr', west: 5.9, south: 45.8, east: 7.2, north: 47.6 },
   { name: 'Ticino', countryCode: 'CH', edition: 'it', west: 8.4, south: 45.8, east: 9.3, north: 46.55 },
 ];
+
+const getCountryEdition = memoize((countryCode: string): string => {
+  const edition =
+    COUNTRY_EDITIONS[countryCode] ?? new Intl.Locale('und', { region: countryCode }).maximize().language;
+  return LOCAL_EDITIONS.has(edition) ? edition : 'en';
+});
 
 /** The code becomes part of a host name, and map tags can hold any text. */
 export function isEditionCode(code: string): boolean {
@@ -35,9 +42,5 @@ export function findLocalEdition({ lat, lng }: Coordinates): string {
   const region = LANGUAGE_REGIONS.filter((candidate) => candidate.countryCode === countryCode).find(
     ({ west, south, east, north }) => lng >= west && lng <= east && lat >= south && lat <= north,
   );
-  const edition =
-    region?.edition ??
-    COUNTRY_EDITIONS[countryCode] ??
-    new Intl.Locale('und', { region: countryCode }).maximize().language;
-  return LOCAL_EDITIONS.has(edition) ? edition : 'en';
+  return region?.edition ?? getCountryEdition(countryCode);
 }
