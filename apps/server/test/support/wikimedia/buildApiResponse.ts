@@ -1,7 +1,7 @@
 import { filterByRadius, normalizeName, sortByDistance } from '@tour-guide/geo';
 import type { PageFixture, WikimediaFixtures } from './wikimediaFixtures';
 
-type Parameters = Record<string, string>;
+type QueryParameters = Record<string, string>;
 
 const DEFAULT_LIMIT = 10;
 const MAX_GEOSEARCH_RADIUS_METERS = 10_000;
@@ -11,7 +11,7 @@ function buildError(code: string) {
   return { error: { code, info: `Loopback error ${code}` } };
 }
 
-function buildPage(page: PageFixture, index: number, parameters: Parameters) {
+function buildPage(page: PageFixture, index: number, parameters: QueryParameters) {
   const properties = parameters.prop.split('|');
   const { language, title, extract = '', coordinates } = page;
   const hasCoordinates = properties.includes('coordinates') && (parameters.colimit || index < DEFAULT_LIMIT);
@@ -36,12 +36,12 @@ function buildPage(page: PageFixture, index: number, parameters: Parameters) {
 }
 
 /** Like the real API, omits `query` when nothing matches and does not list pages in the generator's order. */
-function buildGeneratorResponse(pages: PageFixture[], parameters: Parameters) {
+function buildGeneratorResponse(pages: PageFixture[], parameters: QueryParameters) {
   const results = pages.map((page, index) => buildPage(page, index, parameters)).reverse();
   return { batchcomplete: true, ...(results.length > 0 && { query: { pages: results } }) };
 }
 
-function buildGeosearchResponse(pages: PageFixture[], parameters: Parameters) {
+function buildGeosearchResponse(pages: PageFixture[], parameters: QueryParameters) {
   const [lat, lng] = parameters.ggscoord.split('|').map(Number);
   const radiusMeters = Number(parameters.ggsradius);
   if (!(Math.abs(lat) <= 90 && Math.abs(lng) <= 180)) return buildError('invalid-coord');
@@ -52,7 +52,7 @@ function buildGeosearchResponse(pages: PageFixture[], parameters: Parameters) {
   return buildGeneratorResponse(matches.slice(0, Number(parameters.ggslimit ?? DEFAULT_LIMIT)), parameters);
 }
 
-function buildSearchResponse(pages: PageFixture[], parameters: Parameters) {
+function buildSearchResponse(pages: PageFixture[], parameters: QueryParameters) {
   const words = normalizeName(parameters.gsrsearch).split(' ');
   const matches = pages.filter(({ title, extract = '' }) =>
     words.every((word) => normalizeName(`${title} ${extract}`).includes(word)),
@@ -60,7 +60,7 @@ function buildSearchResponse(pages: PageFixture[], parameters: Parameters) {
   return buildGeneratorResponse(matches.slice(0, Number(parameters.gsrlimit ?? DEFAULT_LIMIT)), parameters);
 }
 
-function buildTitleResponse(pages: PageFixture[], parameters: Parameters) {
+function buildTitleResponse(pages: PageFixture[], parameters: QueryParameters) {
   const findPage = (title: string) => pages.find((page) => page.title === title.replaceAll('_', ' '));
   const redirectTarget = parameters.redirects ? findPage(parameters.titles)?.redirectTarget : undefined;
   const [title, fragment] = (redirectTarget ?? parameters.titles).split('#');
@@ -74,7 +74,7 @@ function buildTitleResponse(pages: PageFixture[], parameters: Parameters) {
   };
 }
 
-function buildImageResponse({ images }: WikimediaFixtures, parameters: Parameters, origin: string) {
+function buildImageResponse({ images }: WikimediaFixtures, parameters: QueryParameters, origin: string) {
   const title = parameters.titles.replaceAll('_', ' ');
   const image = images.find(({ fileName }) => `File:${fileName}` === title);
   const imageinfo = image && [
@@ -93,7 +93,7 @@ function buildImageResponse({ images }: WikimediaFixtures, parameters: Parameter
   return { batchcomplete: true, query: { pages: [{ ns: 6, title, missing: true, imageinfo }] } };
 }
 
-function buildEntity(id: string, { entities, pages }: WikimediaFixtures, parameters: Parameters) {
+function buildEntity(id: string, { entities, pages }: WikimediaFixtures, parameters: QueryParameters) {
   const entity = entities.find((candidate) => candidate.id === id);
   if (!entity) return { id, missing: '' };
 
@@ -113,7 +113,7 @@ function buildEntity(id: string, { entities, pages }: WikimediaFixtures, paramet
   };
 }
 
-function buildEntitiesResponse(fixtures: WikimediaFixtures, parameters: Parameters) {
+function buildEntitiesResponse(fixtures: WikimediaFixtures, parameters: QueryParameters) {
   const ids = parameters.ids.split('|');
   if (ids.length > MAX_ENTITY_COUNT) return buildError('toomanyvalues');
   const entities = Object.fromEntries(ids.map((id) => [id, buildEntity(id, fixtures, parameters)]));
@@ -123,7 +123,7 @@ function buildEntitiesResponse(fixtures: WikimediaFixtures, parameters: Paramete
 /** Answers an Action API request from the fixtures, in `formatversion=2`. */
 export function buildApiResponse(
   fixtures: WikimediaFixtures,
-  { site, parameters }: { site: string; parameters: Parameters },
+  { site, parameters }: { site: string; parameters: QueryParameters },
   origin: string,
 ): object {
   if (site === 'wikidata') return buildEntitiesResponse(fixtures, parameters);

@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { delay } from 'es-toolkit';
+import { listenOnLoopback } from '../listenOnLoopback';
 import { buildApiResponse } from './buildApiResponse';
 import type { WikimediaFixtures } from './wikimediaFixtures';
 
-export interface WikimediaRequest {
+interface WikimediaRequest {
   /** A Wikipedia edition such as `de`, or `wikidata`, or `thumbnail`. */
   site: string;
   parameters: Record<string, string>;
@@ -27,7 +27,7 @@ export const FAILURE_MODES = [
   'oversized',
   'hang',
 ] as const;
-export type FailureMode = (typeof FAILURE_MODES)[number];
+type FailureMode = (typeof FAILURE_MODES)[number];
 
 /** Returns a response or a failure mode, or undefined to answer from the fixtures. */
 type Interceptor = (request: WikimediaRequest) => Interception | Promise<Interception>;
@@ -77,9 +77,8 @@ export async function startWikimediaServer({
   const requests: WikimediaRequest[] = [];
   let interceptor: Interceptor | null = null;
 
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const server = createServer();
+  const origin = `http://127.0.0.1:${await listenOnLoopback(server)}`;
 
   const buildResponse = (request: WikimediaRequest): HttpResponse =>
     request.site === 'thumbnail'

@@ -91,3 +91,20 @@ export function createClaim(
 export function createItemClaims(...ids: string[]) {
   return ids.map((id) => createClaim(createItemValue(id)));
 }
+
+export interface PlaceFixture extends Omit<PageFixture, 'wikidataId'>, Omit<EntityFixture, 'id'> {
+  classIds: string[];
+}
+
+/** Gives each place a page and an entity. The entities' ids are Q900000001, Q900000002 and so on. */
+export function createPlaceFixtures(places: PlaceFixture[]) {
+  const buildId = (index: number) => `Q${900_000_001 + index}`;
+  return {
+    pages: places.map((place, index): PageFixture => ({ ...place, wikidataId: buildId(index) })),
+    entities: places.map(({ labels, claims, classIds }, index): EntityFixture => ({
+      id: buildId(index),
+      labels,
+      claims: { P31: createItemClaims(...classIds), ...claims },
+    })),
+  };
+}

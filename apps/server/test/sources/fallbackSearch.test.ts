@@ -1,0 +1,114 @@
+import { expect, test } from 'vitest';
+import { createTestWikimedia } from '../support/wikimedia/createTestWikimedia';
+import {
+  createClaim,
+  createCoordinatesValue,
+  createItemClaims,
+  createPlaceFixtures,
+  type PlaceFixture,
+} from '../support/wikimedia/wikimediaFixtures';
+
+const AUSTRIA = { lat: 47.562, lng: 13.649 };
+const GERMANY = { lat: 49.93, lng: 10.88 };
+
+function createVillage(title: string, overrides: Partial<PlaceFixture> = {}): PlaceFixture {
+  return { language: 'de', title, coordinates: AUSTRIA, classIds: ['Q532'], ...overrides };
+}
+
+async function searchPlaces(places: PlaceFixture[], query: string) {
+  const { placeSource } = await createTestWikimedia(createPlaceFixtures(places));
+  return placeSource.searchPlaces({ query, language: 'de' });
+}
+
+test("tells namesakes apart by area and country in the user's language, best match first", async () => {
+  const { pages, entities } = createPlaceFixtures([
+    createVillage('Au (Gmunden)', { claims: { P131: createItemClaims('Q1') } }),
+    createVillage('Au (Bamberg)', { claims: { P131: createItemClaims('Q2') }, coordinates: GERMANY }),
+  ]);
+  const areas = [
+    { id: 'Q1', labels: { de: 'Bezirk Gmunden' } },
+    { id: 'Q2', labels: { de: 'Landkreis Bamberg' } },
+  ];
+  const { placeSource } = await createTestWikimedia({ pages, entities: [...entities, ...areas] });
+
+  expect(await placeSource.searchPlaces({ query: 'Au', language: 'de' })).toMatchObject([
+    { names: { local: 'Au' }, category: 'settlement', address: 'Bezirk Gmunden, Österreich' },
+    { names: { local: 'Au' }, category: 'settlement', address: 'Landkreis Bamberg, Deutschland' },
+  ]);
+});
+
+test('finds a village that only the edition around locationBias knows, without sending the point', async () => {
+  const { placeSource, server } = await createTestWikimedia(
+    createPlaceFixtures([createVillage('Obertraun')]),
+  );
+
+  const candidates = await placeSource.searchPlaces({
+    query: 'Obertraun',
+    language: 'ko',
+    locationBias: { lat: 47.6, lng: 13.6 },
+  });
+
+  expect(candidates).toMatchObject([{ names: { local: 'Obertraun' }, address: '오스트리아' }]);
+  expect(JSON.stringify(server.requests)).not.toMatch(/47\.6|13\.6/);
+});
+
+test('returns a place once when two editions find it', async () => {
+  const { pages, entities } = createPlaceFixtures([createVillage('Obertraun')]);
+  const { placeSource } = await createTestWikimedia({
+    entities,
+    pages: [...pages, { ...pages[0], language: 'en' }],
+  });
+
+  expect(await placeSource.searchPlaces({ query: 'Obertraun', language: 'de' })).toHaveLength(1);
+});
+
+test('drops a place whose article only mentions the query', async () => {
+  const places = [createVillage('Hallstatt'), createVillage('Obertraun', { extract: 'Bei Hallstatt.' })];
+
+  expect(await searchPlaces(places, 'hallstatt')).toMatchObject([{ names: { local: 'Hallstatt' } }]);
+});
+
+test("uses the item's coordinates when the article has none", async () => {
+  const claims = { P625: [createClaim(createCoordinatesValue(GERMANY))] };
+
+  const candidates = await searchPlaces([createVillage('Au', { coordinates: undefined, claims })], 'Au');
+
+  expect(candidates).toMatchObject([{ lat: 49.93, lng: 10.88 }]);
+});
+
+test('drops a mountain on the Moon', async () => {
+  const claims = { P625: [createClaim(createCoordinatesValue(GERMANY, 'Q405'))] };
+
+  expect(
+    await searchPlaces([{ language: 'de', title: 'Mons Pico', classIds: ['Q8502'], claims }], 'Pico'),
+  ).toEqual([]);
+});
+
+test.each([
+  ['insource:/a.*b/ intitle:"x"', 'insource a b intitle x'],
+  ['-dom !tor kirch* turm~2 burg?', 'dom tor kirch turm 2 burg'],
+  ['Salem OR Portland NOT Maine', 'Salem or Portland not Maine'],
+  ['a&action=parse#b|c', 'a action parse b c'],
+  ['Ｆord’s  Cafe\u0301\u0000', 'Ford’s Café'],
+  ['清水寺', '清水寺'],
+])('sends the query %j as the words %j', async (query, expectedWords) => {
+  const { placeSource, server } = await createTestWikimedia();
+
+  await placeSource.searchPlaces({ query, language: 'en' });
+
+  expect(server.requests).toMatchObject([{ parameters: { action: 'query', gsrsearch: expectedWords } }]);
+});
+
+test.each(['%', "'; --", '🏰'])('makes no request for the query %s, which has no words', async (query) => {
+  const { placeSource, server } = await createTestWikimedia();
+
+  expect(await placeSource.searchPlaces({ query, language: 'en' })).toEqual([]);
+  expect(server.requests).toEqual([]);
+});
+
+test('rejects when Wikipedia hangs', async () => {
+  const { placeSource, server } = await createTestWikimedia({ timeoutMs: 20 });
+  server.setInterceptor(() => 'hang');
+
+  await expect(placeSource.searchPlaces({ query: 'Au', language: 'en' })).rejects.toThrow('timed out');
+});

@@ -1,0 +1,85 @@
+import { assert, onTestFinished } from 'vitest';
+import { loadConfig } from '../../../src/config';
+import type { SightRecord } from '../../../src/features/places/PlaceSource';
+import { registerDetailsRoutes } from '../../../src/features/sources/details/registerDetailsRoutes';
+import { createWikipediaPlaceSource } from '../../../src/features/sources/fallback/createWikipediaPlaceSource';
+import { createWikimedia } from '../../../src/features/sources/wikimedia/Wikimedia';
+import { createHttpServer } from '../../../src/http/HttpServer';
+import { createLogger } from '../../../src/http/Logger';
+import { startWikimediaServer } from './startWikimediaServer';
+import type { WikimediaFixtures } from './wikimediaFixtures';
+
+/** Never reached, however slow the machine is. */
+const UNREACHED_TIMEOUT_MS = 60_000;
+
+const SIGHT_ID = 'osm:w1';
+export const ROME = { lat: 41.8986, lng: 12.4769 };
+
+interface TestOptions extends Partial<WikimediaFixtures> {
+  timeoutMs?: number;
+}
+
+interface DetailsTestOptions extends TestOptions {
+  /** The map data of SIGHT_ID, which defaults to a church in Rome that has only a name. */
+  record?: Partial<SightRecord>;
+  isCatalogPartial?: boolean;
+}
+
+/** Connects the real Wikimedia clients to a loopback server that closes when the test ends. */
+export async function createTestWikimedia({
+  timeoutMs = UNREACHED_TIMEOUT_MS,
+  ...fixtures
+}: TestOptions = {}) {
+  const server = await startWikimediaServer(fixtures);
+  onTestFinished(server.close);
+  const wikimedia = createWikimedia(loadConfig(server.environment).wikimedia, UNREACHED_TIMEOUT_MS);
+  assert(wikimedia);
+  return { server, wikimedia, placeSource: createWikipediaPlaceSource(wikimedia, timeoutMs) };
+}
+
+export function createSightRecord(overrides: Partial<SightRecord> = {}): SightRecord {
+  return {
+    ...ROME,
+    names: { local: 'Pantheon' },
+    category: 'worship',
+    countryCode: 'IT',
+    wikidataId: null,
+    article: null,
+    subject: null,
+    facts: [],
+    outline: null,
+    ...overrides,
+  };
+}
+
+/** Serves the details and photo routes from a catalog of one sight and a loopback Wikimedia. */
+export async function createDetailsApp({
+  record,
+  isCatalogPartial = false,
+  ...options
+}: DetailsTestOptions = {}) {
+  const { server, wikimedia } = await createTestWikimedia(options);
+  const logLines: string[] = [];
+  const logger = createLogger((line) => logLines.push(line));
+  const app = await createHttpServer(logger);
+  onTestFinished(() => app.close());
+  registerDetailsRoutes(app, {
+    wikimedia,
+    logger,
+    detailsTimeoutMs: options.timeoutMs ?? UNREACHED_TIMEOUT_MS,
+    findSightRecord: async (id) => ({
+      record: id === SIGHT_ID ? createSightRecord(record) : null,
+      isPartial: isCatalogPartial,
+    }),
+  });
+
+  const postDetails = ({ id = SIGHT_ID, language = 'en' } = {}) =>
+    app.inject({ method: 'POST', url: '/places/details', payload: { id, language } });
+  return {
+    server,
+    logLines,
+    postDetails,
+    getDetails: async (body?: { id?: string; language?: string }) => (await postDetails(body)).json(),
+    postPhoto: (id = SIGHT_ID) => app.inject({ method: 'POST', url: '/places/photo', payload: { id } }),
+  };
+}
