@@ -1,9 +1,15 @@
 import type { Pool } from 'pg';
 import type { Config } from './config';
+import { registerAddressRoutes } from './features/addresses/registerAddressRoutes';
 import { GenerationLimiter } from './features/generation/GenerationLimiter';
 import { registerGenerationRoutes } from './features/generation/registerGenerationRoutes';
 import type { TextModel } from './features/generation/TextModel';
 import { registerHealthRoutes } from './features/health/registerHealthRoutes';
+import { createSightRecordFinder } from './features/places/createSightRecordFinder';
+import { registerPlaceRoutes } from './features/places/registerPlaceRoutes';
+import { registerDetailsRoutes } from './features/sources/details/registerDetailsRoutes';
+import { createWikipediaPlaceSource } from './features/sources/fallback/createWikipediaPlaceSource';
+import { createWikimedia } from './features/sources/wikimedia/Wikimedia';
 import { getClientKey } from './http/getClientKey';
 import { createHttpServer, type HttpServer } from './http/HttpServer';
 import type { Logger } from './http/Logger';
@@ -18,6 +24,19 @@ export interface AppDependencies {
   registerPlugins?: (server: HttpServer) => PromiseLike<unknown>;
 }
 
+/** Adds the place and address routes, which share one per-client limit. */
+function registerSightRoutes(scope: HttpServer, { config, pool, logger }: AppDependencies): void {
+  const rateLimit = createRateLimit(config.limits.placesPerMinute, 'minute');
+  scope.addHook('onRequest', (request) => rateLimit.chargeClient(getClientKey(request)));
+
+  const wikimedia = createWikimedia(config.wikimedia);
+  const fallbackSource = wikimedia && createWikipediaPlaceSource(wikimedia);
+  const findSightRecord = createSightRecordFinder({ pool, logger });
+  registerPlaceRoutes(scope, { pool, logger, fallbackSource });
+  registerDetailsRoutes(scope, { wikimedia, findSightRecord, logger });
+  registerAddressRoutes(scope, { pool, logger });
+}
+
 /** Wires every route to its dependencies. The caller listens, and closes the app before the pool. */
 export async function createApp(dependencies: AppDependencies): Promise<HttpServer> {
   const { config, pool, logger, model, registerPlugins } = dependencies;
@@ -29,8 +48,7 @@ export async function createApp(dependencies: AppDependencies): Promise<HttpServ
 
   // A hook applies only to the routes of its own scope.
   await app.register((scope: HttpServer, _options, done) => {
-    const rateLimit = createRateLimit(config.limits.placesPerMinute, 'minute');
-    scope.addHook('onRequest', (request) => rateLimit.chargeClient(getClientKey(request)));
+    registerSightRoutes(scope, dependencies);
     done();
   });
   return app;

@@ -33,20 +33,24 @@ function describeRange(schema: JsonSchema): string {
   }
 }
 
-function describeTypedText(value: unknown): string {
+function describeWithoutQuoting(value: unknown): string {
   if (typeof value !== 'string') return `a ${typeof value}`;
   const isBlank = value !== '' && value.trim() === '';
   return isBlank ? `0 characters after trimming ${value.length} of whitespace` : `${value.length} characters`;
+}
+
+/** True for a free-form string parameter, and for a string that was sent in place of an object. */
+function isTypedText(value: unknown, schema: JsonSchema): boolean {
+  if (schema.type === 'string') return !schema.enum && !schema.pattern;
+  return schema.type === 'object' && typeof value === 'string';
 }
 
 function describeValue(value: unknown, schema: JsonSchema): string {
   if (value === undefined) return 'nothing';
   if (value === null) return 'null';
   if (typeof value === 'object') return Array.isArray(value) ? 'an array' : 'an object';
-  // A free-form string is what a user typed, so it is never echoed.
-  const isTypedText = schema.type === 'string' && !schema.enum && !schema.pattern;
   const isTooLongToQuote = typeof value === 'string' && value.length > MAX_QUOTED_LENGTH;
-  if (isTypedText || isTooLongToQuote) return describeTypedText(value);
+  if (isTooLongToQuote || isTypedText(value, schema)) return describeWithoutQuoting(value);
   // JSON.parse reads 1e999 as Infinity, which JSON.stringify writes as null.
   return typeof value === 'number' ? String(value) : JSON.stringify(value);
 }

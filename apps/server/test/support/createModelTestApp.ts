@@ -2,9 +2,8 @@ import { onTestFinished } from 'vitest';
 import type { ModelConfig } from '../../src/config';
 import type { Environment } from '../../src/readEnvironment';
 import { createTestApp } from './createTestApp';
+import { SAMPLE_PROMPT } from './requestBodies';
 import { type ModelBehavior, startModelServer } from './startModelServer';
-
-export const SAMPLE_PROMPT = { system: 'Write in English.', user: 'Tell me about the Pantheon.' };
 
 interface ModelTestAppOptions {
   provider?: ModelConfig['provider'];

@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
 import type { ModelConfig } from '../../src/config';
@@ -36,6 +37,7 @@ export async function startModelServer(initialBehavior: ModelBehavior = {}) {
   let cancelledCallCount = 0;
   const calls: ModelCall[] = [];
   const openCalls = new Set<() => void>();
+  const events = new EventEmitter();
 
   function handleCall(call: ModelCall, response: ServerResponse): void {
     const callBehavior = behavior;
@@ -50,6 +52,7 @@ export async function startModelServer(initialBehavior: ModelBehavior = {}) {
       clearTimeout(timer);
       if (openCalls.delete(finishCall)) cancelledCallCount += 1;
     });
+    events.emit('call');
   }
 
   const server = createServer((request, response) => {
@@ -73,6 +76,7 @@ export async function startModelServer(initialBehavior: ModelBehavior = {}) {
     }),
     getOpenCallCount: () => openCalls.size,
     getCancelledCallCount: () => cancelledCallCount,
+    waitForCall: () => once(events, 'call'),
     setBehavior(nextBehavior: ModelBehavior) {
       behavior = nextBehavior;
     },

@@ -1,0 +1,67 @@
+import { noop } from 'es-toolkit';
+import { afterEach, expect, test, vi } from 'vitest';
+import { createModelTestApp } from '../support/createModelTestApp';
+import { SAMPLE_PROMPT } from '../support/requestBodies';
+import { useTestDatabase } from '../support/useTestDatabase';
+import { waitUntil } from '../support/waitUntil';
+
+const database = await useTestDatabase();
+
+afterEach(() => vi.useRealTimers());
+
+/** Uses a socket, because `inject` has no connection to close. */
+async function disconnectDuringGeneration({ app, modelServer }) {
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  const controller = new AbortController();
+  const request = {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    signal: controller.signal,
+  };
+  fetch(`${url}/generate`, { ...request, body: JSON.stringify(SAMPLE_PROMPT) }).catch(noop);
+  await waitUntil(() => modelServer.getOpenCallCount() === 1);
+  controller.abort();
+  await waitUntil(() => modelServer.getOpenCallCount() === 0);
+}
+
+test('a client that disconnects cancels its model call', async () => {
+  const testApp = await createModelTestApp(database.url, { behavior: { delayMs: 15_000 } });
+
+  await disconnectDuringGeneration(testApp);
+
+  expect(testApp.modelServer.getCancelledCallCount()).toBe(1);
+});
+
+test('a disconnect is not logged as a model failure', async () => {
+  const testApp = await createModelTestApp(database.url, { behavior: { delayMs: 15_000 } });
+
+  await disconnectDuringGeneration(testApp);
+
+  expect(testApp.logLines).toEqual([]);
+});
+
+test('a cancelled call no longer counts as open', async () => {
+  const options = { behavior: { delayMs: 15_000 }, environment: { MAX_CONCURRENT_GENERATIONS: '1' } };
+  const testApp = await createModelTestApp(database.url, options);
+  await disconnectDuringGeneration(testApp);
+  testApp.modelServer.setBehavior({});
+
+  expect((await testApp.postPrompt()).statusCode).toBe(200);
+});
+
+test.each([
+  [20_000, 200],
+  [23_000, 504],
+])('a model that takes %i ms gives status %i', async (modelDelayMs, expectedStatus) => {
+  const { postPrompt, modelServer } = await createModelTestApp(database.url, {
+    behavior: { delayMs: Infinity },
+  });
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const response = postPrompt();
+  await modelServer.waitForCall();
+
+  vi.advanceTimersByTime(modelDelayMs);
+  modelServer.releaseCalls();
+
+  expect((await response).statusCode).toBe(expectedStatus);
+});

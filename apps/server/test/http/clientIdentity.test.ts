@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+import { SAMPLE_PROMPT } from '../support/requestBodies';
+import { createTestApp } from '../support/createTestApp';
+import { useTestDatabase } from '../support/useTestDatabase';
+
+const database = await useTestDatabase();
+
+/** Each sender is [socket address, X-Forwarded-For]. */
+async function isSameClient(firstSender, secondSender, trustedProxies) {
+  const environment = { RATE_LIMIT_GENERATE_PER_MINUTE: '1', TRUSTED_PROXIES: trustedProxies };
+  const { app } = await createTestApp({ databaseUrl: database.url, environment });
+  const postFrom = ([remoteAddress, forwardedFor]) => {
+    const headers = forwardedFor ? { 'x-forwarded-for': forwardedFor } : {};
+    return app.inject({ method: 'POST', url: '/generate', payload: SAMPLE_PROMPT, remoteAddress, headers });
+  };
+
+  expect((await postFrom(firstSender)).statusCode).toBe(200);
+  return (await postFrom(secondSender)).statusCode === 429;
+}
+
+test.each([
+  ['two IPv4 addresses', false, ['192.0.2.1'], ['192.0.2.2']],
+  ['an IPv4 address and its IPv6 form', true, ['192.0.2.1'], ['::ffff:192.0.2.1']],
+  ['the IPv6 forms of two IPv4 addresses', false, ['::ffff:192.0.2.1'], ['::ffff:192.0.2.2']],
+  ['two addresses of one /64 prefix', true, ['2001:db8:0:1::1'], ['2001:DB8:0:1:ffff::2']],
+  ['two /64 prefixes', false, ['2001:db8:0:1::1'], ['2001:db8:0:2::1']],
+  ['two forged headers', true, ['192.0.2.1', '198.51.100.1'], ['192.0.2.1', '198.51.100.2']],
+])('without trusted proxies, %s are one client: %s', async (_name, expected, firstSender, secondSender) => {
+  expect(await isSameClient(firstSender, secondSender)).toBe(expected);
+});
+
+test.each([
+  ['two forwarded addresses', false, ['10.0.0.1', '192.0.2.1'], ['10.0.0.1', '192.0.2.2']],
+  [
+    'forged entries before the real one',
+    true,
+    ['10.0.0.1', '198.51.100.1, 192.0.2.1'],
+    ['10.0.0.2', '198.51.100.2, 192.0.2.1'],
+  ],
+  ['headers that bypass the proxy', true, ['192.0.2.1', '198.51.100.1'], ['192.0.2.1', '198.51.100.2']],
+  ['two ports of one address', true, ['10.0.0.1', '192.0.2.1:50001'], ['10.0.0.1', '192.0.2.1:50002']],
+  ['two addresses with ports', false, ['10.0.0.1', '192.0.2.1:50001'], ['10.0.0.1', '192.0.2.2:50001']],
+  ['entries that are not addresses', true, ['10.0.0.1', 'first'], ['10.0.0.1', 'second']],
+])('behind a trusted proxy, %s are one client: %s', async (_name, expected, firstSender, secondSender) => {
+  expect(await isSameClient(firstSender, secondSender, '10.0.0.0/8')).toBe(expected);
+});

@@ -1,0 +1,122 @@
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { SAMPLE_PROMPT } from '../support/requestBodies';
+import { createTestDatabaseUrl, dropDatabase } from '../support/createTestDatabase';
+import { startDatabaseProxy } from '../support/startDatabaseProxy';
+import { startModelServer } from '../support/startModelServer';
+import { startServerProcess } from '../support/startServerProcess';
+import { useTestDatabase } from '../support/useTestDatabase';
+import { waitUntil } from '../support/waitUntil';
+
+const database = await useTestDatabase();
+
+async function startProductionServer(environment = {}) {
+  const modelServer = await startModelServer({ text: 'Look up.', delayMs: Infinity });
+  onTestFinished(modelServer.close);
+  const server = await startServerProcess({
+    databaseUrl: database.url,
+    environment: { ...modelServer.getEnvironment(), ...environment },
+  });
+  onTestFinished(server.stop);
+  return { server, modelServer };
+}
+
+async function startDevelopmentServer(databaseUrl = database.url) {
+  const server = await startServerProcess({ databaseUrl, entryPoint: 'development' });
+  onTestFinished(server.stop);
+  return server;
+}
+
+function isRefusingConnections(server) {
+  return fetch(`${server.url}/health`).then(
+    () => false,
+    () => true,
+  );
+}
+
+describe('the production server', () => {
+  test.each([
+    [{ MODEL_PROVIDER: '' }, /code 1: No model is configured\. Set MODEL_PROVIDER .*\n$/],
+    [{ WIKIMEDIA_ENABLED: 'true' }, /code 1: Set WIKIMEDIA_CONTACT .*\n$/],
+  ])('exits with one line when started with %j', async (environment, expectedOutput) => {
+    await expect(startProductionServer(environment)).rejects.toThrow(expectedOutput);
+  });
+
+  test('names the database address that it tried, without the password, and what to set', async () => {
+    const proxy = await startDatabaseProxy(database.url);
+    proxy.setMode('reset');
+    const { host } = new URL(proxy.url);
+
+    const error = await startProductionServer({ DATABASE_URL: `postgres://me:secret@${host}/db` }).catch(
+      String,
+    );
+
+    expect(error).toContain(`code 1: Cannot use PostgreSQL at postgres://me@${host}/db:`);
+    expect(error).toContain('set DATABASE_URL');
+    expect(error).not.toContain('secret');
+  });
+
+  test('names the port when it is in use', async () => {
+    const { port } = new URL((await startDatabaseProxy(database.url)).url);
+
+    await expect(startProductionServer({ PORT: port })).rejects.toThrow(
+      `code 1: Cannot listen on 127.0.0.1:${port}`,
+    );
+  });
+
+  test('finishes a request in flight and exits with 0, even after a second SIGTERM', async () => {
+    const { server, modelServer } = await startProductionServer();
+    const response = server.postJson('/generate', SAMPLE_PROMPT);
+    await modelServer.waitForCall();
+
+    void server.stop();
+    await waitUntil(() => isRefusingConnections(server));
+    const exitCode = server.stop();
+    modelServer.releaseCalls();
+
+    expect(await (await response).json()).toEqual({ text: 'Look up.' });
+    expect(await exitCode).toBe(0);
+  });
+
+  test('sends no CORS header', async () => {
+    const { server } = await startProductionServer();
+
+    const response = await fetch(`${server.url}/health`, { headers: { origin: 'http://localhost:8081' } });
+
+    expect(response.headers.get('access-control-allow-origin')).toBeNull();
+  });
+});
+
+describe('the development server', () => {
+  test('creates and migrates a missing database once when two replicas start together', async () => {
+    const databaseUrl = createTestDatabaseUrl();
+    onTestFinished(() => dropDatabase(databaseUrl));
+
+    const servers = await Promise.all([
+      startDevelopmentServer(databaseUrl),
+      startDevelopmentServer(databaseUrl),
+    ]);
+
+    const output = servers.map((server) => server.getOutput()).join('');
+    expect(output.match(/Applied migration 0001/g)).toHaveLength(1);
+  });
+
+  test('answers with sample text when no model is configured', async () => {
+    const server = await startDevelopmentServer();
+
+    const response = await server.postJson('/generate', SAMPLE_PROMPT);
+
+    expect((await response.json()).text).toContain('This is sample text');
+  });
+
+  test('allows cross-origin requests only from loopback pages', async () => {
+    const server = await startDevelopmentServer();
+    const getAllowedOrigin = async (origin) => {
+      const headers = { origin, 'access-control-request-method': 'POST' };
+      const response = await fetch(`${server.url}/generate`, { method: 'OPTIONS', headers });
+      return response.headers.get('access-control-allow-origin');
+    };
+
+    expect(await getAllowedOrigin('http://localhost:8081')).toBe('http://localhost:8081');
+    expect(await getAllowedOrigin('http://localhost.example')).toBeNull();
+  });
+});
