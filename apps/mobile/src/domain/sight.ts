@@ -1,4 +1,5 @@
 import { LANDMARK_PROMINENCE, type Place, placeSchema } from '@tour-guide/contracts';
+import { orderBy } from 'es-toolkit';
 import { z } from 'zod';
 
 export const sightSchema = placeSchema.extend({ fetchedAt: z.iso.datetime() });
@@ -10,4 +11,8 @@ export function createSight(place: Place): Sight {
 
 export function isLandmark(place: Place): boolean {
   return place.prominence >= LANDMARK_PROMINENCE;
+}
+
+export function sortByProminence(sights: readonly Sight[]): Sight[] {
+  return orderBy(sights, ['prominence', 'id'], ['desc', 'asc']);
 }

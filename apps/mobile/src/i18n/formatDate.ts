@@ -1,0 +1,18 @@
+import type { Language } from '@tour-guide/contracts';
+import dayjs from 'dayjs';
+import 'dayjs/locale/de';
+import 'dayjs/locale/es';
+import 'dayjs/locale/fr';
+import 'dayjs/locale/it';
+import 'dayjs/locale/ja';
+import 'dayjs/locale/ko';
+import 'dayjs/locale/nl';
+import 'dayjs/locale/pt';
+import 'dayjs/locale/zh';
+import localizedFormat from 'dayjs/plugin/localizedFormat';
+
+dayjs.extend(localizedFormat);
+
+export function formatDate(isoDateTime: string, language: Language): string {
+  return dayjs(isoDateTime).locale(language).format('LL');
+}

@@ -1,0 +1,37 @@
+import type { Language } from '@tour-guide/contracts';
+import type { i18n } from 'i18next';
+import { type DisplayDistance, toDisplayDistance } from '../domain/displayDistance';
+import type { Settings } from '../domain/settings';
+
+const SPOKEN_ROUNDING_STEP = 10;
+
+type DistanceFormat = Pick<Settings, 'language' | 'unitSystem'>;
+
+export function formatDistance(
+  i18n: i18n,
+  distanceMeters: number,
+  { language, unitSystem }: DistanceFormat,
+): string {
+  const distance = toDisplayDistance(distanceMeters, unitSystem);
+  return i18n.t(`units.${distance.unit}`, { lng: language, value: formatValue(distance, language) });
+}
+
+/** Spells the unit out, because voices misread abbreviations. */
+export function formatSpokenDistance(
+  i18n: i18n,
+  distanceMeters: number,
+  { language, unitSystem }: DistanceFormat,
+): string {
+  const distance = toDisplayDistance(
+    Math.max(distanceMeters, SPOKEN_ROUNDING_STEP),
+    unitSystem,
+    SPOKEN_ROUNDING_STEP,
+  );
+  return i18n.t(`spoken.units.${distance.unit}`, { lng: language, value: formatValue(distance, language) });
+}
+
+function formatValue({ value, decimalCount }: DisplayDistance, language: Language): string {
+  // Hermes formats through the platform, which rounds 1.25 to the even 1.2.
+  const roundedValue = Number(value.toFixed(decimalCount));
+  return roundedValue.toLocaleString(language, { minimumFractionDigits: decimalCount });
+}
