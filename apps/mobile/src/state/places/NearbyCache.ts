@@ -1,0 +1,126 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { dehydrate, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import { type NearbyRequest, nearbyRequestSchema } from '@tour-guide/contracts';
+import { orderBy, uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { createSight, sightSchema } from '../../domain/sight';
+import type { PlacesService } from '../../services/PlacesService';
+import type { StorageService } from '../../services/StorageService';
+
+const STORAGE_KEY = 'places:v1';
+const QUERY_KEY_PREFIX = 'nearby';
+const REFRESH_AGE_MS = 24 * 60 * 60 * 1_000;
+/** Areas are deleted by count, never by age. At about 11 kB each they stay well under Android's 2 MB row limit. */
+const MAX_SAVED_AREA_COUNT = 60;
+
+const savedAreaSchema = z.object({
+  request: nearbyRequestSchema,
+  sights: z.array(sightSchema),
+  isPartial: z.boolean(),
+});
+export type SavedArea = z.infer<typeof savedAreaSchema>;
+
+const persistedClientSchema = z.object({ clientState: z.object({ queries: z.array(z.unknown()) }) });
+const persistedQuerySchema = z.object({
+  state: z.object({ data: savedAreaSchema, dataUpdatedAt: z.number() }),
+});
+
+/** Caches nearby queries per rounded area, and saves them for offline use. */
+export class NearbyCache {
+  /** The most recently fetched area comes first. */
+  readonly store = createStore<{ savedAreas: SavedArea[] }>(() => ({ savedAreas: [] }));
+
+  private readonly persister: ReturnType<typeof createAsyncStoragePersister>;
+  private lastWrite: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly queryClient: QueryClient,
+    private readonly placesService: PlacesService,
+    storageService: StorageService,
+  ) {
+    // A throttled write could run after deleteAreas() and bring deleted data back.
+    this.persister = createAsyncStoragePersister({
+      storage: storageService,
+      key: STORAGE_KEY,
+      throttleTime: 0,
+    });
+
+    queryClient.setQueryDefaults([QUERY_KEY_PREFIX], { gcTime: Infinity });
+    queryClient.getQueryCache().subscribe((event) => {
+      const isFetched = event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
+      if (!isFetched || !isNearbyQuery(event.query)) return;
+      this.updateSavedAreas();
+      this.lastWrite = this.lastWrite.then(() => this.writeAreas());
+    });
+  }
+
+  async loadAreas(): Promise<void> {
+    for (const persistedQuery of await this.readPersistedQueries()) {
+      const state = persistedQuerySchema.safeParse(persistedQuery).data?.state;
+      if (!state) continue;
+      const { queryKey } = this.getQueryOptions(state.data.request);
+      this.queryClient.setQueryData(queryKey, state.data, { updatedAt: state.dataUpdatedAt });
+    }
+    this.updateSavedAreas();
+  }
+
+  getQueryOptions(request: NearbyRequest): UseQueryOptions<SavedArea> {
+    const queryKey = [QUERY_KEY_PREFIX, request];
+    return {
+      queryKey,
+      staleTime: (query) => (query.state.data?.isPartial ? 0 : REFRESH_AGE_MS),
+      queryFn: async ({ signal }) => {
+        const { places, isPartial } = await this.placesService.nearby(request, signal);
+        // A partial response lacks sights that still exist, so it adds to the saved ones.
+        const keptSights = isPartial
+          ? (this.queryClient.getQueryData<SavedArea>(queryKey)?.sights ?? [])
+          : [];
+        const sights = uniqBy([...places.map(createSight), ...keptSights], (sight) => sight.id);
+        return { request, sights, isPartial };
+      },
+    };
+  }
+
+  async deleteAreas(): Promise<void> {
+    this.queryClient.removeQueries({ predicate: isNearbyQuery });
+    this.updateSavedAreas();
+    await this.lastWrite;
+    await this.persister.removeClient();
+  }
+
+  private updateSavedAreas(): void {
+    const queryCache = this.queryClient.getQueryCache();
+    const queriesWithData = queryCache.findAll({ predicate: isNearbyQueryWithData });
+    const queries = orderBy(queriesWithData, [(query) => query.state.dataUpdatedAt], ['desc']);
+    for (const query of queries.slice(MAX_SAVED_AREA_COUNT)) queryCache.remove(query);
+
+    const savedAreas = queries.flatMap(
+      ({ queryKey }) => this.queryClient.getQueryData<SavedArea>(queryKey) ?? [],
+    );
+    this.store.setState({ savedAreas });
+  }
+
+  private async writeAreas(): Promise<void> {
+    // The default filter drops a query whose refetch failed, although it still has data.
+    const clientState = dehydrate(this.queryClient, { shouldDehydrateQuery: isNearbyQueryWithData });
+    await this.persister.persistClient({ buster: '', timestamp: Date.now(), clientState });
+  }
+
+  private async readPersistedQueries(): Promise<unknown[]> {
+    try {
+      return persistedClientSchema.parse(await this.persister.restoreClient()).clientState.queries;
+    } catch {
+      // The row is missing or unreadable; its areas can be fetched again.
+      return [];
+    }
+  }
+}
+
+function isNearbyQuery(query: { queryKey: readonly unknown[] }): boolean {
+  return query.queryKey[0] === QUERY_KEY_PREFIX;
+}
+
+function isNearbyQueryWithData(query: { queryKey: readonly unknown[]; state: { data: unknown } }): boolean {
+  return isNearbyQuery(query) && query.state.data !== undefined;
+}
