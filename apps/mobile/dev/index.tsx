@@ -1,0 +1,35 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { LogBox, StyleSheet, View } from 'react-native';
+import { createHttpServices } from '../src/adapters/http/createHttpServices';
+import { App } from '../src/app/App';
+import { createRuntime } from '../src/app/createRuntime';
+import { createFakeServices } from './fakes/createFakeServices';
+import { PreviewSightMap } from './PreviewSightMap';
+
+const fakes = createFakeServices({
+  languageTags: [...navigator.languages],
+  speech: { charactersPerSecond: 15 },
+});
+fakes.narrationService.setBehavior({ delayMs: 1_500 });
+// Lets a developer or a script reach each state from the browser's console: fakes.networkService.setOnline(false).
+Object.assign(globalThis, { fakes });
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const runtime = createRuntime(apiUrl ? { ...fakes, ...createHttpServices(apiUrl) } : fakes);
+
+LogBox.ignoreLogs(['BackHandler is not supported on web']);
+
+function Preview(): ReactElement {
+  return (
+    <View style={styles.phone}>
+      <App runtime={runtime} SightMap={PreviewSightMap} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  phone: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 430, maxHeight: 932, overflow: 'hidden' },
+});
+
+registerRootComponent(Preview);

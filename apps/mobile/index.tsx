@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { createDeviceServices } from './src/adapters/device/createDeviceServices';
+import { isMapAvailable } from './src/adapters/device/isMapAvailable';
+import { NativeSightMap } from './src/adapters/device/NativeSightMap';
+import { createHttpServices } from './src/adapters/http/createHttpServices';
+import { App } from './src/app/App';
+import { createRuntime } from './src/app/createRuntime';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set to the address of the API server');
+
+void SplashScreen.preventAutoHideAsync();
+const runtime = createRuntime({ ...createHttpServices(apiUrl), ...createDeviceServices() });
+void runtime.initialization.then(() => SplashScreen.hide());
+
+function Root(): ReactElement {
+  return <App runtime={runtime} SightMap={isMapAvailable() ? NativeSightMap : null} />;
+}
+
+registerRootComponent(Root);

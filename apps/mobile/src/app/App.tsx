@@ -1,0 +1,54 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { RuntimeContext } from '../contexts/RuntimeContext';
+import { SightMapContext } from '../contexts/SightMapContext';
+import { useAppActivation } from '../features/common/useAppActivation';
+import type { SightMapComponent } from '../services/SightMap';
+import type { Runtime } from '../state/Runtime';
+import { Navigation } from './Navigation';
+
+interface Props {
+  runtime: Runtime;
+  /** Null where no map can be shown; the app then lists the sights. */
+  SightMap: SightMapComponent | null;
+}
+
+export function App({ runtime, SightMap }: Props): ReactElement | null {
+  const { initialization, locationStore, narrationPlayer, walkTracker } = runtime;
+  const [isInitialized, setIsInitialized] = useState(false);
+
+  useEffect(() => {
+    void initialization.then(() => setIsInitialized(true));
+  }, [initialization]);
+
+  // The user can change the location permission in system settings.
+  useAppActivation(() => {
+    void locationStore.loadPermission();
+    void walkTracker.refreshTracking();
+  });
+
+  function togglePlayback(): void {
+    if (narrationPlayer.isPlaying()) narrationPlayer.pausePlayback();
+    else narrationPlayer.resumePlayback();
+  }
+
+  if (!isInitialized) return null;
+  return (
+    <RuntimeContext value={runtime}>
+      <SightMapContext value={SightMap}>
+        <QueryClientProvider client={runtime.queryClient}>
+          <I18nextProvider i18n={runtime.i18n}>
+            <GestureHandlerRootView onMagicTap={togglePlayback}>
+              <SafeAreaProvider>
+                <Navigation />
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </I18nextProvider>
+        </QueryClientProvider>
+      </SightMapContext>
+    </RuntimeContext>
+  );
+}

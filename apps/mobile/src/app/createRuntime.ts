@@ -1,0 +1,61 @@
+import { QueryClient } from '@tanstack/react-query';
+import { createI18n } from '../i18n/createI18n';
+import type { Services } from '../services/Services';
+import { createTourRuntime } from '../state/createTourRuntime';
+import { LocationStore } from '../state/LocationStore';
+import { AddressLoader } from '../state/places/AddressLoader';
+import { NearbyCache } from '../state/places/NearbyCache';
+import type { Runtime } from '../state/Runtime';
+import { createWalkRuntime } from '../state/walk/createWalkRuntime';
+import { createWalkTexts } from './createWalkTexts';
+
+export function createRuntime(services: Services): Runtime {
+  // By default TanStack Query retries three times and pauses while offline, which hides failures.
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { retry: false, networkMode: 'always' } },
+  });
+  const nearbyCache = new NearbyCache(queryClient, services.placesService, services.storageService);
+  const locationStore = new LocationStore(services.locationService);
+  const tourRuntime = createTourRuntime(services, queryClient);
+  const questionDrafts = new Map<string, string>();
+
+  const { settingsStore } = tourRuntime;
+  const i18n = createI18n(settingsStore.getSettings().language);
+  settingsStore.store.subscribe(({ language }) => {
+    if (language !== i18n.language) void i18n.changeLanguage(language);
+  });
+
+  const walkTexts = createWalkTexts(i18n, settingsStore);
+  const walkRuntime = createWalkRuntime({ ...services, ...tourRuntime, locationStore, walkTexts });
+
+  async function loadState(): Promise<void> {
+    await Promise.all([
+      tourRuntime.loadStoredData(),
+      walkRuntime.restoreWalks(),
+      nearbyCache.loadAreas(),
+      locationStore.loadPermission(),
+    ]);
+  }
+
+  async function deleteAllData(): Promise<void> {
+    walkRuntime.walkStore.deleteAllWalks();
+    await nearbyCache.deleteAreas();
+    await tourRuntime.deleteAllData();
+    queryClient.clear();
+    questionDrafts.clear();
+  }
+
+  return {
+    ...services,
+    ...tourRuntime,
+    ...walkRuntime,
+    addressLoader: new AddressLoader(services.addressService),
+    i18n,
+    locationStore,
+    nearbyCache,
+    queryClient,
+    questionDrafts,
+    initialization: loadState(),
+    deleteAllData,
+  };
+}

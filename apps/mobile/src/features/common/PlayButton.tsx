@@ -1,0 +1,27 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { IconButton } from '../../ui/IconButton';
+
+interface Props {
+  isPlaying: boolean;
+  size?: number;
+  onPlay: () => void;
+}
+
+export function PlayButton({ isPlaying, size, onPlay }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { narrationPlayer } = useRuntime();
+  return (
+    <IconButton
+      variant="primary"
+      size={size}
+      isIconFilled
+      icon={isPlaying ? Pause : Play}
+      label={t(isPlaying ? 'player.pause' : 'player.play')}
+      onPress={isPlaying ? () => narrationPlayer.pausePlayback() : onPlay}
+    />
+  );
+}

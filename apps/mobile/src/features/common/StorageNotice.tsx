@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { SPACING } from '../../ui/theme';
+import { Notice } from './Notice';
+
+export function StorageNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { recordStorage, writeQueue } = useRuntime();
+  const { hasFailedWrites } = useStore(writeQueue.store);
+  const { hasFailedReads } = useStore(recordStorage.store);
+  if (!hasFailedWrites && !hasFailedReads) return null;
+
+  return (
+    <View style={styles.container}>
+      {hasFailedWrites ? (
+        <Notice
+          tone="error"
+          message={t('common.saveFailed')}
+          onRetry={() => writeQueue.retryFailedWrites()}
+        />
+      ) : (
+        <Notice tone="error" message={t('common.readFailed')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { padding: SPACING.sm } });

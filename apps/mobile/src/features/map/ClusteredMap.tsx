@@ -1,0 +1,63 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useIsLocationGranted } from '../../contexts/stateHooks';
+import { createEnclosingRegion } from '../../domain/mapRegion';
+import type { Sight } from '../../domain/sight';
+import { canSeparateByZooming, type SightCluster, SightClusterIndex } from '../../domain/SightClusterIndex';
+import type { MapMarker } from '../../services/SightMap';
+import { SightMap } from '../common/SightMap';
+import { MarkerIcon } from './MarkerIcon';
+import type { MapCamera } from './useMapCamera';
+
+const MAX_Z_INDEX = 100;
+
+interface Props {
+  camera: MapCamera;
+  sights: Sight[];
+  selectedSight?: Sight;
+  onSelect: (sights: Sight[]) => void;
+}
+
+export function ClusteredMap({ camera, sights, selectedSight, onSelect }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const colorScheme = useColorScheme();
+  const isLocationGranted = useIsLocationGranted();
+  const clusterIndex = useMemo(() => new SightClusterIndex(sights), [sights]);
+
+  function openCluster(cluster: SightCluster): void {
+    if (canSeparateByZooming(cluster)) camera.moveToRegion(createEnclosingRegion(cluster));
+    else onSelect(cluster);
+  }
+
+  function createMarker(cluster: SightCluster, isSelected: boolean): MapMarker {
+    const [sight] = cluster;
+    const count = cluster.length;
+    return {
+      key: [sight.id, sight.category, sight.prominence, count, isSelected, colorScheme].join(),
+      lat: sight.lat,
+      lng: sight.lng,
+      icon: <MarkerIcon sight={sight} sightCount={count} isSelected={isSelected} />,
+      accessibilityLabel: count === 1 ? sight.name : t('map.sightCount', { count }),
+      zIndex: isSelected ? MAX_Z_INDEX + 1 : Math.round(sight.prominence * MAX_Z_INDEX),
+      onPress: () => openCluster(cluster),
+    };
+  }
+
+  const markers = clusterIndex
+    .getClusters(camera.region, width)
+    .map((cluster) => cluster.filter(({ id }) => id !== selectedSight?.id))
+    .filter((cluster) => cluster.length > 0)
+    .map((cluster) => createMarker(cluster, false));
+
+  return (
+    <SightMap
+      targetRegion={camera.targetRegion}
+      markers={selectedSight ? [...markers, createMarker([selectedSight], true)] : markers}
+      showsUserLocation={isLocationGranted}
+      onRegionChange={camera.setRegion}
+      onBackgroundPress={() => onSelect([])}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { listBundledCities } from '@tour-guide/bundled-sights';
+import type { Place } from '@tour-guide/contracts';
+import type { Coordinates } from '@tour-guide/geo';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useIsOnline, useSettings } from '../../contexts/stateHooks';
+import { getSearchQueryOptions } from '../../state/places/getSearchQueryOptions';
+import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Section';
+import { Separator } from '../../ui/Separator';
+import { SPACING } from '../../ui/theme';
+import { LoadingLabel } from '../common/LoadingLabel';
+import { Notice } from '../common/Notice';
+import { PlaceRow } from './PlaceRow';
+import type { SearchField } from './useSearchField';
+
+interface Props {
+  searchField: SearchField;
+  locationBias?: Coordinates;
+  onSelect: (place: Place) => void;
+}
+
+export function SearchResults({ searchField, locationBias, onSelect }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { placesService } = useRuntime();
+  const { language } = useSettings();
+  const isOnline = useIsOnline();
+  const { search, submitSearch } = searchField;
+  const hasQuery = search.query !== '';
+
+  const { data, isError, isFetching, refetch } = useQuery({
+    ...getSearchQueryOptions(placesService, { ...search, language, locationBias }),
+    enabled: isOnline && hasQuery,
+    placeholderData: keepPreviousData,
+  });
+  const places = hasQuery ? (data?.places ?? []) : listBundledCities(language);
+
+  function renderStatus(): ReactElement | undefined {
+    if (!isOnline) return <Notice tone="offline" message={t('common.offline')} />;
+    if (!hasQuery) return <Section title={t('search.popularCities')} />;
+    if (places.length > 0) return undefined;
+    if (isFetching) return <LoadingLabel label={t('search.searching')} />;
+    if (isError) return <Notice tone="error" message={t('map.loadFailed')} onRetry={() => void refetch()} />;
+    return (
+      <Notice message={t('search.noResults')}>
+        {!search.isSubmitted && (
+          <Button variant="plain" label={t('search.searchEverywhere')} onPress={submitSearch} />
+        )}
+      </Notice>
+    );
+  }
+
+  return (
+    <FlatList
+      data={isOnline ? places : []}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <PlaceRow place={item} locationText={item.address} onPress={() => onSelect(item)} />
+      )}
+      ListHeaderComponent={renderStatus()}
+      ListHeaderComponentStyle={styles.status}
+      ItemSeparatorComponent={Separator}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const styles = StyleSheet.create({ status: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm } });

@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { PhotoCredit } from '@tour-guide/contracts';
+import { useEffect, useMemo } from 'react';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useIsOnline, useSettings, useTours } from '../../contexts/stateHooks';
+import type { Sight } from '../../domain/sight';
+
+export function useSightWithAddress(sight: Sight): Sight {
+  const { addressLoader } = useRuntime();
+  const { language } = useSettings();
+  const isOnline = useIsOnline();
+  const { data: address } = useQuery({
+    ...addressLoader.getQueryOptions(sight, language),
+    enabled: isOnline && sight.address === null,
+  });
+  return useMemo(() => ({ ...sight, address: sight.address ?? address ?? null }), [sight, address]);
+}
+
+/** Prefers the photo that a tour saved, which also shows offline. */
+export function useSightPhoto(sightId: string): { uri: string; credit: PhotoCredit } | null {
+  const { detailsLoader, photoFileService } = useRuntime();
+  const { language } = useSettings();
+  const isOnline = useIsOnline();
+  const tour = useTours().find(({ sight, photoFileName }) => sight.id === sightId && photoFileName !== null);
+  const shouldFetch = isOnline && !tour;
+
+  const { data: details } = useQuery({
+    ...detailsLoader.getDetailsQuery(sightId, language),
+    enabled: shouldFetch,
+  });
+  const { data: image } = useQuery({
+    ...detailsLoader.getPhotoQuery(sightId),
+    enabled: shouldFetch && Boolean(details?.photo),
+  });
+
+  if (tour?.photoFileName && tour.photoCredit) {
+    return { uri: photoFileService.getPhotoUri(tour.photoFileName), credit: tour.photoCredit };
+  }
+  if (!details?.photo || !image) return null;
+  return { uri: `data:${image.mediaType};base64,${image.base64}`, credit: details.photo };
+}
+
+/** Prefetches the sight's tour for as long as the calling component is visible. */
+export function useTourPrefetch(sight: Sight): void {
+  const { tourPrefetcher } = useRuntime();
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isFocused) tourPrefetcher.schedulePrefetch(sight);
+  }, [tourPrefetcher, isFocused, sight]);
+
+  // Separate from the effect above, so that the arrival of the sight's address cancels nothing.
+  useEffect(() => () => tourPrefetcher.cancelPrefetch(), [tourPrefetcher, isFocused]);
+}

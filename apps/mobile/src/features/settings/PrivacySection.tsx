@@ -1,0 +1,33 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { Row } from '../../ui/Row';
+import { RowGroup } from '../../ui/RowGroup';
+import { Section } from '../../ui/Section';
+import { Notice } from '../common/Notice';
+
+export function PrivacySection(): ReactElement {
+  const { t } = useTranslation();
+  const { deleteAllData, systemService } = useRuntime();
+  const [hasDeletionFailed, setHasDeletionFailed] = useState(false);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await systemService.confirmAction({
+      title: t('settings.deleteTitle'),
+      message: t('settings.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      cancelLabel: t('common.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await deleteAllData().catch(() => setHasDeletionFailed(true));
+  }
+
+  return (
+    <Section title={t('settings.privacy')} footnote={t('settings.privacyHint')}>
+      <RowGroup>
+        <Row title={t('settings.deleteAll')} titleColor="danger" onPress={() => void confirmDeletion()} />
+      </RowGroup>
+      {hasDeletionFailed && <Notice tone="error" message={t('settings.deleteFailed')} />}
+    </Section>
+  );
+}

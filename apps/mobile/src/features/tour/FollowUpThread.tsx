@@ -1,0 +1,43 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Tour } from '../../domain/tour';
+import { Section } from '../../ui/Section';
+import { Separator } from '../../ui/Separator';
+import { useAnnouncement } from '../common/useAnnouncement';
+import { FollowUpItem } from './FollowUpItem';
+
+interface Props {
+  tour: Tour;
+  isReadingMode: boolean;
+  /** Receives the vertical offset, in the parent view, of a question that was just sent or answered. */
+  onActivity: (offset: number) => void;
+}
+
+export function FollowUpThread({ tour, isReadingMode, onActivity }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const pendingId = tour.followUps.find(({ status }) => status === 'pending')?.id;
+  const [lastSentId, setLastSentId] = useState(pendingId);
+  if (pendingId !== undefined && pendingId !== lastSentId) setLastSentId(pendingId);
+
+  const lastAnswer = tour.followUps.find(({ id }) => id === lastSentId)?.answer ?? null;
+  useAnnouncement(isReadingMode ? lastAnswer : null);
+
+  if (tour.followUps.length === 0) return null;
+  return (
+    <>
+      <Separator />
+      <Section title={t('question.heading')} />
+      {tour.followUps.map((followUp) => (
+        <View
+          key={followUp.id}
+          onLayout={({ nativeEvent }) => {
+            if (followUp.id === lastSentId) onActivity(nativeEvent.layout.y);
+          }}
+        >
+          <FollowUpItem tour={tour} followUp={followUp} isReadingMode={isReadingMode} />
+        </View>
+      ))}
+    </>
+  );
+}

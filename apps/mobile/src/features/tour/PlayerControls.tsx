@@ -1,0 +1,79 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useSettings } from '../../contexts/stateHooks';
+import { SPEECH_RATES } from '../../domain/settings';
+import type { Tour } from '../../domain/tour';
+import { AppText } from '../../ui/AppText';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { SPACING, useColors } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { Notice } from '../common/Notice';
+import { PlayButton } from '../common/PlayButton';
+
+export function PlayerControls({ tour }: { tour: Tour }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { narrationPlayer, progressStore } = useRuntime();
+  const defaultRate = useSettings().speechRate;
+  const player = useStore(narrationPlayer.store);
+  const progress = useStore(progressStore.getStore(tour.id));
+  const status = player.tourId === tour.id ? player.status : 'idle';
+
+  function startPlayback(): void {
+    if (status === 'paused') narrationPlayer.resumePlayback();
+    else narrationPlayer.playTour(tour.id);
+  }
+
+  return (
+    <>
+      {status === 'paused' && player.hasSpeechError && (
+        <Notice tone="error" message={t('player.speechFailed')} />
+      )}
+      <ProgressBar
+        label={t('player.progress')}
+        fraction={progress.lastPlayedPositionChar / tour.narration.length}
+      />
+      <View style={styles.controls}>
+        <Touchable
+          aria-label={t('player.skipBack')}
+          onPress={() => narrationPlayer.skipBack(tour.id)}
+          style={styles.skipButton}
+        >
+          <RotateCcw size={40} strokeWidth={1.3} color={colors.accent} />
+          <AppText variant="caption" color="accent" allowFontScaling={false} style={styles.skipSeconds}>
+            15
+          </AppText>
+        </Touchable>
+        <PlayButton size={52} isPlaying={status === 'playing'} onPlay={startPlayback} />
+        <View style={styles.rates}>
+          <SegmentedControl
+            label={t('player.speed')}
+            options={SPEECH_RATES}
+            value={progress.speechRate ?? defaultRate}
+            getOptionLabel={(rate) => t('player.rate', { rate })}
+            onChange={(rate) => narrationPlayer.setRate(tour.id, rate)}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
+  },
+  skipButton: { alignItems: 'center', justifyContent: 'center' },
+  skipSeconds: { position: 'absolute', fontWeight: '600' },
+  rates: { flexGrow: 1 },
+});

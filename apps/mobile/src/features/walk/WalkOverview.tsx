@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { estimateWalk } from '../../domain/walk/estimateWalk';
+import type { WalkPlan } from '../../domain/walk/walk';
+import { AppText } from '../../ui/AppText';
+import { SPACING } from '../../ui/theme';
+import { useEstimateFormatter } from './useEstimateFormatter';
+import { WalkMap } from './WalkMap';
+
+export function WalkOverview({ plan }: { plan: WalkPlan }): ReactElement {
+  const { t } = useTranslation();
+  const formatEstimate = useEstimateFormatter();
+  return (
+    <View style={styles.overview}>
+      <View>
+        <AppText role="heading" variant="title">
+          {t('walk.stopCount', { count: plan.stops.length })}
+        </AppText>
+        <AppText color="secondaryText">{formatEstimate(estimateWalk(plan).total)}</AppText>
+      </View>
+      <WalkMap plan={plan} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ overview: { gap: SPACING.sm } });

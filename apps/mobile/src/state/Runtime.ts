@@ -1,0 +1,21 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { i18n } from 'i18next';
+import type { Services } from '../services/Services';
+import type { TourRuntime } from './createTourRuntime';
+import type { LocationStore } from './LocationStore';
+import type { AddressLoader } from './places/AddressLoader';
+import type { NearbyCache } from './places/NearbyCache';
+import type { WalkRuntime } from './walk/createWalkRuntime';
+
+/** The objects that live as long as the app, and that screens subscribe to. */
+export interface Runtime extends Services, TourRuntime, WalkRuntime {
+  addressLoader: AddressLoader;
+  i18n: i18n;
+  locationStore: LocationStore;
+  nearbyCache: NearbyCache;
+  queryClient: QueryClient;
+  /** Unsent questions by tour id, so that leaving a tour loses no typed text. */
+  questionDrafts: Map<string, string>;
+  /** Resolves when all stored data is loaded. */
+  initialization: Promise<void>;
+}
