@@ -1,0 +1,31 @@
+import { parseArgs } from 'node:util';
+import { LANGUAGES, languageSchema } from '@tour-guide/contracts';
+import { z } from 'zod';
+import { NARRATION_LENGTHS } from '../src/domain/settings';
+
+const optionsSchema = z.object({
+  url: z.url({ protocol: /^https?$/ }),
+  languages: z.array(languageSchema),
+  length: z.enum(NARRATION_LENGTHS),
+  output: z.string().optional(),
+});
+
+type EvaluationOptions = z.infer<typeof optionsSchema>;
+
+export function parseEvaluationOptions(args: string[]): EvaluationOptions {
+  const { values } = parseArgs({
+    args,
+    options: {
+      url: { type: 'string', default: 'http://localhost:3000' },
+      languages: { type: 'string', default: LANGUAGES.join(',') },
+      length: { type: 'string', default: 'standard' },
+      output: { type: 'string' },
+    },
+  });
+  const languages = values.languages.split(',').map((code) => code.trim().toLowerCase());
+  const result = optionsSchema.safeParse({ ...values, languages }, { reportInput: true });
+  if (result.success) return result.data;
+
+  const [{ path, message, input }] = result.error.issues;
+  throw new RangeError(`--${String(path[0])}: ${message}, received ${JSON.stringify(input)}`);
+}
