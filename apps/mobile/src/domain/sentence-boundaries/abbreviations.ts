@@ -35,7 +35,7 @@ export const ABBREVIATIONS: Record<Language, Abbreviations<ReadonlySet<string>>>
     ambiguous: 'Sr Esq Rd Sq Pl Ln Hwy Ft Pt Bldg Dept Univ',
   }),
   es: createAbbreviations({
-    nonFinal: `Sr Sra Srta Sres Dra Dña Dn Fr Mons Ntra Ntro Excmo Excma Ilmo Gral Cnel Tte Cap Pte Arq Ing Lic
+    nonFinal: `sr sra srta sres dr dra Dña Dn Fr Mons Ntra Ntro Excmo Excma Ilmo Gral Cnel Tte Cap Pte Arq Ing Lic
       av avda Pza Ctra Col EE aprox ej`,
     beforeNumber: 's ss h n núm pág págs art',
     ambiguous: 'UU Ud Uds Vd Vds Cía Hnos',
@@ -59,7 +59,7 @@ export const ABBREVIATIONS: Record<Language, Abbreviations<ReadonlySet<string>>>
   }),
   pt: createAbbreviations({
     nonFinal:
-      'Sr Sra Srta Srs Dra Profa Pe Fr Mons Exmo Exma Eng Arq Gen Gal Mal Cel Cap Ten Alm Pres Gov av Pç Pça aprox ex',
+      'sr sra srta srs dr dra prof profa Pe Fr Mons Exmo Exma Eng Arq Gen Gal Mal Cel Cap Ten Alm Pres Gov av Pç Pça aprox ex',
     beforeNumber: 'séc sécs n pág art',
     ambiguous: 'Cia Lda Ltda',
   }),
