@@ -1,8 +1,10 @@
+import { isUtf8 } from 'node:buffer';
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { ApiError } from './ApiError';
 import { compileValidator } from './compileValidator';
 import { createErrorHandler, handleNotFound } from './errorHandlers';
 import type { Logger } from './Logger';
@@ -20,6 +22,16 @@ const DEFAULT_BODY_LIMIT_BYTES = 16_384;
 /** The time that a client has to send its request. */
 const REQUEST_TIMEOUT_MS = 30_000;
 
+/** Accepts only UTF-8 JSON. Fastify's default parser replaces invalid bytes, which would change typed text. */
+function setBodyParser(server: HttpServer): void {
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.removeAllContentTypeParsers();
+  server.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, body, done) => {
+    if (isUtf8(body)) void parseJson(request, body.toString(), done);
+    else done(new ApiError('invalid_request', 'body must be encoded as UTF-8'));
+  });
+}
+
 /** Returns a server with validation, error handling and response headers, and no routes. */
 export async function createHttpServer(logger: Logger, trustedProxies: string[] = []): Promise<HttpServer> {
   const handleError = createErrorHandler(logger);
@@ -34,7 +46,7 @@ export async function createHttpServer(logger: Logger, trustedProxies: string[] 
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  server.removeContentTypeParser('text/plain');
+  setBodyParser(server);
   server.setValidatorCompiler(compileValidator);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);

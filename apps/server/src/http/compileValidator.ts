@@ -1,4 +1,5 @@
-import { get, uniq } from 'es-toolkit/compat';
+import { uniq } from 'es-toolkit';
+import get from 'es-toolkit/compat/get';
 import { z } from 'zod';
 import { ApiError } from './ApiError';
 
@@ -35,8 +36,10 @@ function describeRange(schema: JsonSchema): string {
 
 function describeWithoutQuoting(value: unknown): string {
   if (typeof value !== 'string') return `a ${typeof value}`;
+  // zod counts code points, not UTF-16 units.
+  const { length } = Array.from(value);
   const isBlank = value !== '' && value.trim() === '';
-  return isBlank ? `0 characters after trimming ${value.length} of whitespace` : `${value.length} characters`;
+  return isBlank ? `0 characters after trimming ${length} of whitespace` : `${length} characters`;
 }
 
 /** True for a free-form string parameter, and for a string that was sent in place of an object. */

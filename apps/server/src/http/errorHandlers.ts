@@ -9,6 +9,10 @@ function sendError(reply: FastifyReply, error: ApiError): void {
   reply.code(STATUS_CODES[error.code]).send({ error: { code: error.code, message: error.message } });
 }
 
+function isMalformedRequest({ name, statusCode = 500 }: FastifyError, request: FastifyRequest): boolean {
+  return (name === 'FastifyError' && statusCode < 500) || request.raw.readableAborted;
+}
+
 /** Maps the errors that Fastify raises while it reads a request. Returns null for any other error. */
 function mapRequestError(error: FastifyError, request: FastifyRequest): ApiError | null {
   switch (error.code) {
@@ -23,15 +27,12 @@ function mapRequestError(error: FastifyError, request: FastifyRequest): ApiError
       return new ApiError('invalid_request', 'body must be a JSON object, received nothing');
     case 'FST_ERR_CTP_INVALID_JSON_BODY':
       return new ApiError('invalid_request', 'body must be a JSON object, received invalid JSON');
-    case 'FST_ERR_CTP_INVALID_CONTENT_LENGTH':
-      return new ApiError(
-        'invalid_request',
-        'body must be UTF-8 text of the size that Content-Length states',
-      );
     case 'FST_ERR_BAD_URL':
       return new ApiError('invalid_request', 'path must be a valid URL path');
     default:
-      return request.raw.readableAborted ? new ApiError('invalid_request', 'body is incomplete') : null;
+      return isMalformedRequest(error, request)
+        ? new ApiError('invalid_request', `The request is malformed (${error.code})`)
+        : null;
   }
 }
 
