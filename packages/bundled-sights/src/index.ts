@@ -1,5 +1,3 @@
-export * from './localizeNames';
-export * from './nearby';
-export * from './places';
-export * from './records';
-export * from './searchBundledRecords';
+export { localizeNames, type Names } from './localizeNames';
+export { findBundledPlacesNearby, listBundledCities, searchBundledPlaces } from './places';
+export { type BundledRecord, getBundledRecords, isBundledCity } from './records';

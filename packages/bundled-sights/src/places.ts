@@ -1,11 +1,11 @@
 import type { Language, NearbyRequest, Place, SearchRequest } from '@tour-guide/contracts';
+import { filterByRadius, sortByDistance } from '@tour-guide/geo';
 import { localizeNames } from './localizeNames';
-import { findBundledRecordsNearby } from './nearby';
 import { type BundledRecord, getBundledRecords, isBundledCity } from './records';
 import { searchBundledRecords } from './searchBundledRecords';
 
 /** Returns the city of a sight, or the country of a city. */
-export function formatBundledAddress(record: BundledRecord, language: Language): string {
+function formatAddress(record: BundledRecord, language: Language): string {
   return localizeNames(isBundledCity(record) ? record.country : record.city, language).name;
 }
 
@@ -16,13 +16,18 @@ function createPlace(record: BundledRecord, language: Language): Place {
     lat: record.lat,
     lng: record.lng,
     category: record.category,
-    address: formatBundledAddress(record, language),
+    address: formatAddress(record, language),
     prominence: record.prominence,
   };
 }
 
+/** Returns the `limit` most prominent sights within `radius`, nearest first. */
 export function findBundledPlacesNearby(request: NearbyRequest): Place[] {
-  return findBundledRecordsNearby(request).map((record) => createPlace(record, request.language));
+  const sights = filterByRadius(getBundledRecords(), request, request.radius)
+    .filter((record) => !isBundledCity(record))
+    .sort((first, second) => second.prominence - first.prominence)
+    .slice(0, request.limit);
+  return sortByDistance(sights, request).map((record) => createPlace(record, request.language));
 }
 
 export function searchBundledPlaces(request: SearchRequest): Place[] {

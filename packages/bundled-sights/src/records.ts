@@ -70,10 +70,6 @@ export function getBundledRecords(): readonly BundledRecord[] {
   return records;
 }
 
-export function findBundledRecord(id: string): BundledRecord | null {
-  return getBundledRecords().find((record) => record.id === id) ?? null;
-}
-
 export function isBundledCity(record: BundledRecord): boolean {
   return record.category === 'settlement';
 }
