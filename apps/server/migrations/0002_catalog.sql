@@ -17,6 +17,7 @@ CREATE TABLE localities (
   locality_index integer NOT NULL,
   district json,
   city json,
+  state json,
   country_code text,
   PRIMARY KEY (region_id, locality_index)
 );

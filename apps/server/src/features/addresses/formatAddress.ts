@@ -28,8 +28,9 @@ function joinParts(parts: (string | null)[], language: Language): string {
 export function buildAddress(parts: AddressParts, language: Language): Address {
   const district = localizeName(parts.district, language);
   const city = localizeName(parts.city, language);
+  const state = localizeName(parts.state ?? null, language);
   const country = parts.countryCode && getCountryName(parts.countryCode, language);
-  return { displayName: joinParts([parts.street, district, city, country], language), city, country };
+  return { displayName: joinParts([parts.street, district, city, state, country], language), city, country };
 }
 
 /** A settlement without a city is one itself, however close to a bundled city it lies. */
@@ -37,7 +38,7 @@ export function getCity(record: PlaceRecord): Names | null {
   return isSettlement(record) && !record.city ? null : completeCity(record);
 }
 
-/** Returns the street, district, city and country, as far as they are known. */
+/** Returns the street, district, city, state and country, as far as they are known. */
 export function formatFullAddress(record: PlaceRecord, language: Language): string | null {
   return buildAddress({ ...record, city: getCity(record) }, language).displayName || null;
 }

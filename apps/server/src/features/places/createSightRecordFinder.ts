@@ -5,7 +5,8 @@ import { queryNearbyRecords } from './catalog/queryNearbyRecords';
 import { queryRecordsByKey } from './catalog/queryRecordsByKey';
 import { querySightRecord } from './catalog/querySightRecord';
 import { isSettlement } from './isSettlement';
-import { MAX_SIGHT_TWIN_DISTANCE_METERS, pairTwins } from './merging/pairTwins';
+import { getMaxTwinDistanceMeters } from './merging/getTwinEvidence';
+import { pairTwins } from './merging/pairTwins';
 import type { CatalogDependencies } from './PlaceDependencies';
 import type { FindSightRecord, PlaceRecord, SightRecord } from './PlaceSource';
 import { buildPhraseRanges } from './search/keyRanges';
@@ -21,7 +22,7 @@ function queryPossibleTwins(pool: Pool, place: PlaceRecord): Promise<PlaceRecord
   return queryNearbyRecords(pool, {
     lat,
     lng,
-    radius: MAX_SIGHT_TWIN_DISTANCE_METERS,
+    radius: getMaxTwinDistanceMeters(place),
     limit: MAX_NEARBY_LIMIT,
   });
 }

@@ -67,12 +67,13 @@ function buildStreetRows(regionId: number, streets: CatalogStreet[], localities:
 function buildLocalityRows(regionId: number, { localities }: LocalityTable): TableRows {
   return {
     table: 'localities',
-    columns: ['region_id', 'locality_index', 'district', 'city', 'country_code'],
-    rows: localities.map(({ district, city, countryCode }, index) => [
+    columns: ['region_id', 'locality_index', 'district', 'city', 'state', 'country_code'],
+    rows: localities.map(({ district, city, state, countryCode }, index) => [
       regionId,
       index,
       district,
       city,
+      state ?? null,
       countryCode,
     ]),
   };

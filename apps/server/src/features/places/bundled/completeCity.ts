@@ -9,7 +9,7 @@ const CITY_RADIUS_METERS = 10_000;
 /** Addresses add "city" or "metropolis" to the name: 京都市, 東京都, 서울특별시. */
 const CJK_CITY_SUFFIX = /(?:市|都|특별시|광역시|시)$/;
 
-function findBundledCityAround(point: Coordinates, countryCode: string | null): Names | null {
+export function findBundledCityAround(point: Coordinates, countryCode: string | null): Names | null {
   const cities = findBundledPlacesInCircle(point, CITY_RADIUS_METERS).filter(
     (place) => isSettlement(place) && place.countryCode === countryCode,
   );

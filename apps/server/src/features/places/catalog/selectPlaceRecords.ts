@@ -5,7 +5,7 @@ export function selectPlaceRecords(keyQuery: string): string {
     SELECT record.* FROM (${keyQuery}) selected, LATERAL (
       SELECT object_ids[1] AS id, lat, lng, category, prominence, is_minor_plaque AS "isMinorPlaque",
         names, aliases, street, wikidata_id AS "wikidataId", article,
-        district, city, country_code AS "countryCode"
+        district, city, state, country_code AS "countryCode"
       FROM places JOIN localities USING (region_id, locality_index)
       WHERE (region_id, place_index) = (selected.region_id, selected.place_index) AND NOT is_duplicate
       LIMIT 1

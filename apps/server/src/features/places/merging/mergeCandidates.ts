@@ -1,7 +1,8 @@
 import { differenceBy, partition, uniq, uniqBy } from 'es-toolkit';
 import { findBundledPlacesInCircle } from '../bundled/bundledPlaces';
 import type { PlaceCandidate, PlaceRecord } from '../PlaceSource';
-import { getMaxTwinDistanceMeters, pairTwins } from './pairTwins';
+import { getMaxTwinDistanceMeters } from './getTwinEvidence';
+import { pairTwins } from './pairTwins';
 
 type Twin = PlaceCandidate | PlaceRecord;
 

@@ -4,13 +4,11 @@ import { difference, partition, sortBy } from 'es-toolkit';
 import { isSettlement } from '../isSettlement';
 import type { PlaceCandidate } from '../PlaceSource';
 
+/** The share of a full result that is selected by distance. */
+export const NEAREST_SHARE = 0.25;
 export const MAX_MINOR_PLAQUE_COUNT = 2;
 /** An area with fewer sights is sparse. */
 export const MIN_DENSE_SIGHT_COUNT = 10;
-
-export function getNearestCount(limit: number): number {
-  return Math.ceil(limit / 4);
-}
 
 export function isSparse(places: Pick<PlaceCandidate, 'category'>[]): boolean {
   return places.filter((place) => !isSettlement(place)).length < MIN_DENSE_SIGHT_COUNT;
@@ -20,7 +18,7 @@ export function isSparse(places: Pick<PlaceCandidate, 'category'>[]): boolean {
 function selectNearestAndMostProminent(sights: PlaceCandidate[], limit: number): PlaceCandidate[] {
   const excessPlaques = sights.filter((sight) => sight.isMinorPlaque).slice(MAX_MINOR_PLAQUE_COUNT);
   const eligibleSights = difference(sights, excessPlaques);
-  const nearestCount = getNearestCount(limit);
+  const nearestCount = Math.ceil(limit * NEAREST_SHARE);
   const otherSights = eligibleSights
     .slice(nearestCount)
     .sort((first, second) => second.prominence - first.prominence);

@@ -58,22 +58,25 @@ export async function findMatchingRecords(
   const centers = compact([locationBias]);
 
   let records = await findRecordsByKey(ranges, centers);
-  let matches = rankRecords(records, query, false);
+  let matches = rankRecords(records, query);
 
   if (!isConclusive(matches) && words.length > 1) {
     ranges.push(...buildPartRanges(words));
     records = await findRecordsByKey(ranges, centers);
-    matches = rankRecords(records, query, false);
+    matches = rankRecords(records, query);
   }
 
   const namedSettlement = findNamedSettlement(records, words);
   if (namedSettlement) {
     centers.push(namedSettlement.settlement);
     ranges.push(...buildPhraseRanges(namedSettlement.otherWords));
-    matches = rankRecords(await findRecordsByKey(ranges, centers), query, false);
+    matches = rankRecords(await findRecordsByKey(ranges, centers), query);
   }
   if (matches.length > 0) return { records: matches, isLiteral: true };
 
   ranges.push(...buildTypoRanges(namedSettlement?.otherWords ?? words));
-  return { records: rankRecords(await findRecordsByKey(ranges, centers), query, true), isLiteral: false };
+  return {
+    records: rankRecords(await findRecordsByKey(ranges, centers), query, { allowsTypo: true }),
+    isLiteral: false,
+  };
 }

@@ -1,5 +1,5 @@
-import { dropRightWhile, dropWhile, range, uniq } from 'es-toolkit';
-import { isStopWord } from './isStopWord';
+import { range, uniq } from 'es-toolkit';
+import { trimStopWords } from './stopWords';
 import { buildSearchKey } from './searchKeys';
 import { hasCjkCharacter } from './splitSearchWords';
 import { canHaveTypo, listCorrections } from './typos';
@@ -31,10 +31,6 @@ function buildPrefixRange(prefix: string, limits: Limits): KeyRange {
   return { firstKey: prefix, lastKey: prefix + LAST_CHARACTER, ...limits };
 }
 
-export function trimStopWords(words: string[]): string[] {
-  return dropRightWhile(dropWhile(words, isStopWord), isStopWord);
-}
-
 /** The exact key has a range of its own, so that prominent places with longer names do not displace it. */
 export function buildPhraseRanges(words: string[]): KeyRange[] {
   const key = buildSearchKey(words);
@@ -55,7 +51,7 @@ export function buildPartRanges(words: string[]): KeyRange[] {
 
 /** Returns ranges for the names that start within one edit of the words. */
 export function buildTypoRanges(words: string[]): KeyRange[] {
-  const key = buildSearchKey(words);
+  const key = buildSearchKey(trimStopWords(words));
   if (!canHaveTypo(key)) return [];
   return [
     buildPrefixRange(key.slice(0, CORRECTED_LENGTH), PHRASE_LIMITS),

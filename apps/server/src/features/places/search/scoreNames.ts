@@ -1,4 +1,4 @@
-import { isStopWord } from './isStopWord';
+import { isStopWord } from './stopWords';
 import type { SearchName } from './searchNames';
 import { canHaveTypo, findTypoMatchEnds } from './typos';
 

@@ -1,6 +1,6 @@
 import { clamp, range } from 'es-toolkit';
 import type { CatalogPlace } from '../catalogTypes';
-import { isStopWord } from './isStopWord';
+import { isStopWord } from './stopWords';
 import { listNames } from './searchNames';
 import { splitSearchWords } from './splitSearchWords';
 

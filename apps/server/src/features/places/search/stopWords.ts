@@ -1,3 +1,5 @@
+import { dropRightWhile, dropWhile } from 'es-toolkit';
+
 /** Articles, prepositions and the forms of "saint", which people add, omit or translate at will. */
 const STOP_WORDS_BY_LANGUAGE = {
   en: 'the of and in at near st saint',
@@ -13,4 +15,8 @@ const STOP_WORDS = new Set(Object.values(STOP_WORDS_BY_LANGUAGE).flatMap((words)
 
 export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
+}
+
+export function trimStopWords(words: string[]): string[] {
+  return dropRightWhile(dropWhile(words, isStopWord), isStopWord);
 }

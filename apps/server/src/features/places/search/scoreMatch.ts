@@ -1,0 +1,68 @@
+import { compact, range } from 'es-toolkit';
+import { listCountryNames } from '../../addresses/countryNames';
+import { findBundledCityAround } from '../bundled/completeCity';
+import type { PlaceRecord } from '../PlaceSource';
+import { listCategoryWords } from './categoryWords';
+import { MATCH_SCORES, scoreNames, scorePhrase } from './scoreNames';
+import { getSearchNames, normalizeSearchNames, type SearchName } from './searchNames';
+import { trimStopWords } from './stopWords';
+
+/** "Berlin Cathedral" as a name is a better match than a "Cathedral" in Berlin. */
+const CONTEXT_MATCH_FACTOR = 0.85;
+/** As in "pantheon temple rome italy". */
+const MAX_TRAILING_CONTEXT_COUNT = 3;
+/** A CJK character counts as a word. */
+const MAX_CONTEXT_WORD_COUNT = 10;
+
+/** Returns what a query can add to the name of the place: where it is, and what kind of place it is. */
+function getContextNames(record: PlaceRecord): SearchName[] {
+  const { district, city, state, countryCode, category } = record;
+  // The map's city can be a part of the one that visitors know, as Westminster is of London.
+  const localities = compact([district, city, findBundledCityAround(record, countryCode), state]);
+  return normalizeSearchNames([
+    ...localities.flatMap((names) => Object.values(names)),
+    ...(countryCode ? listCountryNames(countryCode) : []),
+    ...listCategoryWords(category),
+  ]);
+}
+
+/** Returns how many of the words can be context and leave one for the name, highest first. */
+function listContextWordCounts(words: string[]): number[] {
+  return range(Math.min(words.length - 1, MAX_CONTEXT_WORD_COUNT), 0, -1);
+}
+
+/** Returns what remains of "sight city", "sight city country" or "city sight" without the context. */
+function listNamePhrases(words: string[], contextNames: SearchName[], allowsTypo: boolean): string[][] {
+  const scoreContext = (part: string[]): number => scorePhrase(contextNames, part.join(''), allowsTypo);
+  const phrases: string[][] = [];
+
+  let remainingWords = words;
+  while (phrases.length < MAX_TRAILING_CONTEXT_COUNT) {
+    const trailingCount = listContextWordCounts(remainingWords).find(
+      (count) => scoreContext(remainingWords.slice(-count)) > 0,
+    );
+    if (!trailingCount) break;
+    remainingWords = remainingWords.slice(0, -trailingCount);
+    phrases.push(remainingWords);
+  }
+
+  // Unlike the last word, a leading one has been typed in full.
+  const leadingCount = listContextWordCounts(words).find(
+    (count) => scoreContext(words.slice(0, count)) >= MATCH_SCORES.leadingWords,
+  );
+  if (leadingCount) phrases.push(words.slice(leadingCount));
+  return phrases.map(trimStopWords).filter((phrase) => phrase.length > 0);
+}
+
+/** Returns how well the words of a query describe the place, from 0 for no match to 1 for its whole name. */
+export function scoreMatch(record: PlaceRecord, words: string[], allowsTypo: boolean): number {
+  const names = getSearchNames(record);
+  const nameScore = scoreNames(names, words, allowsTypo);
+  if (words.length === 1) return nameScore;
+
+  const namePhrases = listNamePhrases(words, getContextNames(record), allowsTypo);
+  const contextScores = namePhrases.map(
+    (phrase) => CONTEXT_MATCH_FACTOR * scoreNames(names, phrase, allowsTypo),
+  );
+  return Math.max(nameScore, ...contextScores);
+}
