@@ -1,0 +1,154 @@
+import '../support/native/installNativeMocks';
+import { Platform } from 'react-native';
+import { SilentAudioSession } from '../../src/adapters/device/SilentAudioSession';
+import { setAppState } from '../support/native/appState';
+import { nativeAudio } from '../support/native/nativeAudio';
+import { flushNativeEvents } from '../support/native/NativeModuleMock';
+
+/** The callbacks respond as `NarrationPlayer` does. */
+function createSession() {
+  const session = new SilentAudioSession();
+  const options = {
+    title: 'Pantheon',
+    onPause: jest.fn(() => session.pause()),
+    onPlay: jest.fn(() => session.activate(options)),
+  };
+  return { session, options };
+}
+
+async function activateSession() {
+  const { session, options } = createSession();
+  await session.activate(options);
+  await flushNativeEvents();
+  return { session, options, player: nativeAudio.players[0] };
+}
+
+test('stays audible with the silent switch on and the screen locked', async () => {
+  await activateSession();
+
+  expect(nativeAudio.mode).toMatchObject({ playsInSilentMode: true, shouldPlayInBackground: true });
+});
+
+test('loops a player that shows the title on the lock screen', async () => {
+  await activateSession();
+
+  expect(nativeAudio.players).toMatchObject([{ loop: true, paused: false, lockScreenTitle: 'Pantheon' }]);
+});
+
+test('reports a pause when the headphones are unplugged', async () => {
+  const { options, player } = await activateSession();
+
+  player.setPaused(true);
+  await flushNativeEvents();
+
+  expect(options.onPause).toHaveBeenCalledTimes(1);
+});
+
+test('resumes after a call', async () => {
+  const { options, player } = await activateSession();
+  player.startCall();
+  await flushNativeEvents();
+
+  player.endCall();
+  await flushNativeEvents();
+
+  expect(options.onPlay).toHaveBeenCalledTimes(1);
+});
+
+test("keeps the controls after the lock screen's play button", async () => {
+  const { session, options, player } = await activateSession();
+  session.pause();
+  setAppState('background');
+
+  player.setPaused(false);
+  await flushNativeEvents();
+
+  expect(options.onPlay).toHaveBeenCalledTimes(1);
+  expect(player.lockScreenTitle).toBe('Pantheon');
+});
+
+test('does not report its own pause and play as those of the system', async () => {
+  const { session, options } = await activateSession();
+
+  session.pause();
+  await session.activate(options);
+  session.pause();
+  await flushNativeEvents();
+
+  expect(options.onPause).not.toHaveBeenCalled();
+  expect(options.onPlay).not.toHaveBeenCalled();
+});
+
+test('ignores a status event that predates its pause', async () => {
+  const { session, options, player } = await activateSession();
+
+  player.sendEvent('playbackStatusUpdate', { playing: true });
+  session.pause();
+  await flushNativeEvents();
+
+  expect(options.onPlay).not.toHaveBeenCalled();
+});
+
+test('does not report buffering as a pause', async () => {
+  const { options, player } = await activateSession();
+
+  player.isBuffering = true;
+  player.setPaused(true);
+  await flushNativeEvents();
+
+  expect(options.onPause).not.toHaveBeenCalled();
+});
+
+test('lets speech continue when audio focus is refused', async () => {
+  nativeAudio.isFocusAvailable = false;
+
+  const { options } = await activateSession();
+
+  expect(options.onPause).not.toHaveBeenCalled();
+});
+
+test('starts in the background, on iOS without lock screen controls', async () => {
+  setAppState('background');
+
+  const { player } = await activateSession();
+
+  expect(player).toMatchObject({
+    paused: false,
+    lockScreenTitle: Platform.select({ ios: null, android: 'Pantheon' }),
+  });
+});
+
+test('keeps the controls when the next track follows in the background', async () => {
+  const { session, options } = await activateSession();
+  setAppState('background');
+
+  await session.activate({ ...options, title: 'Trevi Fountain' });
+
+  expect(nativeAudio.players).toMatchObject([{ paused: false, lockScreenTitle: 'Trevi Fountain' }]);
+});
+
+test('releases the player on deactivate', async () => {
+  const { session } = await activateSession();
+
+  session.deactivate();
+
+  expect(nativeAudio.players).toEqual([]);
+});
+
+test.each(['pause', 'deactivate'])('starts no player when %s overtakes activate', async (methodName) => {
+  const { session, options } = createSession();
+
+  const activation = session.activate(options);
+  session[methodName]();
+  await activation;
+
+  expect(nativeAudio.players).toEqual([]);
+});
+
+test('resolves when the system rejects the audio mode', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  nativeAudio.setAudioModeAsync.mockRejectedValue(new Error('Session activation failed'));
+  const { session, options } = createSession();
+
+  await expect(session.activate(options)).resolves.toBeUndefined();
+});
