@@ -16,7 +16,7 @@ import { downloadPhoto } from './downloadPhoto';
 import type { NarrationClient } from './NarrationClient';
 import { runWithDeadline } from './runWithDeadline';
 
-export type DownloadResult =
+type DownloadResult =
   | { status: 'ready'; tourId: string }
   | { status: 'failed'; failure: GenerationFailure; retryAfterMs: number | null }
   | { status: 'cancelled' };
