@@ -61,8 +61,8 @@ function formatSummary({
   removedCount,
   isUnchanged,
 }: RegionSummary): string {
-  const change = isUnchanged ? 'unchanged' : `${removedCount} removed`;
-  return `Region ${region}: ${placeCount} places, ${streetCount} streets, ${change}`;
+  const change = isUnchanged ? 'unchanged' : `removed places ${removedCount}`;
+  return `Region ${region}: places ${placeCount}, streets ${streetCount}, ${change}`;
 }
 
 try {

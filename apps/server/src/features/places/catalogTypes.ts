@@ -18,6 +18,8 @@ export interface WikimediaReference {
 export interface Locality {
   district: Names | null;
   city: Names | null;
+  /** The state or province, which tells a settlement from its namesakes. Sights and streets omit it. */
+  state?: Names;
   /** ISO 3166-1 alpha-2. */
   countryCode: string | null;
 }

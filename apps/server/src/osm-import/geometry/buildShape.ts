@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit';
 import { isClosed, joinPaths } from './joinPaths';
 import { containsPosition, getRingAreaSquareMeters } from './measurements';
 import { unwrapLongitude } from './projection';
-import { MIN_RING_LENGTH, type Position, type Shape } from './shapeTypes';
+import { MIN_RING_LENGTH, type Polygon, type Position, type Shape } from './shapeTypes';
 
 /** Paths of node ids. A path of one id is a point. */
 export interface Topology {
@@ -29,9 +29,7 @@ export function buildShape(topology: Topology, findNodePosition: FindPosition): 
 
   for (const path of joinPaths(topology.innerPaths)) {
     const hole = findPositions(path, findNodePosition, referenceLng);
-    if (!isCompleteRing(path, hole)) continue;
-    const enclosingPolygons = shape.polygons.filter(([outerRing]) => containsPosition([outerRing], hole[0]));
-    minBy(enclosingPolygons, ([outerRing]) => getRingAreaSquareMeters(outerRing))?.push(hole);
+    if (isCompleteRing(path, hole)) findEnclosingPolygon(shape.polygons, hole)?.push(hole);
   }
   return shape.polygons.length + shape.lines.length > 0 ? shape : null;
 }
@@ -41,6 +39,13 @@ function findPositions(path: number[], findNodePosition: FindPosition, reference
   for (const position of positions)
     position[0] = unwrapLongitude(position[0], referenceLng ?? positions[0][0]);
   return positions;
+}
+
+function findEnclosingPolygon(polygons: Polygon[], hole: Position[]): Polygon | undefined {
+  // A lake can have thousands of islands in one long ring, which is not worth testing for each.
+  if (polygons.length === 1) return polygons[0];
+  const enclosingPolygons = polygons.filter(([outerRing]) => containsPosition([outerRing], hole[0]));
+  return minBy(enclosingPolygons, ([outerRing]) => getRingAreaSquareMeters(outerRing));
 }
 
 function isCompleteRing(path: number[], positions: Position[]): boolean {

@@ -67,6 +67,11 @@ export class LocalityIndex {
     };
   }
 
+  findStateNames(point: Coordinates): Names | null {
+    const { state, countryCode } = this.findJurisdiction(point);
+    return state ? readNames(state.tags, countryCode) : null;
+  }
+
   private findJurisdiction(point: Coordinates): Jurisdiction {
     const settlements = this.boundedSettlements.findContaining(point);
     const largestSettlement = settlements.at(-1);

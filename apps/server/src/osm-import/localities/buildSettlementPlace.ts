@@ -11,6 +11,7 @@ import type { LocalityIndex } from './LocalityIndex';
 export function buildSettlementPlace(settlement: Settlement, localities: LocalityIndex): CatalogPlace {
   const { tags, rule, center, mergedIds } = settlement;
   const { city, countryCode } = localities.findLocality(center);
+  const state = localities.findStateNames(center);
   const names = readNames(tags, countryCode);
   return {
     id: formatPlaceId(settlement),
@@ -24,6 +25,7 @@ export function buildSettlementPlace(settlement: Settlement, localities: Localit
     district: null,
     // A village keeps the municipality that it lies in, which tells it from its namesakes.
     city: rule.level === 'city' && city?.local === names.local ? null : city,
+    ...(state && { state }),
     countryCode,
     facts: readFacts(tags),
     outline: null,

@@ -1,5 +1,6 @@
-import type { Coordinates } from '@tour-guide/geo';
+import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { sortBy } from 'es-toolkit';
+import { appendValue } from '../appendValue';
 import { AreaIndex } from '../geometry/AreaIndex';
 import { findMarker } from '../geometry/findMarker';
 import { getExtentMeters } from '../geometry/measurements';
@@ -19,22 +20,28 @@ export interface Settlement extends MapObject {
 
 /** Returns each settlement once, although most are mapped both as a node and as one or more boundaries. */
 export function findSettlements(territories: MapObject[]): Settlement[] {
-  const areas = territories.filter(({ shape }) => shape.polygons.length > 0);
-  const areaIndex = new AreaIndex(areas);
-  const unusedAreas = new Set(areas);
-  const settlements: Settlement[] = [];
+  const unusedAreas = new Set(territories.filter(isCompleteArea));
+  const areaIndex = new AreaIndex([...unusedAreas]);
+  const settlementsByName = new Map<string, Settlement[]>();
 
   function addSettlement(object: MapObject, rule: SettlementRule | undefined): void {
     if (!rule) return;
+    const name = readLocalName(object.tags);
     const center = findMarker(object.shape);
+    const isDuplicate = settlementsByName
+      .get(name)
+      ?.some((namesake) => getDistanceMeters(namesake.center, center) < rule.radiusMeters);
+    if (isDuplicate) return;
+
     const ownAreas = areaIndex
       .findContaining(center)
       .filter((area) => unusedAreas.has(area) && isSameSettlement(object, rule, area));
     // A province can have the name of its capital, so the Wikidata id decides, and then the smaller area.
     const boundary = ownAreas.find((area) => hasSameWikidataId(object, area)) ?? ownAreas.at(0);
     for (const area of ownAreas) unusedAreas.delete(area);
-    settlements.push({
-      ...object,
+    appendValue(settlementsByName, name, {
+      type: object.type,
+      id: object.id,
       tags: new Map([...(boundary?.tags ?? []), ...object.tags]),
       shape: boundary?.shape ?? object.shape,
       rule,
@@ -48,9 +55,15 @@ export function findSettlements(territories: MapObject[]): Settlement[] {
   for (const node of sortBy(nodes, [({ tags }) => -(findSettlementRule(tags)?.radiusMeters ?? 0)])) {
     addSettlement(node, findSettlementRule(node.tags));
   }
-  for (const area of unusedAreas)
+  for (const area of unusedAreas) {
     addSettlement(area, findSettlementRule(area.tags) ?? findBoundaryRule(area.tags));
-  return settlements;
+  }
+  return [...settlementsByName.values()].flat();
+}
+
+/** A boundary that the extract's edge cuts has lines, even when one of its islands is whole. */
+function isCompleteArea({ shape }: MapObject): boolean {
+  return shape.polygons.length > 0 && shape.lines.every((line) => line.length === 1);
 }
 
 function isSameSettlement(object: MapObject, rule: SettlementRule, area: MapObject): boolean {

@@ -3,15 +3,19 @@ import { AddressCounts } from '../localities/AddressCounts';
 import type {
   ElementType,
   ElementVisitor,
-  OsmNode,
+  NodeBatch,
   OsmRelation,
   OsmWay,
   RelationMember,
 } from '../pbf/elementTypes';
 import type { Shape } from '../geometry/shapeTypes';
+import { IdIndex } from './IdIndex';
 import type { MapObject, MapObjects } from './mapObjectTypes';
 import { NodePositions } from './NodePositions';
 import { isArea, isShapeMember, type SelectedRelation, type Selection, selectElement } from './selectElement';
+
+/** The collector needs the tags of no element that lacks all of these. */
+export const REQUIRED_KEYS = ['name'];
 
 /** Keeps the selected elements and what their shapes need. It must visit relations, then ways, then nodes. */
 export class MapObjectCollector implements ElementVisitor {
@@ -19,6 +23,7 @@ export class MapObjectCollector implements ElementVisitor {
   // In both maps, a member's list is empty until the member is visited.
   private readonly membersByChildRelationId = new Map<number, RelationMember[]>();
   private readonly nodeIdsByMemberWayId = new Map<number, number[]>();
+  private memberWayIds: IdIndex | undefined;
   private nodePositions: NodePositions | undefined;
   private readonly objects: MapObjects = {
     sights: [],
@@ -47,19 +52,28 @@ export class MapObjectCollector implements ElementVisitor {
   }
 
   visitWay({ id, tags, nodeIds }: OsmWay): void {
-    if (this.nodeIdsByMemberWayId.has(id)) this.nodeIdsByMemberWayId.set(id, nodeIds.decodeDeltas());
+    // Ways arrive in the order of their ids, for which the index is faster than the map.
+    this.memberWayIds ??= new IdIndex([[...this.nodeIdsByMemberWayId.keys()]]);
+    if (this.memberWayIds.findIndex(id) !== -1) this.nodeIdsByMemberWayId.set(id, nodeIds.decodeDeltas());
+
     const selection = selectElement('way', tags);
     if (selection) this.ways.push({ id, selection, nodeIds: nodeIds.decodeDeltas() });
   }
 
-  visitNode({ id, lat, lng, tags }: OsmNode): void {
-    this.getNodePositions().set(id, lng, lat);
-    if (!tags) return;
+  visitNodes(nodes: NodeBatch): void {
+    this.getNodePositions().addNodes(nodes);
+    for (const { index, tags } of nodes.taggedNodes) {
+      const point = { lat: nodes.lats[index], lng: nodes.lngs[index] };
+      this.objects.addressCounts.city.addAddress(point, tags.get('addr:city'));
+      this.objects.addressCounts.district.addAddress(point, tags.get('addr:suburb'));
 
-    this.objects.addressCounts.city.addAddress({ lat, lng }, tags.get('addr:city'));
-    this.objects.addressCounts.district.addAddress({ lat, lng }, tags.get('addr:suburb'));
-    const selection = selectElement('node', tags);
-    if (selection) this.addObject('node', id, selection, { polygons: [], lines: [[[lng, lat]]] });
+      const selection = selectElement('node', tags);
+      if (!selection) continue;
+      this.addObject('node', nodes.ids[index], selection, {
+        polygons: [],
+        lines: [[[point.lng, point.lat]]],
+      });
+    }
   }
 
   /** Each list is sorted, so that the order of the file cannot change the catalog. */
@@ -97,7 +111,9 @@ export class MapObjectCollector implements ElementVisitor {
 
   private buildShape({ tags }: Selection, outerPaths: number[][], innerPaths: number[][]): Shape | null {
     const positions = this.getNodePositions();
-    return buildShape({ outerPaths, innerPaths, isArea: isArea(tags) }, (nodeId) => positions.get(nodeId));
+    return buildShape({ outerPaths, innerPaths, isArea: isArea(tags) }, (nodeId) =>
+      positions.findPosition(nodeId),
+    );
   }
 
   private selectMemberWays(members: RelationMember[]): void {

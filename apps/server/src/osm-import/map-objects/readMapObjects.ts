@@ -2,8 +2,8 @@ import { open } from 'node:fs/promises';
 import { noop } from 'es-toolkit';
 import type { ElementGroup, ElementType } from '../pbf/elementTypes';
 import { PbfFile } from '../pbf/PbfFile';
-import { PrimitiveBlock } from '../pbf/PrimitiveBlock';
-import { MapObjectCollector } from './MapObjectCollector';
+import { readElementGroups } from '../pbf/readElementGroups';
+import { MapObjectCollector, REQUIRED_KEYS } from './MapObjectCollector';
 import type { MapObjects } from './mapObjectTypes';
 import { isShapeMember, type SelectedRelation, selectElement } from './selectElement';
 
@@ -66,7 +66,7 @@ async function collectUnsorted(file: PbfFile, onProgress?: ProgressListener): Pr
 
 function selectRelations(group: ElementGroup, selectedRelations: SelectedRelation[]): void {
   group.visitElements({
-    visitNode: noop,
+    visitNodes: noop,
     visitWay: noop,
     visitRelation({ id, tags, decodeMembers }) {
       const selection = selectElement('relation', tags);
@@ -79,7 +79,7 @@ function selectRelations(group: ElementGroup, selectedRelations: SelectedRelatio
 async function* readGroups(file: PbfFile, onProgress?: ProgressListener): AsyncGenerator<ElementGroup> {
   let readBlockCount = 0;
   for await (const block of file.readBlocksInReverse()) {
-    yield* new PrimitiveBlock(block).groups.toReversed();
+    yield* readElementGroups(block, REQUIRED_KEYS).toReversed();
     onProgress?.(++readBlockCount / file.blockCount);
   }
 }

@@ -47,8 +47,8 @@ const PLACE_RELATION_TYPES = new Set([
 const IGNORED_MEMBER_ROLES = new Set(['admin_centre', 'subarea', 'parking', 'ticket_office']);
 
 /** Returns null for an element that the catalog does not need, usually without decoding its tags. */
-export function selectElement(type: ElementType, encodedTags: EncodedTags): Selection | null {
-  if (!encodedTags.has('name')) return null;
+export function selectElement(type: ElementType, encodedTags: EncodedTags | null): Selection | null {
+  if (!encodedTags?.has('name')) return null;
   if (type === 'relation' && !PLACE_RELATION_TYPES.has(encodedTags.get('type') ?? '')) return null;
 
   const isStreet = type === 'way' && isSurfaceStreet(encodedTags);
@@ -58,8 +58,8 @@ export function selectElement(type: ElementType, encodedTags: EncodedTags): Sele
   const tags = isCandidate ? encodedTags.decode() : encodedTags.decode(STREET_KEYS);
   const listNames: Selection['listNames'] = [];
   if (isStreet) listNames.push('streets');
-  if (isCandidate && isTerritory(tags)) listNames.push('territories');
   if (isCandidate && findSightRule(tags)) listNames.push('sights');
+  else if (isCandidate && isTerritory(tags)) listNames.push('territories');
   return listNames.length > 0 && readLocalName(tags) !== '' ? { tags, listNames } : null;
 }
 

@@ -2,10 +2,11 @@ import type { StringTable } from './StringTable';
 
 /** An element's tags as string table indexes, which can be inspected without decoding every value. */
 export class EncodedTags {
-  readonly keyIndexes: number[] = [];
-  readonly valueIndexes: number[] = [];
-
-  constructor(private readonly strings: StringTable) {}
+  constructor(
+    private readonly strings: StringTable,
+    private readonly keyIndexes: number[],
+    private readonly valueIndexes: number[],
+  ) {}
 
   has(key: string): boolean {
     return this.findKey(key) !== -1;

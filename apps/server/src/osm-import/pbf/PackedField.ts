@@ -1,32 +1,57 @@
 import { PbfReader } from 'pbf';
+import { readFieldEnd } from './readFieldEnd';
 
-/** The location of a list of integers in a block. Most belong to elements that are not kept and are never decoded. */
+/** A list of integers in a block. Most lists belong to elements that are not kept, and are never decoded. */
 export class PackedField {
-  static readonly EMPTY = new PackedField(new PbfReader(new Uint8Array()), 0, 0);
+  static readonly EMPTY = new PackedField(new PbfReader(Buffer.alloc(0)), 0, 0);
 
-  /** `reader` is moved freely, so it must not be in use for anything but packed fields. */
-  constructor(
+  private constructor(
     private readonly reader: PbfReader,
     private readonly start: number,
     private readonly end: number,
   ) {}
 
+  /** Skips the field in `reader`. It is decoded later with `packedReader`, a second reader of the same bytes. */
+  static read({ reader, packedReader }: { reader: PbfReader; packedReader: PbfReader }): PackedField {
+    const end = readFieldEnd(reader);
+    const field = new PackedField(packedReader, reader.pos, end);
+    reader.pos = end;
+    return field;
+  }
+
+  /** Tells whether `flags` is set at the index of any value. */
+  hasFlaggedValue(flags: boolean[]): boolean {
+    const { reader, start, end } = this;
+    for (reader.pos = start; reader.pos < end;) {
+      if (flags[reader.readVarint()]) return true;
+    }
+    return false;
+  }
+
   decode(): number[] {
-    const { reader } = this;
+    const { reader, start, end } = this;
     const values: number[] = [];
-    for (reader.pos = this.start; reader.pos < this.end;) values.push(reader.readVarint());
+    for (reader.pos = start; reader.pos < end;) values.push(reader.readVarint());
     return values;
   }
 
-  /** Decodes a list that stores each value as the signed difference from the previous one. */
+  /** Decodes a list that stores each value as the difference from the previous one. */
   decodeDeltas(): number[] {
-    const { reader } = this;
-    const values: number[] = [];
-    let value = 0;
-    for (reader.pos = this.start; reader.pos < this.end;) {
+    const { reader, start } = this;
+    const values = new Array<number>(this.countValues());
+    reader.pos = start;
+    for (let index = 0, value = 0; index < values.length; index++) {
       value += reader.readSVarint();
-      values.push(value);
+      values[index] = value;
     }
     return values;
+  }
+
+  /** Each integer ends with the only one of its bytes that is below 0x80. */
+  private countValues(): number {
+    const bytes = this.reader.buf;
+    let count = 0;
+    for (let position = this.start; position < this.end; position++) count += 1 - (bytes[position] >> 7);
+    return count;
   }
 }

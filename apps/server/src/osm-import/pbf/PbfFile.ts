@@ -77,6 +77,7 @@ export class PbfFile {
     if (blob.byteCount > MAX_BLOCK_BYTES) {
       throw new PbfFormatError(`a block declares ${blob.byteCount} bytes, the limit is ${MAX_BLOCK_BYTES}`);
     }
+    this.assertInFile(blob.offset + blob.byteCount);
     return blob;
   }
 
@@ -85,12 +86,15 @@ export class PbfFile {
   }
 
   private async readBytes(offset: number, byteCount: number): Promise<Buffer> {
-    const { buffer, bytesRead } = await this.handle.read(Buffer.allocUnsafe(byteCount), 0, byteCount, offset);
-    if (bytesRead < byteCount) {
-      throw new PbfFormatError(
-        `the file is truncated: expected at least ${offset + byteCount} bytes, found ${this.fileSize}`,
-      );
-    }
+    this.assertInFile(offset + byteCount);
+    const { buffer } = await this.handle.read(Buffer.alloc(byteCount), 0, byteCount, offset);
     return buffer;
+  }
+
+  private assertInFile(endOffset: number): void {
+    if (endOffset <= this.fileSize) return;
+    throw new PbfFormatError(
+      `the file is truncated: expected at least ${endOffset} bytes, found ${this.fileSize}`,
+    );
   }
 }

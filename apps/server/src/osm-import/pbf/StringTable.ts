@@ -2,16 +2,27 @@ import { PbfFormatError } from './PbfFormatError';
 
 /** The strings of one block. Most are never needed, so each is decoded on first use. */
 export class StringTable {
+  /** True at the index of each of `requiredKeys`. */
+  readonly requiredKeyFlags: boolean[] = [];
+  private readonly requiredKeyLengths: number[];
   private readonly starts: number[] = [];
   private readonly ends: number[] = [];
   private readonly decodedStrings: (string | null)[] = [];
 
-  constructor(private readonly block: Buffer) {}
+  constructor(
+    private readonly block: Buffer,
+    private readonly requiredKeys: readonly string[],
+  ) {
+    this.requiredKeyLengths = requiredKeys.map((key) => Buffer.byteLength(key));
+  }
 
   addRange(start: number, end: number): void {
-    this.starts.push(start);
+    const index = this.starts.push(start) - 1;
     this.ends.push(end);
     this.decodedStrings.push(null);
+    this.requiredKeyFlags.push(
+      this.requiredKeyLengths.includes(end - start) && this.requiredKeys.includes(this.get(index)),
+    );
   }
 
   get(index: number): string {

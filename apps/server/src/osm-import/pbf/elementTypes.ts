@@ -5,17 +5,19 @@ import type { PackedField } from './PackedField';
 export const ELEMENT_TYPES = ['node', 'way', 'relation'] as const;
 export type ElementType = (typeof ELEMENT_TYPES)[number];
 
-export interface OsmNode {
-  id: number;
-  lat: number;
-  lng: number;
-  /** Null for the many nodes that only give a way its shape. */
-  tags: EncodedTags | null;
+/** Nodes as columns, because most only give a way its shape and are not worth an object each. */
+export interface NodeBatch {
+  ids: number[];
+  lats: number[];
+  lngs: number[];
+  /** The nodes that have a required key, with their index in the columns. */
+  taggedNodes: { index: number; tags: EncodedTags }[];
 }
 
 export interface OsmWay {
   id: number;
-  tags: EncodedTags;
+  /** Null without a required key. */
+  tags: EncodedTags | null;
   nodeIds: PackedField;
 }
 
@@ -27,12 +29,13 @@ export interface RelationMember {
 
 export interface OsmRelation {
   id: number;
-  tags: EncodedTags;
+  /** Null without a required key. */
+  tags: EncodedTags | null;
   decodeMembers: () => RelationMember[];
 }
 
 export interface ElementVisitor {
-  visitNode(node: OsmNode): void;
+  visitNodes(nodes: NodeBatch): void;
   visitWay(way: OsmWay): void;
   visitRelation(relation: OsmRelation): void;
 }

@@ -60,7 +60,7 @@ export const EXCLUSION_RULES: ExclusionRule[] = [
     tags: { disused: '*', abandoned: '*' },
     unless: { building: '*', historic: '*', man_made: '*', tourism: ['attraction'] },
   },
-  // Former roads and tracks, and administrative areas, are tagged as historic too.
+  // Roads, railway lines and settlements are tagged as historic too.
   {
     tags: {
       historic: ['abandoned', 'disused', 'highway', 'railway', 'construction'],
@@ -70,6 +70,7 @@ export const EXCLUSION_RULES: ExclusionRule[] = [
     },
     unless: { building: '*' },
   },
+  { tags: { place: ['quarter', 'neighbourhood', 'hamlet'] }, unless: ATTRACTIONS },
   // A chain store in a listed building gives the building its own name.
   { tags: { brand: '*' }, unless: ATTRACTIONS },
   // The name and the article of a business describe the business, not its building.

@@ -30,6 +30,7 @@ function matchesRule(tags: Tags, rule: SightRule): boolean {
   return (
     matchesPattern(tags, rule.tags) &&
     (!rule.and || matchesPattern(tags, rule.and)) &&
+    !(rule.unless && matchesPattern(tags, rule.unless)) &&
     (!rule.evidence || hasEvidence(tags, rule.evidence))
   );
 }

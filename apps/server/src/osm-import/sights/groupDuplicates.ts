@@ -4,7 +4,7 @@ import { compact, uniq } from 'es-toolkit';
 import { appendValue } from '../appendValue';
 import { getBoundingBox, padBoundingBox } from '../geometry/measurements';
 import { SpatialIndex } from '../geometry/SpatialIndex';
-import { getFirstValue } from '../tags/tags';
+import { getFirstValue, getValues } from '../tags/tags';
 import type { Sight } from './createSight';
 
 // The largest gaps between the bounding boxes of two objects that are one sight.
@@ -21,20 +21,21 @@ interface Identifier {
   maxGapMeters: number;
 }
 
+interface Entry {
+  sight: Sight;
+  /** Padded by half of the largest gap. */
+  box: BoundingBox;
+}
+
 /** Partitions `sights` into groups that each describe one real sight. */
 export function groupDuplicates(sights: Sight[]): Sight[][] {
   const duplicatesBySight = findDuplicates(sights);
-  const ungroupedSights = new Set(sights);
-  const groups: Sight[][] = [];
-  for (const sight of ungroupedSights) {
-    groups.push(takeConnectedItems(sight, ungroupedSights, (member) => duplicatesBySight.get(member) ?? []));
-  }
-  return groups;
+  return findConnectedComponents(sights, (sight) => duplicatesBySight.get(sight) ?? []);
 }
 
 /** Returns an adjacency list that connects the sights that share an identifier and are close together. */
 function findDuplicates(sights: Sight[]): Map<Sight, Sight[]> {
-  const entriesByKey = new Map<string, { sight: Sight; box: BoundingBox }[]>();
+  const entriesByKey = new Map<string, Entry[]>();
   for (const sight of sights) {
     const box = getBoundingBox(sight.shape);
     for (const { key, maxGapMeters } of getIdentifiers(sight)) {
@@ -45,18 +46,26 @@ function findDuplicates(sights: Sight[]): Map<Sight, Sight[]> {
   const duplicatesBySight = new Map<Sight, Sight[]>();
   for (const entries of entriesByKey.values()) {
     if (entries.length === 1) continue;
-    const index = new SpatialIndex(entries, ({ box }) => box);
-    const unvisitedEntries = new Set(entries);
-    for (const entry of unvisitedEntries) {
-      for (const { sight } of takeConnectedItems(entry, unvisitedEntries, ({ box }) =>
-        index.findInBox(box),
-      )) {
-        appendValue(duplicatesBySight, entry.sight, sight);
-        appendValue(duplicatesBySight, sight, entry.sight);
+    for (const [first, ...others] of groupOverlappingEntries(entries)) {
+      for (const { sight } of others) {
+        appendValue(duplicatesBySight, first.sight, sight);
+        appendValue(duplicatesBySight, sight, first.sight);
       }
     }
   }
   return duplicatesBySight;
+}
+
+function groupOverlappingEntries(entries: Entry[]): Entry[][] {
+  const index = new SpatialIndex(entries, ({ box }) => box);
+  const searchedBoxKeys = new Set<string>();
+  return findConnectedComponents(entries, ({ box }) => {
+    // Boxes that agree to about 10 m have the same neighbors, and searching each would take quadratic time.
+    const boxKey = [box.west, box.south, box.east, box.north].map((degrees) => degrees.toFixed(4)).join();
+    if (searchedBoxKeys.has(boxKey)) return [];
+    searchedBoxKeys.add(boxKey);
+    return index.findInBox(box);
+  });
 }
 
 function getIdentifiers({ tags, rule: { category }, links: { wikidataId, article } }: Sight): Identifier[] {
@@ -66,7 +75,9 @@ function getIdentifiers({ tags, rule: { category }, links: { wikidataId, article
   const nameKeys = uniq(
     names.map((name) => `${namespace} ${normalizeName(name).replaceAll(' ', '') || name}`),
   );
-  const linkKeys = compact([wikidataId, article && `${article.language}:${article.title}`]);
+  // An object with a list of articles is more than the subject of the first.
+  const hasOneArticle = article && getValues(tags, 'wikipedia').length === 1;
+  const linkKeys = compact([wikidataId, hasOneArticle && `${article.language}:${article.title}`]);
   return [
     ...nameKeys.map((key) => ({
       key,
@@ -76,19 +87,19 @@ function getIdentifiers({ tags, rule: { category }, links: { wikidataId, article
   ];
 }
 
-/** Removes from `unvisitedItems`, and returns, the items that a breadth-first search reaches from `start`. */
-function takeConnectedItems<Item>(
-  start: Item,
-  unvisitedItems: Set<Item>,
-  findNeighbors: (item: Item) => Item[],
-): Item[] {
-  unvisitedItems.delete(start);
-  const connectedItems = [start];
-  for (const item of connectedItems) {
-    if (unvisitedItems.size === 0) break;
-    for (const neighbor of findNeighbors(item)) {
-      if (unvisitedItems.delete(neighbor)) connectedItems.push(neighbor);
+/** Uses a breadth-first search. */
+function findConnectedComponents<Item>(items: Item[], findNeighbors: (item: Item) => Item[]): Item[][] {
+  const unvisitedItems = new Set(items);
+  const components: Item[][] = [];
+  for (const start of items) {
+    if (!unvisitedItems.delete(start)) continue;
+    const component = [start];
+    for (const item of component) {
+      for (const neighbor of findNeighbors(item)) {
+        if (unvisitedItems.delete(neighbor)) component.push(neighbor);
+      }
     }
+    components.push(component);
   }
-  return connectedItems;
+  return components;
 }

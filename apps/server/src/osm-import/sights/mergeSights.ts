@@ -1,7 +1,9 @@
+import { normalizeName } from '@tour-guide/geo';
 import { maxBy, sortBy } from 'es-toolkit';
 import { getAreaSquareMeters } from '../geometry/measurements';
 import { unwrapLongitude } from '../geometry/projection';
 import type { Shape } from '../geometry/shapeTypes';
+import { readLocalName } from '../tags/names';
 import type { WikimediaLinks } from '../tags/readWikimediaLinks';
 import type { Sight } from './createSight';
 import { getProminence } from './getProminence';
@@ -14,18 +16,22 @@ export function mergeSights(duplicates: Sight[]): Sight {
 
   const sortedSights = sortBy(duplicates, [(sight) => -sight.prominence]);
   const [mainSight] = sortedSights;
-  // A namesake with another Wikidata item, such as a statue in its memorial, must not lend its facts.
+  // An object with another Wikidata item, such as a statue in its memorial, contributes nothing.
   const { wikidataId } = mergeLinks(sortedSights);
   const sights = sortedSights.filter(
     ({ links }) => links.wikidataId === null || links.wikidataId === wikidataId,
   );
 
-  const { type, id } = findIdSource(sights);
+  // An object with another name can be a part, such as a wing, whose dates and translations are its own.
+  const mainName = normalizeName(readLocalName(mainSight.tags));
+  const namesakes = sights.filter(({ tags }) => normalizeName(readLocalName(tags)) === mainName);
+
+  const { type, id } = findIdSource(namesakes);
   const mergedSight = {
     type,
     id,
     rule: mainSight.rule,
-    tags: new Map(sights.toReversed().flatMap(({ tags }) => [...tags])),
+    tags: new Map(namesakes.toReversed().flatMap(({ tags }) => [...tags])),
     links: mergeLinks(sights),
     shape: mergeShapes(sights.map(({ shape }) => shape)),
   };

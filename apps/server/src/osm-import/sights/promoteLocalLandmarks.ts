@@ -2,14 +2,15 @@ import { LANDMARK_PROMINENCE } from '@tour-guide/contracts';
 import type { CatalogPlace, Names } from '../../features/places/catalogTypes';
 import { appendValue } from '../appendValue';
 
-const LANDMARKS_PER_CITY = 5;
+const LANDMARKS_PER_CITY = 3;
 const MIN_PROMINENCE = 0.45;
 
 /** Makes landmarks of each city's leading sights, which in a small or sparsely mapped city score too low. */
 export function promoteLocalLandmarks(sights: CatalogPlace[]): CatalogPlace[] {
   const candidatesByCity = new Map<Names, CatalogPlace[]>();
   for (const sight of sights.toSorted((first, second) => second.prominence - first.prominence)) {
-    if (sight.city && sight.prominence >= MIN_PROMINENCE) appendValue(candidatesByCity, sight.city, sight);
+    const isCandidate = sight.prominence >= MIN_PROMINENCE && sight.category !== 'building';
+    if (isCandidate && sight.city) appendValue(candidatesByCity, sight.city, sight);
   }
 
   const landmarks = new Set(

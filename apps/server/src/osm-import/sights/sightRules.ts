@@ -16,6 +16,7 @@ export interface SightRule {
   tags: TagPattern;
   /** A second pattern that must match too. */
   and?: TagPattern;
+  unless?: TagPattern;
   evidence?: Evidence;
 }
 
@@ -31,6 +32,7 @@ const RELIGIOUS_BUILDINGS = [
   'temple',
 ];
 const GATES = ['city_gate', 'gate', 'gatehouse', 'triumphal_arch'];
+const ROADS = ['trunk', 'primary', 'secondary', 'tertiary', 'unclassified', 'residential'];
 const CIVIC_AMENITIES = ['townhall', 'courthouse', 'library', 'casino', 'public_bath', 'university'];
 
 /** The first rule that matches decides, so specific rules come before general ones. */
@@ -187,11 +189,11 @@ export const SIGHT_RULES: SightRule[] = [
     category: 'landmark',
     baseScore: 12,
     tags: {
-      highway: ['primary', 'secondary', 'tertiary', 'residential', 'pedestrian', 'steps'],
+      highway: [...ROADS, 'pedestrian', 'steps'],
       junction: '*',
       waterway: ['canal'],
     },
     evidence: 'translations',
   },
-  { category: 'other', baseScore: 4, tags: { historic: '*' } },
+  { category: 'other', baseScore: 4, tags: { historic: '*' }, unless: { highway: ROADS } },
 ];

@@ -3,25 +3,26 @@ export type Tags = ReadonlyMap<string, string>;
 /** Matches when any of its keys has one of the listed values. `*` stands for any value except `no`. */
 export type TagPattern = Readonly<Record<string, '*' | readonly string[]>>;
 
+/** Any whitespace or control characters other than a single space. PostgreSQL cannot store NUL. */
+const IRREGULAR_WHITESPACE = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu;
+
 /** Returns the items of a tag's value, which OpenStreetMap separates with semicolons. */
 export function getValues(tags: Tags, key: string): string[] {
   const value = tags.get(key);
   if (value === undefined) return [];
-  return value.split(';').map(cleanText).filter(Boolean);
+  return (value.includes(';') ? value.split(';') : [value]).map(cleanText).filter(Boolean);
 }
 
-/** Returns the first item of the first of `keys` that has one. */
+/** Returns the first item of the first of `keys` that is present. */
 export function getFirstValue(tags: Tags, ...keys: string[]): string | undefined {
   for (const key of keys) {
-    const values = getValues(tags, key);
-    if (values.length > 0) return values[0];
+    if (tags.has(key)) return getValues(tags, key).at(0);
   }
   return undefined;
 }
 
-/** Collapses whitespace and control characters; PostgreSQL cannot store NUL. */
 export function cleanText(text: string): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  return text.replace(IRREGULAR_WHITESPACE, ' ').trim();
 }
 
 export function matchesPattern(tags: Tags, pattern: TagPattern): boolean {

@@ -1,0 +1,26 @@
+import { expect, test } from 'vitest';
+import { parseImportArguments } from '../../src/osm-import/parseImportArguments';
+
+test.each([
+  [['maps/zürich.osm.pbf']],
+  [['zürich-latest.osm.pbf']],
+  [['Zu\u0308rich-270101.OSM.PBF']],
+  [['--region', ' Zürich ', 'extract.osm.pbf']],
+])('names the region zürich for %j', (args) => {
+  expect(parseImportArguments(args, '/home').files[0].region).toBe('zürich');
+});
+
+test('puts every file in the region that --region names', () => {
+  expect(parseImportArguments(['a.pbf', '/data/b.pbf', '--region=alps'], '/home').files).toEqual([
+    { path: '/home/a.pbf', region: 'alps' },
+    { path: '/data/b.pbf', region: 'alps' },
+  ]);
+});
+
+test.each([
+  [[], 'At least one FILE is required. Usage:'],
+  [['--region', ' ', 'a.pbf'], '--region must not be empty. Usage:'],
+  [['--froce', 'a.pbf'], "Unknown option '--froce'. Usage:"],
+])('refuses %j', (args, expectedMessage) => {
+  expect(() => parseImportArguments(args, '/home')).toThrow(expectedMessage);
+});

@@ -1,0 +1,108 @@
+import { copyFile, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { writeCatalog } from '../../src/osm-import/catalog-writer/writeCatalog';
+import { readExtract } from '../../src/osm-import/readExtract';
+import { createTestDatabase, createTestDatabaseUrl, dropDatabase } from '../support/createTestDatabase';
+import { runImportCommand } from '../support/osm/runImportCommand';
+import { TestMap } from '../support/osm/TestMap';
+import { waitUntil } from '../support/waitUntil';
+
+// Written by another encoder than the tests' own: osmium cat town.opl -o town.osm.pbf
+const TOWN_PATH = join(import.meta.dirname, 'fixtures/town.osm.pbf');
+const TOWN_NAMES = ['Burg', 'Burgstadt', 'Marktbrunnen'];
+
+const museumMap = new TestMap();
+museumMap.addWay({ name: 'Museum', tourism: 'museum' });
+
+const directory = await mkdtemp(join(tmpdir(), 'import-command-'));
+await copyFile(TOWN_PATH, join(directory, 'town.osm.pbf'));
+await writeFile(join(directory, 'museum.osm.pbf'), museumMap.encodeFile());
+await writeFile(join(directory, 'truncated.osm.pbf'), museumMap.encodeFile().subarray(0, -10));
+afterAll(() => rm(directory, { recursive: true }));
+
+async function createTownCatalog() {
+  const { url, pool, drop } = await createTestDatabase();
+  onTestFinished(drop);
+  await writeCatalog(pool, [{ region: 'town', extract: await readExtract(TOWN_PATH) }]);
+  return {
+    pool,
+    runImport: (...args: string[]) => runImportCommand(url, directory, args),
+    async readPlaceNames() {
+      const { rows } = await pool.query("SELECT names->>'local' AS name FROM places ORDER BY 1");
+      return rows.map(({ name }) => name);
+    },
+  };
+}
+
+test('creates the database and prints a summary', async () => {
+  const databaseUrl = createTestDatabaseUrl();
+  onTestFinished(() => dropDatabase(databaseUrl));
+
+  const { exitCode, stdout } = await runImportCommand(databaseUrl, directory, ['town.osm.pbf']);
+
+  expect(exitCode).toBe(0);
+  expect(stdout).toContain('Region town: places 3, streets 1, removed places 0');
+});
+
+test('reports a second import of a file as unchanged', async () => {
+  const { runImport } = await createTownCatalog();
+
+  expect((await runImport('town.osm.pbf')).stdout).toContain('unchanged');
+});
+
+test('names a missing file in one line', async () => {
+  const { runImport } = await createTownCatalog();
+
+  expect(await runImport('missing.osm.pbf')).toMatchObject({
+    exitCode: 1,
+    stderr: `Cannot import ${join(directory, 'missing.osm.pbf')}: no such file`,
+  });
+});
+
+test('changes nothing when one of several files is truncated', async () => {
+  const { runImport, readPlaceNames } = await createTownCatalog();
+
+  const { exitCode } = await runImport('museum.osm.pbf', 'truncated.osm.pbf');
+
+  expect(exitCode).toBe(1);
+  expect(await readPlaceNames()).toEqual(TOWN_NAMES);
+});
+
+test('refuses to remove most of a region', async () => {
+  const { runImport } = await createTownCatalog();
+
+  expect(await runImport('--region', 'town', 'museum.osm.pbf')).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringMatching(/--force\.$/),
+  });
+});
+
+test('removes most of a region with --force', async () => {
+  const { runImport, readPlaceNames } = await createTownCatalog();
+
+  await runImport('--region', 'town', '--force', 'museum.osm.pbf');
+
+  expect(await readPlaceNames()).toEqual(['Museum']);
+});
+
+test('changes nothing when it is killed halfway through writing', async () => {
+  const { pool, runImport, readPlaceNames } = await createTownCatalog();
+  // The lock stops the import after it has deleted the region's places.
+  const lockingClient = await pool.connect();
+  await lockingClient.query('BEGIN; LOCK TABLE localities');
+  const importProcess = runImport('--region', 'town', '--force', 'museum.osm.pbf');
+  await waitUntil(async () => {
+    const { rowCount } = await pool.query(
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'",
+    );
+    return rowCount === 1;
+  });
+
+  importProcess.kill('SIGKILL');
+  await importProcess;
+  lockingClient.release(true);
+
+  expect(await readPlaceNames()).toEqual(TOWN_NAMES);
+});
