@@ -16,8 +16,12 @@ export function insertNodes(instance: Instance, initialRoute: Route): Route {
   let nodes = getUnvisitedNodes(instance, route);
 
   while (getStopCount(route) < instance.maxStopCount) {
-    const insertions = findFittingInsertions(instance, route, nodes);
-    const bestInsertion = selectBestInsertion(instance, insertions);
+    const remainingCost = instance.costLimit - getRouteCost(instance, route);
+    const insertions = nodes
+      .map((node) => findCheapestInsertion(instance, route, node))
+      .filter(({ addedCost }) => addedCost <= remainingCost);
+    const costPerRemainingStop = remainingCost / (instance.maxStopCount - getStopCount(route));
+    const bestInsertion = selectBestInsertion(instance, insertions, costPerRemainingStop);
     if (!bestInsertion) break;
 
     const extendedRoute = applyInsertion(route, bestInsertion);
@@ -31,18 +35,16 @@ export function insertNodes(instance: Instance, initialRoute: Route): Route {
   return route;
 }
 
-function findFittingInsertions(instance: Instance, route: Route, nodes: readonly number[]): Insertion[] {
-  const remainingCost = instance.costLimit - getRouteCost(instance, route);
-  return nodes
-    .map((node) => findCheapestInsertion(instance, route, node))
-    .filter(({ addedCost }) => addedCost <= remainingCost);
-}
-
-function selectBestInsertion({ scores }: Instance, insertions: readonly Insertion[]): Insertion | null {
+/** An added cost under `costFloor` is no advantage, because `maxStopCount` is then reached before `costLimit`. */
+function selectBestInsertion(
+  { scores }: Instance,
+  insertions: readonly Insertion[],
+  costFloor: number,
+): Insertion | null {
   let bestInsertion = null;
   let bestRatio = 0;
   for (const insertion of insertions) {
-    const ratio = scores[insertion.node] / Math.max(insertion.addedCost, Number.EPSILON);
+    const ratio = scores[insertion.node] / Math.max(insertion.addedCost, costFloor, Number.EPSILON);
     if (ratio > bestRatio) {
       bestRatio = ratio;
       bestInsertion = insertion;

@@ -30,7 +30,8 @@ export function createInstance(problem: OrienteeringProblem): Instance {
   return {
     costs: costs.map((row, from) => row.map((cost, to) => (isFreeEdge(from, to) ? 0 : cost))),
     scores,
-    costLimit,
+    // The steps divide by the remaining cost, so it must be finite.
+    costLimit: Math.min(costLimit, Number.MAX_SAFE_INTEGER),
     maxStopCount: Math.floor(maxStopCount),
     candidateNodes: range(1, scores.length).sort((first, second) => scores[second] - scores[first]),
   };
