@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { meanBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { solveOrienteering } from '../../src/domain/orienteering';
 import { createEuclideanProblem, getTotalCost, getTotalScore } from '../../dev/fixtures/orienteering';
+import { solveOrienteering } from '../../src/domain/orienteering';
 
 const instances = JSON.parse(readFileSync(join(process.env.DATA_DIRECTORY, 'orienteering.json'), 'utf8'));
 

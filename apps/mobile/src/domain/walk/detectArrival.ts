@@ -11,7 +11,7 @@ const ARRIVAL_RADIUS_METERS = 30;
 const NEIGHBOR_ARRIVAL_RADIUS_METERS = 22;
 const MIN_RING_LENGTH = 4;
 
-export interface ArrivalTarget {
+interface ArrivalTarget {
   sight: Sight;
   outline: Outline | null;
   isReached: boolean;
@@ -30,6 +30,7 @@ export function detectArrival(fix: LocationFix, targets: readonly ArrivalTarget[
   if (!isAccurateFix(fix)) return null;
 
   const targetsInRange = targets
+    .filter((target) => isNearBoundingCircle(fix, target))
     .map((target) => ({ ...target, distanceMeters: getTargetDistanceMeters(fix, target) }))
     .filter(({ distanceMeters }) => distanceMeters <= ARRIVAL_RADIUS_METERS);
   const candidate = minBy(
@@ -40,6 +41,12 @@ export function detectArrival(fix: LocationFix, targets: readonly ArrivalTarget[
 
   const isNearest = targetsInRange.every(({ distanceMeters }) => distanceMeters >= candidate.distanceMeters);
   return isNearest || candidate.distanceMeters <= NEIGHBOR_ARRIVAL_RADIUS_METERS ? candidate.sight : null;
+}
+
+/** Rules out distant targets at a small part of the cost of measuring to an outline. */
+function isNearBoundingCircle(position: Coordinates, { sight, outline }: ArrivalTarget): boolean {
+  const vertexDistances = (outline ?? []).map(([lng, lat]) => getDistanceMeters(sight, { lat, lng }));
+  return getDistanceMeters(position, sight) <= Math.max(0, ...vertexDistances) + ARRIVAL_RADIUS_METERS;
 }
 
 /** Returns the distance to the sight's point or outline, whichever is nearer, and 0 inside the outline. */

@@ -9,12 +9,12 @@ const METERS_PER_SECOND: Record<WalkPace, number> = { normal: 1.25, relaxed: 0.9
 const LISTENING_SECONDS: Record<NarrationLength, number> = { short: 60, standard: 120 };
 const VIEWING_SECONDS = 60;
 
-export interface Estimate {
+interface Estimate {
   distanceMeters: number;
   durationSeconds: number;
 }
 
-export interface WalkEstimate {
+interface WalkEstimate {
   /** The walking to each stop, from the previous stop or the start. */
   legs: Estimate[];
   /** Null for a one-way walk. */

@@ -7,7 +7,6 @@ import { estimateRangeMeters, estimateStopSeconds } from './estimateWalk';
 import { scoreSights } from './scoreSights';
 import { MIN_STOP_COUNT, type WalkParameters, type WalkPlan } from './walk';
 
-const MAX_STOP_COUNT = 12;
 const MAX_CANDIDATE_COUNT = MAX_NEARBY_LIMIT;
 
 export const WALK_DURATIONS_MINUTES = [30, 60, 120] as const;
@@ -24,7 +23,7 @@ export interface WalkOptions extends WalkParameters {
  * - `too-few-matches`: fewer than two of those match the interests.
  * - `too-little-time`: no two of those fit into the duration together.
  */
-export type PlanningFailure = 'too-few-sights' | 'too-few-matches' | 'too-little-time';
+type PlanningFailure = 'too-few-sights' | 'too-few-matches' | 'too-little-time';
 
 export type PlanningResult = { plan: WalkPlan; failure: null } | { plan: null; failure: PlanningFailure };
 

@@ -1,7 +1,7 @@
 import { coordinatesSchema, languageSchema } from '@tour-guide/contracts';
 import { z } from 'zod';
 import { settingsSchema } from '../settings';
-import { type Sight, sightSchema } from '../sight';
+import { sightSchema } from '../sight';
 
 export const MIN_STOP_COUNT = 2;
 
@@ -31,7 +31,7 @@ export const walkSchema = walkPlanSchema.extend({
 });
 export type Walk = z.infer<typeof walkSchema>;
 
-export type WalkStatus = 'planned' | 'started' | 'completed';
+type WalkStatus = 'planned' | 'started' | 'completed';
 
 export function getWalkStatus({ stops }: WalkPlan): WalkStatus {
   const pendingCount = stops.filter(({ status }) => status === 'pending').length;

@@ -71,9 +71,10 @@ export class WalkGuide {
 
   /** Stops tracking and speech, and keeps the progress. */
   endWalk(): void {
-    if (this.store.getState().walkId === null) return;
-    this.finishWalk();
+    const wasRunning = this.store.getState().walkId !== null;
     this.store.setState(IDLE_STATE);
+    if (!wasRunning) return;
+    void this.dependencies.walkTracker.stopTracking();
     this.dependencies.narrationPlayer.stopPlayback();
   }
 
@@ -97,7 +98,7 @@ export class WalkGuide {
     if (!walk || findStop(walk, sightId)?.status !== 'pending') return;
     this.completeStop(walk, sightId, 'skipped');
     this.advanceWalk();
-    this.finishPausedWalk();
+    this.completePausedWalk();
   }
 
   private getRunningWalk(): Walk | undefined {
@@ -129,7 +130,7 @@ export class WalkGuide {
 
   private handlePlayerChange({ status }: PlayerState): void {
     if (status === 'ended' || status === 'idle') this.advanceWalk();
-    else this.finishPausedWalk();
+    else this.completePausedWalk();
   }
 
   private handleWalksChange(): void {
@@ -142,7 +143,7 @@ export class WalkGuide {
       queuedSightIds: queuedSightIds.filter((sightId) => findStop(walk, sightId)?.status === 'pending'),
     }));
     const isLastStopRemoved = !this.isAnnouncementPending && getWalkStatus(walk) === 'completed';
-    if (isLastStopRemoved) this.finishWalk();
+    if (isLastStopRemoved) this.completeWalk();
   }
 
   /** Plays the next queued stop or else the pending announcement, unless the player is busy. */
@@ -155,7 +156,7 @@ export class WalkGuide {
     else if (this.isAnnouncementPending) this.announceProgress(walk);
   }
 
-  /** Announces the next stop, or finishes the walk when none is left. */
+  /** Announces the next stop, or completes the walk when none is left. */
   private announceProgress(walk: Walk): void {
     const { walkAnnouncer, walkTracker } = this.dependencies;
     const { currentSight, queuedSightIds } = this.store.getState();
@@ -166,18 +167,19 @@ export class WalkGuide {
       walkAnnouncer.announceNextStop(walk, nextStop.sight, origin);
     } else {
       walkAnnouncer.announceWalkEnd(walk, origin);
-      this.finishWalk();
+      this.completeWalk();
     }
   }
 
   /** The last narration may never be resumed, and tracking must not wait for it. */
-  private finishPausedWalk(): void {
+  private completePausedWalk(): void {
     const walk = this.getRunningWalk();
     const isPaused = this.dependencies.narrationPlayer.store.getState().status === 'paused';
-    if (walk && isPaused && getWalkStatus(walk) === 'completed') this.finishWalk();
+    if (walk && isPaused && getWalkStatus(walk) === 'completed') this.completeWalk();
   }
 
-  private finishWalk(): void {
+  /** Unlike `endWalk`, lets the current track play on. */
+  private completeWalk(): void {
     this.store.setState({ walkId: null });
     void this.dependencies.walkTracker.stopTracking();
   }

@@ -10,9 +10,9 @@ import type { LocationStore } from '../LocationStore';
  * Why arrivals are not detected, so that the user steps through the walk by hand.
  * `disabled`: location services are off. `unavailable`: the platform failed to start updates.
  */
-export type ManualReason = 'denied' | 'approximate' | 'disabled' | 'unavailable';
+type ManualReason = 'denied' | 'approximate' | 'disabled' | 'unavailable';
 
-export type TrackerStatus = 'stopped' | 'starting' | TrackingMode | ManualReason;
+type TrackerStatus = 'stopped' | 'starting' | TrackingMode | ManualReason;
 
 interface TrackerState {
   status: TrackerStatus;

@@ -228,6 +228,17 @@ describe('progress', () => {
     expect(speechService.utterances.at(-1).text).toBe('Next: Palace.');
   });
 
+  test('forgets the last stop of a completed walk when all walks are deleted', async () => {
+    const { finishUtterance, playStop, skipStops, walkGuide, walkStore } = await startSampleWalk();
+    await skipStops(GATE, TOWER);
+    await playStop(PALACE);
+    await finishUtterance();
+
+    walkStore.deleteAllWalks();
+
+    expect(walkGuide.store.getState().currentSight).toBeNull();
+  });
+
   test('starts a completed walk from its beginning', async () => {
     const { getStopStatuses, skipStops, walkGuide, walkId } = await startSampleWalk();
     await skipStops(GATE, TOWER, PALACE);

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
-import { solveOrienteering } from '../../../src/domain/orienteering';
 import { createEuclideanProblem, getTotalCost, getTotalScore } from '../../../dev/fixtures/orienteering';
+import { solveOrienteering } from '../../../src/domain/orienteering';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 60 };
 
