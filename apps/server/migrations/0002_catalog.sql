@@ -15,10 +15,7 @@ CREATE TABLE regions (
 CREATE TABLE localities (
   region_id integer NOT NULL,
   locality_index integer NOT NULL,
-  district json,
-  city json,
-  state json,
-  country_code text,
+  locality json NOT NULL,
   PRIMARY KEY (region_id, locality_index)
 );
 
@@ -30,20 +27,16 @@ CREATE TABLE places (
   lat double precision NOT NULL,
   lng double precision NOT NULL,
   prominence double precision NOT NULL,
+  -- The number of merged objects, plus one each for an outline and a city.
+  completeness integer NOT NULL,
   is_minor_plaque boolean NOT NULL,
   -- True when another extract has a preferred row for the same place.
   is_duplicate boolean NOT NULL DEFAULT false,
   category text NOT NULL,
   -- The public id, then the ids of the objects that were merged into the place.
   object_ids text[] COLLATE "C" NOT NULL,
-  names json NOT NULL,
-  aliases json NOT NULL,
-  street text,
-  wikidata_id text,
-  article json,
-  subject json,
-  facts json NOT NULL,
-  outline json,
+  summary json NOT NULL,
+  details json NOT NULL,
   PRIMARY KEY (region_id, place_index)
 );
 

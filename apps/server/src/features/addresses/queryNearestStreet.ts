@@ -8,11 +8,10 @@ import { decodeLine, type StoredStreet } from './storedStreets';
 
 const SELECT_STREET_GROUPS = `
   SELECT street_group.* FROM unnest($1::bigint[], $2::bigint[]) AS cell_range (first_cell, last_cell), LATERAL (
-    SELECT streets, locality.* FROM street_groups, LATERAL (
-      SELECT district, city, country_code AS "countryCode" FROM localities
-      WHERE (region_id, locality_index) = (street_groups.region_id, street_groups.locality_index)
-      LIMIT 1
-    ) locality
+    SELECT streets,
+      (SELECT locality FROM localities
+       WHERE (region_id, locality_index) = (street_groups.region_id, street_groups.locality_index))
+    FROM street_groups
     WHERE street_cell BETWEEN cell_range.first_cell AND cell_range.last_cell
     OFFSET 0
   ) street_group`;
@@ -29,13 +28,13 @@ export async function queryNearestStreet(
   radiusMeters: number,
 ): Promise<NearestStreet | null> {
   const cellRanges = getBoundingBoxes(point, radiusMeters).flatMap(getStreetCellRanges);
-  const { rows } = await pool.query<Locality & { streets: StoredStreet[] }>({
+  const { rows } = await pool.query<{ streets: StoredStreet[]; locality: Locality }>({
     name: 'street_groups',
     text: SELECT_STREET_GROUPS,
     values: [cellRanges.map(([firstCell]) => firstCell), cellRanges.map(([, lastCell]) => lastCell)],
   });
 
-  const measuredStreets = rows.flatMap(({ streets, ...locality }) =>
+  const measuredStreets = rows.flatMap(({ streets, locality }) =>
     streets.map(({ names, lines }) => {
       const distancesMeters = lines.map((line) => getLineDistanceMeters(point, decodeLine(line)));
       return { names, locality, distanceMeters: Math.min(...distancesMeters) };

@@ -5,25 +5,13 @@ import { from as createCopyStream } from 'pg-copy-streams';
 
 const CHUNK_LENGTH = 64 * 1024;
 
-const SPECIAL_CHARACTERS = /[\\\t\n\r\0]/g;
-/** The escapes of COPY's text format. PostgreSQL cannot store NUL in text. */
-const ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r', '\0': '' };
-
-/** An object or an array is written as JSON. */
-type Field = string | number | boolean | object | null;
+/** An object is written as JSON. A string is not escaped, so free text belongs in an object. */
+type Field = string | number | boolean | object;
 export type Row = Field[];
 
-export interface TableRows {
-  table: string;
-  columns: string[];
-  rows: Iterable<Row>;
-}
-
 function formatField(field: Field): string {
-  if (field === null) return '\\N';
-  if (typeof field === 'number' || typeof field === 'boolean') return String(field);
-  const text = typeof field === 'string' ? field : JSON.stringify(field);
-  return text.replace(SPECIAL_CHARACTERS, (character) => ESCAPES[character]);
+  // JSON escapes tabs and line breaks, which leaves the backslash as COPY's only special character.
+  return typeof field === 'object' ? JSON.stringify(field).replaceAll('\\', '\\\\') : String(field);
 }
 
 function* encodeRows(rows: Iterable<Row>): Generator<Buffer> {
@@ -47,9 +35,10 @@ function* updateChecksum(chunks: Iterable<Buffer>, checksum: Hash): Generator<Bu
 /** Streams the rows, so PostgreSQL indexes one chunk while the next is built, and adds them to `checksum`. */
 export async function copyRows(
   client: ClientBase,
-  { table, columns, rows }: TableRows,
+  tableWithColumns: string,
+  rows: Iterable<Row>,
   checksum: Hash,
 ): Promise<void> {
-  const copyStream = client.query(createCopyStream(`COPY ${table} (${columns.join(', ')}) FROM STDIN`));
+  const copyStream = client.query(createCopyStream(`COPY ${tableWithColumns} FROM STDIN`));
   await pipeline(updateChecksum(encodeRows(rows), checksum), copyStream);
 }

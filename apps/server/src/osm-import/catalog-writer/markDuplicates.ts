@@ -25,9 +25,8 @@ const SELECT_PREFERRED_COPY = `
   SELECT region_id, place_index
   FROM copies
   JOIN places USING (region_id, place_index)
-  JOIN localities USING (region_id, locality_index)
   JOIN regions USING (region_id)
-  ORDER BY cardinality(places.object_ids) DESC, outline IS NULL, city IS NULL, revision DESC, place_index
+  ORDER BY completeness DESC, revision DESC, place_index
   LIMIT 1`;
 
 /**

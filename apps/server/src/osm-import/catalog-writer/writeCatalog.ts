@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { unionBy, uniq } from 'es-toolkit';
 import type { ClientBase, Pool } from 'pg';
 import type { Extract } from '../../features/places/catalogTypes';
 import { ExcessiveRemovalError } from './ExcessiveRemovalError';
@@ -32,20 +32,24 @@ const BEGIN_IMPORT = `
   SET LOCAL jit = off;
   CREATE TEMPORARY TABLE replaced_places (region_id integer, object_ids text[] COLLATE "C") ON COMMIT DROP`;
 
-function countDistinctIds(items: { id: string }[]): number {
-  return new Set(items.map(({ id }) => id)).size;
-}
-
 async function writeRegion(
   client: ClientBase,
   region: string,
   entries: RegionExtract[],
 ): Promise<WrittenRegion> {
   const extracts = entries.filter((entry) => entry.region === region).map(({ extract }) => extract);
+  // Copies of a place are all written, so that markDuplicates can prefer the most complete one.
   const places = extracts.flatMap((extract) => extract.places);
-  const streets = extracts.flatMap((extract) => extract.streets);
+  const streets = extracts
+    .map((extract) => extract.streets)
+    .reduce((union, extractStreets) => unionBy(union, extractStreets, ({ id }) => id));
   const result = await replaceRegion(client, region, { places, streets });
-  return { ...result, region, placeCount: countDistinctIds(places), streetCount: countDistinctIds(streets) };
+  return {
+    ...result,
+    region,
+    placeCount: new Set(places.map(({ id }) => id)).size,
+    streetCount: streets.length,
+  };
 }
 
 async function countRemovedPlaces(

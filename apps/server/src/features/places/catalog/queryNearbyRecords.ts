@@ -3,11 +3,11 @@ import type { Pool } from 'pg';
 import { MAX_MINOR_PLAQUE_COUNT, NEAREST_SHARE } from '../nearby/selectNearbySights';
 import type { PlaceRecord } from '../PlaceSource';
 import { buildCircleParameters, SELECT_PLACES_IN_CIRCLE } from './circleQuery';
-import { selectPlaceRecords } from './selectPlaceRecords';
+import { queryPlaceRecords } from './queryPlaceRecords';
 
 /** `circleQuery` has the columns of SELECT_PLACES_IN_CIRCLE, and `limit` is a parameter such as `$8`. */
-export function selectNearbyRecords(circleQuery: string, limit: string): string {
-  return selectPlaceRecords(`
+export function buildNearbySelection(circleQuery: string, limit: string): string {
+  return `
     WITH circle AS MATERIALIZED (${circleQuery})
     (SELECT region_id, place_index FROM circle WHERE NOT is_settlement AND NOT is_minor_plaque
      ORDER BY prominence DESC, haversine LIMIT ${limit})
@@ -21,20 +21,19 @@ export function selectNearbyRecords(circleQuery: string, limit: string): string 
        ELSE ${limit}
      END)
     UNION
-    (SELECT region_id, place_index FROM circle WHERE is_settlement ORDER BY haversine LIMIT 1)`);
+    (SELECT region_id, place_index FROM circle WHERE is_settlement ORDER BY haversine LIMIT 1)`;
 }
 
-const SELECT_NEARBY_RECORDS = selectNearbyRecords(SELECT_PLACES_IN_CIRCLE, '$8');
+const SELECT_NEARBY_PLACES = buildNearbySelection(SELECT_PLACES_IN_CIRCLE, '$8');
 
 /** Returns every place that `selectNearbySights` could select from the circle, in no order. */
-export async function queryNearbyRecords(
+export function queryNearbyRecords(
   pool: Pool,
   request: Omit<NearbyRequest, 'language'>,
 ): Promise<PlaceRecord[]> {
-  const { rows } = await pool.query<PlaceRecord>({
-    name: 'nearby_records',
-    text: SELECT_NEARBY_RECORDS,
+  return queryPlaceRecords(pool, {
+    name: 'nearby_places',
+    text: SELECT_NEARBY_PLACES,
     values: [...buildCircleParameters(request, request.radius), request.limit],
   });
-  return rows;
 }

@@ -74,7 +74,9 @@ export async function findMatchingRecords(
   }
   if (matches.length > 0) return { records: matches, isLiteral: true };
 
-  ranges.push(...buildTypoRanges(namedSettlement?.otherWords ?? words));
+  // The last word can be a city or a kind of sight, and then no key holds it.
+  const nameWords = namedSettlement?.otherWords ?? words.slice(0, -1);
+  ranges.push(...buildTypoRanges(words), ...buildTypoRanges(nameWords));
   return {
     records: rankRecords(await findRecordsByKey(ranges, centers), query, { allowsTypo: true }),
     isLiteral: false,

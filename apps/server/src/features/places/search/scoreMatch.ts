@@ -1,4 +1,5 @@
-import { compact, range } from 'es-toolkit';
+import { compact, memoize, range, uniq } from 'es-toolkit';
+import type { Category } from '@tour-guide/contracts';
 import { listCountryNames } from '../../addresses/countryNames';
 import { findBundledCityAround } from '../bundled/completeCity';
 import type { PlaceRecord } from '../PlaceSource';
@@ -14,16 +15,20 @@ const MAX_TRAILING_CONTEXT_COUNT = 3;
 /** A CJK character counts as a word. */
 const MAX_CONTEXT_WORD_COUNT = 10;
 
+const getCountrySearchNames = memoize((countryCode: string | null) =>
+  countryCode ? normalizeSearchNames(uniq(listCountryNames(countryCode))) : [],
+);
+const getCategorySearchNames = memoize((category: Category) =>
+  normalizeSearchNames(listCategoryWords(category)),
+);
+
 /** Returns what a query can add to the name of the place: where it is, and what kind of place it is. */
 function getContextNames(record: PlaceRecord): SearchName[] {
   const { district, city, state, countryCode, category } = record;
   // The map's city can be a part of the one that visitors know, as Westminster is of London.
   const localities = compact([district, city, findBundledCityAround(record, countryCode), state]);
-  return normalizeSearchNames([
-    ...localities.flatMap((names) => Object.values(names)),
-    ...(countryCode ? listCountryNames(countryCode) : []),
-    ...listCategoryWords(category),
-  ]);
+  const localityNames = normalizeSearchNames(uniq(localities.flatMap((names) => Object.values(names))));
+  return [...localityNames, ...getCountrySearchNames(countryCode), ...getCategorySearchNames(category)];
 }
 
 /** Returns how many of the words can be context and leave one for the name, highest first. */
@@ -58,7 +63,7 @@ function listNamePhrases(words: string[], contextNames: SearchName[], allowsTypo
 export function scoreMatch(record: PlaceRecord, words: string[], allowsTypo: boolean): number {
   const names = getSearchNames(record);
   const nameScore = scoreNames(names, words, allowsTypo);
-  if (words.length === 1) return nameScore;
+  if (words.length === 1 || nameScore === MATCH_SCORES.wholeName) return nameScore;
 
   const namePhrases = listNamePhrases(words, getContextNames(record), allowsTypo);
   const contextScores = namePhrases.map(

@@ -1,6 +1,10 @@
+import { range } from 'es-toolkit';
+import { hasCjkCharacter } from './splitSearchWords';
 import { isStopWord } from './stopWords';
 import type { SearchName } from './searchNames';
 import { canHaveTypo, findTypoMatchEnds } from './typos';
+
+const MIN_CJK_WORD_LENGTH = 2;
 
 /** The examples are matches of "Old National Gallery". */
 export const MATCH_SCORES = {
@@ -52,10 +56,32 @@ export function scorePhrase(names: SearchName[], phrase: string, allowsTypo: boo
   return bestScore;
 }
 
-function hasEveryWord(names: SearchName[], words: string[], allowsTypo: boolean): boolean {
-  const missingWords = words.filter((word) => scorePhrase(names, word, false) === 0);
-  if (missingWords.length === 0) return true;
-  return allowsTypo && missingWords.length === 1 && scorePhrase(names, missingWords[0], true) > 0;
+/** Joins consecutive CJK characters, since one alone matches too many names. */
+function groupTerms(words: string[]): string[] {
+  const terms: string[] = [];
+  for (const word of words) {
+    if (hasCjkCharacter(word) && hasCjkCharacter(terms.at(-1) ?? '')) terms[terms.length - 1] += word;
+    else terms.push(word);
+  }
+  return terms;
+}
+
+/** A CJK term can be two words, as 国立博物館 is in 国立科学博物館. */
+function hasTerm(names: SearchName[], term: string): boolean {
+  const hasPhrase = (phrase: string): boolean => scorePhrase(names, phrase, false) > 0;
+  const splitOffsets = hasCjkCharacter(term)
+    ? range(MIN_CJK_WORD_LENGTH, term.length - MIN_CJK_WORD_LENGTH + 1)
+    : [];
+  return (
+    hasPhrase(term) ||
+    splitOffsets.some((offset) => hasPhrase(term.slice(0, offset)) && hasPhrase(term.slice(offset)))
+  );
+}
+
+function hasEveryTerm(names: SearchName[], terms: string[], allowsTypo: boolean): boolean {
+  const missingTerms = terms.filter((term) => !hasTerm(names, term));
+  if (missingTerms.length === 0) return true;
+  return allowsTypo && missingTerms.length === 1 && scorePhrase(names, missingTerms[0], true) > 0;
 }
 
 /** Scores the words as a phrase, or else in any order and without their stop words. 0 means no match. */
@@ -63,7 +89,6 @@ export function scoreNames(names: SearchName[], words: string[], allowsTypo: boo
   const phraseScore = scorePhrase(names, words.join(''), allowsTypo);
   if (phraseScore > 0 || words.length === 1) return phraseScore;
 
-  const requiredWords = words.filter((word) => !isStopWord(word));
-  const isMatch = requiredWords.length > 0 && hasEveryWord(names, requiredWords, allowsTypo);
-  return isMatch ? MATCH_SCORES.scatteredWords : 0;
+  const terms = groupTerms(words.filter((word) => !isStopWord(word)));
+  return terms.length > 0 && hasEveryTerm(names, terms, allowsTypo) ? MATCH_SCORES.scatteredWords : 0;
 }

@@ -1,0 +1,122 @@
+import { expect, test } from 'vitest';
+import type { PlaceCandidate } from '../../src/features/places/PlaceSource';
+import { createFallbackPlace, createPlace, createSettlement, getPosition } from './catalogFixtures';
+import { createCatalogClient } from './createCatalogClient';
+import { useCatalog } from './useCatalog';
+
+const { pool, importPlaces, findNearby, searchPlaces } = await useCatalog();
+
+const COLOSSEUM = { lat: 41.8902, lng: 12.4922 };
+const AROUND_COLOSSEUM = { ...COLOSSEUM, radius: 100 };
+
+async function findNearbyIds(fallbackPlaces: PlaceCandidate[], body = {}) {
+  const getPlaces = async () => fallbackPlaces;
+  const client = await createCatalogClient(pool, { findNearby: getPlaces, searchPlaces: getPlaces });
+  return (await client.findNearby(body)).map(({ id }) => id).sort();
+}
+
+function createColosseum(overrides = {}) {
+  return createPlace('Colosseo', {
+    ...COLOSSEUM,
+    category: 'ruins',
+    street: 'Piazza del Colosseo',
+    ...overrides,
+  });
+}
+
+test('serves the bundled sights when nothing is imported', async () => {
+  expect(await findNearby(AROUND_COLOSSEUM)).toMatchObject([
+    { id: 'bundled:rome-colosseum', address: 'Rome' },
+  ]);
+});
+
+test('a catalog sight that is also bundled has the bundled id and translations, and its own address', async () => {
+  await importPlaces([createColosseum({ city: { local: 'Roma' }, countryCode: 'IT' })]);
+
+  expect(await findNearby(AROUND_COLOSSEUM)).toMatchObject([
+    { id: 'bundled:rome-colosseum', name: 'Colosseum', address: 'Piazza del Colosseo, Rome' },
+  ]);
+});
+
+test('keeps the bundled id when only the catalog marker is inside the radius', async () => {
+  const position = getPosition(80, 0, COLOSSEUM);
+  await importPlaces([createColosseum(position)]);
+
+  expect(await findNearby({ ...position, radius: 10 })).toMatchObject([{ id: 'bundled:rome-colosseum' }]);
+});
+
+test('keeps the bundled id when only the catalog has the typed name', async () => {
+  await importPlaces([createColosseum({ aliases: ['Arena Vespasiana'] })]);
+
+  expect(await searchPlaces('arena vespasiana')).toMatchObject([{ id: 'bundled:rome-colosseum' }]);
+});
+
+test('a catalog city that is also bundled is found once, under the bundled id', async () => {
+  await importPlaces([createSettlement('Roma', { lat: 41.89, lng: 12.51, countryCode: 'IT' })]);
+
+  const settlements = (await searchPlaces('roma')).filter(({ category }) => category === 'settlement');
+
+  expect(settlements).toMatchObject([{ id: 'bundled:rome' }]);
+});
+
+test('a sight that all three sources have appears once', async () => {
+  await importPlaces([createColosseum()]);
+  const fallbackPlace = createFallbackPlace('Colosseo', { ...COLOSSEUM, category: 'ruins' });
+
+  expect(await findNearbyIds([fallbackPlace], AROUND_COLOSSEUM)).toEqual(['bundled:rome-colosseum']);
+});
+
+test('a fallback sight takes the bundled id when only its own marker is inside the radius', async () => {
+  const position = getPosition(80, 0, COLOSSEUM);
+  const fallbackPlace = createFallbackPlace('Colosseo', { ...position, category: 'ruins' });
+
+  expect(await findNearbyIds([fallbackPlace], { ...position, radius: 10 })).toEqual([
+    'bundled:rome-colosseum',
+  ]);
+});
+
+const ARTICLE = { language: 'de', title: 'Marktbrunnen (Lindau)' };
+const SAME_NAME = { local: 'Alter Brunnen' };
+
+test.each([
+  ['a Wikidata id', { wikidataId: 'Q1' }, {}],
+  ['an article', { article: ARTICLE }, { article: ARTICLE }],
+  ['a name, spelled differently', {}, { names: { local: 'ALTER-BRUNNEN' }, ...getPosition(200) }],
+  ['a part of a name, on one spot', {}, { names: { local: 'Alter Brunnen Lindau' } }],
+  [
+    'the name of a large park',
+    { category: 'park' },
+    { names: SAME_NAME, category: 'park', ...getPosition(900) },
+  ],
+] as const)(
+  'merges sights of two sources that share %s',
+  async (_description, catalogFields, fallbackFields) => {
+    await importPlaces([createPlace('Alter Brunnen', { id: 'osm:n1', ...catalogFields })]);
+    const fallbackPlace = createFallbackPlace('Marktbrunnen', { wikidataId: 'Q1', ...fallbackFields });
+
+    expect(await findNearbyIds([fallbackPlace])).toEqual(['osm:n1']);
+  },
+);
+
+test.each([
+  ['different names on one spot', {}, { names: { local: 'Neuer Brunnen' } }],
+  ['one name and different Wikidata ids', { wikidataId: 'Q2' }, {}],
+  ['one name, 400 m apart', {}, getPosition(400)],
+  ['a part of a name, 60 m apart', {}, { names: { local: 'Alter Brunnen Süd' }, ...getPosition(60) }],
+  ['one name, when one is a plaque', { category: 'plaque' }, {}],
+  ['one name and different categories', { category: 'square' }, getPosition(60)],
+] as const)('keeps apart neighbors with %s', async (_description, catalogFields, fallbackFields) => {
+  await importPlaces([createPlace('Alter Brunnen', { id: 'osm:n1', ...catalogFields })]);
+  const fallbackPlace = createFallbackPlace('Alter Brunnen', { wikidataId: 'Q1', ...fallbackFields });
+
+  expect(await findNearbyIds([fallbackPlace])).toEqual(['osm:n1', 'wikidata:Q1']);
+});
+
+test('of two catalog namesakes only the more prominent takes the bundled id', async () => {
+  await importPlaces([
+    createColosseum({ id: 'osm:n1', prominence: 0.1 }),
+    createColosseum({ prominence: 0.9 }),
+  ]);
+
+  expect(await findNearbyIds([], AROUND_COLOSSEUM)).toEqual(['bundled:rome-colosseum', 'osm:n1']);
+});
