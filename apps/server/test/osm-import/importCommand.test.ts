@@ -30,7 +30,7 @@ async function createTownCatalog() {
     pool,
     runImport: (...args: string[]) => runImportCommand(url, directory, args),
     async readPlaceNames() {
-      const { rows } = await pool.query("SELECT names->>'local' AS name FROM places ORDER BY 1");
+      const { rows } = await pool.query("SELECT summary->'names'->>'local' AS name FROM places ORDER BY 1");
       return rows.map(({ name }) => name);
     },
   };

@@ -12,32 +12,38 @@ export interface Topology {
   isArea: boolean;
 }
 
-/** Returns a new array on each call, or null for a missing node. */
-type FindPosition = (nodeId: number) => Position | null;
+interface PositionSource {
+  /** Returns a new array on each call, or null for a missing node. */
+  findPosition(nodeId: number): Position | null;
+}
 
 /** A ring with missing nodes becomes a line through the nodes present. Returns null when none is present. */
-export function buildShape(topology: Topology, findNodePosition: FindPosition): Shape | null {
+export function buildShape(topology: Topology, source: PositionSource): Shape | null {
   const shape: Shape = { polygons: [], lines: [] };
   let referenceLng: number | undefined;
 
   for (const path of joinPaths(topology.outerPaths)) {
-    const positions = findPositions(path, findNodePosition, referenceLng);
+    const positions = findPositions(path, source, referenceLng);
     referenceLng ??= positions.at(0)?.[0];
     if (topology.isArea && isCompleteRing(path, positions)) shape.polygons.push([positions]);
     else if (positions.length > 0) shape.lines.push(positions);
   }
 
   for (const path of joinPaths(topology.innerPaths)) {
-    const hole = findPositions(path, findNodePosition, referenceLng);
+    const hole = findPositions(path, source, referenceLng);
     if (isCompleteRing(path, hole)) findEnclosingPolygon(shape.polygons, hole)?.push(hole);
   }
   return shape.polygons.length + shape.lines.length > 0 ? shape : null;
 }
 
-function findPositions(path: number[], findNodePosition: FindPosition, referenceLng?: number): Position[] {
-  const positions = path.map(findNodePosition).filter((position) => position !== null);
-  for (const position of positions)
-    position[0] = unwrapLongitude(position[0], referenceLng ?? positions[0][0]);
+function findPositions(path: number[], source: PositionSource, referenceLng?: number): Position[] {
+  const positions: Position[] = [];
+  for (const nodeId of path) {
+    const position = source.findPosition(nodeId);
+    if (!position) continue;
+    position[0] = unwrapLongitude(position[0], (referenceLng ??= position[0]));
+    positions.push(position);
+  }
   return positions;
 }
 

@@ -1,5 +1,5 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { BoundingBox } from '@tour-guide/geo';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { maxBy, sumBy } from 'es-toolkit';
 import { getMetersPerLongitudeDegree, METERS_PER_DEGREE, Projection } from './projection';
 import type { Polygon, Position, Shape } from './shapeTypes';

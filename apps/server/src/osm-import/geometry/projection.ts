@@ -14,10 +14,10 @@ export class Projection {
     this.metersPerLongitudeDegree = getMetersPerLongitudeDegree(origin[1]);
   }
 
-  toMeters([lng, lat]: Position): Position {
+  toMeters(position: Position): Position {
     return [
-      (lng - this.origin[0]) * this.metersPerLongitudeDegree,
-      (lat - this.origin[1]) * METERS_PER_DEGREE,
+      (position[0] - this.origin[0]) * this.metersPerLongitudeDegree,
+      (position[1] - this.origin[1]) * METERS_PER_DEGREE,
     ];
   }
 

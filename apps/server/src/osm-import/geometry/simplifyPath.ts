@@ -7,7 +7,9 @@ export function simplifyPath(path: Position[], toleranceMeters: number): Positio
   if (path.length <= 2) return path;
 
   const projection = new Projection(path[0]);
-  const points = path.map((position) => projection.toMeters(position)).map(([x, y]) => ({ x, y }));
-  const keptPoints = new Set(simplify(points, toleranceMeters, true));
-  return path.filter((_, index) => keptPoints.has(points[index]));
+  const points = path.map((position) => {
+    const [x, y] = projection.toMeters(position);
+    return { x, y };
+  });
+  return simplify(points, toleranceMeters, true).map(({ x, y }) => projection.toDegrees([x, y]));
 }

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@tour-guide/geo';
 import { sum } from 'es-toolkit';
 import { cleanText } from '../tags/tags';
-import { getCellId, getSurroundingCellIds } from './gridCells';
+import { getCellId, getSurroundingCellIds, memoizeByCell } from '../geometry/gridCells';
 
 /** A single address can hold a typing error. */
 const MIN_ADDRESS_COUNT = 2;
@@ -9,6 +9,7 @@ const MIN_ADDRESS_COUNT = 2;
 /** Counts the values of one address tag in each grid cell, for areas whose settlement is outside the file. */
 export class AddressCounts {
   private readonly countsByCellId = new Map<number, Map<string, number>>();
+  private readonly getMajorityValue = memoizeByCell((point) => this.computeMajorityValue(getCellId(point)));
 
   addAddress(point: Coordinates, value: string | undefined): void {
     if (!value) return;
@@ -18,10 +19,14 @@ export class AddressCounts {
     this.countsByCellId.set(cellId, counts);
   }
 
-  /** Returns the value that more than half of the addresses around `point` have. */
+  /** Returns the value that more than half of the addresses around `point` have. Call it after the last `addAddress`. */
   findMajorityValue(point: Coordinates): string | null {
+    return this.getMajorityValue(point);
+  }
+
+  private computeMajorityValue(centerCellId: number): string | null {
     const totals = new Map<string, number>();
-    for (const cellId of getSurroundingCellIds(getCellId(point))) {
+    for (const cellId of getSurroundingCellIds(centerCellId)) {
       for (const [value, count] of this.countsByCellId.get(cellId) ?? []) {
         totals.set(value, (totals.get(value) ?? 0) + count);
       }

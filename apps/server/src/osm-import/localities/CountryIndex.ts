@@ -1,19 +1,17 @@
 import { featuresContaining, iso1A2Code } from '@rapideditor/country-coder';
 import type { Coordinates } from '@tour-guide/geo';
-import { getCellBox, getCellId } from './gridCells';
+import { getCellBox, memoizeByCell } from '../geometry/gridCells';
 
 /** Finds the country of a point, with one lookup for a whole grid cell unless a border crosses the cell. */
 export class CountryIndex {
-  private readonly cells = new Map<number, { countryCode: string | null; hasBorder: boolean }>();
+  private readonly getCell = memoizeByCell((point) => ({
+    countryCode: lookUpCountryCode(point),
+    hasBorder: hasBorderInCell(point),
+  }));
 
   findCountryCode(point: Coordinates): string | null {
-    const cellId = getCellId(point);
-    let cell = this.cells.get(cellId);
-    if (!cell) {
-      cell = { countryCode: lookUpCountryCode(point), hasBorder: hasBorderInCell(point) };
-      this.cells.set(cellId, cell);
-    }
-    return cell.hasBorder ? lookUpCountryCode(point) : cell.countryCode;
+    const { countryCode, hasBorder } = this.getCell(point);
+    return hasBorder ? lookUpCountryCode(point) : countryCode;
   }
 }
 

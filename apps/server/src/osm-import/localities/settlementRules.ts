@@ -1,4 +1,4 @@
-import { getFirstValue, type Tags } from '../tags/tags';
+import { getFirstValue, type TagPattern, type Tags } from '../tags/tags';
 
 /** The part of an address that a settlement fills. */
 export type SettlementLevel = 'city' | 'district';
@@ -22,7 +22,7 @@ const RULE_BY_PLACE_TAG = new Map<string | undefined, SettlementRule>([
   ['hamlet', { level: 'district', radiusMeters: 500, prominence: [0.3, 0.5] }],
 ]);
 
-export const TERRITORY_KEYS = new Set(['place', 'boundary']);
+export const TERRITORY_CANDIDATE_PATTERN: TagPattern = { place: '*', boundary: ['administrative'] };
 
 export function findSettlementRule(tags: Tags): SettlementRule | undefined {
   return RULE_BY_PLACE_TAG.get(getFirstValue(tags, 'place'));

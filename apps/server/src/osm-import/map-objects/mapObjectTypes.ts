@@ -11,12 +11,13 @@ export interface MapObject {
   shape: Shape;
 }
 
-/** The objects of a file that the catalog is built from. One object can be in several lists. */
+/** The objects of a file that the catalog is built from. A street can also be a sight. */
 export interface MapObjects {
   sights: MapObject[];
   /** Settlements and administrative boundaries. */
   territories: MapObject[];
-  streets: MapObject[];
+  /** Streets outnumber the rest, so each shape is built during iteration and not retained. */
+  streets: Generator<MapObject>;
   addressCounts: { city: AddressCounts; district: AddressCounts };
 }
 

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import type { ElementGroup, ElementType } from '../pbf/elementTypes';
 import { PbfFile } from '../pbf/PbfFile';
 import { readElementGroups } from '../pbf/readElementGroups';
-import { MapObjectCollector, REQUIRED_KEYS } from './MapObjectCollector';
+import { MapObjectCollector } from './MapObjectCollector';
 import type { MapObjects } from './mapObjectTypes';
 import { isShapeMember, type SelectedRelation, selectElement } from './selectElement';
 
@@ -79,7 +79,7 @@ function selectRelations(group: ElementGroup, selectedRelations: SelectedRelatio
 async function* readGroups(file: PbfFile, onProgress?: ProgressListener): AsyncGenerator<ElementGroup> {
   let readBlockCount = 0;
   for await (const block of file.readBlocksInReverse()) {
-    yield* readElementGroups(block, REQUIRED_KEYS).toReversed();
+    yield* readElementGroups(block, 'name').toReversed();
     onProgress?.(++readBlockCount / file.blockCount);
   }
 }

@@ -1,14 +1,13 @@
-import { isTerritory, TERRITORY_KEYS } from '../localities/settlementRules';
+import { isTerritory, TERRITORY_CANDIDATE_PATTERN } from '../localities/settlementRules';
 import type { ElementType, RelationMember } from '../pbf/elementTypes';
-import type { EncodedTags } from '../pbf/EncodedTags';
-import { findSightRule, isSightCandidate } from '../sights/findSightRule';
-import { NAME_KEYS, readLocalName } from '../tags/names';
+import type { EncodedTags, TagFilter } from '../pbf/EncodedTags';
+import { findSightRule, SIGHT_CANDIDATE_PATTERNS } from '../sights/findSightRule';
+
 import { matchesPattern, type TagPattern, type Tags } from '../tags/tags';
 
 export interface Selection {
   tags: Tags;
-  /** The lists of `MapObjects` that the element belongs in. */
-  listNames: ('sights' | 'territories' | 'streets')[];
+  listName: 'sights' | 'territories';
 }
 
 export interface SelectedRelation {
@@ -16,18 +15,6 @@ export interface SelectedRelation {
   selection: Selection;
   members: RelationMember[];
 }
-
-const STREET_HIGHWAYS = new Set([
-  'trunk',
-  'primary',
-  'secondary',
-  'tertiary',
-  'unclassified',
-  'residential',
-  'living_street',
-  'pedestrian',
-]);
-const STREET_KEYS = new Set(NAME_KEYS);
 
 const LINEAR_OBJECTS: TagPattern = {
   historic: ['citywalls', 'city_wall', 'wall', 'aqueduct'],
@@ -46,25 +33,25 @@ const PLACE_RELATION_TYPES = new Set([
 ]);
 const IGNORED_MEMBER_ROLES = new Set(['admin_centre', 'subarea', 'parking', 'ticket_office']);
 
-/** Returns null for an element that the catalog does not need, usually without decoding its tags. */
+const CANDIDATE_FILTER = createTagFilter([...SIGHT_CANDIDATE_PATTERNS, TERRITORY_CANDIDATE_PATTERN]);
+
+/** Returns null unless the element is a sight or a territory, usually without decoding its tags. */
 export function selectElement(type: ElementType, encodedTags: EncodedTags | null): Selection | null {
-  if (!encodedTags?.has('name')) return null;
+  if (!encodedTags?.passesFilter(CANDIDATE_FILTER)) return null;
   if (type === 'relation' && !PLACE_RELATION_TYPES.has(encodedTags.get('type') ?? '')) return null;
 
-  const isStreet = type === 'way' && isSurfaceStreet(encodedTags);
-  const isCandidate = isSightCandidate(encodedTags) || encodedTags.hasAnyKey(TERRITORY_KEYS);
-  if (!isStreet && !isCandidate) return null;
-
-  const tags = isCandidate ? encodedTags.decode() : encodedTags.decode(STREET_KEYS);
-  const listNames: Selection['listNames'] = [];
-  if (isStreet) listNames.push('streets');
-  if (isCandidate && findSightRule(tags)) listNames.push('sights');
-  else if (isCandidate && isTerritory(tags)) listNames.push('territories');
-  return listNames.length > 0 && readLocalName(tags) !== '' ? { tags, listNames } : null;
+  const tags = encodedTags.decode();
+  if (findSightRule(tags)) return { tags, listName: 'sights' };
+  return isTerritory(tags) ? { tags, listName: 'territories' } : null;
 }
 
-function isSurfaceStreet(tags: EncodedTags): boolean {
-  return STREET_HIGHWAYS.has(tags.get('highway') ?? '') && tags.get('tunnel') !== 'yes';
+function createTagFilter(patterns: TagPattern[]): TagFilter {
+  const filter = new Map<string, '*' | Set<string>>();
+  for (const [key, values] of patterns.flatMap((pattern) => Object.entries(pattern))) {
+    const previousValues = filter.get(key) ?? [];
+    filter.set(key, values === '*' || previousValues === '*' ? '*' : new Set([...previousValues, ...values]));
+  }
+  return filter;
 }
 
 export function isArea(tags: Tags): boolean {

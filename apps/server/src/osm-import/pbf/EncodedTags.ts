@@ -1,5 +1,8 @@
 import type { StringTable } from './StringTable';
 
+/** Passes an element that has any of the keys with one of its values. `*` stands for any value. */
+export type TagFilter = ReadonlyMap<string, '*' | ReadonlySet<string>>;
+
 /** An element's tags as string table indexes, which can be inspected without decoding every value. */
 export class EncodedTags {
   constructor(
@@ -8,17 +11,24 @@ export class EncodedTags {
     private readonly valueIndexes: number[],
   ) {}
 
-  has(key: string): boolean {
-    return this.findKey(key) !== -1;
-  }
-
-  hasAnyKey(keys: ReadonlySet<string>): boolean {
-    return this.keyIndexes.some((keyIndex) => keys.has(this.strings.get(keyIndex)));
-  }
-
   get(key: string): string | undefined {
-    const tagIndex = this.findKey(key);
-    return tagIndex === -1 ? undefined : this.strings.get(this.valueIndexes[tagIndex]);
+    for (let tagIndex = 0; tagIndex < this.keyIndexes.length; tagIndex++) {
+      if (this.strings.get(this.keyIndexes[tagIndex]) === key)
+        return this.strings.get(this.valueIndexes[tagIndex]);
+    }
+    return undefined;
+  }
+
+  /** A value that is a list always passes, so that it need not be split. */
+  passesFilter(filter: TagFilter): boolean {
+    for (let tagIndex = 0; tagIndex < this.keyIndexes.length; tagIndex++) {
+      const expectedValues = filter.get(this.strings.get(this.keyIndexes[tagIndex]));
+      if (!expectedValues) continue;
+      if (expectedValues === '*') return true;
+      const value = this.strings.get(this.valueIndexes[tagIndex]);
+      if (expectedValues.has(value) || value.includes(';')) return true;
+    }
+    return false;
   }
 
   /** Decodes the tags whose key is in `selectedKeys`, or all tags without it. */
@@ -30,9 +40,5 @@ export class EncodedTags {
         tags.set(key, this.strings.get(this.valueIndexes[tagIndex]));
     }
     return tags;
-  }
-
-  private findKey(key: string): number {
-    return this.keyIndexes.findIndex((keyIndex) => this.strings.get(keyIndex) === key);
   }
 }

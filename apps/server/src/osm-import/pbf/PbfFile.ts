@@ -57,9 +57,9 @@ export class PbfFile {
       // A rejection is thrown when its block is yielded, and must not count as unhandled before that.
       block.catch(() => undefined);
       pendingBlocks.push(block);
-      if (pendingBlocks.length > READ_AHEAD_BLOCK_COUNT) yield* pendingBlocks.splice(0, 1);
+      if (pendingBlocks.length > READ_AHEAD_BLOCK_COUNT) yield await pendingBlocks.splice(0, 1)[0];
     }
-    yield* pendingBlocks;
+    for (const block of pendingBlocks) yield await block;
   }
 
   private async readBlobLocation(offset: number): Promise<BlobLocation> {

@@ -2,26 +2,24 @@ import { PbfFormatError } from './PbfFormatError';
 
 /** The strings of one block. Most are never needed, so each is decoded on first use. */
 export class StringTable {
-  /** True at the index of each of `requiredKeys`. */
+  /** True at each index that holds `requiredKey`. */
   readonly requiredKeyFlags: boolean[] = [];
-  private readonly requiredKeyLengths: number[];
   private readonly starts: number[] = [];
   private readonly ends: number[] = [];
   private readonly decodedStrings: (string | null)[] = [];
 
+  /** `requiredKey` must be ASCII. */
   constructor(
     private readonly block: Buffer,
-    private readonly requiredKeys: readonly string[],
-  ) {
-    this.requiredKeyLengths = requiredKeys.map((key) => Buffer.byteLength(key));
-  }
+    private readonly requiredKey: string,
+  ) {}
 
   addRange(start: number, end: number): void {
     const index = this.starts.push(start) - 1;
     this.ends.push(end);
     this.decodedStrings.push(null);
     this.requiredKeyFlags.push(
-      this.requiredKeyLengths.includes(end - start) && this.requiredKeys.includes(this.get(index)),
+      end - start === this.requiredKey.length && this.get(index) === this.requiredKey,
     );
   }
 

@@ -10,13 +10,13 @@ export interface NodeBatch {
   ids: number[];
   lats: number[];
   lngs: number[];
-  /** The nodes that have a required key, with their index in the columns. */
+  /** The nodes that have the required key, with their index in the columns. */
   taggedNodes: { index: number; tags: EncodedTags }[];
 }
 
 export interface OsmWay {
   id: number;
-  /** Null without a required key. */
+  /** Null without the required key. */
   tags: EncodedTags | null;
   nodeIds: PackedField;
 }
@@ -29,7 +29,7 @@ export interface RelationMember {
 
 export interface OsmRelation {
   id: number;
-  /** Null without a required key. */
+  /** Null without the required key. */
   tags: EncodedTags | null;
   decodeMembers: () => RelationMember[];
 }

@@ -17,10 +17,10 @@ const TYPE_BY_GROUP_FIELD = new Map<number, ElementType>([
   [GROUP_FIELDS.relation, 'relation'],
 ]);
 
-/** Returns the groups of a data block. Only elements with one of `requiredKeys` are visited with their tags. */
-export function readElementGroups(bytes: Buffer, requiredKeys: readonly string[]): ElementGroup[] {
+/** Returns the groups of a data block. Only elements with `requiredKey` are visited with their tags. */
+export function readElementGroups(bytes: Buffer, requiredKey: string): ElementGroup[] {
   const reader = new PbfReader(bytes);
-  const strings = new StringTable(bytes, requiredKeys);
+  const strings = new StringTable(bytes, requiredKey);
   const packedReader = new PbfReader(bytes);
   const block = {
     reader,

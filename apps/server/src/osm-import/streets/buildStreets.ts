@@ -9,8 +9,8 @@ import { hasStreetAddresses } from './formatStreetAddress';
 
 const TOLERANCE_METERS = 3;
 
-export function buildStreets(ways: MapObject[], localities: LocalityIndex): CatalogStreet[] {
-  return ways.map((way) => buildStreet(way, localities)).filter((street) => street !== null);
+export function buildStreets(ways: Iterable<MapObject>, localities: LocalityIndex): CatalogStreet[] {
+  return Array.from(ways, (way) => buildStreet(way, localities)).filter((street) => street !== null);
 }
 
 function buildStreet(way: MapObject, localities: LocalityIndex): CatalogStreet | null {

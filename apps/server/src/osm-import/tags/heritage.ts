@@ -1,11 +1,14 @@
 import { matchesPattern, type TagPattern, type Tags } from './tags';
 
-const LISTED_HERITAGE: TagPattern = { heritage: '*', listed_status: '*', 'ref:nrhp': '*', 'ref:rce': '*' };
+export const LISTED_HERITAGE: TagPattern = {
+  heritage: '*',
+  listed_status: '*',
+  'ref:nrhp': '*',
+  'ref:rce': '*',
+};
 
 // heritage=1 alone is often a mapper's way to write "yes" or a national grade.
 const WORLD_HERITAGE: TagPattern = { 'heritage:operator': ['whc'], 'ref:whc': '*' };
-
-export const HERITAGE_KEYS = Object.keys(LISTED_HERITAGE);
 
 export function isListedHeritage(tags: Tags): boolean {
   return matchesPattern(tags, LISTED_HERITAGE);

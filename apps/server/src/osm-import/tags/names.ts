@@ -2,7 +2,7 @@ import { type Language, LANGUAGES } from '@tour-guide/contracts';
 import { memoize } from 'es-toolkit';
 import { Converter } from 'opencc-js/t2cn';
 import type { Names } from '../../features/places/catalogTypes';
-import { getFirstValue, getValues, type Tags } from './tags';
+import { findFirstValue, getFirstValue, getValues, type Tags } from './tags';
 
 const SIMPLIFIED_CHINESE_KEYS = ['name:zh-Hans', 'name:zh-CN'];
 const CHINESE_KEYS = [...SIMPLIFIED_CHINESE_KEYS, 'name:zh', 'name:zh-Hant', 'name:zh-TW', 'name:zh-HK'];
@@ -54,7 +54,7 @@ export function readLocalName(tags: Tags): string {
 export function readNames(tags: Tags, countryCode: string | null): Names {
   const names: Names = { local: readLocalName(tags) };
   for (const { language, keys } of TRANSLATION_KEYS) {
-    const translation = getFirstValue(tags, ...keys);
+    const translation = findFirstValue(tags, keys);
     if (translation) names[language] = translation;
   }
 
@@ -62,7 +62,7 @@ export function readNames(tags: Tags, countryCode: string | null): Names {
   for (const language of countryCode ? getLocalLanguages(countryCode) : []) names[language] ??= names.local;
 
   if (!names.en && !/\p{Script=Latin}/u.test(names.local)) {
-    const romanization = getFirstValue(tags, ...ROMANIZATION_KEYS);
+    const romanization = findFirstValue(tags, ROMANIZATION_KEYS);
     if (romanization) names.en = romanization;
   }
 

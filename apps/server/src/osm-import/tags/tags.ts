@@ -8,15 +8,20 @@ const IRREGULAR_WHITESPACE = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu;
 
 /** Returns the items of a tag's value, which OpenStreetMap separates with semicolons. */
 export function getValues(tags: Tags, key: string): string[] {
-  const value = tags.get(key);
-  if (value === undefined) return [];
-  return (value.includes(';') ? value.split(';') : [value]).map(cleanText).filter(Boolean);
+  return tags.get(key)?.split(';').map(cleanText).filter(Boolean) ?? [];
 }
 
-/** Returns the first item of the first of `keys` that is present. */
-export function getFirstValue(tags: Tags, ...keys: string[]): string | undefined {
+export function getFirstValue(tags: Tags, key: string): string | undefined {
+  const value = tags.get(key);
+  if (value === undefined) return undefined;
+  return value.includes(';') ? getValues(tags, key).at(0) : cleanText(value) || undefined;
+}
+
+/** Returns the first value of the first of `keys` that has one. */
+export function findFirstValue(tags: Tags, keys: string[]): string | undefined {
   for (const key of keys) {
-    if (tags.has(key)) return getValues(tags, key).at(0);
+    const value = getFirstValue(tags, key);
+    if (value) return value;
   }
   return undefined;
 }

@@ -1,0 +1,22 @@
+import type { EncodedTags } from '../pbf/EncodedTags';
+import { NAME_KEYS } from '../tags/names';
+import type { Tags } from '../tags/tags';
+
+/** Addresses do not name motorways, paths or tunnels. */
+const STREET_HIGHWAYS = new Set([
+  'trunk',
+  'primary',
+  'secondary',
+  'tertiary',
+  'unclassified',
+  'residential',
+  'living_street',
+  'pedestrian',
+]);
+const STREET_KEYS = new Set(NAME_KEYS);
+
+/** Returns the name tags of a way that is a street, or null for any other way. */
+export function selectStreetTags(tags: EncodedTags | null): Tags | null {
+  const isStreet = tags && STREET_HIGHWAYS.has(tags.get('highway') ?? '') && tags.get('tunnel') !== 'yes';
+  return isStreet ? tags.decode(STREET_KEYS) : null;
+}
