@@ -1,7 +1,6 @@
 import '../support/native/installNativeMocks';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, View } from 'react-native';
-import MapView from 'react-native-maps';
 import { isMapAvailable } from '../../src/adapters/device/isMapAvailable';
 import { NativeSightMap } from '../../src/adapters/device/NativeSightMap';
 import { nativeMap } from '../support/native/nativeMap';
@@ -27,7 +26,6 @@ function emitMapEvent(eventName: string, event = {}) {
 }
 
 async function renderMap({ isReady = true, ...overrides } = {}) {
-  const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockReset().mockReturnValue();
   const props = {
     targetRegion: ROME,
     markers: [],
@@ -40,7 +38,7 @@ async function renderMap({ isReady = true, ...overrides } = {}) {
   if (isReady) await emitMapEvent('mapReady');
 
   const updateProps = (changes) => screen.rerender(<NativeSightMap {...props} {...changes} />);
-  return { ...props, animateToRegion, updateProps };
+  return { ...props, updateProps };
 }
 
 test('is unavailable in an Android build without a Google Maps key', () => {
@@ -49,29 +47,29 @@ test('is unavailable in an Android build without a Google Maps key', () => {
 
 describe('targetRegion', () => {
   test('moves the map', async () => {
-    const { animateToRegion, updateProps } = await renderMap();
+    const { updateProps } = await renderMap();
 
     await updateProps({ targetRegion: PARIS });
 
-    expect(animateToRegion.mock.calls).toEqual([[NATIVE_PARIS, 400]]);
+    expect(nativeMap.targetRegions).toEqual([NATIVE_PARIS]);
   });
 
   test('is applied only when the map becomes ready', async () => {
-    const { animateToRegion, updateProps } = await renderMap({ isReady: false });
+    const { updateProps } = await renderMap({ isReady: false });
     await updateProps({ targetRegion: PARIS });
-    expect(animateToRegion).not.toHaveBeenCalled();
+    expect(nativeMap.targetRegions).toEqual([]);
 
     await emitMapEvent('mapReady');
 
-    expect(animateToRegion.mock.calls).toEqual([[NATIVE_PARIS, 400]]);
+    expect(nativeMap.targetRegions).toEqual([NATIVE_PARIS]);
   });
 
   test('is not applied again when the markers change', async () => {
-    const { animateToRegion, updateProps } = await renderMap();
+    const { updateProps } = await renderMap();
 
     await updateProps({ markers: [createMarker('Pantheon')] });
 
-    expect(animateToRegion).not.toHaveBeenCalled();
+    expect(nativeMap.targetRegions).toEqual([]);
   });
 });
 

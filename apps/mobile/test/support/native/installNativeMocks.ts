@@ -31,6 +31,8 @@ Object.defineProperties(NativeModules, {
   RNMapsAirModule: { value: nativeMap },
 });
 
+require('react-native/Libraries/ReactNative/RendererProxy').dispatchCommand = nativeMap.dispatchCommand;
+
 beforeEach(() => {
   jest.useFakeTimers();
   resetAppState();

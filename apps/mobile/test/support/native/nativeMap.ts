@@ -1,5 +1,13 @@
-/** The module of react-native-maps. React Native's Jest preset renders its native views as plain elements. */
+/** The native side of react-native-maps. React Native's Jest preset renders its views as plain elements. */
 export const nativeMap = {
+  /** The region of each `animateToRegion` command. */
+  targetRegions: [],
   getMapBoundaries: jest.fn(),
-  reset: () => nativeMap.getMapBoundaries.mockReset(),
+  reset() {
+    nativeMap.targetRegions = [];
+    nativeMap.getMapBoundaries.mockReset();
+  },
+  dispatchCommand(_view, commandName, commandArguments) {
+    if (commandName === 'animateToRegion') nativeMap.targetRegions.push(JSON.parse(commandArguments[0]));
+  },
 };
