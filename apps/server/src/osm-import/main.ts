@@ -28,6 +28,9 @@ async function importFiles({ files, isForced }: ImportArguments): Promise<void> 
   try {
     for (const summary of await writeCatalog(pool, entries, { isForced }))
       console.log(formatSummary(summary));
+  } catch (error) {
+    if (!(error instanceof DatabaseError)) throw error;
+    throw new ImportError(`Cannot write the catalog, which is unchanged: ${error.message}`, { cause: error });
   } finally {
     await pool.end();
   }
@@ -72,10 +75,7 @@ try {
   else await importFiles(importArguments);
 } catch (error) {
   const isExpected =
-    error instanceof ImportError ||
-    error instanceof StartupError ||
-    error instanceof ExcessiveRemovalError ||
-    error instanceof DatabaseError;
+    error instanceof ImportError || error instanceof StartupError || error instanceof ExcessiveRemovalError;
   if (!isExpected) throw error;
   console.error(error.message);
   process.exitCode = 1;

@@ -2,7 +2,7 @@ import simplify from 'simplify-js';
 import { Projection } from './projection';
 import type { Position } from './shapeTypes';
 
-/** Returns a subset of `path`, with both ends, that deviates from it by at most `toleranceMeters`. */
+/** Returns a path with the same ends that deviates from `path` by at most `toleranceMeters`. */
 export function simplifyPath(path: Position[], toleranceMeters: number): Position[] {
   if (path.length <= 2) return path;
 

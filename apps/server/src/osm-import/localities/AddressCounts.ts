@@ -1,7 +1,7 @@
 import type { Coordinates } from '@tour-guide/geo';
 import { sum } from 'es-toolkit';
-import { cleanText } from '../tags/tags';
 import { getCellId, getSurroundingCellIds, memoizeByCell } from '../geometry/gridCells';
+import { cleanText } from '../tags/tags';
 
 /** A single address can hold a typing error. */
 const MIN_ADDRESS_COUNT = 2;

@@ -1,3 +1,4 @@
+import type { Category } from '@tour-guide/contracts';
 import type { CatalogPlace } from '../../features/places/catalogTypes';
 import { AreaIndex } from '../geometry/AreaIndex';
 import { buildOutline } from '../geometry/buildOutline';
@@ -17,6 +18,8 @@ import { mergeSights } from './mergeSights';
 import { promoteLocalLandmarks } from './promoteLocalLandmarks';
 
 const MAX_EXTENT_METERS = 5_000;
+/** A visitor sees these from any point on them. */
+const CATEGORIES_OF_ANY_SIZE: Category[] = ['bridge', 'castle', 'nature', 'park', 'ruins'];
 const MAX_MINOR_PLAQUE_PROMINENCE = 0.3;
 
 export function buildSightPlaces(objects: MapObject[], localities: LocalityIndex): CatalogPlace[] {
@@ -27,7 +30,7 @@ export function buildSightPlaces(objects: MapObject[], localities: LocalityIndex
     .filter((sight) => !isScattered(sight) && !isZooExhibit(sight, zoos));
   const places = groupDuplicates(sights).flatMap((duplicates) => {
     const sight = mergeSights(duplicates);
-    return isTooLong(sight) ? [] : [buildPlace(sight, duplicates, localities)];
+    return isCitySized(sight) ? [] : [buildPlace(sight, duplicates, localities)];
   });
   return promoteLocalLandmarks(places);
 }
@@ -39,10 +42,9 @@ function isScattered({ tags, shape, rule }: Sight): boolean {
   return shape.polygons.length > 0 && getExtentMeters(shape) > MAX_EXTENT_METERS;
 }
 
-/** No marker stands for a border or a road across a city, but a wall or an attraction is visited anywhere along it. */
-function isTooLong({ tags, shape, rule }: Sight): boolean {
-  if (shape.polygons.length > 0 || getExtentMeters(shape) <= MAX_EXTENT_METERS) return false;
-  return rule.category !== 'ruins' && !matchesPattern(tags, { tourism: ['attraction'] });
+/** No marker stands for a border, a road or a protected zone that spans a city. */
+function isCitySized({ shape, rule }: Sight): boolean {
+  return !CATEGORIES_OF_ANY_SIZE.includes(rule.category) && getExtentMeters(shape) > MAX_EXTENT_METERS;
 }
 
 /** Many enclosures have no tag but `tourism=attraction`. */

@@ -10,6 +10,14 @@ const ATTRACTIONS: TagPattern = {
   attraction: ['yes'],
 };
 
+const REMAINS: TagPattern = { historic: ['archaeological_site', 'memorial', 'ruins'] };
+const HISTORIC_STRUCTURES: TagPattern = {
+  historic: '*',
+  heritage: '*',
+  man_made: '*',
+  building: ['cathedral', 'church', 'chapel', 'palace'],
+};
+
 function createLifecyclePattern(prefixes: string[], keys: string[]): TagPattern {
   return Object.fromEntries(prefixes.flatMap((prefix) => keys.map((key) => [`${prefix}:${key}`, '*'])));
 }
@@ -21,7 +29,7 @@ export const EXCLUSION_RULES: ExclusionRule[] = [
     tags: {
       information: ['board', 'guidepost', 'map', 'terminal'],
       amenity: ['bicycle_rental', 'bicycle_parking', 'parking', 'parking_entrance', 'taxi', 'toilets'],
-      highway: ['bus_stop', 'elevator'],
+      highway: ['bus_stop'],
       public_transport: ['platform', 'stop_position'],
       railway: ['subway_entrance', 'tram_stop', 'platform'],
     },
@@ -29,47 +37,40 @@ export const EXCLUSION_RULES: ExclusionRule[] = [
   },
   { tags: { tourism: ['information'] }, unless: { building: '*', memorial: '*' } },
   // Enclosures and rides are parts of a zoo or a theme park.
-  { tags: { attraction: ['animal', 'water_slide', 'kiddie_ride'], zoo: ['enclosure', 'aviary'] } },
+  {
+    tags: { attraction: ['animal', 'water_slide', 'kiddie_ride'] },
+    unless: { tourism: ['zoo', 'aquarium'] },
+  },
+  { tags: { zoo: ['enclosure', 'aviary'] } },
   {
     tags: { attraction: ['amusement_ride', 'carousel', 'dark_ride', 'roller_coaster', 'train'] },
     unless: { historic: '*', heritage: '*' },
   },
-  // Nothing is left to see.
+  // Nothing is left to see, unless it was rebuilt or has remains.
   {
-    tags: {
-      ...createLifecyclePattern(
-        ['demolished', 'destroyed', 'razed', 'removed'],
-        ['building', 'historic', 'man_made', 'tourism'],
-      ),
-      demolished: '*',
-      razed: '*',
-      building: ['demolished', 'destroyed', 'razed'],
-    },
-    unless: {
-      tourism: ['museum', 'artwork'],
-      historic: ['archaeological_site', 'memorial', 'ruins'],
-      leisure: '*',
-    },
+    tags: createLifecyclePattern(
+      ['demolished', 'destroyed', 'razed', 'removed'],
+      ['building', 'historic', 'man_made', 'tourism'],
+    ),
+    unless: { ...REMAINS, building: '*', leisure: '*', tourism: ['museum', 'artwork'] },
   },
-  // A closed museum or church remains a sight only as a building or a ruin.
+  { tags: { demolished: '*', razed: '*', building: ['demolished', 'destroyed', 'razed'] }, unless: REMAINS },
+  // A closed museum or church remains a sight only for its structure or its new use.
   {
     tags: createLifecyclePattern(['abandoned', 'closed', 'disused', 'was'], ['amenity', 'tourism']),
-    unless: { ...ATTRACTIONS, amenity: '*', building: '*', historic: '*', leisure: '*' },
+    unless: { ...HISTORIC_STRUCTURES, ...ATTRACTIONS, amenity: '*', leisure: '*' },
   },
-  {
-    tags: { disused: '*', abandoned: '*' },
-    unless: { building: '*', historic: '*', man_made: '*', tourism: ['attraction'] },
-  },
-  // Roads, railway lines and settlements are tagged as historic too.
+  { tags: { disused: '*', abandoned: '*' }, unless: { ...HISTORIC_STRUCTURES, tourism: ['attraction'] } },
+  // Former roads and railway lines are tagged as historic too.
   {
     tags: {
       historic: ['abandoned', 'disused', 'highway', 'railway', 'construction'],
       railway: ['abandoned', 'disused', 'razed', 'rail', 'light_rail', 'subway', 'tram'],
-      boundary: ['administrative'],
-      place: ['city', 'town', 'village', 'borough', 'suburb'],
     },
-    unless: { building: '*' },
+    unless: { ...ATTRACTIONS, building: '*', leisure: '*' },
   },
+  // These are imported as settlements.
+  { tags: { boundary: ['administrative'], place: ['city', 'town', 'village', 'borough', 'suburb'] } },
   { tags: { place: ['quarter', 'neighbourhood', 'hamlet'] }, unless: ATTRACTIONS },
   // A chain store in a listed building gives the building its own name.
   { tags: { brand: '*' }, unless: ATTRACTIONS },

@@ -28,7 +28,7 @@ const DETAIL_KEYS = [
 const SIGNALS: Signal[] = [
   { maxScore: 12, measure: isDocumented },
   { maxScore: 8, measure: ({ links }) => links.article !== null },
-  // Elsewhere an English article shows interest from abroad; an English name gets fewer translations.
+  // This shows interest from abroad, and compensates English names for having few translations.
   { maxScore: 4, measure: ({ links }) => links.article?.language === 'en' },
   // Mappers translate the names of sights that they have heard of, but in some cities every name.
   { maxScore: 34, measure: (sight) => measureTranslations(sight) * (isDocumented(sight) ? 1 : 0.5) },
@@ -55,13 +55,15 @@ export function getProminence(sight: UnratedSight): number {
   return round(clamp(compressedScore / 100, 0, MAX_SIGHT_PROMINENCE), 3);
 }
 
+/** An attraction also counts when its link is to a section of another article. */
 function isDocumented({ links, tags }: UnratedSight): boolean {
   const hasSection = tags.has('wikipedia') && matchesPattern(tags, { tourism: ['attraction', 'museum'] });
   return links.wikidataId !== null || links.article !== null || hasSection;
 }
 
+/** An embassy has translations because its name is a country's. */
 function measureTranslations({ tags }: UnratedSight): number {
-  return scaleLogarithmically(countNameLanguages(tags), 1.5, 30);
+  return tags.has('diplomatic') ? 0 : scaleLogarithmically(countNameLanguages(tags), 1.5, 30);
 }
 
 /** A tall church or tower marks the skyline, whereas a tall office block is ordinary. */

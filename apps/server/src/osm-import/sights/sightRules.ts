@@ -11,7 +11,7 @@ export type Evidence = 'record' | 'article' | 'translations';
 
 export interface SightRule {
   category: Category;
-  /** The prominence of such a sight when nothing else is known about it. */
+  /** The prominence, in hundredths, of such a sight when nothing else is known about it. */
   baseScore: number;
   tags: TagPattern;
   /** A second pattern that must match too. */
@@ -20,6 +20,7 @@ export interface SightRule {
   evidence?: Evidence;
 }
 
+const ATTRACTION = { tourism: ['attraction'] };
 const PLAQUES = ['plaque', 'blue_plaque', 'pavement_plaque', 'stolperstein', 'stolperschwelle', 'ghost_bike'];
 const RELIGIOUS_BUILDINGS = [
   'church',
@@ -47,6 +48,7 @@ export const SIGHT_RULES: SightRule[] = [
     category: 'plaque',
     baseScore: 0,
     tags: { memorial: PLAQUES, 'memorial:type': PLAQUES, historic: PLAQUES, artwork_type: PLAQUES },
+    unless: { building: '*', leisure: '*', place: '*' },
   },
   {
     category: 'castle',
@@ -70,7 +72,7 @@ export const SIGHT_RULES: SightRule[] = [
     and: { building: '*', landuse: ['religious'], religion: ['buddhist', 'hindu', 'shinto', 'taoist'] },
   },
   { category: 'worship', baseScore: 12, tags: { historic: RELIGIOUS_BUILDINGS } },
-  { category: 'worship', baseScore: 12, tags: { tourism: ['attraction'] }, and: { place_of_worship: '*' } },
+  { category: 'worship', baseScore: 12, tags: ATTRACTION, and: { place_of_worship: '*' } },
   { category: 'worship', baseScore: 4, tags: { historic: ['wayside_shrine', 'wayside_cross'] } },
   {
     category: 'ruins',
@@ -85,14 +87,14 @@ export const SIGHT_RULES: SightRule[] = [
   },
   { category: 'market', baseScore: 14, tags: { amenity: ['marketplace'] }, evidence: 'record' },
   { category: 'market', baseScore: 6, tags: { amenity: ['marketplace'] } },
+  { category: 'bridge', baseScore: 14, tags: ATTRACTION, and: { man_made: ['bridge'], bridge: '*' } },
+  { category: 'bridge', baseScore: 10, tags: { historic: ['bridge'] } },
   {
     category: 'bridge',
     baseScore: 4,
     tags: { man_made: ['bridge'], building: ['bridge'] },
     evidence: 'record',
   },
-  { category: 'bridge', baseScore: 8, tags: { historic: ['bridge'] } },
-  { category: 'bridge', baseScore: 8, tags: { tourism: ['attraction'] }, and: { bridge: '*' } },
   {
     category: 'monument',
     baseScore: 20,
@@ -164,7 +166,8 @@ export const SIGHT_RULES: SightRule[] = [
     tags: { building: ['palace', 'castle'], historic: ['manor'], amenity: ['townhall'] },
     evidence: 'record',
   },
-  { category: 'landmark', baseScore: 12, tags: { tourism: ['attraction'] } },
+  { category: 'nature', baseScore: 12, tags: ATTRACTION, and: { natural: '*' } },
+  { category: 'landmark', baseScore: 12, tags: ATTRACTION },
   {
     category: 'building',
     baseScore: 8,
@@ -195,5 +198,5 @@ export const SIGHT_RULES: SightRule[] = [
     },
     evidence: 'translations',
   },
-  { category: 'other', baseScore: 4, tags: { historic: '*' }, unless: { highway: ROADS } },
+  { category: 'other', baseScore: 4, tags: { historic: '*' }, unless: { highway: ROADS, end_date: '*' } },
 ];
