@@ -11,6 +11,9 @@ const BUILD_VARIABLES = ['EXPO_PUBLIC_API_URL', 'GOOGLE_MAPS_ANDROID_API_KEY'];
 /** The default of 6 MB fills after a few hundred tours. */
 const ASYNC_STORAGE_SIZE_MB = 500;
 
+// Expo's types declare the values of process.env as `any`.
+const environment: Partial<Record<string, string>> = process.env;
+
 const IOS_CONFIG: ExpoConfig['ios'] = {
   bundleIdentifier: APP_ID,
   config: { usesNonExemptEncryption: false },
@@ -73,8 +76,8 @@ const SPLASH_OPTIONS = {
 export default function createAppConfig({ projectRoot }: ConfigContext): ExpoConfig {
   loadBuildVariables(path.join(projectRoot, '../../.env'));
   // Expo sets NODE_ENV to production in an export, a native release build and a build on EAS.
-  if (process.env.NODE_ENV === 'production') assertHttpsUrl(process.env.EXPO_PUBLIC_API_URL);
-  const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+  if (environment.NODE_ENV === 'production') assertHttpsUrl(environment.EXPO_PUBLIC_API_URL);
+  const googleMapsKey = environment.GOOGLE_MAPS_ANDROID_API_KEY;
 
   const config: ExpoConfig = {
     name: 'Ai Tour Guide',
@@ -111,7 +114,7 @@ function loadBuildVariables(envPath: string): void {
   if (!existsSync(envPath)) return;
   const fileVariables = parseEnv(readFileSync(envPath, 'utf8'));
   for (const name of BUILD_VARIABLES) {
-    if (fileVariables[name]) process.env[name] ??= fileVariables[name];
+    if (fileVariables[name]) environment[name] ??= fileVariables[name];
   }
 }
 

@@ -1,6 +1,6 @@
 import { ServiceError, type ServiceFailure } from '../../src/services/ServiceError';
 
-export interface EndpointBehavior {
+interface EndpointBehavior {
   /** 0, the default, settles without a timer. `Infinity` hangs until the timeout or the caller's abort. */
   delayMs?: number;
   /** Rejects with this failure after `delayMs`. */

@@ -27,6 +27,7 @@ async function fetchMockResponse(url: string) {
 async function launchEntryPoint() {
   process.env.EXPO_PUBLIC_API_URL = 'https://api.example.invalid';
   globalThis.fetch = fetchMockResponse;
+  globalThis.expo.modules.ExponentConstants = { manifest: { extra: { hasGoogleMapsKey: true } } };
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 
   require('../../index');
