@@ -45,6 +45,7 @@ test.each([
   ['a Simplified form of Japanese characters', '关所'],
   ['hiragana for katakana', 'みゅーれん'],
   ['half-width katakana', 'ﾐｭｰﾚﾝ'],
+  ['two separate Japanese words', 'ミュー関所'],
   ['a Korean substring', '앗간'],
   ['swapped letters', 'mühelntor'],
   ['a missing letter', 'mülentor'],
@@ -69,6 +70,7 @@ test('Simplified Chinese finds a name in Traditional Chinese', async () => {
 
 test.each([
   ['the middle of a word', 'lpforte'],
+  ['a typo in a short, unfinished word', 'zolx'],
   ['two typos', 'nühlentar'],
   ['another city', 'mühlentor hamburg'],
 ])('does not find a sight by %s', async (_description, query) => {

@@ -102,8 +102,8 @@ describe('search', () => {
   });
 
   test.each([
-    ['fords theatre', "Ford's Theatre"],
-    ['Ford’s Theatre', "Ford's Theatre"],
+    ['fords theatre', "Ford's Theatre National Historic Site"],
+    ['Ford’s Theatre', "Ford's Theatre National Historic Site"],
     ['경복궁', '경복궁'],
     ['清水寺', '清水寺'],
     ['京都清水寺', '清水寺'],
@@ -139,6 +139,7 @@ describe('reverse', () => {
     [60.171, 24.944, 'en', 'Helsinki', 'Finland'],
     [41.895, 12.504, 'de', 'Rom', 'Italien'],
     [34.998, 135.781, 'en', 'Kyoto', 'Japan'],
+    [35.659, 139.7, 'en', 'Tokyo', 'Japan'],
     [39.916, 116.391, 'zh', '北京', '中国'],
   ])('names %f, %f in %s as %s, %s', async (lat, lng, language, city, country) => {
     expect(await findAddress({ lat, lng, language })).toMatchObject({ city, country });

@@ -8,6 +8,8 @@ const CITY_RADIUS_METERS = 10_000;
 
 /** Addresses add "city" or "metropolis" to the name: 京都市, 東京都, 서울특별시. */
 const CJK_CITY_SUFFIX = /(?:市|都|특별시|광역시|시)$/;
+/** Addresses in a metropolis can give a ward as the city: 渋谷区. */
+const CJK_WARD_SUFFIX = /[区區구]$/;
 
 export function findBundledCityAround(point: Coordinates, countryCode: string | null): Names | null {
   const cities = findBundledPlacesInCircle(point, CITY_RADIUS_METERS).filter(
@@ -23,6 +25,7 @@ export function completeCity(point: Coordinates & Locality): Names | null {
 
   const bundledCity = findBundledCityAround(point, countryCode);
   if (!city || !bundledCity) return city ?? bundledCity;
+  if (CJK_WARD_SUFFIX.test(city.local)) return bundledCity;
 
   const spellings = [city.local, city.local.replace(CJK_CITY_SUFFIX, '')];
   const isSameCity = Object.values(bundledCity).some((name) => spellings.includes(name));

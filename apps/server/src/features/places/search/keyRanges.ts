@@ -1,10 +1,10 @@
 import { range, uniq } from 'es-toolkit';
-import { trimStopWords } from './stopWords';
 import { buildSearchKey } from './searchKeys';
 import { hasCjkCharacter } from './splitSearchWords';
+import { trimStopWords } from './stopWords';
 import { canHaveTypo, listCorrections } from './typos';
 
-/** An inclusive range of search keys, with the number of keys to read worldwide and around the given centers. */
+/** An inclusive range of search keys, with the number of keys to read worldwide and in each local cell. */
 export interface KeyRange {
   firstKey: string;
   lastKey: string;
@@ -24,11 +24,10 @@ const MIN_PART_LENGTH = 3;
 /** A typo after this many characters leaves a prefix that is selective enough without it. */
 const CORRECTED_LENGTH = 8;
 
-/** The last UTF-16 code unit, so a prefix's range ends alike in JavaScript and in PostgreSQL. */
-const LAST_CHARACTER = '\uFFFF';
+const LAST_CODE_POINT = '\u{10FFFF}';
 
 function buildPrefixRange(prefix: string, limits: Limits): KeyRange {
-  return { firstKey: prefix, lastKey: prefix + LAST_CHARACTER, ...limits };
+  return { firstKey: prefix, lastKey: prefix + LAST_CODE_POINT, ...limits };
 }
 
 /** The exact key has a range of its own, so that prominent places with longer names do not displace it. */

@@ -1,11 +1,12 @@
-import { compact, memoize, range, uniq } from 'es-toolkit';
 import type { Category } from '@tour-guide/contracts';
+import { compact, memoize, range, uniq } from 'es-toolkit';
 import { listCountryNames } from '../../addresses/countryNames';
 import { findBundledCityAround } from '../bundled/completeCity';
 import type { PlaceRecord } from '../PlaceSource';
 import { listCategoryWords } from './categoryWords';
 import { MATCH_SCORES, scoreNames, scorePhrase } from './scoreNames';
 import { getSearchNames, normalizeSearchNames, type SearchName } from './searchNames';
+import { hasCjkCharacter } from './splitSearchWords';
 import { trimStopWords } from './stopWords';
 
 /** "Berlin Cathedral" as a name is a better match than a "Cathedral" in Berlin. */
@@ -36,26 +37,33 @@ function listContextWordCounts(words: string[]): number[] {
   return range(Math.min(words.length - 1, MAX_CONTEXT_WORD_COUNT), 0, -1);
 }
 
+/** The last word can be unfinished. A CJK match must start a name, since every character starts a word. */
+function countTrailingContextWords(words: string[], contextNames: SearchName[], allowsTypo: boolean): number {
+  const isContext = (phrase: string): boolean => {
+    const minScore = hasCjkCharacter(phrase) ? MATCH_SCORES.leadingWords : MATCH_SCORES.innerPrefix;
+    return scorePhrase(contextNames, phrase, allowsTypo) >= minScore;
+  };
+  return listContextWordCounts(words).find((count) => isContext(words.slice(-count).join(''))) ?? 0;
+}
+
+function countLeadingContextWords(words: string[], contextNames: SearchName[], allowsTypo: boolean): number {
+  const isContext = (phrase: string): boolean =>
+    phrase.length > 1 && scorePhrase(contextNames, phrase, allowsTypo) >= MATCH_SCORES.leadingWords;
+  return listContextWordCounts(words).find((count) => isContext(words.slice(0, count).join(''))) ?? 0;
+}
+
 /** Returns what remains of "sight city", "sight city country" or "city sight" without the context. */
 function listNamePhrases(words: string[], contextNames: SearchName[], allowsTypo: boolean): string[][] {
-  const scoreContext = (part: string[]): number => scorePhrase(contextNames, part.join(''), allowsTypo);
   const phrases: string[][] = [];
-
-  let remainingWords = words;
   while (phrases.length < MAX_TRAILING_CONTEXT_COUNT) {
-    const trailingCount = listContextWordCounts(remainingWords).find(
-      (count) => scoreContext(remainingWords.slice(-count)) > 0,
-    );
-    if (!trailingCount) break;
-    remainingWords = remainingWords.slice(0, -trailingCount);
-    phrases.push(remainingWords);
+    const remainingWords = phrases.at(-1) ?? words;
+    const trailingCount = countTrailingContextWords(remainingWords, contextNames, allowsTypo);
+    if (trailingCount === 0) break;
+    phrases.push(remainingWords.slice(0, -trailingCount));
   }
 
-  // Unlike the last word, a leading one has been typed in full.
-  const leadingCount = listContextWordCounts(words).find(
-    (count) => scoreContext(words.slice(0, count)) >= MATCH_SCORES.leadingWords,
-  );
-  if (leadingCount) phrases.push(words.slice(leadingCount));
+  const leadingCount = countLeadingContextWords(words, contextNames, allowsTypo);
+  if (leadingCount > 0) phrases.push(words.slice(leadingCount));
   return phrases.map(trimStopWords).filter((phrase) => phrase.length > 0);
 }
 

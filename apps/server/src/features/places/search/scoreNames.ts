@@ -1,10 +1,12 @@
 import { range } from 'es-toolkit';
+import type { SearchName } from './searchNames';
 import { hasCjkCharacter } from './splitSearchWords';
 import { isStopWord } from './stopWords';
-import type { SearchName } from './searchNames';
 import { canHaveTypo, findTypoMatchEnds } from './typos';
 
 const MIN_CJK_WORD_LENGTH = 2;
+/** A shorter phrase with a typo must match whole words, or "koln" would find "Kolosseum". */
+const MIN_FUZZY_PREFIX_LENGTH = 6;
 
 /** The examples are matches of "Old National Gallery". */
 export const MATCH_SCORES = {
@@ -13,9 +15,9 @@ export const MATCH_SCORES = {
   /** "old national" */
   leadingWords: 0.78,
   /** "national" */
-  innerWords: 0.72,
+  innerWords: 0.66,
   /** "old nat" */
-  leadingPrefix: 0.65,
+  leadingPrefix: 0.64,
   /** "gallery old" */
   scatteredWords: 0.6,
   /** "nat" */
@@ -53,7 +55,9 @@ export function scorePhrase(names: SearchName[], phrase: string, allowsTypo: boo
       }
     }
   }
-  return bestScore;
+  const isTooLoose =
+    isFuzzy && phrase.length < MIN_FUZZY_PREFIX_LENGTH && bestScore < MATCH_SCORES.innerWords;
+  return isTooLoose ? scorePhrase(names, phrase, false) : bestScore;
 }
 
 /** Joins consecutive CJK characters, since one alone matches too many names. */

@@ -1,8 +1,8 @@
 import { clamp, range } from 'es-toolkit';
 import type { CatalogPlace } from '../catalogTypes';
-import { isStopWord } from './stopWords';
 import { listNames } from './searchNames';
 import { splitSearchWords } from './splitSearchWords';
+import { isStopWord } from './stopWords';
 
 const MAX_KEY_LENGTH = 24;
 const TIER_COUNT = 10;

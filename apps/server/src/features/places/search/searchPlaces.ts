@@ -15,6 +15,8 @@ import { scoreNames } from './scoreNames';
 import { getSearchNames } from './searchNames';
 import { splitSearchWords } from './splitSearchWords';
 
+/** The cost of matching grows with the square of the word count. A CJK character counts as a word. */
+const MAX_QUERY_WORD_COUNT = 32;
 /** Merging at most halves the records, since a place has at most one twin among them. */
 const MAX_RECORD_COUNT = 2 * MAX_SEARCH_RESULT_COUNT;
 
@@ -50,7 +52,7 @@ export async function searchPlaces(
   request: SearchRequest,
 ): Promise<PlacesResponse> {
   const { language, locationBias, isSubmitted } = request;
-  const query = { words: splitSearchWords(request.query), locationBias };
+  const query = { words: splitSearchWords(request.query).slice(0, MAX_QUERY_WORD_COUNT), locationBias };
   if (query.words.length === 0) return { places: [], isPartial: false };
 
   const calls = new SourceCalls(logger);
