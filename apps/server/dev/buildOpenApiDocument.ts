@@ -4,7 +4,6 @@ import { createJsonSchemaTransform, createJsonSchemaTransformObject } from 'fast
 import { z } from 'zod';
 import { createApp } from '../src/app';
 import { loadConfig } from '../src/config';
-import { createPool } from '../src/database/createPool';
 import { createLogger } from '../src/http/Logger';
 import { createFakeModel } from './createFakeModel';
 
@@ -33,12 +32,9 @@ const describeRoute: SwaggerTransform = (route) => {
 
 /** Describes the real app's routes. It calls neither the database nor a model. */
 export async function buildOpenApiDocument(): Promise<object> {
-  const config = loadConfig({ WIKIMEDIA_ENABLED: 'false' });
-  const logger = createLogger();
   const app = await createApp({
-    config,
-    logger,
-    pool: createPool(config.databaseUrl, logger),
+    config: loadConfig({ WIKIMEDIA_ENABLED: 'false' }),
+    logger: createLogger(),
     model: createFakeModel(),
     registerPlugins: (server) =>
       server.register(swagger, {

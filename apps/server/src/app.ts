@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Config } from './config';
+import { createPool } from './database/createPool';
 import { registerAddressRoutes } from './features/addresses/registerAddressRoutes';
 import { GenerationLimiter } from './features/generation/GenerationLimiter';
 import { registerGenerationRoutes } from './features/generation/registerGenerationRoutes';
@@ -17,7 +18,6 @@ import { createRateLimit } from './http/RateLimit';
 
 export interface AppDependencies {
   config: Config;
-  pool: Pool;
   logger: Logger;
   model: TextModel;
   /** Runs before any route is added, so that its plugins see every route. */
@@ -25,7 +25,7 @@ export interface AppDependencies {
 }
 
 /** Adds the place and address routes, which share one per-client limit. */
-function registerSightRoutes(scope: HttpServer, { config, pool, logger }: AppDependencies): void {
+function registerSightRoutes(scope: HttpServer, pool: Pool, { config, logger }: AppDependencies): void {
   const rateLimit = createRateLimit(config.limits.placesPerMinute, 'minute');
   scope.addHook('onRequest', (request) => rateLimit.chargeClient(getClientKey(request)));
 
@@ -37,18 +37,23 @@ function registerSightRoutes(scope: HttpServer, { config, pool, logger }: AppDep
   registerAddressRoutes(scope, { pool, logger });
 }
 
-/** Wires every route to its dependencies. The caller listens, and closes the app before the pool. */
+/** Wires every route to its dependencies. Closing the app closes its database connections. */
 export async function createApp(dependencies: AppDependencies): Promise<HttpServer> {
-  const { config, pool, logger, model, registerPlugins } = dependencies;
+  const { config, logger, model, registerPlugins } = dependencies;
   const app = await createHttpServer(logger, config.trustedProxies);
   await registerPlugins?.(app);
 
-  registerHealthRoutes(app, { pool, logger });
-  registerGenerationRoutes(app, { model, limiter: new GenerationLimiter(config.limits, pool, logger) });
+  // With one pool, a backlog of place queries would look like an outage to the usage counter.
+  const usagePool = createPool(config.databaseUrl, logger);
+  const catalogPool = createPool(config.catalogDatabaseUrl, logger);
+  const pools = [usagePool, catalogPool];
+  app.addHook('onClose', () => Promise.all(pools.map((pool) => pool.end())));
 
+  registerHealthRoutes(app, { pools, logger });
+  registerGenerationRoutes(app, { model, limiter: new GenerationLimiter(config.limits, usagePool, logger) });
   // A hook applies only to the routes of its own scope.
   await app.register((scope: HttpServer, _options, done) => {
-    registerSightRoutes(scope, dependencies);
+    registerSightRoutes(scope, catalogPool, dependencies);
     done();
   });
   return app;

@@ -28,6 +28,8 @@ export interface Limits {
 
 export interface Config {
   databaseUrl: string;
+  /** Where place and address queries go: a read replica, or else `databaseUrl`. */
+  catalogDatabaseUrl: string;
   host: string;
   port: number;
   /** Null when MODEL_PROVIDER is unset. */
@@ -51,15 +53,14 @@ const httpUrlSchema = z
   .string()
   .refine((url) => /^https?:\/\//i.test(url) && URL.canParse(url), 'must be an http:// or https:// URL');
 
+const databaseUrlSchema = z.string().refine(
+  // PostgreSQL allows a user with no host, for Unix sockets; the URL standard does not.
+  (url) => /^postgres(ql)?:\/\//i.test(url) && URL.canParse(url.replace('@/', '@localhost/')),
+  'must have the form postgres://USER:PASSWORD@HOST:PORT/DATABASE, with special characters percent-encoded',
+);
+
 const databaseVariablesSchema = z.object({
-  DATABASE_URL: z
-    .string()
-    .refine(
-      // PostgreSQL allows a user with no host, for Unix sockets; the URL standard does not.
-      (url) => /^postgres(ql)?:\/\//i.test(url) && URL.canParse(url.replace('@/', '@localhost/')),
-      'must have the form postgres://USER:PASSWORD@HOST:PORT/DATABASE, with special characters percent-encoded',
-    )
-    .default('postgres://localhost/tour_guide'),
+  DATABASE_URL: databaseUrlSchema.default('postgres://localhost/tour_guide'),
 });
 
 const proxyAddressSchema = z
@@ -72,6 +73,7 @@ const proxyAddressSchema = z
   );
 
 const variablesSchema = databaseVariablesSchema.extend({
+  CATALOG_DATABASE_URL: databaseUrlSchema.optional(),
   HOST: z.string().default('0.0.0.0'),
   PORT: createIntegerSchema(0, 65_535).default(3000),
   MODEL_PROVIDER: z
@@ -139,6 +141,7 @@ export function loadConfig(environment: Environment = readEnvironment()): Config
   const variables = parseVariables(variablesSchema, environment);
   return {
     databaseUrl: variables.DATABASE_URL,
+    catalogDatabaseUrl: variables.CATALOG_DATABASE_URL ?? variables.DATABASE_URL,
     host: variables.HOST,
     port: variables.PORT,
     model: buildModelConfig(variables),

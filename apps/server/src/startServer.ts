@@ -1,8 +1,6 @@
 import { once } from 'es-toolkit';
-import type { Pool } from 'pg';
 import { type AppDependencies, createApp } from './app';
 import type { Config } from './config';
-import { createPool } from './database/createPool';
 import { migrateDatabase } from './database/migrateDatabase';
 import { GENERATION_TIMEOUT_MS } from './features/generation/registerGenerationRoutes';
 import type { HttpServer } from './http/HttpServer';
@@ -21,27 +19,31 @@ async function listenOnAddress(app: HttpServer, { host, port }: Config): Promise
 }
 
 /** Stops accepting connections, finishes the requests in flight, and exits. */
-async function stopServer(app: HttpServer, pool: Pool): Promise<void> {
+async function stopServer(app: HttpServer): Promise<void> {
   setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS);
   // close() ends only the keep-alive connections that are idle when it is called.
   setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS);
   await app.close();
-  await pool.end();
   process.exit(0);
 }
 
 /** Migrates the database, then serves until SIGINT or SIGTERM. */
-export async function startServer(dependencies: Omit<AppDependencies, 'pool'>): Promise<void> {
+export async function startServer(dependencies: AppDependencies): Promise<void> {
   const { config, logger, model } = dependencies;
   for (const name of await migrateDatabase(config.databaseUrl))
     logger.logStartup(`Applied migration ${name}`);
 
-  const pool = createPool(config.databaseUrl, logger);
-  const app = await createApp({ ...dependencies, pool });
+  const app = await createApp(dependencies);
   const url = await listenOnAddress(app, config);
 
+  // Node's crash report prints the error's message and properties, which from now on can hold request data.
+  process.on('uncaughtException', (error) => {
+    logger.logError('unexpected_error', error);
+    process.exit(1);
+  });
+
   // npm forwards a signal that the whole process group has received, so one request to stop can arrive twice.
-  const handleSignal = once(() => void stopServer(app, pool));
+  const handleSignal = once(() => void stopServer(app));
   process.on('SIGINT', handleSignal).on('SIGTERM', handleSignal);
 
   logger.logStartup(`Model: ${model.description}`);

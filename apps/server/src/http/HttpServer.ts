@@ -21,6 +21,8 @@ export type HttpServer = FastifyInstance<
 const DEFAULT_BODY_LIMIT_BYTES = 16_384;
 /** The time that a client has to send its request. */
 const REQUEST_TIMEOUT_MS = 30_000;
+/** At the size of these JSON responses, a compression stream costs more than the compression. */
+const SYNC_COMPRESSION_LIMIT_BYTES = 65_536;
 
 /** Accepts only UTF-8 JSON. Fastify's default parser replaces invalid bytes, which would change typed text. */
 function setBodyParser(server: HttpServer): void {
@@ -52,6 +54,10 @@ export async function createHttpServer(logger: Logger, trustedProxies: string[] 
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleNotFound);
   await server.register(helmet);
-  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await server.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: SYNC_COMPRESSION_LIMIT_BYTES,
+  });
   return server;
 }

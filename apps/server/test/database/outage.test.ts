@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy, range } from 'es-toolkit';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createTestApp } from '../support/createTestApp';
 import { repeatRequest } from '../support/repeatRequest';
@@ -73,6 +73,43 @@ test.each(['/places/nearby', '/places/search', '/places/details'])(
     expect((await postTo(url)).json().isPartial).toBe(false);
   },
 );
+
+test('a burst of generations does not wait for one timeout each while the database hangs', async () => {
+  const { proxy, postTo } = await createProxiedApp({ RATE_LIMIT_GENERATE_PER_MINUTE: '1000' });
+  proxy.setMode('hang');
+
+  await Promise.all(range(50).map(() => postTo('/generate')));
+
+  expect(proxy.getConnectionCount()).toBeLessThan(20);
+});
+
+describe('with CATALOG_DATABASE_URL', () => {
+  async function createAppWithoutReplica() {
+    const proxy = await startDatabaseProxy(database.url);
+    proxy.setMode('reset');
+    return createTestApp({ databaseUrl: database.url, environment: { CATALOG_DATABASE_URL: proxy.url } });
+  }
+
+  test('place queries go to the replica', async () => {
+    const { postJson } = await createAppWithoutReplica();
+
+    expect((await postJson('/places/nearby', REQUEST_BODIES['/places/nearby'])).json().isPartial).toBe(true);
+  });
+
+  test('generations are counted on the primary', async () => {
+    const { postJson } = await createAppWithoutReplica();
+
+    await postJson('/generate', REQUEST_BODIES['/generate']);
+
+    expect((await database.pool.query('SELECT FROM generation_usage')).rowCount).toBe(1);
+  });
+
+  test('/ready fails when only the replica is down', async () => {
+    const { app } = await createAppWithoutReplica();
+
+    expect((await app.inject('/ready')).statusCode).toBe(503);
+  });
+});
 
 describe('the allowance of generations during an outage', () => {
   test.each([

@@ -2,7 +2,6 @@ import { onTestFinished } from 'vitest';
 import { createFakeModel } from '../../dev/createFakeModel';
 import { createApp } from '../../src/app';
 import { loadConfig } from '../../src/config';
-import { createPool } from '../../src/database/createPool';
 import { createProviderModel } from '../../src/features/generation/createProviderModel';
 import { createLogger } from '../../src/http/Logger';
 import type { Environment } from '../../src/readEnvironment';
@@ -18,13 +17,11 @@ export async function createTestApp({ databaseUrl, environment }: TestAppOptions
   const config = loadConfig({ DATABASE_URL: databaseUrl, WIKIMEDIA_ENABLED: 'false', ...environment });
   const logLines: string[] = [];
   const logger = createLogger((line) => logLines.push(line));
-  const pool = createPool(config.databaseUrl, logger);
   const model = config.model ? createProviderModel(config.model, logger) : createFakeModel();
-  const app = await createApp({ config, pool, logger, model });
+  const app = await createApp({ config, logger, model });
   onTestFinished(async () => {
     app.server.closeAllConnections();
     await app.close();
-    await pool.end();
   });
 
   const postJson = (url: string, payload: object, headers: Record<string, string> = {}) =>

@@ -15,6 +15,7 @@ function connectToDatabase(databaseUrl: string): Socket {
 /** Starts a loopback proxy for the current test, which can then cut off PostgreSQL without stopping it. */
 export async function startDatabaseProxy(databaseUrl: string) {
   let mode: ProxyMode = 'forward';
+  let connectionCount = 0;
   const sockets = new Set<Socket>();
 
   function forwardBytes(source: Socket, target: Socket): void {
@@ -32,6 +33,7 @@ export async function startDatabaseProxy(databaseUrl: string) {
   }
 
   const server = createServer((clientSocket) => {
+    connectionCount += 1;
     if (mode === 'reset') {
       clientSocket.destroy();
       return;
@@ -49,5 +51,5 @@ export async function startDatabaseProxy(databaseUrl: string) {
   url.host = `127.0.0.1:${await listenOnLoopback(server)}`;
   url.searchParams.delete('host');
   url.searchParams.delete('port');
-  return { url: url.href, setMode };
+  return { url: url.href, setMode, getConnectionCount: () => connectionCount };
 }

@@ -1,21 +1,12 @@
-import type { Pool } from 'pg';
 import { RateLimitError } from '../../http/ApiError';
 import type { Logger } from '../../http/Logger';
+import type { UsageCounter } from './UsageCounter';
 
 const DAY_MS = 86_400_000;
 
 /** How many generations one replica admits per day without the database. */
 const OUTAGE_ALLOWANCE = 50;
 const OUTAGE_RETRY_AFTER_MS = 30_000;
-
-// The row lock makes the count exact over replicas. Asynchronous commit keeps a disk write out of that lock,
-// so a burst of generations does not hold the connections that place queries need.
-const INCREMENT_COUNT_SQL = `
-  INSERT INTO generation_usage (usage_date, generation_count)
-  SELECT $1, 1 FROM set_config('synchronous_commit', 'off', true) WHERE $2 > 0
-  ON CONFLICT (usage_date) DO UPDATE SET generation_count = generation_usage.generation_count + 1
-  WHERE generation_usage.generation_count < $2
-  RETURNING generation_count`;
 
 /** What this replica knows about one UTC day. */
 interface DailyUsage {
@@ -32,7 +23,7 @@ export class DailyLimit {
 
   constructor(
     private readonly limit: number,
-    private readonly pool: Pool,
+    private readonly counter: UsageCounter,
     private readonly logger: Logger,
   ) {}
 
@@ -41,9 +32,9 @@ export class DailyLimit {
     const usage = this.getCurrentUsage();
     const maxCount = Math.ceil(this.limit * usableShare);
 
-    let newCount: number | undefined;
+    let newCount: number | null;
     try {
-      newCount = await this.incrementStoredCount(usage.date, maxCount);
+      newCount = await this.counter.incrementCount(usage.date, maxCount);
     } catch (error) {
       this.logger.logError('database_failed', error);
       this.chargeOutageAllowance(usage, usableShare);
@@ -52,7 +43,7 @@ export class DailyLimit {
 
     usage.storedCount = Math.max(usage.storedCount, newCount ?? maxCount);
     if (usage.storedCount >= this.limit) this.logger.logError('daily_limit_reached');
-    if (newCount === undefined) {
+    if (newCount === null) {
       throw new RateLimitError('The daily generation limit is reached', DAY_MS - (Date.now() % DAY_MS));
     }
   }
@@ -61,15 +52,6 @@ export class DailyLimit {
     const date = new Date().toISOString().slice(0, 'YYYY-MM-DD'.length);
     if (this.usage?.date !== date) this.usage = { date, storedCount: 0, outageCount: 0 };
     return this.usage;
-  }
-
-  /** Returns the new count, or undefined when the count has already reached `maxCount`. */
-  private async incrementStoredCount(date: string, maxCount: number): Promise<number | undefined> {
-    const { rows } = await this.pool.query<{ generation_count: number }>(INCREMENT_COUNT_SQL, [
-      date,
-      maxCount,
-    ]);
-    return rows.at(0)?.generation_count;
   }
 
   private chargeOutageAllowance(usage: DailyUsage, usableShare: number): void {

@@ -4,6 +4,7 @@ import { RateLimitError } from '../../http/ApiError';
 import type { Logger } from '../../http/Logger';
 import { createRateLimit, type RateLimit } from '../../http/RateLimit';
 import { DailyLimit } from './DailyLimit';
+import { UsageCounter } from './UsageCounter';
 
 /** The rest of each limit is reserved for generations that a user asked for. */
 const PREFETCH_USABLE_SHARE = 0.5;
@@ -28,7 +29,7 @@ export class GenerationLimiter {
       createRateLimit(limits.generationsPerClientPerDay, 'day'),
       createRateLimit(limits.generationsPerClientPerMinute, 'minute'),
     ];
-    this.dailyLimit = new DailyLimit(limits.generationsPerDay, pool, logger);
+    this.dailyLimit = new DailyLimit(limits.generationsPerDay, new UsageCounter(pool), logger);
   }
 
   /** Runs `generateText` when every limit admits it, and otherwise throws a RateLimitError. */

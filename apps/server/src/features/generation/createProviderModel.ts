@@ -30,6 +30,8 @@ export function createProviderModel(config: ModelConfig, logger: Logger): TextMo
         reasoning: config.provider === 'openai-compatible' ? 'provider-default' : 'none',
         // OpenAI stores requests by default.
         providerOptions: { openai: { store: false } },
+        // Otherwise each prompt is published to any tracing agent in the process.
+        telemetry: { isEnabled: false },
       }).catch((error: unknown) => {
         signal.throwIfAborted();
         throw mapProviderError(error, logger);

@@ -14,7 +14,7 @@ import type { TextModel } from './TextModel';
 /** Below the app's 30 s deadline, which also covers its request for a sight's details. */
 export const GENERATION_TIMEOUT_MS = 23_000;
 
-/** JSON can spell any character as a six-byte \uXXXX escape. */
+/** A CJK character is three bytes, or six when a JSON encoder writes it as \uXXXX. */
 const BODY_LIMIT_BYTES = 6 * (MAX_SYSTEM_LENGTH + MAX_USER_LENGTH) + 2_000;
 
 const TOUR_GUIDE_POLICY = [

@@ -4,11 +4,11 @@ import type { HttpServer } from '../../http/HttpServer';
 import type { Logger } from '../../http/Logger';
 
 interface HealthDependencies {
-  pool: Pool;
+  pools: Pool[];
   logger: Logger;
 }
 
-export function registerHealthRoutes(server: HttpServer, { pool, logger }: HealthDependencies): void {
+export function registerHealthRoutes(server: HttpServer, { pools, logger }: HealthDependencies): void {
   server.get('/health', { schema: { summary: 'Check that the process is up' } }, (_request, reply) =>
     reply.code(204).send(),
   );
@@ -18,7 +18,7 @@ export function registerHealthRoutes(server: HttpServer, { pool, logger }: Healt
     { schema: { summary: 'Check that the database answers' } },
     async (_request, reply) => {
       try {
-        await pool.query('SELECT 1');
+        await Promise.all(pools.map((pool) => pool.query('SELECT 1')));
       } catch (error) {
         logger.logError('database_failed', error);
         throw new ApiError('unavailable', 'The database does not answer');

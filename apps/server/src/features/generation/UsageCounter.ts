@@ -1,0 +1,44 @@
+import PQueue from 'p-queue';
+import type { Pool } from 'pg';
+
+/** Below the pool's size. A burst then waits in the queue, where it cannot reach the pool's timeout. */
+const CONNECTION_COUNT = 5;
+
+// The row lock makes the count exact over replicas. Asynchronous commit keeps a disk write out of that lock.
+const INCREMENT_COUNT_SQL = `
+  INSERT INTO generation_usage (usage_date, generation_count)
+  SELECT $1, 1 FROM set_config('synchronous_commit', 'off', true) WHERE $2 > 0
+  ON CONFLICT (usage_date) DO UPDATE SET generation_count = generation_usage.generation_count + 1
+  WHERE generation_usage.generation_count < $2
+  RETURNING generation_count`;
+
+/** The number of generations on each UTC day, shared by all replicas. */
+export class UsageCounter {
+  private readonly queue = new PQueue({ concurrency: CONNECTION_COUNT });
+  private lastFailure: { error: unknown; time: number } | null = null;
+
+  constructor(private readonly pool: Pool) {}
+
+  /** Resolves to the new count, or to null when the count has already reached `maxCount`. */
+  incrementCount(date: string, maxCount: number): Promise<number | null> {
+    const enqueueTime = performance.now();
+    return this.queue.add(() => {
+      // Queued calls share a failure, so that a hung database costs one timeout and not one for each call.
+      if (this.lastFailure && this.lastFailure.time > enqueueTime) throw this.lastFailure.error;
+      return this.runIncrementQuery(date, maxCount);
+    });
+  }
+
+  private async runIncrementQuery(date: string, maxCount: number): Promise<number | null> {
+    try {
+      const { rows } = await this.pool.query<{ generation_count: number }>(INCREMENT_COUNT_SQL, [
+        date,
+        maxCount,
+      ]);
+      return rows.at(0)?.generation_count ?? null;
+    } catch (error) {
+      this.lastFailure = { error, time: performance.now() };
+      throw error;
+    }
+  }
+}
