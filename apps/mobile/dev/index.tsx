@@ -29,7 +29,7 @@ function Preview(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  phone: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 430, maxHeight: 932, overflow: 'hidden' },
+  phone: { flex: 1, marginHorizontal: 'auto', maxWidth: 430, maxHeight: 932, overflow: 'hidden' },
 });
 
 registerRootComponent(Preview);

@@ -14,9 +14,14 @@ export function createRuntime(services: Services): Runtime {
   const queryClient = new QueryClient({
     defaultOptions: { queries: { retry: false, networkMode: 'always' } },
   });
-  const nearbyCache = new NearbyCache(queryClient, services.placesService, services.storageService);
   const locationStore = new LocationStore(services.locationService);
   const tourRuntime = createTourRuntime(services, queryClient);
+  const nearbyCache = new NearbyCache(
+    queryClient,
+    services.placesService,
+    services.storageService,
+    tourRuntime.writeQueue,
+  );
   const questionDrafts = new Map<string, string>();
 
   const { settingsStore } = tourRuntime;

@@ -1,9 +1,18 @@
-import type { Language, NearbyRequest } from '@tour-guide/contracts';
-import { type Coordinates, filterByRadius, roundCoordinates, sortByDistance } from '@tour-guide/geo';
+import { type Language, MAX_RADIUS_METERS, type NearbyRequest } from '@tour-guide/contracts';
+import {
+  type Coordinates,
+  EARTH_RADIUS_METERS,
+  filterByRadius,
+  roundCoordinates,
+  sortByDistance,
+  toRadians,
+} from '@tour-guide/geo';
 import { uniqBy } from 'es-toolkit';
+import type { MapRegion } from './mapRegion';
 import type { Sight } from './sight';
 
 export const DEFAULT_RADIUS_METERS = 1_500;
+const WIDE_RADII_METERS = [MAX_RADIUS_METERS, 5_000, 3_000];
 const DEFAULT_NEARBY_LIMIT = 40;
 /** About 100 m: the most precise position that leaves the phone. */
 const CENTER_DECIMAL_COUNT = 3;
@@ -25,6 +34,15 @@ export function createNearbyRequest(
     limit,
     language,
   };
+}
+
+/** Returns the default radius, unless the map is zoomed out far enough to show a wider circle. */
+export function getSearchRadiusMeters(region: MapRegion): number {
+  const visibleDegrees = Math.min(region.latDelta, region.lngDelta * Math.cos(toRadians(region.lat)));
+  const visibleRadiusMeters = toRadians(visibleDegrees / 2) * EARTH_RADIUS_METERS;
+  return (
+    WIDE_RADII_METERS.find((radiusMeters) => radiusMeters <= visibleRadiusMeters) ?? DEFAULT_RADIUS_METERS
+  );
 }
 
 /** Returns the sights inside `area`, nearest first. Of several copies of a sight, the first is kept. */

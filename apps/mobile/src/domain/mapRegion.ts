@@ -17,7 +17,7 @@ export const WORLD_REGION: MapRegion = { lat: 30, lng: 10, latDelta: 100, lngDel
 
 const MAX_LNG_DELTA = 180;
 const MIN_ENCLOSING_RADIUS_METERS = 50;
-const ENCLOSING_MARGIN_FACTOR = 1.4;
+const ENCLOSING_MARGIN_FACTOR = 1.3;
 
 export function createRegion({ lat, lng }: Coordinates, radiusMeters: number): MapRegion {
   const latDelta = toDegrees((2 * radiusMeters) / EARTH_RADIUS_METERS);

@@ -1,4 +1,5 @@
 import type { Language } from '@tour-guide/contracts';
+import { round } from 'es-toolkit';
 import type { i18n } from 'i18next';
 import { type DisplayDistance, toDisplayDistance } from '../domain/displayDistance';
 import type { Settings } from '../domain/settings';
@@ -32,6 +33,6 @@ export function formatSpokenDistance(
 
 function formatValue({ value, decimalCount }: DisplayDistance, language: Language): string {
   // Hermes formats through the platform, which rounds 1.25 to the even 1.2.
-  const roundedValue = Number(value.toFixed(decimalCount));
+  const roundedValue = round(value, decimalCount);
   return roundedValue.toLocaleString(language, { minimumFractionDigits: decimalCount });
 }

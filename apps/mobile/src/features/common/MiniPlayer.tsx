@@ -16,18 +16,20 @@ export function MiniPlayer({ excludedTourId }: { excludedTourId?: string }): Rea
   const { narrationPlayer } = useRuntime();
   const { status, tourId, hasSpeechError } = useStore(narrationPlayer.store);
   const tour = useTour(tourId);
-  if (!tour || tour.id === excludedTourId || status === 'ended') return null;
+  // A walk's announcement has no tour. It shows only when paused, because it then holds back the next narration.
+  const isVisible = status === 'paused' || (status === 'playing' && tour !== undefined);
+  if (!isVisible || tourId === excludedTourId) return null;
 
   const pausedLabel = t(hasSpeechError ? 'player.speechFailed' : 'player.paused');
   return (
     <>
       <Separator />
       <Row
-        title={tour.sight.name}
+        title={tour?.sight.name ?? t('walk.nextStop')}
         titleLineCount={1}
         isEmphasized
         details={[status === 'playing' ? t('player.nowPlaying') : pausedLabel]}
-        onPress={() => navigation.navigate('Tour', { tourId: tour.id })}
+        onPress={tour && (() => navigation.navigate('Tour', { tourId: tour.id }))}
         actions={
           <>
             <PlayButton isPlaying={status === 'playing'} onPlay={() => narrationPlayer.resumePlayback()} />

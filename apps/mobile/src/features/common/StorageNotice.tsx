@@ -19,7 +19,7 @@ export function StorageNotice(): ReactElement | null {
         <Notice
           tone="error"
           message={t('common.saveFailed')}
-          onRetry={() => writeQueue.retryFailedWrites()}
+          onRetry={() => void writeQueue.retryFailedWrites()}
         />
       ) : (
         <Notice tone="error" message={t('common.readFailed')} />

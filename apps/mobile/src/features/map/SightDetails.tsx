@@ -14,6 +14,7 @@ import { SPACING } from '../../ui/theme';
 import { Notice } from '../common/Notice';
 import { useAppNavigation } from '../common/routes';
 import { SightPhoto } from '../common/SightPhoto';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { formatPlaceSummary } from './formatPlaceSummary';
 import { useSightPhoto, useSightWithAddress, useTourPrefetch } from './sightHooks';
 
@@ -32,6 +33,7 @@ export function SightDetails({ sight: selectedSight, distanceText, onClose }: Pr
   const sight = useSightWithAddress(selectedSight);
   const photo = useSightPhoto(sight.id);
   useTourPrefetch(sight);
+  useAnnouncement(sight.name);
 
   function listenToSight(): void {
     const result = tourGenerator.listenToSight(sight);

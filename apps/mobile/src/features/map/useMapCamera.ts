@@ -1,7 +1,7 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { useState } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { type Area, DEFAULT_RADIUS_METERS } from '../../domain/area';
+import { type Area, DEFAULT_RADIUS_METERS, getSearchRadiusMeters } from '../../domain/area';
 import { createRegion, type MapRegion, WORLD_REGION } from '../../domain/mapRegion';
 
 /** Apple Maps does not report gestures, so panning is inferred from this much movement. */
@@ -12,7 +12,7 @@ export interface MapCamera {
   area: Area | null;
   region: MapRegion;
   targetRegion: MapRegion;
-  /** True after a pan or a jump to a search result, until the user searches there. */
+  /** True after a pan, a zoom out or a jump to a search result, until the user searches there. */
   canSearchRegion: boolean;
   setRegion: (region: MapRegion) => void;
   moveToRegion: (region: MapRegion) => void;
@@ -48,17 +48,18 @@ export function useMapCamera(): MapCamera {
   }
 
   function searchRegion(): Area {
-    const nextArea = createArea(region);
+    const nextArea = createArea(region, getSearchRadiusMeters(region));
     setArea(nextArea);
     setPanOrigin(region);
     return nextArea;
   }
 
+  const isZoomedOut = area !== null && getSearchRadiusMeters(region) > area.radiusMeters;
   return {
     area,
     region,
     targetRegion,
-    canSearchRegion: getDistanceMeters(region, panOrigin) > MIN_PAN_METERS,
+    canSearchRegion: isZoomedOut || getDistanceMeters(region, panOrigin) > MIN_PAN_METERS,
     setRegion,
     moveToRegion: setTargetRegion,
     showArea,

@@ -1,12 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { findBundledPlacesNearby } from '@tour-guide/bundled-sights';
 import { sortByDistance } from '@tour-guide/geo';
-import { useMemo } from 'react';
+import { noop } from 'es-toolkit';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsOnline, useSettings } from '../../contexts/stateHooks';
 import { type Area, createNearbyRequest, selectSightsInArea } from '../../domain/area';
 import { createSight, type Sight } from '../../domain/sight';
 import type { SavedArea } from '../../state/places/NearbyCache';
+import { useAppActivation } from '../common/useAppActivation';
 import { useSavedSights } from '../common/useSavedSights';
 
 type NearbyStatus = 'idle' | 'offline' | 'loading' | 'failed' | 'partial' | 'empty' | 'loaded';
@@ -25,11 +28,21 @@ export function useNearbySights(area: Area | null): NearbySights {
   const isOnline = useIsOnline();
   const savedSights = useSavedSights();
 
+  // A covered map stays silent, or it would refill the cache during "Delete all data".
+  const canFetch = useIsFocused() && isOnline;
+  const queryOptions = area && nearbyCache.getQueryOptions(createNearbyRequest(area, language));
   const { data, isError, isFetching } = useQuery<SavedArea>(
-    area && isOnline
-      ? nearbyCache.getQueryOptions(createNearbyRequest(area, language))
-      : { queryKey: [], queryFn: skipToken },
+    queryOptions ? { ...queryOptions, enabled: canFetch } : { queryKey: [], queryFn: skipToken },
   );
+
+  function refreshIfStale(): void {
+    if (!queryOptions || !canFetch) return;
+    // useQuery above reports a failure.
+    queryClient.query(queryOptions).catch(noop);
+  }
+  const handleAreaChange = useEffectEvent(refreshIfStale);
+  useEffect(() => handleAreaChange(), [area]);
+  useAppActivation(refreshIfStale);
 
   const sights = useMemo(() => {
     if (!area) return [];

@@ -35,7 +35,10 @@ export function useUserLocation(onLocated: (position: Coordinates) => void): Use
     });
   }
 
-  const handlePermissionGrant = useEffectEvent(requestPosition);
+  const handlePermissionGrant = useEffectEvent(() => {
+    // A walk can obtain the permission too, and must not lead to a query at the user's position.
+    if (isFocused) requestPosition();
+  });
   useEffect(() => {
     if (isGranted) handlePermissionGrant();
   }, [isGranted]);

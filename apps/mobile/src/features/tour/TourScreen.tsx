@@ -3,13 +3,13 @@ import ShareAndroid from 'lucide-react-native/icons/share-2';
 import { type ReactElement, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useTour } from '../../contexts/stateHooks';
 import type { Tour } from '../../domain/tour';
 import { IconButton } from '../../ui/IconButton';
-import { useTourSharing } from './useTourSharing';
-import { useTour } from '../../contexts/stateHooks';
 import type { ScreenProps } from '../common/routes';
 import { ReadyTour } from './ReadyTour';
 import { UnfinishedTour } from './UnfinishedTour';
+import { useTourSharing } from './useTourSharing';
 
 export function TourScreen({ navigation, route }: ScreenProps<'Tour'>): ReactElement | null {
   const tour = useTour(route.params.tourId);

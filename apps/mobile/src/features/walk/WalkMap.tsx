@@ -63,4 +63,4 @@ export function WalkMap({ plan }: { plan: WalkPlan }): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 260, borderRadius: CORNER_RADIUS, overflow: 'hidden' } });
+const styles = StyleSheet.create({ map: { height: 300, borderRadius: CORNER_RADIUS, overflow: 'hidden' } });

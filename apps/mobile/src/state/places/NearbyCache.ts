@@ -7,6 +7,7 @@ import { createStore } from 'zustand/vanilla';
 import { createSight, sightSchema } from '../../domain/sight';
 import type { PlacesService } from '../../services/PlacesService';
 import type { StorageService } from '../../services/StorageService';
+import type { WriteQueue } from '../storage/WriteQueue';
 
 const STORAGE_KEY = 'places:v1';
 const QUERY_KEY_PREFIX = 'nearby';
@@ -32,18 +33,23 @@ export class NearbyCache {
   readonly store = createStore<{ savedAreas: SavedArea[] }>(() => ({ savedAreas: [] }));
 
   private readonly persister: ReturnType<typeof createAsyncStoragePersister>;
-  private lastWrite: Promise<void> = Promise.resolve();
 
   constructor(
     private readonly queryClient: QueryClient,
     private readonly placesService: PlacesService,
     storageService: StorageService,
+    writeQueue: WriteQueue,
   ) {
-    // A throttled write could run after deleteAreas() and bring deleted data back.
     this.persister = createAsyncStoragePersister({
-      storage: storageService,
       key: STORAGE_KEY,
+      // A throttled write could run after deleteAreas() and bring deleted data back.
       throttleTime: 0,
+      // The persister ignores a failed write, whereas the queue reports it.
+      storage: {
+        getItem: (key) => storageService.getItem(key),
+        setItem: (key, value) => writeQueue.enqueueWrite(key, () => storageService.setItem(key, value)),
+        removeItem: (key) => writeQueue.enqueueWrite(key, () => storageService.removeItem(key)),
+      },
     });
 
     queryClient.setQueryDefaults([QUERY_KEY_PREFIX], { gcTime: Infinity });
@@ -51,7 +57,7 @@ export class NearbyCache {
       const isFetched = event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
       if (!isFetched || !isNearbyQuery(event.query)) return;
       this.updateSavedAreas();
-      this.lastWrite = this.lastWrite.then(() => this.writeAreas());
+      void this.writeAreas();
     });
   }
 
@@ -85,7 +91,6 @@ export class NearbyCache {
   async deleteAreas(): Promise<void> {
     this.queryClient.removeQueries({ predicate: isNearbyQuery });
     this.updateSavedAreas();
-    await this.lastWrite;
     await this.persister.removeClient();
   }
 
