@@ -1,0 +1,45 @@
+import type { Language } from '@tour-guide/contracts';
+import type { TFunction } from 'i18next';
+import type { Locator, Page } from 'playwright-core';
+import type { FakeServices } from '../../apps/mobile/dev/fakes/createFakeServices';
+import { createI18n } from '../../apps/mobile/src/i18n/createI18n';
+
+/** Operates the preview through the labels that a user of `language` sees. */
+export class PreviewDriver {
+  readonly t: TFunction;
+
+  constructor(
+    readonly page: Page,
+    language: Language,
+  ) {
+    this.t = createI18n(language).t;
+  }
+
+  getControl(name: string | RegExp): Locator {
+    const roles = ['button', 'link', 'radio', 'checkbox'] as const;
+    const locators = roles.map((role) => this.page.getByRole(role, { name, exact: true }));
+    return locators.reduce((union, locator) => union.or(locator)).last();
+  }
+
+  async pressControl(name: string | RegExp): Promise<void> {
+    await this.getControl(name).click();
+  }
+
+  async waitForText(text: string): Promise<void> {
+    await this.page.getByText(text).filter({ visible: true }).first().waitFor();
+  }
+
+  getTopSight(index: number): Locator {
+    return this.page.getByLabel(this.t('map.topSights')).getByRole('button').nth(index);
+  }
+
+  async goBack(): Promise<void> {
+    await this.pressControl(/back$/i);
+  }
+
+  /** Runs `command` in the page, so it cannot use variables from its surroundings. */
+  async controlFakes(command: (fakes: FakeServices) => void): Promise<void> {
+    const fakesHandle = await this.page.evaluateHandle<FakeServices>('fakes');
+    await fakesHandle.evaluate(command);
+  }
+}
