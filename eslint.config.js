@@ -72,6 +72,10 @@ export default defineConfig(
       'import-x/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
     },
   },
+  {
+    files: ['**/metro.config.js'],
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+  },
   { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.strict] },
   {
     files: ['**/*.{ts,tsx}'],

@@ -5,7 +5,7 @@ import { coordinatesSchema } from './places';
 export const reverseRequestSchema = z.object({ ...coordinatesSchema.shape, language: languageSchema });
 export type ReverseRequest = z.infer<typeof reverseRequestSchema>;
 
-export const addressSchema = z.object({
+const addressSchema = z.object({
   displayName: z.string(),
   city: z.string().nullable(),
   country: z.string().nullable(),

@@ -28,9 +28,7 @@ export type Source = z.infer<typeof sourceSchema>;
 export const photoCreditSchema = z.object({ author: z.string(), license: z.string(), pageUrl: z.string() });
 export type PhotoCredit = z.infer<typeof photoCreditSchema>;
 
-export const outlineSchema = z
-  .array(z.tuple([z.number(), z.number()]))
-  .describe('A closed ring of [lng, lat]');
+const outlineSchema = z.array(z.tuple([z.number(), z.number()])).describe('A closed ring of [lng, lat]');
 export type Outline = z.infer<typeof outlineSchema>;
 
 export const placeDetailsSchema = z.object({
