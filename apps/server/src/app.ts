@@ -49,8 +49,9 @@ export async function createApp(dependencies: AppDependencies): Promise<HttpServ
   const pools = [usagePool, catalogPool];
   app.addHook('onClose', () => Promise.all(pools.map((pool) => pool.end())));
 
+  const limiter = new GenerationLimiter(config.limits, usagePool, logger);
   registerHealthRoutes(app, { pools, logger });
-  registerGenerationRoutes(app, { model, limiter: new GenerationLimiter(config.limits, usagePool, logger) });
+  registerGenerationRoutes(app, { model, limiter, logger });
   // A hook applies only to the routes of its own scope.
   await app.register((scope: HttpServer, _options, done) => {
     registerSightRoutes(scope, catalogPool, dependencies);

@@ -2,6 +2,7 @@ const EVENT_MESSAGES = {
   database_failed: 'A database call failed',
   wikimedia_failed: 'A Wikimedia request failed',
   model_failed: 'A model call failed',
+  model_timed_out: 'A model call timed out',
   model_key_rejected: 'The model provider rejected the API key; check MODEL_API_KEY',
   model_not_found: 'The model provider does not know the model; check MODEL_ID and MODEL_BASE_URL',
   model_output_unusable: 'The model returned a truncated or empty answer',

@@ -49,19 +49,25 @@ test('a cancelled call no longer counts as open', async () => {
   expect((await testApp.postPrompt()).statusCode).toBe(200);
 });
 
-test.each([
-  [20_000, 200],
-  [23_000, 504],
-])('a model that takes %i ms gives status %i', async (modelDelayMs, expectedStatus) => {
-  const { postPrompt, modelServer } = await createModelTestApp(database.url, {
+async function generateWithModelDelay(modelDelayMs) {
+  const { postPrompt, modelServer, logLines } = await createModelTestApp(database.url, {
     behavior: { delayMs: Infinity },
   });
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   const response = postPrompt();
   await modelServer.waitForCall();
-
   vi.advanceTimersByTime(modelDelayMs);
   modelServer.releaseCalls();
+  return { statusCode: (await response).statusCode, logLines };
+}
 
-  expect((await response).statusCode).toBe(expectedStatus);
+test('waits for a model that takes 20 s', async () => {
+  expect(await generateWithModelDelay(20_000)).toEqual({ statusCode: 200, logLines: [] });
+});
+
+test('reports a timeout to the client and the operator after 23 s', async () => {
+  expect(await generateWithModelDelay(23_000)).toEqual({
+    statusCode: 504,
+    logLines: ['A model call timed out'],
+  });
 });

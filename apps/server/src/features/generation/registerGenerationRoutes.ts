@@ -8,6 +8,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../../http/ApiError';
 import { getClientKey } from '../../http/getClientKey';
 import type { HttpServer } from '../../http/HttpServer';
+import type { Logger } from '../../http/Logger';
 import type { GenerationLimiter } from './GenerationLimiter';
 import type { TextModel } from './TextModel';
 
@@ -28,6 +29,7 @@ const TOUR_GUIDE_POLICY = [
 interface GenerationDependencies {
   model: TextModel;
   limiter: GenerationLimiter;
+  logger: Logger;
 }
 
 function isPrefetchRequest({ headers }: FastifyRequest): boolean {
@@ -35,9 +37,12 @@ function isPrefetchRequest({ headers }: FastifyRequest): boolean {
 }
 
 /** Returns a signal that aborts when the client disconnects or the generation times out. */
-function createAbortSignal(reply: FastifyReply): AbortSignal {
+function createAbortSignal(reply: FastifyReply, logger: Logger): AbortSignal {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), GENERATION_TIMEOUT_MS);
+  const timer = setTimeout(() => {
+    logger.logError('model_timed_out');
+    controller.abort();
+  }, GENERATION_TIMEOUT_MS);
   // Fastify's request.signal and handlerTimeout are unreliable on POST requests.
   reply.raw.once('close', () => {
     clearTimeout(timer);
@@ -48,7 +53,7 @@ function createAbortSignal(reply: FastifyReply): AbortSignal {
 
 export function registerGenerationRoutes(
   server: HttpServer,
-  { model, limiter }: GenerationDependencies,
+  { model, limiter, logger }: GenerationDependencies,
 ): void {
   const schema = {
     summary: 'Generate a narration or an answer',
@@ -58,7 +63,7 @@ export function registerGenerationRoutes(
   };
 
   server.post('/generate', { schema, bodyLimit: BODY_LIMIT_BYTES }, async (request, reply) => {
-    const signal = createAbortSignal(reply);
+    const signal = createAbortSignal(reply, logger);
     const requester = { clientKey: getClientKey(request), isPrefetch: isPrefetchRequest(request) };
     const prompt = { system: `${TOUR_GUIDE_POLICY}\n\n${request.body.system}`, user: request.body.user };
     try {
