@@ -21,6 +21,7 @@ test.each([
   ['park', { leisure: 'park' }],
   ['market', { amenity: 'marketplace' }],
   ['square', { place: 'square', ...ARTICLE }],
+  ['square', { highway: 'pedestrian', area: 'yes', memorial: 'plaque', ...ARTICLE }],
   ['theater', { amenity: 'theatre', ...ARTICLE }],
   ['bridge', { man_made: 'bridge', memorial: 'war_memorial', ...ARTICLE }],
   ['building', { building: 'train_station', public_transport: 'station', ...ARTICLE }],

@@ -1,4 +1,5 @@
 import type { Category } from '@tour-guide/contracts';
+import { PLAQUE_SITES } from '../tags/readWikimediaLinks';
 import type { TagPattern } from '../tags/tags';
 
 /**
@@ -48,7 +49,7 @@ export const SIGHT_RULES: SightRule[] = [
     category: 'plaque',
     baseScore: 0,
     tags: { memorial: PLAQUES, 'memorial:type': PLAQUES, historic: PLAQUES, artwork_type: PLAQUES },
-    unless: { building: '*', leisure: '*', place: '*' },
+    unless: PLAQUE_SITES,
   },
   {
     category: 'castle',

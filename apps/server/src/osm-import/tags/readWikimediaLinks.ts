@@ -8,12 +8,20 @@ export interface WikimediaLinks extends WikimediaReference {
 
 const NO_REFERENCE: WikimediaReference = { wikidataId: null, article: null };
 
-/** The article of an exhibited vehicle describes its model, and that of a plaque or bust describes a person. */
-const LINKED_TO_SUBJECT: TagPattern = {
+/** The article of an exhibited vehicle describes its model. */
+const VEHICLES: TagPattern = {
   historic: ['aircraft', 'cannon', 'locomotive', 'missile', 'railway_car', 'tank', 'vehicle'],
-  memorial: ['blue_plaque', 'bust', 'plaque', 'stolperstein', 'vehicle'],
+  memorial: ['vehicle'],
+};
+
+/** The article of a plaque or a bust describes a person. */
+const PERSONAL_MEMORIALS: TagPattern = {
+  memorial: ['blue_plaque', 'bust', 'plaque', 'stolperstein'],
   artwork_type: ['bust'],
 };
+
+/** On these, `memorial=plaque` means that the object has a plaque, not that it is one. */
+export const PLAQUE_SITES: TagPattern = { area: '*', building: '*', leisure: '*', place: '*' };
 
 /** A `wikidata` value that one of these repeats identifies a person or an organization. */
 const RELATED_ENTITY_KEYS = [
@@ -33,10 +41,15 @@ export function readWikimediaLinks(tags: Tags): WikimediaLinks {
   const link = readReference(tags, 'wikidata', 'wikipedia');
   const subject = readReference(tags, 'subject:wikidata', 'subject:wikipedia');
   if (!link || isRelatedEntity(tags, link)) return { ...NO_REFERENCE, subject };
-  if (!subject && matchesPattern(tags, LINKED_TO_SUBJECT)) return { ...NO_REFERENCE, subject: link };
+  if (!subject && isLinkedToSubject(tags)) return { ...NO_REFERENCE, subject: link };
 
   const isSubjectArticle = tags.has('wikipedia') && tags.get('wikipedia') === tags.get('subject:wikipedia');
   return { wikidataId: link.wikidataId, article: isSubjectArticle ? null : link.article, subject };
+}
+
+function isLinkedToSubject(tags: Tags): boolean {
+  if (matchesPattern(tags, VEHICLES)) return true;
+  return matchesPattern(tags, PERSONAL_MEMORIALS) && !matchesPattern(tags, PLAQUE_SITES);
 }
 
 function isRelatedEntity(tags: Tags, { wikidataId }: WikimediaReference): boolean {
