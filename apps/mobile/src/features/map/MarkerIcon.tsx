@@ -16,8 +16,9 @@ interface Props {
 /** A cluster looks like its most prominent sight, with a count, so that landmarks show at every zoom. */
 export function MarkerIcon({ sight, sightCount, isSelected }: Props): ReactElement {
   const colors = useColors();
+  const selectedStyle = { borderWidth: 3, borderColor: colors.text, backgroundColor: colors.accentFill };
   return (
-    <View collapsable={false} style={[styles.marker, isSelected && { backgroundColor: colors.text }]}>
+    <View collapsable={false} style={[styles.marker, isSelected && selectedStyle]}>
       <SightIcon place={sight} />
       {sightCount > 1 && (
         <View style={[styles.badge, { backgroundColor: colors.text }]}>
