@@ -71,6 +71,15 @@ test('finds the namesake in the named town among hundreds', async () => {
   ]);
 });
 
+test('finds a nearby sight with the words in another order when distant ones match the phrase', async () => {
+  await importPlaces([
+    ...createDistantNamesakes('Clock Museum'),
+    createPlace('Museum of the Clock', { prominence: 0.6 }),
+  ]);
+
+  expect((await searchNames('clock museum', { locationBias: CENTER }))[0]).toBe('Museum of the Clock');
+});
+
 test('returns at most ten results', async () => {
   await importPlaces(createPlaceRow('Waldkapelle', 30, 1));
 

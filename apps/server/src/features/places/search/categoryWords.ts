@@ -1,4 +1,6 @@
-import type { Category } from '@tour-guide/contracts';
+import { CATEGORIES, type Category } from '@tour-guide/contracts';
+import { memoize, once } from 'es-toolkit';
+import { normalizeSearchNames, type SearchName } from './searchNames';
 
 /** What visitors call each kind of sight in the ten languages, as in "vaduz castle" for Schloss Vaduz. */
 const CATEGORY_WORDS: Partial<Record<Category, string>> = {
@@ -19,6 +21,14 @@ const CATEGORY_WORDS: Partial<Record<Category, string>> = {
   park: 'park gardens parque parc parco jardin garten giardino jardim tuin 公园 庭園 공원',
 };
 
-export function listCategoryWords(category: Category): string[] {
-  return CATEGORY_WORDS[category]?.split(' ') ?? [];
+export const getCategoryWords = memoize((category: Category): SearchName[] =>
+  normalizeSearchNames(CATEGORY_WORDS[category]?.split(' ') ?? []),
+);
+
+const getAllCategoryTexts = once(
+  () => new Set(CATEGORIES.flatMap((category) => getCategoryWords(category)).map(({ text }) => text)),
+);
+
+export function isCategoryWord(text: string): boolean {
+  return getAllCategoryTexts().has(text);
 }

@@ -1,15 +1,15 @@
-import { LANDMARK_PROMINENCE } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import { compact, maxBy, range } from 'es-toolkit';
 import { isSettlement } from '../isSettlement';
 import type { PlaceRecord } from '../PlaceSource';
+import { isCategoryWord } from './categoryWords';
 import { buildPartRanges, buildPhraseRanges, buildTypoRanges, type KeyRange } from './keyRanges';
 import { rankRecords, type SearchQuery } from './rankRecords';
+import { matchesWholeNameWithTypo } from './scoreMatch';
 import { getSearchNames } from './searchNames';
+import { canHaveTypo } from './typos';
 
-export const MAX_SEARCH_RESULT_COUNT = 10;
-
-export type FindRecordsByKey = (ranges: KeyRange[], centers: Coordinates[]) => Promise<PlaceRecord[]>;
+type FindRecordsByKey = (ranges: KeyRange[], centers: Coordinates[]) => Promise<PlaceRecord[]>;
 
 export interface RecordMatches {
   /** Best first. */
@@ -38,47 +38,46 @@ function findNamedSettlement(records: PlaceRecord[], words: string[]): NamedSett
   return maxBy(namedSettlements, ({ settlement }) => settlement.prominence);
 }
 
-function isConclusive(matches: PlaceRecord[]): boolean {
-  return (
-    matches.length >= MAX_SEARCH_RESULT_COUNT ||
-    matches.some(({ prominence }) => prominence >= LANDMARK_PROMINENCE)
+/** The whole phrase is the most selective, but no key holds it when it includes a city or a kind of sight. */
+function listPhrasesToCorrect(records: PlaceRecord[], words: string[]): string[][] {
+  const knownWords = new Set(records.flatMap(getSearchNames).flatMap((name) => name.words));
+  const unknownWord = words.find(
+    (word) => canHaveTypo(word) && !knownWords.has(word) && !isCategoryWord(word),
   );
+  return unknownWord && words.length > 1 ? [words, [unknownWord]] : [words];
 }
 
 /**
- * Widens the lookup until it finds good matches: the whole phrase, its parts, its parts around a settlement that
- * it names, and its corrections. Each lookup includes the earlier ones, so a result comes from one snapshot.
+ * Looks up the query and its parts, then the same around a settlement that it names, and its corrections if
+ * nothing matched. Each lookup includes the earlier ones, so a result comes from one snapshot of the catalog.
  */
 export async function findMatchingRecords(
   findRecordsByKey: FindRecordsByKey,
   query: SearchQuery,
 ): Promise<RecordMatches> {
   const { words, locationBias } = query;
-  const ranges = buildPhraseRanges(words);
+  const ranges = [...buildPhraseRanges(words), ...buildPartRanges(words)];
   const centers = compact([locationBias]);
-
   let records = await findRecordsByKey(ranges, centers);
-  let matches = rankRecords(records, query);
-
-  if (!isConclusive(matches) && words.length > 1) {
-    ranges.push(...buildPartRanges(words));
-    records = await findRecordsByKey(ranges, centers);
-    matches = rankRecords(records, query);
-  }
 
   const namedSettlement = findNamedSettlement(records, words);
   if (namedSettlement) {
     centers.push(namedSettlement.settlement);
     ranges.push(...buildPhraseRanges(namedSettlement.otherWords));
-    matches = rankRecords(await findRecordsByKey(ranges, centers), query);
+    records = await findRecordsByKey(ranges, centers);
   }
-  if (matches.length > 0) return { records: matches, isLiteral: true };
 
-  // The last word can be a city or a kind of sight, and then no key holds it.
-  const nameWords = namedSettlement?.otherWords ?? words.slice(0, -1);
-  ranges.push(...buildTypoRanges(words), ...buildTypoRanges(nameWords));
-  return {
-    records: rankRecords(await findRecordsByKey(ranges, centers), query, { allowsTypo: true }),
-    isLiteral: false,
-  };
+  const literalMatches = rankRecords(records, query);
+  if (literalMatches.length > 0) return { records: literalMatches, isLiteral: true };
+
+  // The words without the typo have often found the place already, which saves the slowest lookup.
+  if (records.some((record) => matchesWholeNameWithTypo(record, words))) {
+    return { records: rankRecords(records, query, { allowsTypo: true }), isLiteral: false };
+  }
+  for (const phrase of listPhrasesToCorrect(records, namedSettlement?.otherWords ?? words)) {
+    const correctedRecords = await findRecordsByKey([...ranges, ...buildTypoRanges(phrase)], centers);
+    const typoMatches = rankRecords(correctedRecords, query, { allowsTypo: true });
+    if (typoMatches.length > 0) return { records: typoMatches, isLiteral: false };
+  }
+  return { records: [], isLiteral: false };
 }

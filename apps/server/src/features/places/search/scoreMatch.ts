@@ -1,9 +1,8 @@
-import type { Category } from '@tour-guide/contracts';
 import { compact, memoize, range, uniq } from 'es-toolkit';
 import { listCountryNames } from '../../addresses/countryNames';
 import { findBundledCityAround } from '../bundled/completeCity';
 import type { PlaceRecord } from '../PlaceSource';
-import { listCategoryWords } from './categoryWords';
+import { getCategoryWords } from './categoryWords';
 import { MATCH_SCORES, scoreNames, scorePhrase } from './scoreNames';
 import { getSearchNames, normalizeSearchNames, type SearchName } from './searchNames';
 import { hasCjkCharacter } from './splitSearchWords';
@@ -19,9 +18,6 @@ const MAX_CONTEXT_WORD_COUNT = 10;
 const getCountrySearchNames = memoize((countryCode: string | null) =>
   countryCode ? normalizeSearchNames(uniq(listCountryNames(countryCode))) : [],
 );
-const getCategorySearchNames = memoize((category: Category) =>
-  normalizeSearchNames(listCategoryWords(category)),
-);
 
 /** Returns what a query can add to the name of the place: where it is, and what kind of place it is. */
 function getContextNames(record: PlaceRecord): SearchName[] {
@@ -29,7 +25,7 @@ function getContextNames(record: PlaceRecord): SearchName[] {
   // The map's city can be a part of the one that visitors know, as Westminster is of London.
   const localities = compact([district, city, findBundledCityAround(record, countryCode), state]);
   const localityNames = normalizeSearchNames(uniq(localities.flatMap((names) => Object.values(names))));
-  return [...localityNames, ...getCountrySearchNames(countryCode), ...getCategorySearchNames(category)];
+  return [...localityNames, ...getCountrySearchNames(countryCode), ...getCategoryWords(category)];
 }
 
 /** Returns how many of the words can be context and leave one for the name, highest first. */
@@ -78,4 +74,8 @@ export function scoreMatch(record: PlaceRecord, words: string[], allowsTypo: boo
     (phrase) => CONTEXT_MATCH_FACTOR * scoreNames(names, phrase, allowsTypo),
   );
   return Math.max(nameScore, ...contextScores);
+}
+
+export function matchesWholeNameWithTypo(record: PlaceRecord, words: string[]): boolean {
+  return scoreMatch(record, words, true) >= CONTEXT_MATCH_FACTOR * MATCH_SCORES.wholeName;
 }

@@ -24,16 +24,11 @@ export const MATCH_SCORES = {
   innerPrefix: 0.55,
 };
 
-/** Returns the offset of each word in `text`, and the end of the last. */
-function getWordBoundaries({ words }: SearchName): number[] {
-  let offset = 0;
-  return [0, ...words.map((word) => (offset += word.length))];
-}
-
-function scoreSpan(name: SearchName, boundaries: number[], wordIndex: number, endOffset: number): number {
+function scoreSpan(name: SearchName, wordIndex: number, endOffset: number): number {
   const isLeading = name.words.slice(0, wordIndex).every(isStopWord);
   if (isLeading && endOffset === name.text.length) return MATCH_SCORES.wholeName;
-  if (boundaries.includes(endOffset)) return isLeading ? MATCH_SCORES.leadingWords : MATCH_SCORES.innerWords;
+  if (name.boundaries.includes(endOffset))
+    return isLeading ? MATCH_SCORES.leadingWords : MATCH_SCORES.innerWords;
   return isLeading ? MATCH_SCORES.leadingPrefix : MATCH_SCORES.innerPrefix;
 }
 
@@ -45,13 +40,16 @@ function findExactMatchEnds(text: string, startOffset: number, phrase: string): 
 export function scorePhrase(names: SearchName[], phrase: string, allowsTypo: boolean): number {
   const isFuzzy = allowsTypo && canHaveTypo(phrase);
   const findMatchEnds = isFuzzy ? findTypoMatchEnds : findExactMatchEnds;
+  // One typo leaves the text on one side of the middle character intact.
+  const middleIndex = Math.floor(phrase.length / 2);
+  const intactParts = isFuzzy ? [phrase.slice(0, middleIndex), phrase.slice(middleIndex + 1)] : [phrase];
+
   let bestScore = 0;
   for (const name of names) {
-    if (!isFuzzy && !name.text.includes(phrase)) continue;
-    const boundaries = getWordBoundaries(name);
+    if (!intactParts.some((part) => name.text.includes(part))) continue;
     for (const wordIndex of name.words.keys()) {
-      for (const endOffset of findMatchEnds(name.text, boundaries[wordIndex], phrase)) {
-        bestScore = Math.max(bestScore, scoreSpan(name, boundaries, wordIndex, endOffset));
+      for (const endOffset of findMatchEnds(name.text, name.boundaries[wordIndex], phrase)) {
+        bestScore = Math.max(bestScore, scoreSpan(name, wordIndex, endOffset));
       }
     }
   }

@@ -7,6 +7,8 @@ export interface SearchName {
   words: string[];
   /** The words, joined without spaces. */
   text: string;
+  /** The offset of each word in `text`, and the end of the last. */
+  boundaries: number[];
 }
 
 type NamedPlace = Pick<PlaceCandidate, 'names' | 'aliases'>;
@@ -16,7 +18,8 @@ const searchNamesByName = new LRUCache<string, SearchName>({
   max: 20_000,
   memoMethod: (name) => {
     const words = splitSearchWords(name);
-    return { words, text: words.join('') };
+    let offset = 0;
+    return { words, text: words.join(''), boundaries: [0, ...words.map((word) => (offset += word.length))] };
   },
 });
 

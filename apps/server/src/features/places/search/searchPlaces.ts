@@ -9,7 +9,7 @@ import { mergeCandidates } from '../merging/mergeCandidates';
 import type { PlaceDependencies } from '../PlaceDependencies';
 import type { PlaceCandidate } from '../PlaceSource';
 import { SourceCalls } from '../SourceCalls';
-import { findMatchingRecords, MAX_SEARCH_RESULT_COUNT, type RecordMatches } from './findMatchingRecords';
+import { findMatchingRecords, type RecordMatches } from './findMatchingRecords';
 import type { SearchQuery } from './rankRecords';
 import { scoreNames } from './scoreNames';
 import { getSearchNames } from './searchNames';
@@ -17,6 +17,7 @@ import { splitSearchWords } from './splitSearchWords';
 
 /** The cost of matching grows with the square of the word count. A CJK character counts as a word. */
 const MAX_QUERY_WORD_COUNT = 32;
+const MAX_SEARCH_RESULT_COUNT = 10;
 /** Merging at most halves the records, since a place has at most one twin among them. */
 const MAX_RECORD_COUNT = 2 * MAX_SEARCH_RESULT_COUNT;
 

@@ -1,4 +1,4 @@
-import { range, uniq } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { hasCjkCharacter } from './splitSearchWords';
 
 /** Shorter text is within one edit of too many names. */
@@ -15,13 +15,18 @@ export function canHaveTypo(text: string): boolean {
   return text.length >= (hasCjkCharacter(text) ? MIN_CJK_TYPO_LENGTH : MIN_TYPO_LENGTH);
 }
 
+function listAlphabetLetters(characters: string[]): string[] {
+  const alphabets = ALPHABETS.filter((alphabet) =>
+    characters.some((character) => alphabet.includes(character)),
+  );
+  return Array.from(alphabets.join(''));
+}
+
 /** Returns the texts that result from one edit within the first `editableLength` characters of `text`. */
 export function listCorrections(text: string, editableLength: number): string[] {
   const characters = Array.from(text);
-  const letters = ALPHABETS.filter((alphabet) =>
-    characters.some((character) => alphabet.includes(character)),
-  ).flatMap((alphabet) => Array.from(alphabet));
-  const corrections = range(Math.min(characters.length, editableLength)).flatMap((index) => {
+  const letters = hasCjkCharacter(text) ? [] : listAlphabetLetters(characters);
+  return range(Math.min(characters.length, editableLength)).flatMap((index) => {
     const replaceCharacters = (count: number, replacement: string): string =>
       characters.toSpliced(index, count, replacement).join('');
     return [
@@ -36,7 +41,6 @@ export function listCorrections(text: string, editableLength: number): string[] 
       ...letters.flatMap((letter) => [replaceCharacters(0, letter), replaceCharacters(1, letter)]),
     ];
   });
-  return uniq(corrections);
 }
 
 /**
