@@ -34,7 +34,7 @@ export function buildAddress(parts: AddressParts, language: Language): Address {
 }
 
 /** A settlement without a city is one itself, however close to a bundled city it lies. */
-export function getCity(record: PlaceRecord): Names | null {
+function getCity(record: PlaceRecord): Names | null {
   return isSettlement(record) && !record.city ? null : completeCity(record);
 }
 

@@ -6,7 +6,7 @@ const CATALOG_DEADLINE_MS = 2_000;
 const FALLBACK_DEADLINE_MS = 2_600;
 
 /**
- * Calls the sources for one request. A call that fails or passes its deadline returns null and sets `isPartial`.
+ * Calls the sources for one request. A failed or late call returns null and sets `isPartial`.
  * Deadlines count from the start of the request, so the waits for two slow sources do not add up.
  */
 export class SourceCalls {

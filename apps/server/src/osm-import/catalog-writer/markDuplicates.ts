@@ -9,7 +9,7 @@ interface PlaceRow {
 }
 
 /**
- * Selects the new rows that have a copy, the hidden copies of the replaced rows, and all further copies of those.
+ * Selects the new rows that have a copy, the hidden copies of the replaced rows, and their further copies.
  * Completeness comes before age, because an extract's edge can cut off a part of a place, or its city.
  */
 const SELECT_AFFECTED_ROWS_BY_PREFERENCE = `
@@ -37,7 +37,7 @@ const TOGGLE_IS_DUPLICATE = `
   FROM unnest($1::integer[], $2::integer[]) AS changed (region_id, place_index)
   WHERE (places.region_id, places.place_index) = (changed.region_id, changed.place_index)`;
 
-/** Returns the first row of each place. Rows are copies when they share an object id, directly or through others. */
+/** Returns the first row of each place. Copies share an object id, directly or through other copies. */
 function selectFirstCopies(rows: PlaceRow[]): Set<PlaceRow> {
   const rowsByObjectId = new Map<string, PlaceRow[]>();
   for (const row of rows) {
@@ -57,7 +57,7 @@ function selectFirstCopies(rows: PlaceRow[]): Set<PlaceRow> {
   return firstCopies;
 }
 
-/** Leaves one row visible for each place that the regions had or have. Reads the temporary table replaced_places. */
+/** Leaves one row visible for each place in the regions or in the temporary table replaced_places. */
 export async function markDuplicates(client: ClientBase, regionIds: number[]): Promise<void> {
   const { rows } = await client.query<PlaceRow>(SELECT_AFFECTED_ROWS_BY_PREFERENCE, [regionIds]);
   const visibleRows = selectFirstCopies(rows);

@@ -18,7 +18,7 @@ export function findBundledCityAround(point: Coordinates, countryCode: string | 
   return sortByDistance(cities, point).at(0)?.names ?? null;
 }
 
-/** Returns the city of a point. A bundled city supplies the name or the translations that a small extract lacks. */
+/** Returns the point's city. A bundled city supplies a name or translations that a small extract lacks. */
 export function completeCity(point: Coordinates & Locality): Names | null {
   const { city, countryCode } = point;
   if (city?.en) return city;

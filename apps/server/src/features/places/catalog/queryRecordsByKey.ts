@@ -8,7 +8,8 @@ import { getSearchCellsAround } from './grids';
 import { queryPlaceRecords } from './queryPlaceRecords';
 
 // Both indexes start with the tier, so a scan meets the most prominent places first and stops at its limit.
-const IS_KEY_IN_RANGE = `tier IN (${TIERS.join(', ')}) AND key BETWEEN key_range.first_key AND key_range.last_key`;
+const IS_KEY_IN_RANGE = `
+  tier IN (${TIERS.join(', ')}) AND key BETWEEN key_range.first_key AND key_range.last_key`;
 
 const SELECT_PLACES_BY_KEY = `
   SELECT DISTINCT region_id, place_index

@@ -2,12 +2,10 @@ import type { Coordinates } from '@tour-guide/geo';
 import { compact, maxBy, range } from 'es-toolkit';
 import { isSettlement } from '../isSettlement';
 import type { PlaceRecord } from '../PlaceSource';
-import { isCategoryWord } from './categoryWords';
-import { buildPartRanges, buildPhraseRanges, buildTypoRanges, type KeyRange } from './keyRanges';
+import { findTypoMatches } from './findTypoMatches';
+import { buildPartRanges, buildPhraseRanges, type KeyRange } from './keyRanges';
 import { rankRecords, type SearchQuery } from './rankRecords';
-import { matchesWholeNameWithTypo } from './scoreMatch';
 import { getSearchNames } from './searchNames';
-import { canHaveTypo } from './typos';
 
 type FindRecordsByKey = (ranges: KeyRange[], centers: Coordinates[]) => Promise<PlaceRecord[]>;
 
@@ -38,15 +36,6 @@ function findNamedSettlement(records: PlaceRecord[], words: string[]): NamedSett
   return maxBy(namedSettlements, ({ settlement }) => settlement.prominence);
 }
 
-/** The whole phrase is the most selective, but no key holds it when it includes a city or a kind of sight. */
-function listPhrasesToCorrect(records: PlaceRecord[], words: string[]): string[][] {
-  const knownWords = new Set(records.flatMap(getSearchNames).flatMap((name) => name.words));
-  const unknownWord = words.find(
-    (word) => canHaveTypo(word) && !knownWords.has(word) && !isCategoryWord(word),
-  );
-  return unknownWord && words.length > 1 ? [words, [unknownWord]] : [words];
-}
-
 /**
  * Looks up the query and its parts, then the same around a settlement that it names, and its corrections if
  * nothing matched. Each lookup includes the earlier ones, so a result comes from one snapshot of the catalog.
@@ -70,14 +59,11 @@ export async function findMatchingRecords(
   const literalMatches = rankRecords(records, query);
   if (literalMatches.length > 0) return { records: literalMatches, isLiteral: true };
 
-  // The words without the typo have often found the place already, which saves the slowest lookup.
-  if (records.some((record) => matchesWholeNameWithTypo(record, words))) {
-    return { records: rankRecords(records, query, { allowsTypo: true }), isLiteral: false };
-  }
-  for (const phrase of listPhrasesToCorrect(records, namedSettlement?.otherWords ?? words)) {
-    const correctedRecords = await findRecordsByKey([...ranges, ...buildTypoRanges(phrase)], centers);
-    const typoMatches = rankRecords(correctedRecords, query, { allowsTypo: true });
-    if (typoMatches.length > 0) return { records: typoMatches, isLiteral: false };
-  }
-  return { records: [], isLiteral: false };
+  const typoMatches = await findTypoMatches({
+    query,
+    nameWords: namedSettlement?.otherWords ?? words,
+    records,
+    extendLookup: (typoRanges) => findRecordsByKey([...ranges, ...typoRanges], centers),
+  });
+  return { records: typoMatches, isLiteral: false };
 }

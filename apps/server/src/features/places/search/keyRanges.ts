@@ -20,7 +20,7 @@ const PHRASE_LIMITS: Limits = { globalLimit: 30, localLimit: 20 };
 const PART_LIMITS: Limits = { globalLimit: 12, localLimit: 15 };
 const CORRECTION_LIMITS: Limits = { globalLimit: 4, localLimit: 0 };
 
-const MAX_PART_COUNT = 12;
+const MAX_PART_COUNT = 8;
 const MIN_PART_LENGTH = 3;
 const MIN_CJK_PART_LENGTH = 2;
 /** A typo after this many characters leaves a prefix that is selective enough without it. */

@@ -13,7 +13,7 @@ const CONTEXT_MATCH_FACTOR = 0.85;
 /** As in "pantheon temple rome italy". */
 const MAX_TRAILING_CONTEXT_COUNT = 3;
 /** A CJK character counts as a word. */
-const MAX_CONTEXT_WORD_COUNT = 10;
+const MAX_CONTEXT_WORD_COUNT = 8;
 
 const getCountrySearchNames = memoize((countryCode: string | null) =>
   countryCode ? normalizeSearchNames(uniq(listCountryNames(countryCode))) : [],

@@ -46,6 +46,7 @@ export function scorePhrase(names: SearchName[], phrase: string, allowsTypo: boo
 
   let bestScore = 0;
   for (const name of names) {
+    if (name.text.length < phrase.length - 1) continue;
     if (!intactParts.some((part) => name.text.includes(part))) continue;
     for (const wordIndex of name.words.keys()) {
       for (const endOffset of findMatchEnds(name.text, name.boundaries[wordIndex], phrase)) {
@@ -81,9 +82,10 @@ function hasTerm(names: SearchName[], term: string): boolean {
 }
 
 function hasEveryTerm(names: SearchName[], terms: string[], allowsTypo: boolean): boolean {
-  const missingTerms = terms.filter((term) => !hasTerm(names, term));
-  if (missingTerms.length === 0) return true;
-  return allowsTypo && missingTerms.length === 1 && scorePhrase(names, missingTerms[0], true) > 0;
+  const missingIndex = terms.findIndex((term) => !hasTerm(names, term));
+  if (missingIndex === -1) return true;
+  const isTypo = allowsTypo && scorePhrase(names, terms[missingIndex], true) > 0;
+  return isTypo && hasEveryTerm(names, terms.slice(missingIndex + 1), false);
 }
 
 /** Scores the words as a phrase, or else in any order and without their stop words. 0 means no match. */
