@@ -16,6 +16,12 @@ import { createHttpServer, type HttpServer } from './http/HttpServer';
 import type { Logger } from './http/Logger';
 import { createRateLimit } from './http/RateLimit';
 
+/**
+ * Below the place routes' 2 s deadline. Otherwise an overloaded server spends its connections on queries whose
+ * requests have already been answered.
+ */
+const CATALOG_CONNECTION_TIMEOUT_MS = 1_750;
+
 export interface AppDependencies {
   config: Config;
   logger: Logger;
@@ -45,7 +51,9 @@ export async function createApp(dependencies: AppDependencies): Promise<HttpServ
 
   // With one pool, a backlog of place queries would look like an outage to the usage counter.
   const usagePool = createPool(config.databaseUrl, logger);
-  const catalogPool = createPool(config.catalogDatabaseUrl, logger);
+  const catalogPool = createPool(config.catalogDatabaseUrl, logger, {
+    connectionTimeoutMs: CATALOG_CONNECTION_TIMEOUT_MS,
+  });
   const pools = [usagePool, catalogPool];
   app.addHook('onClose', () => Promise.all(pools.map((pool) => pool.end())));
 

@@ -30,8 +30,8 @@ async function stopServer(app: HttpServer): Promise<void> {
 /** Migrates the database, then serves until SIGINT or SIGTERM. */
 export async function startServer(dependencies: AppDependencies): Promise<void> {
   const { config, logger, model } = dependencies;
-  for (const name of await migrateDatabase(config.databaseUrl))
-    logger.logStartup(`Applied migration ${name}`);
+  const migrationNames = await migrateDatabase(config.databaseUrl);
+  for (const name of migrationNames) logger.logStartup(`Applied migration ${name}`);
 
   const app = await createApp(dependencies);
   const url = await listenOnAddress(app, config);

@@ -18,6 +18,7 @@ function writeEnvFile(text) {
 test('has a default for every variable', () => {
   expect(loadConfig({})).toEqual({
     databaseUrl: 'postgres://localhost/tour_guide',
+    catalogDatabaseUrl: 'postgres://localhost/tour_guide',
     host: '0.0.0.0',
     port: 3000,
     model: null,

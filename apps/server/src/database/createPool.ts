@@ -14,6 +14,8 @@ const PLANNER_OPTIONS =
 interface PoolOptions {
   /** Removes the query timeout, for imports. */
   allowsLongStatements?: boolean;
+  /** How long a query waits for a new or free connection. */
+  connectionTimeoutMs?: number;
 }
 
 export function buildClientConfig(databaseUrl: string): ClientConfig {
@@ -30,7 +32,7 @@ export function createPool(databaseUrl: string, logger: Logger, options: PoolOpt
     ...clientConfig,
     options: `${clientConfig.options ?? ''} ${PLANNER_OPTIONS}`,
     keepAlive: true,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: options.connectionTimeoutMs ?? CONNECTION_TIMEOUT_MS,
     // PostgreSQL enforces statement_timeout; query_timeout covers a server that no longer answers.
     statement_timeout: queryTimeoutMs,
     query_timeout: queryTimeoutMs,

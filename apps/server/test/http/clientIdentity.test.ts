@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { SAMPLE_PROMPT } from '../support/requestBodies';
 import { createTestApp } from '../support/createTestApp';
+import { SAMPLE_PROMPT } from '../support/requestBodies';
 import { useTestDatabase } from '../support/useTestDatabase';
 
 const database = await useTestDatabase();

@@ -44,7 +44,10 @@ export class DailyLimit {
     usage.storedCount = Math.max(usage.storedCount, newCount ?? maxCount);
     if (usage.storedCount >= this.limit) this.logger.logError('daily_limit_reached');
     if (newCount === null) {
-      throw new RateLimitError('The daily generation limit is reached', DAY_MS - (Date.now() % DAY_MS));
+      throw new RateLimitError(
+        'The daily limit on these generations is reached',
+        DAY_MS - (Date.now() % DAY_MS),
+      );
     }
   }
 
