@@ -29,6 +29,8 @@ function createProject(displayName, preset, testDirectories) {
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
     ],
+    // Reading a global is slow in Jest's sandbox, and React reads these for each element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   };
 }

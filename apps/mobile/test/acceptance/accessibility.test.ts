@@ -146,6 +146,14 @@ describe('with a screen reader', () => {
     expect(screenReaderService.announcements).not.toContain('Offline – showing saved sights');
   });
 
+  test('announces the sight whose sheet opens', async () => {
+    const { screenReaderService } = await renderWithScreenReader();
+
+    await openSightSheet('Gate');
+
+    expect(screenReaderService.announcements.at(-1)).toBe('Gate');
+  });
+
   test('hides the controls behind the sight sheet', async () => {
     await renderWithScreenReader();
 

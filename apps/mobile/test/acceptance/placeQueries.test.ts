@@ -57,6 +57,15 @@ describe('areas', () => {
 
     expect(getMarkerLabels()).toEqual(['Fort']);
   });
+
+  test('"Search this area" covers a wider circle after the user zooms out', async () => {
+    await renderMapScreen({ ...SAMPLE_TOWN, places: [ABBEY] });
+    await moveMap({ latDelta: 0.5, lngDelta: 0.5 });
+
+    await pressButton('Search this area');
+
+    expect(getMarkerLabels()).toEqual(['Abbey']);
+  });
 });
 
 describe('cache', () => {

@@ -104,14 +104,15 @@ test('plays a stop while another screen is open, which links back to the walk', 
   expect(getButton('End walk')).toBeOnTheScreen();
 });
 
-test('stays silent on arrival after a call or unplugged headphones, until "Play now"', async () => {
+test('stays silent on arrival after a call or unplugged headphones, until Play is pressed', async () => {
   const services = await startWalk();
   await flushUpdates(services.audioSessionService.emitPause);
 
   await moveUser(services, [0, 200]);
   expect(services.speechService.getCurrentText()).toBeNull();
 
-  await pressButton('Play now');
+  await pressButton('Play');
+  await finishSentences(services.speechService, 1);
   expect(services.speechService.getCurrentText()).toBe('About Gate.');
 });
 

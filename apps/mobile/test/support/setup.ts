@@ -7,3 +7,5 @@ jest.mock(
 );
 // The real sheet needs native layout and a native scroll view.
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
+// Icons are decorative, and their shapes are slow to render.
+jest.mock('react-native-svg', () => ({ Svg: () => null }));

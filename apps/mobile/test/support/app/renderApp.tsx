@@ -16,8 +16,9 @@ const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 // Each test of a file that imports this module runs on fake timers, and fails on a console warning.
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-07T12:00:00') });
-  jest.spyOn(console, 'error').mockClear();
-  jest.spyOn(console, 'warn').mockClear();
+  jest.clearAllMocks();
+  jest.spyOn(console, 'error');
+  jest.spyOn(console, 'warn');
   Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
   installAppStateMock();
 });

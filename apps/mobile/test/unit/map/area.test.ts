@@ -1,7 +1,8 @@
 import { getDistanceMeters } from '@tour-guide/geo';
 import fc from 'fast-check';
 import { createSightAt, toCoordinates } from '../../../dev/fixtures/walks';
-import { createNearbyRequest, selectSightsInArea } from '../../../src/domain/area';
+import { createNearbyRequest, getSearchRadiusMeters, selectSightsInArea } from '../../../src/domain/area';
+import { createRegion } from '../../../src/domain/mapRegion';
 
 const AREA = { center: toCoordinates([0, 0]), radiusMeters: 1_500 };
 
@@ -33,6 +34,18 @@ describe('createNearbyRequest', () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe('getSearchRadiusMeters', () => {
+  test.each([
+    [100, 1_500],
+    [2_900, 1_500],
+    [3_100, 3_000],
+    [9_000, 5_000],
+    [500_000, 10_000],
+  ])('with a visible radius of %d m returns %d', (visibleRadiusMeters, expectedRadiusMeters) => {
+    expect(getSearchRadiusMeters(createRegion(AREA.center, visibleRadiusMeters))).toBe(expectedRadiusMeters);
   });
 });
 
