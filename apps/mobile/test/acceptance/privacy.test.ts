@@ -10,7 +10,7 @@ import { moveMap } from '../support/app/mapInteractions';
 import { renderMapScreen, renderWalkScreen } from '../support/app/renderApp';
 import { GATE, PALACE, TOWER } from '../support/app/sampleTown';
 import { flushUpdates } from '../support/app/timers';
-import { createStopTour } from '../support/startWalkRuntime';
+import { createStopTour } from '../support/launchWalkRuntime';
 
 const USER_FIX = { lat: 41.899123, lng: 12.476789, accuracyMeters: 5 };
 const ROUNDED_USER_POSITION = ['41.899', '12.477'];

@@ -12,7 +12,7 @@ import { pressMarker } from '../support/app/mapInteractions';
 import { renderMapScreen } from '../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN } from '../support/app/sampleTown';
 import { advanceTime, flushUpdates } from '../support/app/timers';
-import { createStopTour } from '../support/startWalkRuntime';
+import { createStopTour } from '../support/launchWalkRuntime';
 
 test('shows the name, local name, category, distance from the user and address', async () => {
   await renderMapScreen({ ...SAMPLE_TOWN, places: [{ ...GATE, localName: 'Porta', address: 'Via Alta 1' }] });

@@ -17,7 +17,7 @@ import { moveMap } from '../support/app/mapInteractions';
 import { renderMapScreen } from '../support/app/renderApp';
 import { DOWNLOADED_WALK, GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { advanceTime } from '../support/app/timers';
-import { createStopTour } from '../support/startWalkRuntime';
+import { createStopTour } from '../support/launchWalkRuntime';
 
 function getStopNames() {
   return getTexts(/^(Gate|Tower|Palace)$/);
