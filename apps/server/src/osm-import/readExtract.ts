@@ -8,7 +8,10 @@ import { PbfFormatError } from './pbf/PbfFormatError';
 import { buildSightPlaces } from './sights/buildSightPlaces';
 import { buildStreets } from './streets/buildStreets';
 
-/** Reads the sights, settlements and streets of an .osm.pbf file. The same objects always give the same result. */
+/**
+ * Reads the sights, settlements and streets of an .osm.pbf file. The same objects always give the same
+ * result.
+ */
 export async function readExtract(
   path: string,
   { onProgress }: { onProgress?: ProgressListener } = {},

@@ -20,7 +20,10 @@ export function getCellBox({ lat, lng }: Coordinates): BoundingBox {
   return { west, south, east: west + 1 / CELLS_PER_DEGREE, north: south + 1 / CELLS_PER_DEGREE };
 }
 
-/** Returns a function that calls `compute` for the first point of each cell, and reuses the result for the others. */
+/**
+ * Returns a function that calls `compute` for the first point of each cell, and reuses the result for the
+ * others.
+ */
 export function memoizeByCell<Result>(
   compute: (point: Coordinates) => Result,
 ): (point: Coordinates) => Result {

@@ -1,6 +1,8 @@
 import { appendValue } from '../appendValue';
 
-/** Joins paths of node ids at their shared ends. Each result is a closed ring or cannot be extended further. */
+/**
+ * Joins paths of node ids at their shared ends. Each result is a closed ring or cannot be extended further.
+ */
 export function joinPaths(paths: number[][]): number[][] {
   const nonEmptyPaths = paths.filter((path) => path.length > 0);
   if (nonEmptyPaths.length <= 1) return nonEmptyPaths;

@@ -19,7 +19,10 @@ export class AddressCounts {
     this.countsByCellId.set(cellId, counts);
   }
 
-  /** Returns the value that more than half of the addresses around `point` have. Call it after the last `addAddress`. */
+  /**
+   * Returns the value that more than half of the addresses around `point` have. Call it after the last
+   * `addAddress`.
+   */
   findMajorityValue(point: Coordinates): string | null {
     return this.getMajorityValue(point);
   }

@@ -37,7 +37,10 @@ export function isTerritory(tags: Tags): boolean {
   return findSettlementRule(tags) !== undefined || getAdminLevel(tags) > 0;
 }
 
-/** In most countries the levels after 8 divide a municipality. Those without a Wikidata item are mostly numbered wards. */
+/**
+ * In most countries the levels after 8 divide a municipality. Those without a Wikidata item are mostly
+ * numbered wards.
+ */
 export function findBoundaryRule(tags: Tags): SettlementRule | undefined {
   return getAdminLevel(tags) > 8 && tags.has('wikidata') ? RULE_BY_PLACE_TAG.get('quarter') : undefined;
 }

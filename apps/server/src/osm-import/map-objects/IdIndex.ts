@@ -1,7 +1,10 @@
 /** With these, every id lies between two entries. */
 const SENTINELS = [-Infinity, Infinity];
 
-/** Gives each of a set of ids an array index. It uses a typed array, because a Map holds at most 2^24 entries. */
+/**
+ * Gives each of a set of ids an array index. It uses a typed array, because a Map holds at most 2^24
+ * entries.
+ */
 export class IdIndex {
   private readonly sortedIds: Float64Array;
   /** Where the last search ended. */

@@ -97,8 +97,8 @@ export class MapObjectCollector implements ElementVisitor {
 }
 
 /**
- * Sorts the elements, so that the order of the file cannot change the catalog. Drops blank names, the repeats in
- * a file merged from overlapping extracts, and the negative ids that editors give to unsaved objects.
+ * Sorts the elements, so that the order of the file cannot change the catalog. Drops blank names, the
+ * repeats in a file merged from overlapping extracts, and the negative ids of an editor's unsaved objects.
  */
 function normalizeElements<Item extends Element>(elements: Item[]): Item[] {
   return elements

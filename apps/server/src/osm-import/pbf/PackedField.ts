@@ -11,7 +11,10 @@ export class PackedField {
     private readonly end: number,
   ) {}
 
-  /** Skips the field in `reader`. It is decoded later with `packedReader`, a second reader of the same bytes. */
+  /**
+   * Skips the field in `reader`. It is decoded later with `packedReader`, a second reader of the same
+   * bytes.
+   */
   static read({ reader, packedReader }: { reader: PbfReader; packedReader: PbfReader }): PackedField {
     const end = readFieldEnd(reader);
     const field = new PackedField(packedReader, reader.pos, end);

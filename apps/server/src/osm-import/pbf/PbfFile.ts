@@ -16,7 +16,9 @@ interface BlobLocation {
   byteCount: number;
 }
 
-/** The container format of https://wiki.openstreetmap.org/wiki/PBF_Format: a sequence of compressed blocks. */
+/**
+ * The container format of https://wiki.openstreetmap.org/wiki/PBF_Format: a sequence of compressed blocks.
+ */
 export class PbfFile {
   private readonly dataBlobs: BlobLocation[] = [];
 

@@ -10,7 +10,9 @@ import { getProminence } from './getProminence';
 
 const ID_TYPE_ORDER = ['relation', 'way', 'node'];
 
-/** Combines the objects that describe one sight. The most prominent one supplies the name and the category. */
+/**
+ * Combines the objects that describe one sight. The most prominent one supplies the name and the category.
+ */
 export function mergeSights(duplicates: Sight[]): Sight {
   if (duplicates.length === 1) return duplicates[0];
 

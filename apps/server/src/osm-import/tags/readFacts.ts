@@ -6,7 +6,9 @@ interface FactRule {
   name: string;
   /** The first key that is present supplies the value. */
   keys: string[];
-  /** `text` is kept as written, a `list` is separated by commas, and `keywords` also lose their underscores. */
+  /**
+   * `text` is kept as written, a `list` is separated by commas, and `keywords` also lose their underscores.
+   */
   format: 'text' | 'list' | 'keywords';
 }
 

@@ -2,10 +2,10 @@ import { deflateSync } from 'node:zlib';
 import { PbfWriter } from 'pbf';
 
 export type TestTags = Record<string, string>;
-export type TestNode = { type: 'node'; id: number; tags: TestTags; lat: number; lng: number };
-export type TestWay = { type: 'way'; id: number; tags: TestTags; nodeIds: number[] };
+type TestNode = { type: 'node'; id: number; tags: TestTags; lat: number; lng: number };
+type TestWay = { type: 'way'; id: number; tags: TestTags; nodeIds: number[] };
 export type TestMember = { type: 'node' | 'way' | 'relation'; id: number; role: string };
-export type TestRelation = { type: 'relation'; id: number; tags: TestTags; members: TestMember[] };
+type TestRelation = { type: 'relation'; id: number; tags: TestTags; members: TestMember[] };
 export type TestElement = TestNode | TestWay | TestRelation;
 
 type Intern = (text: string) => number;
