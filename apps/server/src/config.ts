@@ -137,7 +137,7 @@ function buildModelConfig(variables: z.infer<typeof variablesSchema>): ModelConf
 }
 
 /** Treats an empty variable as unset. Throws a StartupError that names each invalid variable. */
-export function loadConfig(environment: Environment = readEnvironment()): Config {
+export function loadConfig(environment = readEnvironment()): Config {
   const variables = parseVariables(variablesSchema, environment);
   return {
     databaseUrl: variables.DATABASE_URL,
@@ -163,6 +163,6 @@ export function loadConfig(environment: Environment = readEnvironment()): Config
 }
 
 /** For commands that need only the database, and so must not fail on the server's other variables. */
-export function loadDatabaseUrl(environment: Environment = readEnvironment()): string {
+export function loadDatabaseUrl(environment = readEnvironment()): string {
   return parseVariables(databaseVariablesSchema, environment).DATABASE_URL;
 }

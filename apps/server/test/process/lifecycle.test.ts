@@ -1,6 +1,6 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { SAMPLE_PROMPT } from '../support/requestBodies';
 import { createTestDatabaseUrl, dropDatabase } from '../support/createTestDatabase';
+import { SAMPLE_PROMPT } from '../support/requestBodies';
 import { startDatabaseProxy } from '../support/startDatabaseProxy';
 import { startModelServer } from '../support/startModelServer';
 import { startServerProcess } from '../support/startServerProcess';
