@@ -19,8 +19,8 @@ const ISO_639_3_CODES: Record<Language, string> = {
 /** The prompt gives the length in characters for these languages, and in words for the others. */
 const CHARACTER_COUNT_LANGUAGES: Language[] = ['zh', 'ja', 'ko'];
 
-/** Numbered lists, tables, links and emoji, which the prompt forbids and `convertToPlainText` keeps. */
-const UNCONVERTED_MARKUP = /^1[.)] .*\n+2[.)] |^\|.*\|$|https?:\/\/|\p{Emoji_Presentation}/mu;
+/** Numbered lists and bare URLs, which the prompt forbids and `convertToPlainText` keeps. */
+const UNCONVERTED_MARKUP = /^1[.)] .*\n+2[.)] |https?:\/\//m;
 
 export function isWrittenInLanguage(text: string, language: Language): boolean {
   return franc(text, { only: Object.values(ISO_639_3_CODES) }) === ISO_639_3_CODES[language];
