@@ -1,17 +1,19 @@
 import { createStore } from 'zustand/vanilla';
-import type { FollowUp } from '../../domain/followUp';
 import { getRemainingSentences, getSkipBackPosition } from '../../domain/playbackPosition';
 import type { SpeechRate } from '../../domain/settings';
+import type { AudioSessionOptions } from '../../services/AudioSessionService';
 import type { SettingsStore } from '../SettingsStore';
 import type { ProgressStore } from '../tours/ProgressStore';
 import type { TourStore } from '../tours/TourStore';
 import { speakSentences, type SpeechDependencies, type SpeechOutcome } from './speakSentences';
 import {
-  type Announcement,
   createAnnouncementTrack,
   createAnswerTrack,
   createNarrationTrack,
+  isTrackPending,
   type Track,
+  type TrackContent,
+  type TourTrack,
 } from './track';
 
 /** Does not change when a sentence advances: the position is in `ProgressStore`. */
@@ -42,22 +44,17 @@ export class NarrationPlayer {
   private positionChar = 0;
   private sentenceStartTimeMs = 0;
   private stopSpeech: (() => void) | null = null;
-  /** The generating tour that plays when it becomes ready. */
-  private awaitedTourId: string | null = null;
-  /** The pending follow-up whose answer plays when it arrives. */
-  private awaitedFollowUp: FollowUp | null = null;
+  /** The latest requested narration or answer. It plays when it arrives, unless another tour is played first. */
+  private awaitedTrack: TourTrack | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
     dependencies.tourStore.store.subscribe(() => this.handleToursChange());
   }
 
-  /**
-   * Plays from the saved position, or from the beginning of a finished narration. A generating tour plays
-   * when it is ready, unless another tour is played first.
-   */
+  /** Plays from the saved position, or from the beginning of a finished narration. Awaits a generating tour. */
   playTour(tourId: string): void {
     const tour = this.dependencies.tourStore.getTour(tourId);
-    this.awaitedTourId = tour?.status === 'generating' ? tourId : null;
+    if (tour?.status === 'generating') this.setAwaitedTrack(createNarrationTrack(tour));
     if (tour?.status !== 'ready' || this.isPlayingNarration(tourId)) return;
     const positionChar = this.getSavedPosition(tourId);
     this.playTrack(createNarrationTrack(tour), positionChar < tour.narration.length ? positionChar : 0);
@@ -66,23 +63,19 @@ export class NarrationPlayer {
   /** Plays from the sentence that contains `positionChar`. */
   playFromPosition(tourId: string, positionChar: number): void {
     const tour = this.dependencies.tourStore.getTour(tourId);
-    if (tour?.status !== 'ready') return;
-    this.awaitedTourId = null;
-    this.playTrack(createNarrationTrack(tour), positionChar);
+    if (tour?.status === 'ready') this.playTrack(createNarrationTrack(tour), positionChar);
   }
 
-  /**
-   * The narration keeps its position, and stays paused after the answer. A pending answer plays when it
-   * arrives, unless another tour is played first.
-   */
+  /** The narration keeps its position, and stays paused after the answer. Awaits a pending answer. */
   playAnswer(tourId: string, followUpId: string): void {
     const tour = this.dependencies.tourStore.getTour(tourId);
     const followUp = tour?.followUps.find(({ id }) => id === followUpId);
-    this.awaitedFollowUp = followUp?.status === 'pending' ? followUp : null;
-    if (tour && followUp?.answer) this.playTrack(createAnswerTrack(tour, followUpId, followUp.answer), 0);
+    if (!tour || !followUp) return;
+    if (followUp.status === 'pending') this.setAwaitedTrack(createAnswerTrack(tour, followUp));
+    if (followUp.status === 'answered') this.playTrack(createAnswerTrack(tour, followUp), 0);
   }
 
-  playAnnouncement(announcement: Announcement): void {
+  playAnnouncement(announcement: TrackContent): void {
     this.playTrack(createAnnouncementTrack(announcement), 0);
   }
 
@@ -158,8 +151,8 @@ export class NarrationPlayer {
   }
 
   private playTrack(track: Track, positionChar: number): void {
-    const { tourId, followUpId, title, text, language } = track;
-    if (track.kind === 'narration' && tourId !== this.awaitedFollowUp?.tourId) this.awaitedFollowUp = null;
+    const { tourId, followUpId, text, language } = track;
+    if (tourId !== null && tourId !== this.awaitedTrack?.tourId) this.awaitedTrack = null;
     this.stopSpeech?.();
     this.track = track;
     this.setPosition(positionChar);
@@ -168,7 +161,7 @@ export class NarrationPlayer {
         sentences: getRemainingSentences(text, language, positionChar),
         language,
         rate: this.getRate(tourId),
-        audioSession: { title, onPause: () => this.handleSystemPause(), onPlay: () => this.resumePlayback() },
+        audioSession: this.getSessionOptions(track),
         onSentenceStart: (sentence) => this.setPosition(sentence.startIndex),
         onEnd: (outcome) => this.handleTrackEnd(track, outcome),
       },
@@ -179,8 +172,8 @@ export class NarrationPlayer {
 
   private pauseTrack({ hasSpeechError }: Pick<PlayerState, 'hasSpeechError'>): void {
     this.stopSpeech?.();
-    this.dependencies.audioSessionService.pause();
     this.store.setState({ status: 'paused', followUpId: this.track?.followUpId ?? null, hasSpeechError });
+    this.updateAudioSession();
   }
 
   private unloadTrack(state: PlayerState): void {
@@ -188,13 +181,34 @@ export class NarrationPlayer {
     this.track = null;
     this.store.setState(state);
     // A subscriber may have started the next track. It keeps the session, which iOS cannot restart in the background.
-    if (!this.isPlaying()) this.dependencies.audioSessionService.deactivate();
+    this.updateAudioSession();
+  }
+
+  private setAwaitedTrack(track: TourTrack | null): void {
+    this.awaitedTrack = track;
+    this.updateAudioSession();
+  }
+
+  private getSessionOptions({ title }: Track): AudioSessionOptions {
+    return { title, onPause: () => this.handleSystemPause(), onPlay: () => this.resumePlayback() };
+  }
+
+  /** The session also runs while speech is awaited, or iOS would suspend the request when the screen locks. */
+  private updateAudioSession(): void {
+    if (this.isPlaying()) return;
+    const { audioSessionService, voiceStore } = this.dependencies;
+    if (this.awaitedTrack && !voiceStore.isVoiceMissing(this.awaitedTrack.language)) {
+      void audioSessionService.activate(this.getSessionOptions(this.awaitedTrack));
+    } else if (this.track) {
+      audioSessionService.pause();
+    } else {
+      audioSessionService.deactivate();
+    }
   }
 
   /** During a call, or without headphones, a response that arrives must not start speech either. */
   private handleSystemPause(): void {
-    this.awaitedTourId = null;
-    this.awaitedFollowUp = null;
+    this.setAwaitedTrack(null);
     this.pausePlayback();
   }
 
@@ -224,9 +238,13 @@ export class NarrationPlayer {
   }
 
   private handleToursChange(): void {
-    const loadedTourId = this.track?.tourId;
-    if (loadedTourId && !this.dependencies.tourStore.getTour(loadedTourId)) this.stopPlayback();
-    if (this.awaitedTourId !== null) this.playTour(this.awaitedTourId);
-    if (this.awaitedFollowUp) this.playAnswer(this.awaitedFollowUp.tourId, this.awaitedFollowUp.id);
+    const { tourStore } = this.dependencies;
+    const { track, awaitedTrack } = this;
+    if (awaitedTrack && !isTrackPending(awaitedTrack, tourStore.getTour(awaitedTrack.tourId))) {
+      if (awaitedTrack.kind === 'narration') this.playTour(awaitedTrack.tourId);
+      else this.playAnswer(awaitedTrack.tourId, awaitedTrack.followUpId);
+      this.setAwaitedTrack(null);
+    }
+    if (track?.tourId && !tourStore.getTour(track.tourId)) this.stopPlayback();
   }
 }

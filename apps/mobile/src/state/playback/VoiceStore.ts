@@ -8,6 +8,10 @@ export class VoiceStore {
 
   constructor(private readonly speechService: SpeechService) {}
 
+  isVoiceMissing(language: Language): boolean {
+    return this.store.getState()[language] === false;
+  }
+
   /** Asks the speech engine each time, because the user can install a voice while the app runs. */
   async checkVoice(language: Language): Promise<boolean> {
     const hasVoice = await this.speechService.hasVoice(language);

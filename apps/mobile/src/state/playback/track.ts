@@ -1,29 +1,36 @@
 import type { Language } from '@tour-guide/contracts';
+import type { FollowUp } from '../../domain/followUp';
 import type { Tour } from '../../domain/tour';
 
-export interface Announcement {
+export interface TrackContent {
   /** Shown on the lock screen. */
   title: string;
   text: string;
   language: Language;
 }
 
-/** A text that the player can speak. */
-export type Track = Announcement &
-  (
-    | { kind: 'narration'; tourId: string; followUpId: null }
-    | { kind: 'answer'; tourId: string; followUpId: string }
-    | { kind: 'announcement'; tourId: null; followUpId: null }
+/** `text` is empty until it has been generated. */
+export type TourTrack = TrackContent & { tourId: string } & (
+    { kind: 'narration'; followUpId: null } | { kind: 'answer'; followUpId: string }
   );
 
-export function createNarrationTrack({ id, sight, narration, language }: Tour): Track {
+/** A text that the player can speak. */
+export type Track = TourTrack | (TrackContent & { kind: 'announcement'; tourId: null; followUpId: null });
+
+export function createNarrationTrack({ id, sight, narration, language }: Tour): TourTrack {
   return { kind: 'narration', tourId: id, followUpId: null, title: sight.name, text: narration, language };
 }
 
-export function createAnswerTrack({ id, sight, language }: Tour, followUpId: string, answer: string): Track {
-  return { kind: 'answer', tourId: id, followUpId, title: sight.name, text: answer, language };
+export function createAnswerTrack(tour: Tour, { id, answer }: FollowUp): TourTrack {
+  return { ...createNarrationTrack(tour), kind: 'answer', followUpId: id, text: answer ?? '' };
 }
 
-export function createAnnouncementTrack(announcement: Announcement): Track {
-  return { ...announcement, kind: 'announcement', tourId: null, followUpId: null };
+/** Whether the request for the track's text is still in flight. `tour` is undefined once it is deleted. */
+export function isTrackPending(track: TourTrack, tour: Tour | undefined): boolean {
+  if (track.kind === 'narration') return tour?.status === 'generating';
+  return tour?.followUps.find(({ id }) => id === track.followUpId)?.status === 'pending';
+}
+
+export function createAnnouncementTrack(content: TrackContent): Track {
+  return { ...content, kind: 'announcement', tourId: null, followUpId: null };
 }

@@ -1,3 +1,4 @@
+import { createSampleSight } from '../../../dev/fixtures/sights';
 import { createReadyTour } from '../../../dev/fixtures/tours';
 import { finishSpeech, startPlayback } from '../../support/startPlayback';
 import { flushPromises, startTourRuntime } from '../../support/startTourRuntime';
@@ -78,4 +79,88 @@ test('is idle after an announcement', async () => {
   speechService.finishUtterance();
 
   expect(narrationPlayer.store.getState().status).toBe('idle');
+});
+
+describe('while a request takes 5 s', () => {
+  async function requestNarration(behavior = {}) {
+    const runtime = await startTourRuntime();
+    runtime.narrationService.setBehavior({ delayMs: 5_000, ...behavior });
+    runtime.tourGenerator.listenToSight(createSampleSight());
+    await flushPromises();
+    return runtime;
+  }
+
+  async function requestAnswerDuringNarration(behavior = {}) {
+    const runtime = await startPlayback();
+    runtime.narrationService.setBehavior({ delayMs: 5_000, ...behavior });
+    runtime.followUpGenerator.askQuestion('tour-1', 'Why?');
+    await flushPromises();
+    return runtime;
+  }
+
+  test('the session runs from "Listen", so that a locked iPhone does not suspend the app', async () => {
+    const { audioSessionService } = await requestNarration();
+
+    expect(audioSessionService.getStatus()).toBe('playing');
+  });
+
+  test('a failed narration releases the session', async () => {
+    const { audioSessionService } = await requestNarration({ failure: 'failed' });
+
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(audioSessionService.getStatus()).toBe('inactive');
+  });
+
+  test('deleting the tour releases the session', async () => {
+    const { audioSessionService, tourStore } = await requestNarration();
+
+    tourStore.deleteAllTours();
+
+    expect(audioSessionService.getStatus()).toBe('inactive');
+  });
+
+  test('unplugging the headphones keeps the narration from starting through the speaker', async () => {
+    const { audioSessionService, speechService } = await requestNarration();
+
+    audioSessionService.emitPause();
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(speechService.utterances).toEqual([]);
+  });
+
+  test("reading mode leaves other apps' audio playing", async () => {
+    const { audioSessionService, speechService, tourGenerator, voiceStore } = await startTourRuntime();
+    speechService.setVoiceLanguages([]);
+    await voiceStore.checkVoice('en');
+
+    tourGenerator.listenToSight(createSampleSight());
+
+    expect(audioSessionService.getStatus()).toBe('inactive');
+  });
+
+  test('a question does not interrupt the narration', async () => {
+    const { speechService } = await requestAnswerDuringNarration();
+
+    expect(speechService.queue).toMatchObject([{ text: 'This is sample text.' }]);
+  });
+
+  test('the session outlasts a narration that ends before the answer arrives', async () => {
+    const { audioSessionService, speechService } = await requestAnswerDuringNarration();
+
+    finishSpeech(speechService);
+
+    expect(audioSessionService.getStatus()).toBe('playing');
+  });
+
+  test('a failed answer pauses the session of a paused narration', async () => {
+    const { audioSessionService, narrationPlayer } = await requestAnswerDuringNarration({
+      failure: 'failed',
+    });
+    narrationPlayer.pausePlayback();
+
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(audioSessionService.getStatus()).toBe('paused');
+  });
 });

@@ -1,5 +1,5 @@
 import { createSampleSight } from '../../../dev/fixtures/sights';
-import { createReadyTour } from '../../../dev/fixtures/tours';
+import { createAnsweredFollowUp, createReadyTour } from '../../../dev/fixtures/tours';
 import type { TourRuntime } from '../../../src/state/createTourRuntime';
 import { finishSpeech, startPlayback } from '../../support/startPlayback';
 import { flushPromises, startTourRuntime } from '../../support/startTourRuntime';
@@ -118,6 +118,18 @@ test('an answer does not interrupt another tour that the user played since', asy
   await flushPromises();
 
   expect(speechService.queue).toMatchObject([{ text: 'This is sample text.' }]);
+});
+
+test('an answer is read although the user replayed an earlier one while waiting', async () => {
+  const { followUpGenerator, narrationPlayer, speechService } = await startPlayback({
+    followUps: [createAnsweredFollowUp({ answer: 'Hadrian did.' })],
+  });
+  followUpGenerator.askQuestion('tour-1', 'Why?');
+
+  narrationPlayer.playAnswer('tour-1', 'follow-up-1');
+  await flushPromises();
+
+  expect(speechService.queue).toMatchObject([{ text: 'This is a sample answer.' }]);
 });
 
 test('the player is idle after an answer about a finished narration', async () => {
