@@ -50,8 +50,8 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
   const detailsLoader = new DetailsLoader(services.placesService, queryClient);
   const narrationClient = new NarrationClient({ ...services, detailsLoader });
   const dependencies = { ...services, ...stores, detailsLoader, narrationClient, narrationPlayer };
-  const tourPrefetcher = new TourPrefetcher(dependencies);
   const tourDownloader = new TourDownloader(dependencies);
+  const tourPrefetcher = new TourPrefetcher({ ...dependencies, tourDownloader });
 
   async function loadStoredData(): Promise<void> {
     await Promise.all([settingsStore.loadSettings(), progressStore.loadProgress(), tourStore.loadTours()]);
@@ -76,7 +76,7 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
     narrationPlayer,
     recordStorage,
     tourDownloader,
-    tourGenerator: new TourGenerator({ ...dependencies, tourPrefetcher }),
+    tourGenerator: new TourGenerator({ ...dependencies, tourDownloader, tourPrefetcher }),
     tourPrefetcher,
     writeQueue,
     loadStoredData,

@@ -4,7 +4,9 @@ import {
   createTour,
   findTour,
   isMissingSources,
+  isSameRequest,
   type Tour,
+  type TourContent,
   type TourRequest,
 } from '../../domain/tour';
 import type { NetworkService } from '../../services/NetworkService';
@@ -29,8 +31,14 @@ interface Dependencies {
   tourStore: TourStore;
 }
 
+interface Generation {
+  request: TourRequest;
+  content: Promise<TourContent>;
+}
+
 /** Prepares tours for later. It plays nothing, and stores a tour only once it is ready. */
 export class TourDownloader {
+  private readonly pendingGenerations = new Set<Generation>();
   private cancelAllController = new AbortController();
 
   constructor(private readonly dependencies: Dependencies) {}
@@ -58,24 +66,42 @@ export class TourDownloader {
     }
   }
 
+  /** Returns the content that a download is generating for `request`, if any. A failure resolves to null. */
+  findPendingContent(request: TourRequest): Promise<TourContent | null> | undefined {
+    const generation = [...this.pendingGenerations].find((pending) =>
+      isSameRequest(pending.request, request),
+    );
+    return generation?.content.catch(() => null);
+  }
+
   cancelAllDownloads(): void {
     this.cancelAllController.abort();
     this.cancelAllController = new AbortController();
   }
 
   private async findOrGenerateTour(request: TourRequest, signal: AbortSignal): Promise<Tour> {
-    const { narrationClient, networkService, systemService, tourStore } = this.dependencies;
-    await this.waitWhileGenerating(request);
+    const { networkService, systemService, tourStore } = this.dependencies;
+    const existingTour = await this.findReadyTour(request);
+    if (existingTour && !(await this.canImproveTour(existingTour))) return existingTour;
     signal.throwIfAborted();
-    const readyTour = findTour(tourStore.getTours(), request, 'ready');
-    if (readyTour && !(await this.canImproveTour(readyTour))) return readyTour;
     if (!networkService.isOnline()) throw new ServiceError('unreachable');
 
-    const content = await narrationClient.fetchTourContent(request, { signal });
+    const content = await this.generateContent(request, signal);
+    // A "Listen" that joined the request stores the tour itself.
+    const latestTour = await this.findReadyTour(request);
     signal.throwIfAborted();
+    if (latestTour && latestTour.id !== existingTour?.id) return latestTour;
+
     const tour = completeTour(createTour(systemService.createUuid(), request), content);
     tourStore.addTour(tour);
     return tour;
+  }
+
+  private generateContent(request: TourRequest, signal: AbortSignal): Promise<TourContent> {
+    const content = this.dependencies.narrationClient.fetchTourContent(request, { signal });
+    const generation = { request, content };
+    this.pendingGenerations.add(generation);
+    return content.finally(() => this.pendingGenerations.delete(generation));
   }
 
   private async canImproveTour(tour: Tour): Promise<boolean> {
@@ -86,15 +112,9 @@ export class TourDownloader {
   }
 
   /** Lets a "Listen" for the same tour finish first, so that the two share one request. */
-  private async waitWhileGenerating(request: TourRequest): Promise<void> {
+  private async findReadyTour(request: TourRequest): Promise<Tour | undefined> {
     const { tourStore } = this.dependencies;
-    if (!findTour(tourStore.getTours(), request, 'generating')) return;
-    await new Promise<void>((resolve) => {
-      const unsubscribe = tourStore.store.subscribe(({ tours }) => {
-        if (findTour(tours, request, 'generating')) return;
-        unsubscribe();
-        resolve();
-      });
-    });
+    while (findTour(tourStore.getTours(), request, 'generating')) await tourStore.waitForChange();
+    return findTour(tourStore.getTours(), request, 'ready');
   }
 }

@@ -21,6 +21,7 @@ import type { DetailsLoader } from './DetailsLoader';
 import { downloadPhoto } from './downloadPhoto';
 import type { NarrationClient } from './NarrationClient';
 import { runWithDeadline } from './runWithDeadline';
+import type { TourDownloader } from './TourDownloader';
 import type { TourPrefetcher } from './TourPrefetcher';
 
 export type ListenResult = { status: 'opened'; tourId: string } | { status: 'offline' };
@@ -32,6 +33,7 @@ interface Dependencies {
   networkService: NetworkService;
   settingsStore: SettingsStore;
   systemService: SystemService;
+  tourDownloader: TourDownloader;
   tourPrefetcher: TourPrefetcher;
   tourStore: TourStore;
 }
@@ -49,12 +51,6 @@ export class TourGenerator {
   retellInLanguage(tour: Tour, language: Language): ListenResult {
     const settings = this.dependencies.settingsStore.getSettings();
     return this.requestTour({ ...createTourRequest(tour.sight, settings), language });
-  }
-
-  /** Reuses a ready or generating tour, and otherwise generates one. */
-  requestTour(request: TourRequest): ListenResult {
-    const reusableTour = findReusableTour(this.dependencies.tourStore.getTours(), request);
-    return reusableTour ? this.openTour(reusableTour.id) : this.regenerateTour(request);
   }
 
   /** "Tell it again": generates a narration although a ready tour exists, and keeps that tour. */
@@ -82,6 +78,12 @@ export class TourGenerator {
     return this.openTour(tourId);
   }
 
+  /** Reuses a ready or generating tour, and otherwise generates one. */
+  private requestTour(request: TourRequest): ListenResult {
+    const reusableTour = findReusableTour(this.dependencies.tourStore.getTours(), request);
+    return reusableTour ? this.openTour(reusableTour.id) : this.regenerateTour(request);
+  }
+
   private openTour(tourId: string): ListenResult {
     this.dependencies.narrationPlayer.playTour(tourId);
     return { status: 'opened', tourId };
@@ -102,10 +104,13 @@ export class TourGenerator {
     await downloadPhoto(id, this.dependencies);
   }
 
+  /** Joins a prefetch or a walk's download of the same tour, and makes its own request when neither succeeds. */
   private async fetchContent(request: TourRequest, signal: AbortSignal): Promise<TourContent> {
-    const { narrationClient, tourPrefetcher } = this.dependencies;
-    const prefetchedContent = await tourPrefetcher.claimContent(request, signal);
+    const { narrationClient, tourDownloader, tourPrefetcher } = this.dependencies;
+    const sharedContent =
+      (await tourPrefetcher.claimContent(request, signal)) ??
+      (await tourDownloader.findPendingContent(request));
     signal.throwIfAborted();
-    return prefetchedContent ?? narrationClient.fetchTourContent(request, { signal });
+    return sharedContent ?? narrationClient.fetchTourContent(request, { signal });
   }
 }

@@ -12,6 +12,7 @@ import type { TourStore } from '../tours/TourStore';
 import type { DetailsLoader } from './DetailsLoader';
 import type { NarrationClient } from './NarrationClient';
 import { runWithDeadline } from './runWithDeadline';
+import type { TourDownloader } from './TourDownloader';
 
 export const PREFETCH_DELAY_MS = 1_000;
 
@@ -20,6 +21,7 @@ interface Dependencies {
   narrationClient: NarrationClient;
   networkService: NetworkService;
   settingsStore: SettingsStore;
+  tourDownloader: TourDownloader;
   tourStore: TourStore;
 }
 
@@ -79,8 +81,12 @@ export class TourPrefetcher {
   }
 
   private shouldPrefetch(request: TourRequest): boolean {
-    const { networkService, tourStore } = this.dependencies;
-    return networkService.isOnline() && !findReusableTour(tourStore.getTours(), request);
+    const { networkService, tourDownloader, tourStore } = this.dependencies;
+    return (
+      networkService.isOnline() &&
+      !findReusableTour(tourStore.getTours(), request) &&
+      !tourDownloader.findPendingContent(request)
+    );
   }
 
   private startGeneration(prefetch: Prefetch): void {

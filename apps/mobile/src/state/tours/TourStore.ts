@@ -46,6 +46,15 @@ export class TourStore {
     return this.getTours().find((tour) => tour.id === tourId);
   }
 
+  waitForChange(): Promise<void> {
+    return new Promise((resolve) => {
+      const unsubscribe = this.store.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   /** Returns a signal that aborts when the tour is deleted. */
   getDeletionSignal(tourId: string): AbortSignal {
     const controller = this.deletionControllers.get(tourId) ?? new AbortController();

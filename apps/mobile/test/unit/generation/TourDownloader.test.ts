@@ -80,6 +80,48 @@ test('shares the request of a "Listen" in progress', async () => {
   expect(narrationService.requests).toHaveLength(1);
 });
 
+describe('during a download that takes 5 s', () => {
+  async function startDownload(callerSignal = signal) {
+    const runtime = await startTourRuntime();
+    runtime.narrationService.setBehavior({ delayMs: 5_000 });
+    const download = runtime.tourDownloader.downloadTour(REQUEST, callerSignal);
+    await flushPromises();
+    return { ...runtime, download };
+  }
+
+  test('"Listen" makes no second request or tour', async () => {
+    const { download, narrationService, tourGenerator, tourStore } = await startDownload();
+
+    const { tourId } = tourGenerator.listenToSight(REQUEST.sight);
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(await download).toEqual({ status: 'ready', tourId });
+    expect(narrationService.requests).toHaveLength(1);
+    expect(tourStore.getTours()).toHaveLength(1);
+  });
+
+  test('"Listen" still succeeds when the download is cancelled', async () => {
+    const controller = new AbortController();
+    const { tourGenerator, tourStore } = await startDownload(controller.signal);
+    tourGenerator.listenToSight(REQUEST.sight);
+    await flushPromises();
+
+    controller.abort();
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(tourStore.getTours()).toMatchObject([{ status: 'ready' }]);
+  });
+
+  test("the sight's sheet prefetches nothing", async () => {
+    const { narrationService, tourPrefetcher } = await startDownload();
+
+    tourPrefetcher.schedulePrefetch(REQUEST.sight);
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(narrationService.requests).toHaveLength(1);
+  });
+});
+
 test('generates a tour again when its missing sources are available', async () => {
   const { tourDownloader, tourStore } = await startTourRuntime({ tours: [UNSOURCED_TOUR] });
 
