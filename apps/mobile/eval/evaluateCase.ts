@@ -69,16 +69,8 @@ async function timeGeneration(
   prompt: GenerateRequest,
 ): Promise<{ text: string; latencyMs: number }> {
   const startTimeMs = performance.now();
-  try {
-    const { text } = await runWithDeadline(
-      (signal) => narrationService.generate(prompt, { signal }),
-      new AbortController().signal,
-    );
-    return { text, latencyMs: Math.round(performance.now() - startTimeMs) };
-  } catch (error) {
-    // runWithDeadline gives its timeout as the cause of another error.
-    throw error instanceof Error && error.cause instanceof ServiceError ? error.cause : error;
-  }
+  const { text } = await runWithDeadline((signal) => narrationService.generate(prompt, { signal }));
+  return { text, latencyMs: Math.round(performance.now() - startTimeMs) };
 }
 
 async function measureCase(

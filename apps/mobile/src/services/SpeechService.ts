@@ -2,6 +2,7 @@ import type { Language } from '@tour-guide/contracts';
 import type { SpeechRate } from '../domain/settings';
 
 export interface Utterance {
+  /** Under 4,000 characters, which is Android's limit. `splitSentences` returns nothing longer. */
   text: string;
   language: Language;
   rate: SpeechRate;

@@ -126,15 +126,6 @@ describe('speak', () => {
     expect(onDone).toHaveBeenCalledTimes(1);
   });
 
-  test('speaks a text over 4,000 characters in parts', async () => {
-    await speakUtterance({ text: 'word '.repeat(1_000) });
-
-    nativeSpeech.finishUtterance();
-    await flushNativeEvents();
-
-    expect(nativeSpeech.utterances.map(({ text }) => text.length)).toEqual([3_999, 1_001]);
-  });
-
   test('reports nothing for a stopped utterance', async () => {
     const { service, onDone, onError } = await speakUtterance();
 

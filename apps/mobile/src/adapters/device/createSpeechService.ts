@@ -1,5 +1,6 @@
 import type { Language } from '@tour-guide/contracts';
-import { delay, withTimeout } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 import type { SpeechRate } from '../../domain/settings';
@@ -10,8 +11,6 @@ const VOICE_LIST_ATTEMPT_COUNT = 3;
 const VOICE_LIST_RETRY_DELAY_MS = 1_000;
 const VOICE_LIST_TIMEOUT_MS = 2_000;
 const START_TIMEOUT_MS = 10_000;
-/** Android rejects longer text. */
-const MAX_UTTERANCE_LENGTH = 3_999;
 
 /** iOS scales the rate non-linearly, so that 1.25 there is much more than a quarter faster. */
 const IOS_RATES: Record<SpeechRate, number> = { 0.75: 0.85, 1: 1, 1.25: 1.08 };
@@ -52,7 +51,7 @@ export function createSpeechService(getLanguageTags: () => string[]): SpeechServ
     utterance.onError();
   }
 
-  function startUtterance(utterance: Utterance): void {
+  function speakUtterance(utterance: Utterance): void {
     const voice = selectedVoices.get(utterance.language);
     if (!voice) throw new Error(`hasVoice("${utterance.language}") must resolve to true before speak()`);
 
@@ -66,15 +65,6 @@ export function createSpeechService(getLanguageTags: () => string[]): SpeechServ
       onDone: () => handleDone(utterance),
       onStopped: () => handleFailure(utterance),
       onError: () => handleFailure(utterance),
-    });
-  }
-
-  function speakUtterance(utterance: Utterance): void {
-    const remainder = { ...utterance, text: utterance.text.slice(MAX_UTTERANCE_LENGTH) };
-    startUtterance({
-      ...utterance,
-      text: utterance.text.slice(0, MAX_UTTERANCE_LENGTH),
-      onDone: remainder.text === '' ? utterance.onDone : () => speakUtterance(remainder),
     });
   }
 

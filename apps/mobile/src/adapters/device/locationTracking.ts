@@ -1,17 +1,19 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { isRunningInExpoGo } from 'expo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { runExclusively } from '../../domain/runExclusively';
 import type { TrackingMode, TrackingOptions } from '../../services/LocationService';
 import { startForegroundUpdates, toLocationFix, UPDATE_OPTIONS } from './locationUpdates';
 
 const TASK_NAME = 'walk-location';
 
 // The state is per process, like the task, which expo-task-manager requires to be defined at module scope.
-const mutex = new Mutex();
 let fixListener: TrackingOptions['onFix'] | null = null;
 let foregroundSubscription: Location.LocationSubscription | null = null;
+/** Without it, a stop could overtake a pending start and leave updates running. */
+const mutex = new Mutex();
 
 defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, error }) => {
   // The system restores the task after the app was killed during a walk.
@@ -24,7 +26,7 @@ defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, e
 export function startTracking({ notification, onFix }: TrackingOptions): Promise<TrackingMode> {
   fixListener = onFix;
 
-  return runExclusively(async () => {
+  return runExclusively(mutex, async () => {
     // With location services off, Android registers the task and never runs it.
     if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are disabled');
 
@@ -40,7 +42,7 @@ export function startTracking({ notification, onFix }: TrackingOptions): Promise
 export function stopTracking(): Promise<void> {
   fixListener = null;
 
-  return runExclusively(async () => {
+  return runExclusively(mutex, async () => {
     await stopForegroundTracking();
     if (!isRunningInExpoGo() && (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))) {
       await Location.stopLocationUpdatesAsync(TASK_NAME);
@@ -74,14 +76,4 @@ async function stopForegroundTracking(): Promise<void> {
   foregroundSubscription.remove();
   foregroundSubscription = null;
   await deactivateKeepAwake(TASK_NAME);
-}
-
-/** Without this, a stop could overtake a pending start and leave updates running. */
-async function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-  await mutex.acquire();
-  try {
-    return await operation();
-  } finally {
-    mutex.release();
-  }
 }

@@ -3,26 +3,29 @@ import { ServiceError } from '../../services/ServiceError';
 const GENERATION_TIMEOUT_MS = 30_000;
 
 /**
- * Runs `task` until GENERATION_TIMEOUT_MS have passed or `cancelSignal` aborts. At that moment it aborts the
- * task's signal and rejects, also when the task is awaiting something that ignores the signal.
+ * Runs `task` until `cancelSignal` aborts, or until GENERATION_TIMEOUT_MS have passed, which is a `timeout`
+ * ServiceError. At that moment it aborts the task's signal and rejects, also when the task ignores the signal.
  */
-export async function runWithDeadline<T>(
-  task: (signal: AbortSignal) => Promise<T>,
-  cancelSignal: AbortSignal,
-): Promise<T> {
-  cancelSignal.throwIfAborted();
+export async function runWithDeadline<Result>(
+  task: (signal: AbortSignal) => Promise<Result>,
+  cancelSignal?: AbortSignal,
+): Promise<Result> {
+  cancelSignal?.throwIfAborted();
   const controller = new AbortController();
-  const { signal } = controller;
   const abortPromise = new Promise<never>((_resolve, reject) => {
-    signal.addEventListener('abort', () => reject(new Error('Task aborted', { cause: signal.reason })));
+    controller.signal.addEventListener('abort', () => {
+      reject(
+        cancelSignal?.aborted ? new Error('cancelSignal aborted the task') : new ServiceError('timeout'),
+      );
+    });
   });
-  const cancelTask = (): void => controller.abort(cancelSignal.reason);
-  cancelSignal.addEventListener('abort', cancelTask);
-  const timer = setTimeout(() => controller.abort(new ServiceError('timeout')), GENERATION_TIMEOUT_MS);
+  const abortTask = (): void => controller.abort();
+  cancelSignal?.addEventListener('abort', abortTask);
+  const timer = setTimeout(abortTask, GENERATION_TIMEOUT_MS);
   try {
-    return await Promise.race([abortPromise, task(signal)]);
+    return await Promise.race([abortPromise, task(controller.signal)]);
   } finally {
     clearTimeout(timer);
-    cancelSignal.removeEventListener('abort', cancelTask);
+    cancelSignal?.removeEventListener('abort', abortTask);
   }
 }

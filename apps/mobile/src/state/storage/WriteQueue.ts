@@ -1,5 +1,6 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { createStore } from 'zustand/vanilla';
+import { runExclusively } from '../../domain/runExclusively';
 
 type Write = () => Promise<void>;
 
@@ -15,7 +16,7 @@ export class WriteQueue {
   /** Supersedes an earlier write of `key` that has not started or has failed. */
   enqueueWrite(key: string, write: Write): void {
     this.pendingWrites.set(key, write);
-    void this.runExclusively(() => this.attemptWrite(key, write));
+    void runExclusively(this.mutex, () => this.attemptWrite(key, write));
   }
 
   async retryFailedWrites(): Promise<void> {
@@ -27,13 +28,13 @@ export class WriteQueue {
 
   /** Resolves when each write enqueued so far has succeeded or failed. */
   waitForWrites(): Promise<void> {
-    return this.runExclusively(() => Promise.resolve());
+    return runExclusively(this.mutex, () => Promise.resolve());
   }
 
   /** Discards all pending writes, and runs `write` after the one in progress. Rejects when `write` does. */
   replaceAllWrites(write: Write): Promise<void> {
     this.pendingWrites.clear();
-    return this.runExclusively(() => {
+    return runExclusively(this.mutex, () => {
       this.failedKeys.clear();
       this.publishState();
       return write();
@@ -52,15 +53,6 @@ export class WriteQueue {
       this.failedKeys.add(key);
     }
     this.publishState();
-  }
-
-  private async runExclusively(task: Write): Promise<void> {
-    await this.mutex.acquire();
-    try {
-      await task();
-    } finally {
-      this.mutex.release();
-    }
   }
 
   private publishState(): void {

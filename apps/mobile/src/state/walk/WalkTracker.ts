@@ -1,7 +1,8 @@
 import type { Coordinates } from '@tour-guide/geo';
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { createStore } from 'zustand/vanilla';
 import { isPermissionGranted, type LocationFix } from '../../domain/location';
+import { runExclusively } from '../../domain/runExclusively';
 import { isAccurateFix } from '../../domain/walk/detectArrival';
 import type { LocationService, TrackingMode, TrackingOptions } from '../../services/LocationService';
 import type { LocationStore } from '../LocationStore';
@@ -52,13 +53,13 @@ export class WalkTracker {
   }
 
   /** Applies changes made in system settings. Call it when the app returns to the foreground. */
-  async refreshTracking(): Promise<void> {
-    await this.mutex.acquire();
-    const { options } = this;
-    // Native location errors have no common type.
-    const status = await this.applyOptions(options).catch((): TrackerStatus => 'unavailable');
-    if (this.options === options) this.store.setState({ status });
-    this.mutex.release();
+  refreshTracking(): Promise<void> {
+    return runExclusively(this.mutex, async () => {
+      const { options } = this;
+      // Native location errors have no common type.
+      const status = await this.applyOptions(options).catch((): TrackerStatus => 'unavailable');
+      if (this.options === options) this.store.setState({ status });
+    });
   }
 
   private async applyOptions(options: TrackingOptions | null): Promise<TrackerStatus> {
