@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import type { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { StorageService } from '../../services/StorageService';
@@ -70,6 +70,7 @@ export class RecordStorage {
     return this.writeQueue.replaceAllWrites(async () => {
       const keys = await this.storageService.getAllKeys();
       if (keys.length > 0) await this.storageService.multiRemove(keys);
+      this.store.setState({ hasFailedReads: false });
     });
   }
 

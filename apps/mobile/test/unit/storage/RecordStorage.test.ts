@@ -65,6 +65,16 @@ describe('reading', () => {
 
     expect(recordStorage.store.getState().hasFailedReads).toBe(true);
   });
+
+  test('stops reporting a rejected read once all records are deleted', async () => {
+    const { recordStorage, storageService } = createStorage();
+    jest.spyOn(storageService, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
+    await recordStorage.readRecords(NOTE_FORMAT);
+
+    await recordStorage.deleteAllRecords();
+
+    expect(recordStorage.store.getState().hasFailedReads).toBe(false);
+  });
 });
 
 describe('writing', () => {

@@ -1,14 +1,17 @@
-import { createFakeStorageService } from '../../../dev/fakes/createFakeStorageService';
-import { startTourRuntime } from '../../support/startTourRuntime';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { createRuntime } from '../../../src/app/createRuntime';
 // Phones hold records like these, so the file never changes. A failure here calls for a migration.
 import records from './version1Records.json';
 
 jest.useFakeTimers();
 
-function startWithVersion1Records() {
-  const storageService = createFakeStorageService();
-  for (const [key, record] of Object.entries(records)) storageService.items.set(key, JSON.stringify(record));
-  return startTourRuntime({ storageService });
+async function startWithVersion1Records() {
+  const services = createFakeServices();
+  const { items } = services.storageService;
+  for (const [key, record] of Object.entries(records)) items.set(key, JSON.stringify(record));
+  const runtime = createRuntime(services);
+  await runtime.initialization;
+  return runtime;
 }
 
 test('a version 1 tour opens whole', async () => {
@@ -27,4 +30,17 @@ test('version 1 progress opens whole', async () => {
   const { progressStore } = await startWithVersion1Records();
 
   expect(progressStore.getProgress('tour-1')).toMatchObject(records['progress:v1:tour-1']);
+});
+
+test('a version 1 walk opens whole', async () => {
+  const { walkStore } = await startWithVersion1Records();
+
+  expect(walkStore.getWalks()).toMatchObject([records['walk:v1:walk-1']]);
+});
+
+test('version 1 saved sights open whole', async () => {
+  const { nearbyCache } = await startWithVersion1Records();
+  const [savedQuery] = records['places:v1'].clientState.queries;
+
+  expect(nearbyCache.store.getState().savedAreas).toMatchObject([savedQuery.state.data]);
 });
