@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 
 type CostMatrix = readonly (readonly number[])[];
 
@@ -49,6 +49,10 @@ function validateProblem({ costs, scores, costLimit, maxStopCount = 0 }: Oriente
   }
   for (const row of costs) {
     for (const cost of row) assertNonNegative('Each value of costs', cost);
+  }
+  for (const score of scores) {
+    if (!Number.isFinite(score))
+      throw new RangeError(`Each value of scores must be finite, received ${score}`);
   }
   assertNonNegative('costLimit', costLimit);
   assertNonNegative('maxStopCount', maxStopCount);

@@ -1,7 +1,9 @@
 import { coordinatesSchema, languageSchema } from '@tour-guide/contracts';
+import { getDistanceMeters } from '@tour-guide/geo';
+import { minBy } from 'es-toolkit/array/minBy';
 import { z } from 'zod';
 import { settingsSchema } from '../settings';
-import { sightSchema } from '../sight';
+import { type Sight, sightSchema } from '../sight';
 
 export const MIN_STOP_COUNT = 2;
 
@@ -33,8 +35,12 @@ export type Walk = z.infer<typeof walkSchema>;
 
 type WalkStatus = 'planned' | 'started' | 'completed';
 
+function isPending({ status }: WalkStop): boolean {
+  return status === 'pending';
+}
+
 export function getWalkStatus({ stops }: WalkPlan): WalkStatus {
-  const pendingCount = stops.filter(({ status }) => status === 'pending').length;
+  const pendingCount = stops.filter(isPending).length;
   if (pendingCount === 0) return 'completed';
   return pendingCount === stops.length ? 'planned' : 'started';
 }
@@ -43,10 +49,22 @@ export function findStop({ stops }: WalkPlan, sightId: string): WalkStop | undef
   return stops.find(({ sight }) => sight.id === sightId);
 }
 
-/** Returns the first queued stop, or else the first pending stop in the walk's order. */
-export function findNextStop(plan: WalkPlan, queuedSightIds: readonly string[]): WalkStop | undefined {
+/**
+ * Returns the first queued stop. Otherwise returns the first pending stop or the first one after `currentSight`,
+ * whichever is nearer to `currentSight`, so that a missed stop does not keep sending the user back.
+ */
+export function findNextStop(
+  plan: WalkPlan,
+  queuedSightIds: readonly string[],
+  currentSight: Sight | null = null,
+): WalkStop | undefined {
   if (queuedSightIds.length > 0) return findStop(plan, queuedSightIds[0]);
-  return plan.stops.find(({ status }) => status === 'pending');
+  const firstStop = plan.stops.find(isPending);
+  if (!firstStop || !currentSight) return firstStop;
+
+  const currentIndex = plan.stops.findIndex(({ sight }) => sight.id === currentSight.id);
+  const followingStop = plan.stops.slice(currentIndex + 1).find(isPending) ?? firstStop;
+  return minBy([followingStop, firstStop], ({ sight }) => getDistanceMeters(currentSight, sight));
 }
 
 export function canRemoveStop({ stops }: WalkPlan): boolean {

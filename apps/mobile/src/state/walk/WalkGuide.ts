@@ -161,7 +161,7 @@ export class WalkGuide {
     const { walkAnnouncer, walkTracker } = this.dependencies;
     const { currentSight, queuedSightIds } = this.store.getState();
     const origin = walkTracker.store.getState().position ?? currentSight;
-    const nextStop = findNextStop(walk, queuedSightIds);
+    const nextStop = findNextStop(walk, queuedSightIds, currentSight);
     this.isAnnouncementPending = false;
     if (nextStop) {
       walkAnnouncer.announceNextStop(walk, nextStop.sight, origin);

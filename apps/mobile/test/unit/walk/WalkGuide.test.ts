@@ -1,4 +1,4 @@
-import { createSquareOutline } from '../../../dev/fixtures/walks';
+import { createSamplePlan, createSquareOutline } from '../../../dev/fixtures/walks';
 import { flushPromises, launchWalkRuntime } from '../../support/launchWalkRuntime';
 import { GATE, PALACE, startSampleWalk, TOWER } from '../../support/startSampleWalk';
 
@@ -177,6 +177,26 @@ describe('announcements', () => {
     await skipStops(GATE);
 
     expect(speechService.getCurrentText()).toBe('Next: Tower.');
+  });
+
+  test('does not send the user back to a missed stop when the following one is nearer', async () => {
+    const { emitFixAt, finishUtterance, speechService } = await startSampleWalk({
+      plan: createSamplePlan([PALACE, TOWER, GATE]),
+    });
+    await emitFixAt([300, 200]);
+
+    await finishUtterance();
+
+    expect(speechService.getCurrentText()).toBe('Next: Gate, 300 meters west.');
+  });
+
+  test('keeps to the planned order after a later stop is reached on the way', async () => {
+    const { emitFixAt, finishUtterance, speechService } = await startSampleWalk();
+    await emitFixAt([300, 200]);
+
+    await finishUtterance();
+
+    expect(speechService.getCurrentText()).toBe('Next: Gate, 300 meters west.');
   });
 
   test('releases the audio session between stops', async () => {

@@ -133,6 +133,7 @@ test.each([
   [{ costs: [], scores: [] }, 'scores must include node 0, received an empty array'],
   [{ costs: [[0, 1], [1]] }, 'costs must be a 2 by 2 matrix, received a dimension of 1'],
   [{ costs: [[NaN]], scores: [0] }, 'Each value of costs must be 0 or more, received NaN'],
+  [{ scores: [0, NaN] }, 'Each value of scores must be finite, received NaN'],
   [{ costLimit: -1 }, 'costLimit must be 0 or more, received -1'],
   [{ maxStopCount: -1 }, 'maxStopCount must be 0 or more, received -1'],
 ])('rejects %j', (overrides, expectedMessage) => {
