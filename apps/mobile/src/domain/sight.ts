@@ -1,5 +1,5 @@
 import { LANDMARK_PROMINENCE, type Place, placeSchema } from '@tour-guide/contracts';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { z } from 'zod';
 
 export const sightSchema = placeSchema.extend({ fetchedAt: z.iso.datetime() });

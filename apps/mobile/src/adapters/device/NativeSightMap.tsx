@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { type ReactElement, useRef } from 'react';
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import MapView, { type MapStyleElement, Marker, Polyline } from 'react-native-maps';

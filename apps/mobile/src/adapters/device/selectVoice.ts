@@ -1,5 +1,5 @@
 import type { Language } from '@tour-guide/contracts';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { type Voice, VoiceQuality } from 'expo-speech';
 
 interface VoiceLanguage {

@@ -1,5 +1,5 @@
 import type { GenerateRequest, Language, Place } from '@tour-guide/contracts';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { NarrationLength } from '../settings';
 import { isLandmark } from '../sight';
 import { DATA_RULE, type Evidence, FORMAT_RULE, formatSightElements } from './promptData';

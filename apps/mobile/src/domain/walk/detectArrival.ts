@@ -1,7 +1,8 @@
 import type { Outline } from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
-import { isEqual, minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { LocationFix } from '../location';
 import type { Sight } from '../sight';
 

@@ -1,5 +1,5 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { NarrationLength } from '../settings';
 import type { WalkPace, WalkPlan } from './walk';
 

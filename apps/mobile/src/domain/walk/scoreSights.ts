@@ -1,4 +1,5 @@
-import { groupBy, orderBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import type { Sight } from '../sight';
 
 /** Makes a sight with no prominence worth a stop when time remains. */

@@ -1,4 +1,5 @@
-import { delay, Semaphore } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { Semaphore } from 'es-toolkit/promise/semaphore';
 import { createStore } from 'zustand/vanilla';
 import type { GenerationFailure } from '../../domain/generationFailure';
 import type { Sight } from '../../domain/sight';

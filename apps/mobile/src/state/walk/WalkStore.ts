@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { createStore } from 'zustand/vanilla';
 import { type Walk, type WalkPlan, walkSchema } from '../../domain/walk/walk';
 import type { SystemService } from '../../services/SystemService';
