@@ -10,7 +10,7 @@ import {
 import { filterByRadius, normalizeName, sortByDistance } from '@tour-guide/geo';
 import { PLACES_TIMEOUT_MS, type PlacesService } from '../../src/services/PlacesService';
 import { createFakeEndpoint, type FakeEndpoint, type FakeEndpointOptions } from './createFakeEndpoint';
-import { createSampleDetails, SAMPLE_PHOTO } from './sampleDetails';
+import { createPlaceDetails, SAMPLE_PHOTO } from './sampleDetails';
 import { getSamplePlaces } from './samplePlaces';
 
 export interface FakePlacesService extends PlacesService, Pick<FakeEndpoint, 'setBehavior'> {
@@ -61,7 +61,7 @@ export function createFakePlacesService(options: FakeEndpointOptions = {}): Fake
       requests.details.push(request);
       await waitForResponse(signal, PLACES_TIMEOUT_MS);
       const place = getPlaces(request.language).find(({ id }) => id === request.id);
-      return { ...createSampleDetails(place, request.language), ...detailsOverrides.get(request.id) };
+      return { ...createPlaceDetails(place, request.language), ...detailsOverrides.get(request.id) };
     },
     async getPhoto(sightId, signal) {
       requests.photo.push(sightId);

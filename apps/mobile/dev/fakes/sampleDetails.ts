@@ -22,7 +22,7 @@ export const SAMPLE_PHOTO: EncodedImage = {
   </svg>`),
 };
 
-export function createSampleDetails(place: Place | undefined, language: Language): PlaceDetails {
+export function createPlaceDetails(place: Place | undefined, language: Language): PlaceDetails {
   if (!place || place.prominence < MIN_DOCUMENTED_PROMINENCE) {
     return { facts: [], sources: [], photo: null, outline: null, isPartial: false };
   }
