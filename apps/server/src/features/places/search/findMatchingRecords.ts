@@ -5,7 +5,10 @@ import type { PlaceRecord } from '../PlaceSource';
 import { findTypoMatches } from './findTypoMatches';
 import { buildPartRanges, buildPhraseRanges, type KeyRange } from './keyRanges';
 import { rankRecords, type SearchQuery } from './rankRecords';
+import { scorePhrase } from './scoreNames';
 import { getSearchNames } from './searchNames';
+
+const MIN_TOWN_PROMINENCE = 0.7;
 
 type FindRecordsByKey = (ranges: KeyRange[], centers: Coordinates[]) => Promise<PlaceRecord[]>;
 
@@ -36,6 +39,13 @@ function findNamedSettlement(records: PlaceRecord[], words: string[]): NamedSett
   return maxBy(namedSettlements, ({ settlement }) => settlement.prominence);
 }
 
+/** Most words name a village somewhere, so a village is ignored when the whole query occurs in a name. */
+function isIncidental(settlement: PlaceRecord, records: PlaceRecord[], words: string[]): boolean {
+  const hasQueryInName = (record: PlaceRecord): boolean =>
+    scorePhrase(getSearchNames(record), words.join(''), false) > 0;
+  return settlement.prominence < MIN_TOWN_PROMINENCE && records.some(hasQueryInName);
+}
+
 /**
  * Looks up the query and its parts, then the same around a settlement that it names, and its corrections if
  * nothing matched. Each lookup includes the earlier ones, so a result comes from one snapshot of the catalog.
@@ -50,7 +60,7 @@ export async function findMatchingRecords(
   let records = await findRecordsByKey(ranges, centers);
 
   const namedSettlement = findNamedSettlement(records, words);
-  if (namedSettlement) {
+  if (namedSettlement && !isIncidental(namedSettlement.settlement, records, words)) {
     centers.push(namedSettlement.settlement);
     ranges.push(...buildPhraseRanges(namedSettlement.otherWords));
     records = await findRecordsByKey(ranges, centers);

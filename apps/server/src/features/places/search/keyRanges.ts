@@ -16,8 +16,8 @@ export interface KeyRange {
 type Limits = Pick<KeyRange, 'globalLimit' | 'localLimit'>;
 
 const EXACT_LIMITS: Limits = { globalLimit: 15, localLimit: 10 };
-const PHRASE_LIMITS: Limits = { globalLimit: 30, localLimit: 20 };
-const PART_LIMITS: Limits = { globalLimit: 12, localLimit: 15 };
+const PHRASE_LIMITS: Limits = { globalLimit: 24, localLimit: 20 };
+const PART_LIMITS: Limits = { globalLimit: 8, localLimit: 15 };
 const CORRECTION_LIMITS: Limits = { globalLimit: 4, localLimit: 0 };
 
 const MAX_PART_COUNT = 8;
