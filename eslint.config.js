@@ -55,6 +55,13 @@ const hermesRules = {
   ],
 };
 
+/** Metro does not tree-shake, so an import of one of these indexes ships the whole library. */
+const LIBRARY_INDEXES = ['es-toolkit', 'lucide-react-native'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import the module of the single function or icon.',
+}));
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'e2e/output', 'apps/mobile/{ios,android}']),
   js.configs.recommended,
@@ -99,8 +106,17 @@ export default defineConfig(
     rules: hermesRules,
   },
   {
+    files: ['apps/mobile/src/**/*.{ts,tsx}'],
+    rules: { 'no-restricted-imports': ['error', { paths: LIBRARY_INDEXES }] },
+  },
+  {
     files: ['apps/mobile/src/{state,domain}/**/*.ts'],
-    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo*'] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: LIBRARY_INDEXES, patterns: ['react', 'react-native*', 'expo*'] },
+      ],
+    },
   },
   {
     // Jest hoists mock factories above imports, so a factory loads its module with require().
