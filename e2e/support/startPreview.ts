@@ -23,6 +23,8 @@ export async function startPreview({
   const expo = execa('expo', ['start', '--web', '--offline', '--port', String(port), ...buildFlags], {
     cwd: new URL('../../apps/mobile/dev', import.meta.url),
     env: {
+      // Otherwise Expo downloads the React Native debugger.
+      EXPO_UNSTABLE_HEADLESS: '1',
       BROWSER: 'none',
       CI: '1',
       EXPO_NO_TELEMETRY: '1',
