@@ -1,6 +1,7 @@
 import { type Language, LANGUAGES, MAX_SOURCE_TEXT_LENGTH, type Source } from '@tour-guide/contracts';
 import { compact, uniq } from 'es-toolkit';
 import type { ArticleReference } from '../../places/catalogTypes';
+import { hasCjkCharacter } from '../../places/search/splitSearchWords';
 import type { Article, WikipediaApi } from '../wikimedia/WikipediaApi';
 import { selectExcerpt } from './selectExcerpt';
 import type { Topic, Topics } from './topics';
@@ -11,12 +12,11 @@ const MAX_STUB_SIZE = 1_000;
 const MIN_REPLACEMENT_RATIO = 1.5;
 /** The subject's part of the text when the sight has an article of its own. */
 const MAX_SUBJECT_TEXT_LENGTH = 2_000;
-const CJK_CHARACTERS = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/gu;
 
 /** Counts a Chinese, Japanese or Korean character as three, since it says about as much as three letters. */
 function measureSize(article: Article): number {
   const text = selectExcerpt(article.extract, MAX_SOURCE_TEXT_LENGTH);
-  return text.length + 2 * (text.match(CJK_CHARACTERS)?.length ?? 0);
+  return text.length + 2 * Array.from(text).filter(hasCjkCharacter).length;
 }
 
 /** Returns the topic's articles in the preferred editions, or else one in any other edition. */

@@ -7,7 +7,7 @@ import { classifyEntity } from '../wikimedia/classifyEntity';
 import { findLocalEdition } from '../wikimedia/editions';
 import { type Entity, getCoordinates, hasClaim } from '../wikimedia/Entity';
 import type { Wikimedia } from '../wikimedia/Wikimedia';
-import type { Article } from '../wikimedia/WikipediaApi';
+import type { Article, WikipediaApi } from '../wikimedia/WikipediaApi';
 
 /** A title is easily a namesake's, so its article must be close. */
 const TITLE_TOLERANCE_METERS = 2_000;
@@ -79,9 +79,34 @@ export async function findRecordTopics(wikimedia: Wikimedia, record: SightRecord
   const localEdition = taggedEdition === 'en' ? findLocalEdition(record) : taggedEdition;
 
   // Mappers often link a statue to its person as if that were the statue's own article.
-  if (topic?.entity && isSubjectEntity(topic.entity))
+  if (topic?.entity && isSubjectEntity(topic.entity)) {
     return { sight: null, subject: subject ?? topic, localEdition };
+  }
   return { sight: topic && isAboutSight(topic, record) ? topic : null, subject, localEdition };
+}
+
+/** Only its item would reveal an article on the surrounding town, so the title must hold the sight's name. */
+function isConfirmedWithoutWikidata(article: Article, record: SightRecord): boolean {
+  if (article.wikidataId && record.wikidataId && article.wikidataId !== record.wikidataId) return false;
+  const title = normalizeName(article.title);
+  const hasSightName = Object.values(record.names).some((name) => title.includes(normalizeName(name)));
+  return hasSightName && isAboutSight({ entity: null, article }, record);
+}
+
+/** Follows only the record's article titles, for when Wikidata does not answer. */
+export async function findTopicsWithoutWikidata(
+  wikipedia: WikipediaApi,
+  record: SightRecord,
+): Promise<Topics> {
+  const [article, subjectArticle] = await Promise.all([
+    record.article && wikipedia.findArticle(record.article),
+    record.subject?.article && wikipedia.findArticle(record.subject.article),
+  ]);
+  return {
+    sight: article && isConfirmedWithoutWikidata(article, record) ? { entity: null, article } : null,
+    subject: subjectArticle ? { entity: null, article: subjectArticle } : null,
+    localEdition: findLocalEdition(record),
+  };
 }
 
 /** Returns null when the item does not exist or is not a place. */

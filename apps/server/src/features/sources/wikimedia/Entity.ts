@@ -7,7 +7,6 @@ export const PROPERTY_IDS = {
   image: 'P18',
   coordinates: 'P625',
   administrativeArea: 'P131',
-  location: 'P276',
   pointInTime: 'P585',
   endTime: 'P582',
   dissolutionDate: 'P576',

@@ -5,9 +5,6 @@ import { WikidataApi } from './WikidataApi';
 import { WikimediaClient } from './WikimediaClient';
 import { WikipediaApi } from './WikipediaApi';
 
-/** How long a route waits for Wikimedia in total, so that it answers within 3 s. */
-export const WIKIMEDIA_TIMEOUT_MS = 2_500;
-
 export interface Wikimedia {
   wikipedia: WikipediaApi;
   wikidata: WikidataApi;
