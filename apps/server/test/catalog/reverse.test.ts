@@ -84,6 +84,8 @@ test('names a bundled city where nothing is imported', async () => {
 test.each([
   ['in the Atlantic', { lat: 30, lng: -40 }],
   ['in coastal waters', { lat: 41.2, lng: 2.3 }],
+  ['at sea, 5 km from a bundled city', { lat: 41.36, lng: 2.22 }],
+  ['in the town next to a bundled city', { lat: 52.11, lng: 5.18 }],
   ['at the north pole', { lat: 90, lng: 0 }],
 ])('returns null %s', async (_description, point) => {
   expect(await findAddress(point)).toBeNull();

@@ -1,15 +1,16 @@
-import { iso1A2Code } from '@rapideditor/country-coder';
 import { localizeNames } from '@tour-guide/bundled-sights';
 import type { Address, ReverseRequest } from '@tour-guide/contracts';
-import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
+import { type Coordinates, getDistanceMeters, sortByDistance } from '@tour-guide/geo';
 import type { Pool } from 'pg';
 import { ApiError } from '../../http/ApiError';
+import { findBundledPlacesInCircle } from '../places/bundled/bundledPlaces';
 import { completeCity } from '../places/bundled/completeCity';
 import type { Locality } from '../places/catalogTypes';
 import { isSettlement } from '../places/isSettlement';
 import type { CatalogDependencies } from '../places/PlaceDependencies';
 import type { PlaceRecord } from '../places/PlaceSource';
 import { SourceCalls } from '../places/SourceCalls';
+import { findCountryCode } from './countries';
 import { type AddressParts, buildAddress } from './formatAddress';
 import { queryNearestPlace } from './queryNearestPlace';
 import { queryNearestStreet } from './queryNearestStreet';
@@ -20,15 +21,21 @@ const STREET_RADIUS_METERS = 150;
 const DISTRICT_RADIUS_METERS = 300;
 const CITY_RADIUS_METERS = 3_000;
 
-function findCountryCode({ lat, lng }: Coordinates): string | null {
-  return iso1A2Code([lng, lat], { level: 'territory' });
-}
-
 /** A settlement is itself the district or the city of the points around it. */
 function getLocalityAround(place: PlaceRecord): Locality {
   const { names, district, city, countryCode } = place;
   if (!isSettlement(place)) return { district, city, countryCode };
   return city ? { district: names, city, countryCode } : { district: null, city: names, countryCode };
+}
+
+/** Gives the point the city of its nearest place, unless a national border lies between them. */
+function getCityParts(point: Coordinates, nearestPlace: PlaceRecord | null): AddressParts | null {
+  if (nearestPlace?.countryCode !== findCountryCode(point)) return null;
+  return { ...getLocalityAround(nearestPlace), district: null, street: null };
+}
+
+function findNearestBundledPlace(point: Coordinates): PlaceRecord | null {
+  return sortByDistance(findBundledPlacesInCircle(point, CITY_RADIUS_METERS), point).at(0) ?? null;
 }
 
 async function queryAddressParts(pool: Pool, request: ReverseRequest): Promise<AddressParts | null> {
@@ -39,9 +46,7 @@ async function queryAddressParts(pool: Pool, request: ReverseRequest): Promise<A
   if (street) return { ...street.locality, street: localizeNames(street.names, request.language).name };
   if (place) return { ...getLocalityAround(place), street: null };
 
-  const distantPlace = await queryNearestPlace(pool, request, CITY_RADIUS_METERS);
-  if (distantPlace?.countryCode !== findCountryCode(request)) return null;
-  return { ...getLocalityAround(distantPlace), district: null, street: null };
+  return getCityParts(request, await queryNearestPlace(pool, request, CITY_RADIUS_METERS));
 }
 
 /** Returns null where no street, district or city is known, as at sea. */
@@ -50,15 +55,13 @@ export async function findAddress(
   request: ReverseRequest,
 ): Promise<Address | null> {
   const calls = new SourceCalls(logger);
-  const catalogParts = await calls.callCatalog(() => queryAddressParts(pool, request));
-  const parts = catalogParts ?? {
-    street: null,
-    district: null,
-    city: null,
-    countryCode: findCountryCode(request),
-  };
-  const city = completeCity({ ...parts, lat: request.lat, lng: request.lng });
-  if (parts.street ?? parts.district ?? city) return buildAddress({ ...parts, city }, request.language);
+  const parts =
+    (await calls.callCatalog(() => queryAddressParts(pool, request))) ??
+    getCityParts(request, findNearestBundledPlace(request));
+  if (parts) {
+    const city = completeCity({ ...parts, lat: request.lat, lng: request.lng });
+    if (parts.street ?? parts.district ?? city) return buildAddress({ ...parts, city }, request.language);
+  }
 
   if (calls.isPartial) throw new ApiError('unavailable', 'The database does not answer');
   return null;

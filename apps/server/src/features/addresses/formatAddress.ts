@@ -5,7 +5,7 @@ import { completeCity } from '../places/bundled/completeCity';
 import type { Locality, Names } from '../places/catalogTypes';
 import { isSettlement } from '../places/isSettlement';
 import type { PlaceRecord } from '../places/PlaceSource';
-import { getCountryName } from './countryNames';
+import { getCountryName } from './countries';
 
 /** These languages write an address from the country down to the street. */
 const COUNTRY_FIRST_LANGUAGES: Language[] = ['zh', 'ja', 'ko'];
@@ -18,7 +18,7 @@ function localizeName(names: Names | null, language: Language): string | null {
   return names && localizeNames(names, language).name;
 }
 
-function joinParts(parts: (string | null)[], language: Language): string {
+export function joinAddressParts(parts: (string | null)[], language: Language): string {
   const distinctParts = uniq(compact(parts));
   return COUNTRY_FIRST_LANGUAGES.includes(language)
     ? distinctParts.reverse().join(' ')
@@ -30,7 +30,11 @@ export function buildAddress(parts: AddressParts, language: Language): Address {
   const city = localizeName(parts.city, language);
   const state = localizeName(parts.state ?? null, language);
   const country = parts.countryCode && getCountryName(parts.countryCode, language);
-  return { displayName: joinParts([parts.street, district, city, state, country], language), city, country };
+  return {
+    displayName: joinAddressParts([parts.street, district, city, state, country], language),
+    city,
+    country,
+  };
 }
 
 /** A settlement without a city is one itself, however close to a bundled city it lies. */
@@ -46,5 +50,5 @@ export function formatFullAddress(record: PlaceRecord, language: Language): stri
 /** Returns the street or else the district, and the city. */
 export function formatShortAddress(record: PlaceRecord, language: Language): string | null {
   const streetOrDistrict = record.street ?? localizeName(record.district, language);
-  return joinParts([streetOrDistrict, localizeName(getCity(record), language)], language) || null;
+  return joinAddressParts([streetOrDistrict, localizeName(getCity(record), language)], language) || null;
 }

@@ -1,5 +1,5 @@
 import { compact, memoize, range, uniq } from 'es-toolkit';
-import { listCountryNames } from '../../addresses/countryNames';
+import { listCountryNames } from '../../addresses/countries';
 import { findBundledCityAround } from '../bundled/completeCity';
 import type { PlaceRecord } from '../PlaceSource';
 import { getCategoryWords } from './categoryWords';

@@ -1,7 +1,8 @@
-import { iso1A2Code } from '@rapideditor/country-coder';
-import type { Language, SearchRequest } from '@tour-guide/contracts';
-import { type Coordinates, normalizeName } from '@tour-guide/geo';
+import type { SearchRequest } from '@tour-guide/contracts';
+import { normalizeName } from '@tour-guide/geo';
 import { compact, uniq, zip } from 'es-toolkit';
+import { findCountryCode, getCountryName } from '../../addresses/countries';
+import { joinAddressParts } from '../../addresses/formatAddress';
 import type { PlaceCandidate } from '../../places/PlaceSource';
 import { getUnlistedClassIds } from '../wikimedia/classifyEntity';
 import { findLocalEdition } from '../wikimedia/editions';
@@ -35,11 +36,6 @@ function getAreaIds(entity: Entity): string[] {
   return getItemIds(entity, 'administrativeArea').slice(0, 1);
 }
 
-function findCountryName({ lat, lng }: Coordinates, language: Language): string | undefined {
-  const countryCode = iso1A2Code([lng, lat]);
-  return countryCode ? new Intl.DisplayNames(language, { type: 'region' }).of(countryCode) : undefined;
-}
-
 /** Returns the sights and settlements that match the query, best first, each with its area and country. */
 export async function searchCandidates(
   { wikipedia, wikidata }: Wikimedia,
@@ -59,7 +55,8 @@ export async function searchCandidates(
     const candidate = buildCandidate(page, entity, labels);
     if (!candidate) return [];
     const areaNames = getAreaIds(entity).map((id) => findReadableLabel(labels.get(id), language));
-    const addressParts = uniq(compact([...areaNames, findCountryName(candidate, language)]));
-    return [{ ...candidate, address: addressParts.join(', ') || null }];
+    const countryCode = findCountryCode(candidate);
+    const countryName = countryCode && getCountryName(countryCode, language);
+    return [{ ...candidate, address: joinAddressParts([...areaNames, countryName], language) || null }];
   });
 }

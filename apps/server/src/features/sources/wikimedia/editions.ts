@@ -1,6 +1,6 @@
-import { iso1A2Code } from '@rapideditor/country-coder';
 import type { BoundingBox, Coordinates } from '@tour-guide/geo';
 import { memoize } from 'es-toolkit';
+import { findCountryCode } from '../../addresses/countries';
 
 /** The editions that are large enough to be asked about their own countries in place of the English one. */
 const LOCAL_EDITIONS = new Set(
@@ -36,7 +36,7 @@ export function buildEditionEndpoint(urlTemplate: string, edition: string): stri
 
 /** Returns the Wikipedia edition that knows the most about the surroundings of a point. */
 export function findLocalEdition({ lat, lng }: Coordinates): string {
-  const countryCode = iso1A2Code([lng, lat], { level: 'territory' });
+  const countryCode = findCountryCode({ lat, lng });
   if (countryCode === null) return 'en';
 
   const region = LANGUAGE_REGIONS.filter((candidate) => candidate.countryCode === countryCode).find(
