@@ -27,7 +27,7 @@ CREATE TABLE places (
   lat double precision NOT NULL,
   lng double precision NOT NULL,
   prominence double precision NOT NULL,
-  -- The number of merged objects, plus one each for an outline and a city.
+  -- The number of merged objects, plus one each for an outline, a district and a city.
   completeness integer NOT NULL,
   is_minor_plaque boolean NOT NULL,
   -- True when another extract has a preferred row for the same place.

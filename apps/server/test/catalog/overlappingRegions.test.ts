@@ -40,6 +40,15 @@ test('the newest copy of a place is shown', async () => {
   expect(await findNearbyNames()).toEqual(['New Name']);
 });
 
+test("a copy with its district wins over a newer one whose extract lacks the district's boundary", async () => {
+  const place = createPlace('Grenzstein', { district: { local: 'Insel' } });
+  await importPlaces([place], { region: 'north' });
+
+  await importPlaces([{ ...place, district: null }], { region: 'south' });
+
+  expect(await findNearby()).toMatchObject([{ address: 'Insel, Lindau' }]);
+});
+
 test('a place that vanishes from one region stays while another holds it', async () => {
   const place = createPlace('Grenzstein');
   await importPlaces([place], { region: 'north' });

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { compact } from 'es-toolkit';
 import type { ClientBase } from 'pg';
 import { getLatitudeBand, getSearchCell } from '../../features/places/catalog/grids';
 import { buildPlaceSummary, buildStoredDetails } from '../../features/places/catalog/storedPlaces';
@@ -8,8 +9,8 @@ import { copyRows, type Row } from './copyRows';
 import { groupStreets } from './groupStreets';
 import { LocalityTable } from './LocalityTable';
 
-function getCompleteness({ mergedIds, outline, city }: CatalogPlace): number {
-  return mergedIds.length + Number(outline !== null) + Number(city !== null);
+function getCompleteness({ mergedIds, outline, district, city }: CatalogPlace): number {
+  return mergedIds.length + compact([outline, district, city]).length;
 }
 
 const PLACES = `places (region_id, place_index, locality_index, latitude_band, lat, lng, prominence,
