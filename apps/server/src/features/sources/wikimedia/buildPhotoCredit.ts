@@ -1,5 +1,5 @@
 import type { PhotoCredit } from '@tour-guide/contracts';
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 import { compile } from 'html-to-text';
 import { z } from 'zod';
 
