@@ -51,6 +51,12 @@ test('keeps the bundled id when only the catalog has the typed name', async () =
   expect(await searchPlaces('arena vespasiana')).toMatchObject([{ id: 'bundled:rome-colosseum' }]);
 });
 
+test('a part of a bundled sight keeps its own id when it is found alone', async () => {
+  await importPlaces([createColosseum({ id: 'osm:n1', names: { local: 'Ipogeo del Colosseo' } })]);
+
+  expect(await searchPlaces('ipogeo')).toMatchObject([{ id: 'osm:n1' }]);
+});
+
 test('a catalog city that is also bundled is found once, under the bundled id', async () => {
   await importPlaces([createSettlement('Roma', { lat: 41.89, lng: 12.51, countryCode: 'IT' })]);
 
@@ -75,6 +81,12 @@ test('a fallback sight takes the bundled id when only its own marker is inside t
   ]);
 });
 
+test('a fallback sight takes the bundled id by its English article, whatever its name and category', async () => {
+  const fallbackPlace = createFallbackPlace('Arena', { ...COLOSSEUM, articleTitles: { en: 'Colosseum' } });
+
+  expect(await findNearbyIds([fallbackPlace], AROUND_COLOSSEUM)).toEqual(['bundled:rome-colosseum']);
+});
+
 const ARTICLE = { language: 'de', title: 'Marktbrunnen (Lindau)' };
 const SAME_NAME = { local: 'Alter Brunnen' };
 
@@ -82,7 +94,8 @@ test.each([
   ['a Wikidata id', { wikidataId: 'Q1' }, {}],
   ['an article', { article: ARTICLE }, { article: ARTICLE }],
   ['a name, spelled differently', {}, { names: { local: 'ALTER-BRUNNEN' }, ...getPosition(200) }],
-  ['a part of a name, on one spot', {}, { names: { local: 'Alter Brunnen Lindau' } }],
+  ['a part of a name, 40 m apart', {}, { names: { local: 'Alter Brunnen Lindau' }, ...getPosition(40) }],
+  ['a name but for its kind', {}, { names: { local: 'Denkmal Alter Brunnen' }, ...getPosition(200) }],
   [
     'the name of a large park',
     { category: 'park' },

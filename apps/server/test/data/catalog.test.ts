@@ -75,6 +75,19 @@ describe('nearby', () => {
 
     expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
   });
+
+  test.each([
+    ['catharijneconvent', 'bundled:utrecht-museum-catharijneconvent'],
+    ['sonnenborgh', 'bundled:utrecht-sonnenborgh'],
+  ])('returns the museum %s once, although the map names it differently', async (name, expectedId) => {
+    const places = await findNearby({ lat: 52.086, lng: 5.127, radius: 300 });
+
+    const museums = places.filter(
+      (place) => place.category === 'museum' && place.name.toLowerCase().includes(name),
+    );
+
+    expect(museums).toMatchObject([{ id: expectedId }]);
+  });
 });
 
 describe('search', () => {

@@ -8,6 +8,8 @@ export type PlaceRecord = Omit<CatalogPlace, 'mergedIds' | 'facts' | 'outline' |
 export interface PlaceCandidate extends Omit<Place, 'name' | 'localName'>, WikimediaReference {
   names: Names;
   aliases?: string[];
+  /** The titles of its articles by Wikipedia edition, when the source knows more than `article`. */
+  articleTitles?: Partial<Record<string, string>>;
   isMinorPlaque: boolean;
 }
 
@@ -20,16 +22,7 @@ export interface PlaceSource {
 /** What the catalog and the bundled sights together know about one sight. */
 export type SightRecord = Pick<
   CatalogPlace,
-  | 'lat'
-  | 'lng'
-  | 'names'
-  | 'category'
-  | 'countryCode'
-  | 'wikidataId'
-  | 'article'
-  | 'subject'
-  | 'facts'
-  | 'outline'
+  'lat' | 'lng' | 'names' | 'category' | 'wikidataId' | 'article' | 'subject' | 'facts' | 'outline'
 >;
 
 /** Resolves `osm:` and `bundled:` ids. `isPartial` is true when the database did not answer. */

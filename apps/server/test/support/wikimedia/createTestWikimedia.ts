@@ -15,26 +15,20 @@ const UNREACHED_TIMEOUT_MS = 60_000;
 const SIGHT_ID = 'osm:w1';
 export const ROME = { lat: 41.8986, lng: 12.4769 };
 
-interface TestOptions extends Partial<WikimediaFixtures> {
+interface DetailsTestOptions extends Partial<WikimediaFixtures> {
   timeoutMs?: number;
-}
-
-interface DetailsTestOptions extends TestOptions {
   /** The map data of SIGHT_ID, which defaults to a church in Rome that has only a name. */
   record?: Partial<SightRecord>;
   isCatalogPartial?: boolean;
 }
 
 /** Connects the real Wikimedia clients to a loopback server that closes when the test ends. */
-export async function createTestWikimedia({
-  timeoutMs = UNREACHED_TIMEOUT_MS,
-  ...fixtures
-}: TestOptions = {}) {
+export async function createTestWikimedia(fixtures: Partial<WikimediaFixtures> = {}) {
   const server = await startWikimediaServer(fixtures);
   onTestFinished(server.close);
   const wikimedia = createWikimedia(loadConfig(server.environment).wikimedia, UNREACHED_TIMEOUT_MS);
   assert(wikimedia);
-  return { server, wikimedia, placeSource: createWikipediaPlaceSource(wikimedia, timeoutMs) };
+  return { server, wikimedia, placeSource: createWikipediaPlaceSource(wikimedia) };
 }
 
 export function createSightRecord(overrides: Partial<SightRecord> = {}): SightRecord {
@@ -42,7 +36,6 @@ export function createSightRecord(overrides: Partial<SightRecord> = {}): SightRe
     ...ROME,
     names: { local: 'Pantheon' },
     category: 'worship',
-    countryCode: 'IT',
     wikidataId: null,
     article: null,
     subject: null,
@@ -56,9 +49,10 @@ export function createSightRecord(overrides: Partial<SightRecord> = {}): SightRe
 export async function createDetailsApp({
   record,
   isCatalogPartial = false,
-  ...options
+  timeoutMs = UNREACHED_TIMEOUT_MS,
+  ...fixtures
 }: DetailsTestOptions = {}) {
-  const { server, wikimedia } = await createTestWikimedia(options);
+  const { server, wikimedia } = await createTestWikimedia(fixtures);
   const logLines: string[] = [];
   const logger = createLogger((line) => logLines.push(line));
   const app = await createHttpServer(logger);
@@ -66,7 +60,7 @@ export async function createDetailsApp({
   registerDetailsRoutes(app, {
     wikimedia,
     logger,
-    detailsTimeoutMs: options.timeoutMs ?? UNREACHED_TIMEOUT_MS,
+    detailsTimeoutMs: timeoutMs,
     findSightRecord: async (id) => ({
       record: id === SIGHT_ID ? createSightRecord(record) : null,
       isPartial: isCatalogPartial,
@@ -77,6 +71,7 @@ export async function createDetailsApp({
     app.inject({ method: 'POST', url: '/places/details', payload: { id, language } });
   return {
     server,
+    wikimedia,
     logLines,
     postDetails,
     getDetails: async (body?: { id?: string; language?: string }) => (await postDetails(body)).json(),

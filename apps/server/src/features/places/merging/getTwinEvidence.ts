@@ -1,13 +1,16 @@
 import type { Category } from '@tour-guide/contracts';
 import { getDistanceMeters } from '@tour-guide/geo';
-import { compact, intersection, isSubset, uniq } from 'es-toolkit';
+import { compact, difference, intersection, isEqual, isSubset, sortBy, uniq } from 'es-toolkit';
+import type { ArticleReference } from '../catalogTypes';
 import { isSettlement } from '../isSettlement';
 import type { PlaceCandidate } from '../PlaceSource';
+import { isCategoryWord } from '../search/categoryWords';
 import { normalizeSearchNames } from '../search/searchNames';
+import { isStopWord } from '../search/stopWords';
 
 export type PlaceIdentity = Omit<PlaceCandidate, 'address'>;
 
-const EVIDENCE = { wikidataId: 4, article: 3, name: 2, partialName: 1, none: 0 };
+export const EVIDENCE = { wikidataId: 5, article: 4, name: 3, nameWithKind: 2, partialName: 1, none: 0 };
 
 const MAX_DISTANCE_METERS = {
   settlement: 20_000,
@@ -15,7 +18,7 @@ const MAX_DISTANCE_METERS = {
   /** A town can have two churches of St. Mary. */
   compactNamesake: 300,
   /** For weak evidence: the markers must be on one building. */
-  sameBuilding: 25,
+  sameBuilding: 50,
 };
 
 /** Sources can put the markers of one such place far apart. */
@@ -29,8 +32,9 @@ export function getMaxTwinDistanceMeters(place: PlaceIdentity): number {
   return isSettlement(place) ? MAX_DISTANCE_METERS.settlement : MAX_DISTANCE_METERS.sight;
 }
 
-function hasSameArticle({ article: first }: PlaceIdentity, { article: second }: PlaceIdentity): boolean {
-  return first !== null && first.language === second?.language && first.title === second.title;
+function hasArticle(place: PlaceIdentity, article: ArticleReference | null): boolean {
+  if (!article) return false;
+  return isEqual(place.article, article) || place.articleTitles?.[article.language] === article.title;
 }
 
 function countSharedNames(firstNames: string[], secondNames: string[]): number {
@@ -60,12 +64,22 @@ function hasSameName(first: PlaceIdentity, second: PlaceIdentity, distanceMeters
   return countSharedNames(Object.values(first.names), Object.values(second.names)) >= minSharedCount;
 }
 
-/** Matches "Museum Speelklok" with "Speelklok". */
-function hasPartialName(first: PlaceIdentity, second: PlaceIdentity, distanceMeters: number): boolean {
-  if (first.category !== second.category || distanceMeters > MAX_DISTANCE_METERS.sameBuilding) return false;
+/** Returns the words that one local name adds to the other, or null when neither holds all of the other's. */
+function findAddedWords(first: PlaceIdentity, second: PlaceIdentity): string[] | null {
   const wordLists = normalizeSearchNames([first.names.local, second.names.local]).map(({ words }) => words);
-  const [shorterWords, longerWords] = wordLists.sort((words, otherWords) => words.length - otherWords.length);
-  return wordLists.length === 2 && isSubset(longerWords, shorterWords);
+  const [shorterWords, longerWords] = sortBy(wordLists, ['length']);
+  if (wordLists.length < 2 || !isSubset(longerWords, shorterWords)) return null;
+  return difference(longerWords, shorterWords);
+}
+
+/** "Museum Speelklok" is "Speelklok", while "Speelklok Annex" can be a part of it. */
+function getLongerNameEvidence(first: PlaceIdentity, second: PlaceIdentity, distanceMeters: number): number {
+  const areComparable =
+    first.category === second.category && distanceMeters <= MAX_DISTANCE_METERS.compactNamesake;
+  const addedWords = areComparable ? findAddedWords(first, second) : null;
+  if (!addedWords) return EVIDENCE.none;
+  if (addedWords.every((word) => isCategoryWord(word) || isStopWord(word))) return EVIDENCE.nameWithKind;
+  return distanceMeters <= MAX_DISTANCE_METERS.sameBuilding ? EVIDENCE.partialName : EVIDENCE.none;
 }
 
 /** Returns the strength of the evidence that two sources describe one place, or 0 when there is none. */
@@ -76,7 +90,7 @@ export function getTwinEvidence(first: PlaceIdentity, second: PlaceIdentity): nu
 
   const distanceMeters = getDistanceMeters(first, second);
   if (distanceMeters > getMaxTwinDistanceMeters(first)) return EVIDENCE.none;
-  if (hasSameArticle(first, second)) return EVIDENCE.article;
+  if (hasArticle(first, second.article) || hasArticle(second, first.article)) return EVIDENCE.article;
 
   if (
     NAMESAKE_CATEGORIES.some((category) => (first.category === category) !== (second.category === category))
@@ -84,5 +98,5 @@ export function getTwinEvidence(first: PlaceIdentity, second: PlaceIdentity): nu
     return EVIDENCE.none;
   }
   if (hasSameName(first, second, distanceMeters)) return EVIDENCE.name;
-  return hasPartialName(first, second, distanceMeters) ? EVIDENCE.partialName : EVIDENCE.none;
+  return getLongerNameEvidence(first, second, distanceMeters);
 }

@@ -1,7 +1,7 @@
 import { differenceBy, partition, uniq, uniqBy } from 'es-toolkit';
 import { findBundledPlacesInCircle } from '../bundled/bundledPlaces';
 import type { PlaceCandidate, PlaceRecord } from '../PlaceSource';
-import { getMaxTwinDistanceMeters } from './getTwinEvidence';
+import { EVIDENCE, getMaxTwinDistanceMeters } from './getTwinEvidence';
 import { pairTwins } from './pairTwins';
 
 type Twin = PlaceCandidate | PlaceRecord;
@@ -20,7 +20,9 @@ function combineTwins(place: PlaceCandidate, twin: Twin): PlaceCandidate {
 /** Replaces both members of each pair by their combination, at the index of the earlier one. */
 function mergeTwins(candidates: PlaceCandidate[], places: PlaceCandidate[], twins: Twin[]): PlaceCandidate[] {
   const replacementsById = new Map<string, PlaceCandidate>();
-  for (const { first, second } of pairTwins(places, twins)) {
+  for (const { first, second, evidence } of pairTwins(places, twins)) {
+    // A partial name is enough to remove a duplicate, but a temple's hall that is found alone keeps its own id.
+    if (evidence === EVIDENCE.partialName && !candidates.some(({ id }) => id === second.id)) continue;
     const combination = combineTwins(first, second);
     replacementsById.set(first.id, combination).set(second.id, combination);
   }

@@ -1,4 +1,11 @@
-import { getTwinEvidence, type PlaceIdentity } from './getTwinEvidence';
+import { orderBy } from 'es-toolkit';
+import { EVIDENCE, getTwinEvidence, type PlaceIdentity } from './getTwinEvidence';
+
+interface TwinPair<First, Second> {
+  first: First;
+  second: Second;
+  evidence: number;
+}
 
 /**
  * Pairs the places of two sources that are the same real place. Each place is in at most one pair: the one with
@@ -7,21 +14,20 @@ import { getTwinEvidence, type PlaceIdentity } from './getTwinEvidence';
 export function pairTwins<First extends PlaceIdentity, Second extends PlaceIdentity>(
   firstPlaces: First[],
   secondPlaces: Second[],
-): { first: First; second: Second }[] {
-  const pairs: { first: First; second: Second; evidence: number; prominence: number }[] = [];
-  for (const first of firstPlaces) {
-    for (const second of secondPlaces) {
-      const evidence = getTwinEvidence(first, second);
-      if (evidence > 0)
-        pairs.push({ first, second, evidence, prominence: first.prominence + second.prominence });
-    }
-  }
-  pairs.sort(
-    (pair, otherPair) => otherPair.evidence - pair.evidence || otherPair.prominence - pair.prominence,
+): TwinPair<First, Second>[] {
+  const pairs = firstPlaces
+    .flatMap((first) =>
+      secondPlaces.map((second) => ({ first, second, evidence: getTwinEvidence(first, second) })),
+    )
+    .filter(({ evidence }) => evidence !== EVIDENCE.none);
+  const rankedPairs = orderBy(
+    pairs,
+    ['evidence', ({ first, second }) => first.prominence + second.prominence],
+    ['desc', 'desc'],
   );
 
   const pairedIds = new Set<string>();
-  return pairs.filter(({ first, second }) => {
+  return rankedPairs.filter(({ first, second }) => {
     if (pairedIds.has(first.id) || pairedIds.has(second.id)) return false;
     pairedIds.add(first.id).add(second.id);
     return true;

@@ -60,5 +60,6 @@ export function buildCandidate(page: Page, entity: Entity, classes: EntitiesById
     isMinorPlaque: false,
     wikidataId: entity.id,
     article: { language: page.language, title: page.title },
+    articleTitles: entity.articleTitles,
   };
 }
