@@ -68,6 +68,15 @@ test('takes the city from most nearby addresses when the file has no settlement'
   expect((await readMuseumAt(map, [100, 100])).city?.local).toBe('Burgstadt');
 });
 
+test('prefers the cut municipality that nearby addresses name to the nearest city', async () => {
+  const map = new TestMap();
+  map.addNode({ name: 'Burgstadt', place: 'city' }, [0, 5_000]);
+  map.addBoundary({ name: 'Vorstadt', admin_level: '8' }, [[0, 500], [500, 500], null]);
+  for (const name of ['Bakery', 'Pharmacy']) map.addNode({ name, 'addr:city': 'Vorstadt' });
+
+  expect((await readMuseumAt(map, [100, 100])).city?.local).toBe('Vorstadt');
+});
+
 test('imports a town that has a node and a boundary once, at the node', async () => {
   const map = new TestMap();
   map.addNode({ name: 'Burgstadt', place: 'town' }, [100, 100]);

@@ -1,23 +1,19 @@
-import { featuresContaining, iso1A2Code } from '@rapideditor/country-coder';
+import { featuresContaining } from '@rapideditor/country-coder';
 import type { Coordinates } from '@tour-guide/geo';
+import { findCountryCode } from '../../features/addresses/countries';
 import { getCellBox, memoizeByCell } from '../geometry/gridCells';
 
 /** Finds the country of a point, with one lookup for a whole grid cell unless a border crosses the cell. */
 export class CountryIndex {
   private readonly getCell = memoizeByCell((point) => ({
-    countryCode: lookUpCountryCode(point),
+    countryCode: findCountryCode(point),
     hasBorder: hasBorderInCell(point),
   }));
 
   findCountryCode(point: Coordinates): string | null {
     const { countryCode, hasBorder } = this.getCell(point);
-    return hasBorder ? lookUpCountryCode(point) : countryCode;
+    return hasBorder ? findCountryCode(point) : countryCode;
   }
-}
-
-/** A territory with its own code, such as Hong Kong or Puerto Rico, has its own language on signs too. */
-function lookUpCountryCode({ lat, lng }: Coordinates): string | null {
-  return iso1A2Code([lng, lat], { level: 'territory' });
 }
 
 function hasBorderInCell(point: Coordinates): boolean {

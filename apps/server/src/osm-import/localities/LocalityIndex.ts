@@ -12,6 +12,7 @@ import type { Settlement } from './findSettlements';
 import { getAdminLevel, type SettlementLevel } from './settlementRules';
 
 const STATE_ADMIN_LEVEL = 4;
+const MUNICIPALITY_ADMIN_LEVEL = 8;
 
 /** What a point lies in, as far as the file holds the boundaries. */
 interface Jurisdiction {
@@ -88,12 +89,24 @@ export class LocalityIndex {
 
   private findNames(level: SettlementLevel, point: Coordinates, jurisdiction: Jurisdiction): Names | null {
     const enclosingSettlement = jurisdiction[level];
+    if (level === 'city' && !enclosingSettlement && this.isInCutMunicipality(point)) {
+      return this.findAddressNames(level, point, jurisdiction);
+    }
+
     // Far from its center, a municipality can contain villages with names of their own.
     const settlement =
       enclosingSettlement && getRelativeDistance(enclosingSettlement, point) <= 1
         ? enclosingSettlement
         : (this.findNearestSettlement(level, point, jurisdiction) ?? enclosingSettlement);
     return settlement ? this.getNames(settlement) : this.findAddressNames(level, point, jurisdiction);
+  }
+
+  /** Of a neighboring municipality, a file can hold addresses and part of the boundary, but not the center. */
+  private isInCutMunicipality(point: Coordinates): boolean {
+    const name = this.addressCounts.city.findMajorityValue(point);
+    if (!name || this.settlementNames.has(name)) return false;
+    const tags = this.territoryTagsByName.get(name);
+    return tags !== undefined && getAdminLevel(tags) === MUNICIPALITY_ADMIN_LEVEL;
   }
 
   private findNearestSettlement(
