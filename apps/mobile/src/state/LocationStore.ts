@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import { createStore } from 'zustand/vanilla';
 import { isPermissionGranted, type LocationFix, type LocationPermission } from '../domain/location';
 import type { LocationService } from '../services/LocationService';
@@ -49,9 +49,12 @@ export class LocationStore {
     onFix(currentFix);
   }
 
-  /** Keeps `fix` current until the returned function is called. */
-  watchFixes(): () => void {
-    return this.locationService.watchFixes((fix) => this.setFix(fix));
+  /** Keeps `fix` current and reports it to `onFix`, until the returned function is called. */
+  watchFixes(onFix: (fix: LocationFix) => void): () => void {
+    return this.locationService.watchFixes((fix) => {
+      this.setFix(fix);
+      onFix(fix);
+    });
   }
 
   dismissFailure(): void {

@@ -10,7 +10,8 @@ import type { UserLocation } from './useUserLocation';
 export function LocationNotice({ userLocation }: { userLocation: UserLocation }): ReactElement | null {
   const { t } = useTranslation();
   const { locationStore, systemService } = useRuntime();
-  const { permission, status } = useStore(locationStore.store);
+  const permission = useStore(locationStore.store, (location) => location.permission);
+  const status = useStore(locationStore.store, (location) => location.status);
 
   if (userLocation.isExplainingPermission) {
     return (

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsLocationGranted } from '../../contexts/stateHooks';
+import { useAppActivation } from '../common/useAppActivation';
 
 /** A current position this close to the last known one is not worth another query. */
 const MIN_CORRECTION_METERS = 75;
@@ -18,21 +20,24 @@ export interface UserLocation {
 
 /** Calls `onLocated` as soon as permission is granted, and on each `locateUser`. */
 export function useUserLocation(onLocated: (position: Coordinates) => void): UserLocation {
-  const { locationStore } = useRuntime();
+  const { locationStore, walkGuide } = useRuntime();
   const isGranted = useIsLocationGranted();
+  const isLocationDisabled = useStore(locationStore.store, ({ status }) => status === 'disabled');
   const isFocused = useIsFocused();
   const [isExplanationRequested, setIsExplanationRequested] = useState(false);
-  const currentRequestId = useRef(0);
+  const activeRequest = useRef<{ shownPosition: Coordinates | null } | null>(null);
+
+  function showPosition(position: Coordinates): void {
+    if (!activeRequest.current) return;
+    const { shownPosition } = activeRequest.current;
+    if (shownPosition && getDistanceMeters(shownPosition, position) < MIN_CORRECTION_METERS) return;
+    activeRequest.current = { shownPosition: position };
+    onLocated(position);
+  }
 
   function requestPosition(): void {
-    const requestId = ++currentRequestId.current;
-    let shownPosition: Coordinates | null = null;
-    void locationStore.locateUser((position) => {
-      if (requestId !== currentRequestId.current) return;
-      if (shownPosition && getDistanceMeters(shownPosition, position) < MIN_CORRECTION_METERS) return;
-      shownPosition = position;
-      onLocated(position);
-    });
+    activeRequest.current = { shownPosition: null };
+    void locationStore.locateUser(showPosition);
   }
 
   const handlePermissionGrant = useEffectEvent(() => {
@@ -43,17 +48,27 @@ export function useUserLocation(onLocated: (position: Coordinates) => void): Use
     if (isGranted) handlePermissionGrant();
   }, [isGranted]);
 
-  useEffect(
-    () => (isGranted && isFocused ? locationStore.watchFixes() : undefined),
-    [isGranted, isFocused, locationStore],
-  );
+  // A watched fix completes a request that timed out, except during a walk, whose positions are never sent.
+  const handleWatchedFix = useEffectEvent((position: Coordinates) => {
+    const isWalkRunning = walkGuide.store.getState().walkId !== null;
+    if (activeRequest.current?.shownPosition === null && !isWalkRunning) showPosition(position);
+  });
+  useEffect(() => {
+    if (!isGranted || !isFocused || isLocationDisabled) return undefined;
+    return locationStore.watchFixes((fix) => handleWatchedFix(fix));
+  }, [isGranted, isFocused, isLocationDisabled, locationStore]);
+
+  // The user can enable location services in system settings.
+  useAppActivation(() => {
+    if (isLocationDisabled && isFocused) void locationStore.locateUser(showPosition);
+  });
 
   return {
     isExplainingPermission: isExplanationRequested && !isGranted,
     dismissExplanation: () => setIsExplanationRequested(false),
     locateUser: isGranted ? requestPosition : () => setIsExplanationRequested(true),
     cancelLocating: () => {
-      currentRequestId.current++;
+      activeRequest.current = null;
     },
   };
 }

@@ -57,7 +57,7 @@ test('is unavailable after 10 s without a position', async () => {
 
 test('recovers from a timeout when a watched fix arrives', async () => {
   const { locationService, locationStore, getState } = createLocationStore({ fix: null });
-  locationStore.watchFixes();
+  locationStore.watchFixes(jest.fn());
   void locationStore.locateUser(jest.fn());
   await jest.advanceTimersByTimeAsync(10_000);
 
@@ -86,7 +86,7 @@ test('discards the position when permission is revoked', async () => {
 
 test('ignores fixes after the watch has ended', () => {
   const { locationService, locationStore, getState } = createLocationStore();
-  const stopWatching = locationStore.watchFixes();
+  const stopWatching = locationStore.watchFixes(jest.fn());
   locationService.emitFix(FIRST_FIX);
 
   stopWatching();
