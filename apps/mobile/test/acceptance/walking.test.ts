@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createFixAt } from '../../dev/fixtures/walks';
+import { createFixAt, createSamplePlan } from '../../dev/fixtures/walks';
 import { activateApp } from '../support/app/appActivation';
 import { getTexts } from '../support/app/getTexts';
 import {
@@ -73,6 +73,14 @@ test('shows an arrival during a narration, and plays that stop afterwards', asyn
 
   await finishSentences(services.speechService, 1);
   expect(services.speechService.getCurrentText()).toBe('About Tower.');
+});
+
+test('shows the following stop as the next one after the user misses a stop', async () => {
+  const services = await startWalk({ walks: [createSamplePlan([PALACE, TOWER, GATE])] });
+
+  await moveUser(services, [600, 200]);
+
+  expect(screen.getByText('Next stop').parent).toHaveAccessibleName('Next stop Gate 600 m to the west');
 });
 
 test('"Skip" marks the stop as skipped, and names the next one', async () => {

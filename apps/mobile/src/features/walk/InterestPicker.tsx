@@ -1,5 +1,6 @@
 import { CATEGORIES, type Category } from '@tour-guide/contracts';
-import { without, xor } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import Flag from 'lucide-react-native/icons/flag';
 import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -34,7 +34,7 @@ export function WalkScreen({ navigation, route }: ScreenProps<'Walk'>): ReactEle
 
   const isRunning = runningWalkId === walkId;
   const downloadProgress = getDownloadProgress(walk, tours, download);
-  const nextSight = findNextStop(walk, queuedSightIds)?.sight;
+  const nextSight = findNextStop(walk, queuedSightIds, currentSight)?.sight;
   const currentTour =
     currentSight && findStop(walk, currentSight.id) && findStopTour(tours, walk, currentSight);
 

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { findBundledPlacesNearby } from '@tour-guide/bundled-sights';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { createSight } from '../../domain/sight';
 import {
@@ -10,6 +10,7 @@ import {
   type WalkOptions,
 } from '../../domain/walk/planWalk';
 import { ServiceError } from '../../services/ServiceError';
+import { fetchWalkCandidates } from '../../state/walk/fetchWalkCandidates';
 import { useSavedSights } from '../common/useSavedSights';
 
 /** Planning blocks the JavaScript thread, so the progress label gets this long to be drawn first. */
@@ -21,14 +22,13 @@ export function useWalkPlanner(): UseMutationResult<PlanningResult, Error, WalkO
   const savedSights = useSavedSights();
 
   async function createPlan(options: WalkOptions): Promise<PlanningResult> {
-    const request = createCandidateRequest(options);
     await delay(RENDER_DELAY_MS);
     try {
-      const { places } = await placesService.nearby(request);
-      return planWalk([...places.map(createSight), ...savedSights.inCurrentLanguage], options);
+      const sights = await fetchWalkCandidates(placesService, options);
+      return planWalk([...sights, ...savedSights.inCurrentLanguage], options);
     } catch (error) {
       if (!(error instanceof ServiceError)) throw error;
-      const bundledSights = findBundledPlacesNearby(request).map(createSight);
+      const bundledSights = findBundledPlacesNearby(createCandidateRequest(options)).map(createSight);
       const result = planWalk([...savedSights.inAnyLanguage, ...bundledSights], options);
       if (!result.plan) throw error;
       return result;
