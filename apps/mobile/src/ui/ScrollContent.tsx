@@ -7,6 +7,7 @@ export function ScrollContent(scrollViewProps: ComponentProps<typeof ScrollView>
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
       contentContainerStyle={styles.content}
       {...scrollViewProps}
     />

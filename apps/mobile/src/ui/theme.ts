@@ -35,7 +35,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const CORNER_RADIUS = 12;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_FONT_SCALE = 2;
-/** The gray ring outlines a control on a dark ground, where the shadow is invisible. */
+/** The gray ring outlines a control on a dark background, where the shadow is invisible. */
 export const FLOATING_SHADOW = '0 0 0 1px rgba(128, 128, 128, 0.3), 0 1px 6px rgba(0, 0, 0, 0.2)';
 
 const SERIF_FONT = Platform.select({ ios: 'Georgia', default: 'serif' });

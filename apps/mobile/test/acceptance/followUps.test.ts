@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { ScrollView } from 'react-native';
 import { createAnsweredFollowUp, createReadyTour } from '../../dev/fixtures/tours';
 import { getTexts } from '../support/app/getTexts';
 import {
@@ -112,6 +113,17 @@ test('interrupts the narration for an answer, and Play continues it at the same 
   await finishSentences(speechService, 1);
   await pressButton('Play');
   expect(speechService.queue).toMatchObject([{ text: 'Look up at the dome.' }]);
+});
+
+test('scrolls to an answer once, and not again when content above it changes height', async () => {
+  await renderTourScreen();
+  await submitQuestion('Who built it?');
+  const threadItem = screen.getByText('Who built it?').parent.parent.parent;
+
+  await fireEvent(threadItem, 'layout', { nativeEvent: { layout: { y: 900 } } });
+  await fireEvent(threadItem, 'layout', { nativeEvent: { layout: { y: 800 } } });
+
+  expect(jest.mocked(ScrollView.prototype.scrollTo).mock.calls).toMatchObject([[{ y: 900 }]]);
 });
 
 test('reads a stored answer aloud again', async () => {

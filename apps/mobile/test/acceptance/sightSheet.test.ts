@@ -6,7 +6,10 @@ import {
   openSightSheet,
   pressButton,
   pressButtonTwice,
+  pressElement,
   pressLink,
+  pressRow,
+  typeSearchText,
 } from '../support/app/interactions';
 import { pressMarker } from '../support/app/mapInteractions';
 import { renderMapScreen } from '../support/app/renderApp';
@@ -27,9 +30,27 @@ test("shows the photo with its credit, which links to the photo's page", async (
   const { systemService } = await renderMapScreen(SAMPLE_TOWN);
   await pressMarker('Gate');
 
-  await pressLink('Photo of Gate. Photo: Sample drawing, CC0');
+  await pressLink('Photo: Sample drawing, CC0');
 
   expect(systemService.calls.openedUrls).toEqual(['https://example.org/sample-photo']);
+});
+
+test('opens no link on a press of the photo', async () => {
+  const { systemService } = await renderMapScreen(SAMPLE_TOWN);
+  await pressMarker('Gate');
+
+  await pressElement(screen.getByRole('img', { name: 'Photo of Gate' }));
+
+  expect(systemService.calls.openedUrls).toEqual([]);
+});
+
+test('shows no distance for a search result while the position is unknown', async () => {
+  await renderMapScreen({ ...SAMPLE_TOWN, location: { permission: 'blocked' } });
+  await typeSearchText('Gate');
+
+  await pressRow('Gate');
+
+  expect(getTexts(/^Monument/).at(-1)).toBe('Monument');
 });
 
 describe('addresses', () => {

@@ -125,9 +125,7 @@ describe('sources and photo', () => {
 
     await openHistoryItem('Gate');
 
-    const [image] = screen
-      .getByRole('link', { name: /^Photo of Gate/ })
-      .queryAll(({ props }) => props.source);
+    const image = screen.getByRole('img', { name: 'Photo of Gate' });
     expect(image.props.source.uri).toMatch(/^data:image\//);
   });
 

@@ -7,6 +7,7 @@ import { useTour } from '../../contexts/stateHooks';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Separator } from '../../ui/Separator';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { PlayButton } from './PlayButton';
 import { useAppNavigation } from './routes';
 
@@ -16,11 +17,13 @@ export function MiniPlayer({ excludedTourId }: { excludedTourId?: string }): Rea
   const { narrationPlayer } = useRuntime();
   const { status, tourId, hasSpeechError } = useStore(narrationPlayer.store);
   const tour = useTour(tourId);
-  // A walk's announcement has no tour. It shows only when paused, because it then holds back the next narration.
+  const isTextLarge = useIsTextLarge();
+  // A walk's announcement has no tour. It shows only when paused, because it then blocks the next narration.
   const isVisible = status === 'paused' || (status === 'playing' && tour !== undefined);
   if (!isVisible || tourId === excludedTourId) return null;
 
   const pausedLabel = t(hasSpeechError ? 'player.speechFailed' : 'player.paused');
+  const statusLabel = status === 'playing' ? t('player.nowPlaying') : pausedLabel;
   return (
     <>
       <Separator />
@@ -28,7 +31,7 @@ export function MiniPlayer({ excludedTourId }: { excludedTourId?: string }): Rea
         title={tour?.sight.name ?? t('walk.nextStop')}
         titleLineCount={1}
         isEmphasized
-        details={[status === 'playing' ? t('player.nowPlaying') : pausedLabel]}
+        details={isTextLarge && !hasSpeechError ? [] : [statusLabel]}
         onPress={tour && (() => navigation.navigate('Tour', { tourId: tour.id }))}
         actions={
           <>

@@ -19,6 +19,7 @@ export function RunningWalkBar({ excludedWalkId }: { excludedWalkId?: string }):
       <Row
         title={t('walk.inProgress')}
         titleColor="accent"
+        titleLineCount={1}
         isEmphasized
         trailingIcon={Footprints}
         onPress={() => navigation.navigate('Walk', { walkId }, { pop: true })}

@@ -1,9 +1,10 @@
 import { useHeaderHeight } from '@react-navigation/elements';
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Separator } from '../../ui/Separator';
 import { SPACING, useColors } from '../../ui/theme';
+import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
 import { MiniPlayer } from './MiniPlayer';
 import { RunningWalkBar } from './RunningWalkBar';
 import { StorageNotice } from './StorageNotice';
@@ -22,6 +23,8 @@ export function Screen({ children, footer, background = 'background', tourId, wa
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const headerHeight = useHeaderHeight();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [hasBars, setHasBars] = useState(false);
 
   return (
     <KeyboardAvoidingView
@@ -30,16 +33,23 @@ export function Screen({ children, footer, background = 'background', tourId, wa
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
       <View style={styles.fill}>{children}</View>
-      <StorageNotice />
-      <RunningWalkBar excludedWalkId={walkId} />
-      <MiniPlayer excludedTourId={tourId} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        scrollsToTop={false}
+        onContentSizeChange={(_width, height) => setHasBars(height > 0)}
+        style={[styles.bars, { backgroundColor: colors.surface }]}
+      >
+        <StorageNotice />
+        {!isKeyboardVisible && <RunningWalkBar excludedWalkId={walkId} />}
+        {!isKeyboardVisible && <MiniPlayer excludedTourId={tourId} />}
+      </ScrollView>
       {footer ? (
         <View style={{ backgroundColor: colors.surface, paddingBottom: insets.bottom }}>
           <Separator />
           <View style={styles.footer}>{footer}</View>
         </View>
       ) : (
-        <View style={{ height: insets.bottom }} />
+        <View style={{ height: insets.bottom, backgroundColor: colors[hasBars ? 'surface' : background] }} />
       )}
     </KeyboardAvoidingView>
   );
@@ -47,5 +57,7 @@ export function Screen({ children, footer, background = 'background', tourId, wa
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // With large text, the bars scroll rather than push the footer off the screen.
+  bars: { flexGrow: 0, maxHeight: '35%' },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -1,8 +1,10 @@
-import { partition, uniqBy } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useSettings, useTours } from '../../contexts/stateHooks';
+import { useSettings } from '../../contexts/stateHooks';
 import type { Sight } from '../../domain/sight';
 
 interface SavedSights {
@@ -12,17 +14,21 @@ interface SavedSights {
 }
 
 export function useSavedSights(): SavedSights {
-  const { savedAreas } = useStore(useRuntime().nearbyCache.store);
+  const { nearbyCache, tourStore } = useRuntime();
+  const { savedAreas } = useStore(nearbyCache.store);
   const { language } = useSettings();
-  const tours = useTours();
+  const tourSights = useStore(
+    tourStore.store,
+    useShallow(({ tours }) => tours.map(({ sight }) => sight)),
+  );
 
   return useMemo(() => {
     const [matchingAreas, otherAreas] = partition(savedAreas, ({ request }) => request.language === language);
     const inCurrentLanguage = matchingAreas.flatMap(({ sights }) => sights);
-    const otherSights = [...otherAreas.flatMap(({ sights }) => sights), ...tours.map(({ sight }) => sight)];
+    const otherSights = [...otherAreas.flatMap(({ sights }) => sights), ...tourSights];
     return {
       inCurrentLanguage,
       inAnyLanguage: uniqBy([...inCurrentLanguage, ...otherSights], ({ id }) => id),
     };
-  }, [savedAreas, language, tours]);
+  }, [savedAreas, language, tourSights]);
 }

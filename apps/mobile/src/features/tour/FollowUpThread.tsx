@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { FollowUp } from '../../domain/followUp';
 import type { Tour } from '../../domain/tour';
 import { Section } from '../../ui/Section';
 import { Separator } from '../../ui/Separator';
@@ -23,6 +24,14 @@ export function FollowUpThread({ tour, isReadingMode, onActivity }: Props): Reac
   const lastAnswer = tour.followUps.find(({ id }) => id === lastSentId)?.answer ?? null;
   useAnnouncement(isReadingMode ? lastAnswer : null);
 
+  // A layout event also fires when content above the thread changes height, which is no activity.
+  const reportedFollowUp = useRef<FollowUp | null>(null);
+  function reportActivity(followUp: FollowUp, offset: number): void {
+    if (followUp.id !== lastSentId || followUp === reportedFollowUp.current) return;
+    reportedFollowUp.current = followUp;
+    onActivity(offset);
+  }
+
   if (tour.followUps.length === 0) return null;
   return (
     <>
@@ -31,9 +40,7 @@ export function FollowUpThread({ tour, isReadingMode, onActivity }: Props): Reac
       {tour.followUps.map((followUp) => (
         <View
           key={followUp.id}
-          onLayout={({ nativeEvent }) => {
-            if (followUp.id === lastSentId) onActivity(nativeEvent.layout.y);
-          }}
+          onLayout={({ nativeEvent }) => reportActivity(followUp, nativeEvent.layout.y)}
         >
           <FollowUpItem tour={tour} followUp={followUp} isReadingMode={isReadingMode} />
         </View>

@@ -48,6 +48,7 @@ export function NarrationParagraph({
 
   return (
     <AppText
+      accessible
       variant="narration"
       accessibilityLanguage={tour.language}
       accessibilityActions={[

@@ -4,6 +4,8 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { Tour } from '../../domain/tour';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { INSTALL_VOICE_KEY } from '../common/installVoiceKey';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
@@ -25,7 +27,12 @@ export function ReadyTour({ tour }: { tour: Tour }): ReactElement {
   const { photoFileService } = useRuntime();
   const isReadingMode = useIsReadingMode(tour.language);
   const { scrollViewProps, followOffset, scrollToOffset } = useAutoScroll();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(isReadingMode ? t('tour.readyToRead') : null);
+
+  // With large text, the controls would push the question field under the keyboard.
+  const areControlsVisible = !isReadingMode && !(isKeyboardVisible && isTextLarge);
 
   return (
     <Screen
@@ -33,7 +40,7 @@ export function ReadyTour({ tour }: { tour: Tour }): ReactElement {
       tourId={tour.id}
       footer={
         <>
-          {!isReadingMode && <PlayerControls tour={tour} />}
+          {areControlsVisible && <PlayerControls tour={tour} />}
           <QuestionForm tour={tour} />
         </>
       }
