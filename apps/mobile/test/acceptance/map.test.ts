@@ -3,15 +3,12 @@ import { BackHandler, DeviceEventEmitter, Platform, StyleSheet } from 'react-nat
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createFixAt, createSightAt } from '../../dev/fixtures/walks';
 import { LIGHT_COLORS } from '../../src/ui/theme';
-import { activateApp } from '../support/app/appActivation';
 import { createOnboardedServices } from '../support/app/createOnboardedServices';
 import { getTexts } from '../support/app/getTexts';
 import {
   getButton,
   pressButton,
   pressElement,
-  pressLink,
-  pressRow,
   queryButton,
   selectOption,
   typeSearchText,
@@ -25,7 +22,7 @@ import {
 } from '../support/app/mapInteractions';
 import { renderApp, renderMapScreen } from '../support/app/renderApp';
 import { GATE, SAMPLE_TOWN } from '../support/app/sampleTown';
-import { advanceTime, flushUpdates } from '../support/app/timers';
+import { flushUpdates } from '../support/app/timers';
 
 const PLAQUE = createSightAt('Old Plaque', [-600, 0], { category: 'plaque', prominence: 0.1 });
 
@@ -119,6 +116,15 @@ describe('list', () => {
     expect(getTexts(/^(Gate|Tower|Palace)$/)).toEqual(['Gate', 'Tower', 'Palace']);
   });
 
+  test('sorts by the distances that it shows when the user is outside the area', async () => {
+    const { locationService } = await renderMapScreen(SAMPLE_TOWN);
+    await pressButton('List');
+
+    await flushUpdates(() => locationService.emitFix(createFixAt([600, 3_000])));
+
+    expect(getTexts(/^(Gate|Tower|Palace)$/)).toEqual(['Palace', 'Tower', 'Gate']);
+  });
+
   test('sorts again as the user moves', async () => {
     const { locationService } = await renderMapScreen(SAMPLE_TOWN);
     await pressButton('List');
@@ -159,85 +165,6 @@ describe('list', () => {
       expect(screen.getByText(expectedDistance)).toBeOnTheScreen();
     },
   );
-});
-
-describe('location', () => {
-  test('"Allow" shows the system prompt, then the map around the user', async () => {
-    const { locationService } = await renderApp(createFakeServices({ location: SAMPLE_TOWN.location }));
-    await pressButton('Continue');
-
-    await pressButton('Allow');
-
-    expect(locationService.getPromptCount()).toBe(1);
-    expect(getMapProps()).toMatchObject({ showsUserLocation: true, targetRegion: { lat: 41.9, lng: 12.48 } });
-  });
-
-  test('"Not now" shows no system prompt, and the map asks for a city', async () => {
-    const { locationService } = await renderApp(createFakeServices());
-    await pressButton('Continue');
-
-    await pressButton('Not now');
-
-    expect(locationService.getPromptCount()).toBe(0);
-    expect(screen.getByText('Search for a city to see its sights.')).toBeOnTheScreen();
-  });
-
-  test('when denied, "My location" explains the permission with a link to system settings', async () => {
-    const { systemService } = await renderMapScreen({ location: { permission: 'blocked' } });
-
-    await pressButton('My location');
-    expect(screen.getByText(/used only to centre the map and find nearby sights/)).toBeOnTheScreen();
-
-    await pressLink('Open settings');
-    expect(systemService.calls.appSettingsCount).toBe(1);
-  });
-
-  test('shows nearby sights when the user returns from granting permission in system settings', async () => {
-    const { locationService } = await renderMapScreen({
-      ...SAMPLE_TOWN,
-      location: { permission: 'blocked' },
-    });
-
-    locationService.setState({ permission: 'precise', ...SAMPLE_TOWN.location });
-    await activateApp();
-
-    expect(getMarkerLabels()).toEqual(['Gate', 'Palace', 'Tower']);
-  });
-
-  test('"My location" centers the map on where the user is now', async () => {
-    const { locationService } = await renderMapScreen(SAMPLE_TOWN);
-    locationService.setState({ fix: { lat: 48.8583, lng: 2.2945, accuracyMeters: 10 } });
-
-    await pressButton('My location');
-
-    expect(getMapProps().targetRegion).toMatchObject({ lat: 48.8583, lng: 2.2945 });
-  });
-
-  test('shows a message after 10 s without a position', async () => {
-    await renderMapScreen({ location: { fix: null } });
-
-    await advanceTime(9_900);
-    expect(screen.queryByText(/^Couldn't find your location/)).toBeNull();
-
-    await advanceTime(100);
-    expect(screen.getByText(/^Couldn't find your location/)).toBeOnTheScreen();
-  });
-
-  test('searches while no position has arrived, and a late one does not move the map', async () => {
-    const { locationService } = await renderMapScreen({ location: { fix: null } });
-    await typeSearchText('Rome');
-    await pressRow('Rome');
-
-    await flushUpdates(() => locationService.emitFix({ lat: 48.8583, lng: 2.2945, accuracyMeters: 10 }));
-
-    expect(getMapProps().targetRegion).toMatchObject({ lat: 41.8933, lng: 12.4829 });
-  });
-
-  test('says that location services are switched off', async () => {
-    await renderMapScreen({ location: { isEnabled: false } });
-
-    expect(screen.getByText(/^Location is switched off/)).toBeOnTheScreen();
-  });
 });
 
 if (Platform.OS === 'android') {

@@ -221,6 +221,15 @@ describe('search', () => {
     expect(placesService.requests.search).toMatchObject([{ query: 'Trevi', isSubmitted: true }]);
   });
 
+  test('empties the field on Cancel', async () => {
+    await renderMapScreen();
+    await typeSearchText('Trevi');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+  });
+
   test('says where each result is', async () => {
     await renderMapScreen();
 

@@ -14,10 +14,12 @@ import type { SearchField } from './useSearchField';
 
 interface Props {
   searchField: SearchField;
+  isSearchOpen: boolean;
   onFocus: () => void;
+  onCancel: () => void;
 }
 
-export function MapHeader({ searchField, onFocus }: Props): ReactElement {
+export function MapHeader({ searchField, isSearchOpen, onFocus, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -38,13 +40,8 @@ export function MapHeader({ searchField, onFocus }: Props): ReactElement {
         onSubmitEditing={searchField.submitSearch}
         style={{ backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW }}
       />
-      {searchField.isOpen ? (
-        <IconButton
-          variant="floating"
-          icon={X}
-          label={t('common.cancel')}
-          onPress={searchField.closeSearch}
-        />
+      {isSearchOpen ? (
+        <IconButton variant="floating" icon={X} label={t('common.cancel')} onPress={onCancel} />
       ) : (
         <>
           <IconButton

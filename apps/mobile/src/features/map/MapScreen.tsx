@@ -3,7 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { SightMapContext } from '../../contexts/SightMapContext';
 import { useIsScreenReaderEnabled } from '../../contexts/stateHooks';
 import { createSight, type Sight } from '../../domain/sight';
@@ -13,15 +13,13 @@ import { SPACING, useColors } from '../../ui/theme';
 import { Screen } from '../common/Screen';
 import { ClusteredMap } from './ClusteredMap';
 import { MapFooter } from './MapFooter';
-import { MapHeader } from './MapHeader';
 import { MapNotices } from './MapNotices';
-import { SearchResults } from './SearchResults';
+import { PlaceSearch } from './PlaceSearch';
 import { SightList } from './SightList';
 import { SightSheet } from './SightSheet';
 import { useHardwareBack } from './useHardwareBack';
 import { useMapCamera } from './useMapCamera';
 import { useNearbySights } from './useNearbySights';
-import { useSearchField } from './useSearchField';
 import { useUserLocation } from './useUserLocation';
 
 export function MapScreen(): ReactElement {
@@ -32,17 +30,17 @@ export function MapScreen(): ReactElement {
   const camera = useMapCamera();
   const nearby = useNearbySights(camera.area);
   const userLocation = useUserLocation(camera.showArea);
-  const searchField = useSearchField();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [selectedSights, setSelectedSights] = useState<Sight[]>([]);
   const [prefersList, setPrefersList] = useState<boolean | null>(null);
 
   const isSheetOpen = selectedSights.length > 0;
   const isListVisible = !hasMap || (prefersList ?? isScreenReaderEnabled);
-  const isMapCovered = isListVisible || searchField.isOpen;
+  const isMapCovered = isListVisible || isSearchOpen;
 
   useHardwareBack(() => {
     if (isSheetOpen) setSelectedSights([]);
-    else if (searchField.isOpen) searchField.closeSearch();
+    else if (isSearchOpen) closeSearch();
     else if (prefersList) setPrefersList(null);
     else return false;
     return true;
@@ -50,12 +48,22 @@ export function MapScreen(): ReactElement {
 
   function openSearch(): void {
     setSelectedSights([]);
-    searchField.openSearch();
+    setIsSearchOpen(true);
+  }
+
+  function closeSearch(): void {
+    Keyboard.dismiss();
+    setIsSearchOpen(false);
+  }
+
+  function selectSights(sights: Sight[]): void {
+    if (sights.length > 0) userLocation.cancelLocating();
+    setSelectedSights(sights);
   }
 
   function showSearchResult(place: Place): void {
     userLocation.cancelLocating();
-    searchField.closeSearch();
+    closeSearch();
     camera.showSearchResult(place);
     if (place.category !== 'settlement') setSelectedSights([createSight(place)]);
   }
@@ -71,40 +79,37 @@ export function MapScreen(): ReactElement {
       sights={nearby.sights}
       isListVisible={isListVisible}
       onToggleList={hasMap ? () => setPrefersList(!isListVisible) : undefined}
-      onSelectSight={(sight) => setSelectedSights([sight])}
+      onSelectSight={(sight) => selectSights([sight])}
       onSelectCity={showSearchResult}
     />
   );
 
+  // A collapsable view exists natively only while it is `aria-hidden`, so each change would detach the map.
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} aria-hidden={isSheetOpen && isScreenReaderEnabled}>
-        <Screen footer={!searchField.isOpen && footer}>
-          <View style={StyleSheet.absoluteFill} aria-hidden={isMapCovered}>
+      <View collapsable={false} style={styles.fill} aria-hidden={isSheetOpen && isScreenReaderEnabled}>
+        <Screen background="surface" footer={!isSearchOpen && footer}>
+          <View collapsable={false} style={StyleSheet.absoluteFill} aria-hidden={isMapCovered}>
             <ClusteredMap
               camera={camera}
               sights={nearby.sights}
               selectedSight={selectedSights.at(0)}
-              onSelect={setSelectedSights}
+              onSelect={selectSights}
             />
           </View>
           <View style={[styles.fill, isMapCovered ? { backgroundColor: colors.surface } : styles.overlay]}>
-            <MapHeader searchField={searchField} onFocus={openSearch} />
-            {searchField.isOpen ? (
-              <SearchResults
-                searchField={searchField}
-                locationBias={camera.area ? camera.region : undefined}
-                onSelect={showSearchResult}
-              />
-            ) : (
+            <PlaceSearch
+              isOpen={isSearchOpen}
+              locationBias={camera.area ? camera.region : undefined}
+              onOpen={openSearch}
+              onClose={closeSearch}
+              onSelect={showSearchResult}
+            />
+            {!isSearchOpen && (
               <>
                 <MapNotices camera={camera} nearby={nearby} userLocation={userLocation} />
                 {isListVisible && camera.area && (
-                  <SightList
-                    area={camera.area}
-                    nearby={nearby}
-                    onSelect={(sight) => setSelectedSights([sight])}
-                  />
+                  <SightList area={camera.area} nearby={nearby} onSelect={(sight) => selectSights([sight])} />
                 )}
                 {!isListVisible && camera.canSearchRegion && nearby.status !== 'offline' && (
                   <Button
@@ -132,7 +137,7 @@ export function MapScreen(): ReactElement {
         <SightSheet
           sights={selectedSights}
           center={camera.area?.center ?? camera.region}
-          onSelect={setSelectedSights}
+          onSelect={selectSights}
         />
       )}
     </View>

@@ -1,5 +1,4 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { listBundledCities } from '@tour-guide/bundled-sights';
 import type { Place } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import type { ReactElement } from 'react';
@@ -15,6 +14,7 @@ import { SPACING } from '../../ui/theme';
 import { LoadingLabel } from '../common/LoadingLabel';
 import { Notice } from '../common/Notice';
 import { PlaceRow } from './PlaceRow';
+import { useBundledCities } from './useBundledCities';
 import type { SearchField } from './useSearchField';
 
 interface Props {
@@ -28,6 +28,7 @@ export function SearchResults({ searchField, locationBias, onSelect }: Props): R
   const { placesService } = useRuntime();
   const { language } = useSettings();
   const isOnline = useIsOnline();
+  const cities = useBundledCities();
   const { search, submitSearch } = searchField;
   const hasQuery = search.query !== '';
 
@@ -36,7 +37,7 @@ export function SearchResults({ searchField, locationBias, onSelect }: Props): R
     enabled: isOnline && hasQuery,
     placeholderData: keepPreviousData,
   });
-  const places = hasQuery ? (data?.places ?? []) : listBundledCities(language);
+  const places = hasQuery ? (data?.places ?? []) : cities;
 
   function renderStatus(): ReactElement | undefined {
     if (!isOnline) return <Notice tone="offline" message={t('common.offline')} />;

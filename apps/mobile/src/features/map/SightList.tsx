@@ -1,5 +1,5 @@
 import { CATEGORIES, type Category } from '@tour-guide/contracts';
-import { getDistanceMeters, sortByDistance } from '@tour-guide/geo';
+import { sortByDistance } from '@tour-guide/geo';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -40,7 +40,6 @@ export function SightList({ area, nearby, onSelect }: Props): ReactElement {
   const matchingSights = nearby.sights.filter(
     ({ category }) => !activeCategory || category === activeCategory,
   );
-  const isUserInArea = fix !== null && getDistanceMeters(fix, area.center) <= area.radiusMeters;
 
   const header = (
     <View style={styles.header}>
@@ -80,7 +79,7 @@ export function SightList({ area, nearby, onSelect }: Props): ReactElement {
 
   return (
     <FlatList
-      data={isUserInArea ? sortByDistance(matchingSights, fix) : matchingSights}
+      data={fix ? sortByDistance(matchingSights, fix) : matchingSights}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <PlaceRow place={item} locationText={formatSightDistance(item)} onPress={() => onSelect(item)} />

@@ -12,7 +12,7 @@ import { SightDetails } from './SightDetails';
 import { useSightDistanceFormatter } from './useSightDistanceFormatter';
 
 interface Props {
-  /** One sight shows its details. Several, which share a spot on the map, show as a list to choose from. */
+  /** One sight shows its details. Several, which share a position, show as a list to choose from. */
   sights: Sight[];
   center: Coordinates;
   onSelect: (sights: Sight[]) => void;
@@ -42,7 +42,10 @@ export function SightSheet({ sights, center, onSelect }: Props): ReactElement {
       onClose={closeSheet}
       style={[styles.sheet, { backgroundColor: colors.surface }]}
     >
-      <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.md }}>
+      <BottomSheetScrollView
+        onAccessibilityEscape={closeSheet}
+        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.md }}
+      >
         {sights.length === 1 ? (
           <SightDetails
             key={firstSight.id}

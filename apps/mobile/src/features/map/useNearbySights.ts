@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { findBundledPlacesNearby } from '@tour-guide/bundled-sights';
 import { sortByDistance } from '@tour-guide/geo';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsOnline, useSettings } from '../../contexts/stateHooks';
@@ -28,7 +28,7 @@ export function useNearbySights(area: Area | null): NearbySights {
   const isOnline = useIsOnline();
   const savedSights = useSavedSights();
 
-  // A covered map stays silent, or it would refill the cache during "Delete all data".
+  // An unfocused map sends no request, which would refill the cache during "Delete all data".
   const canFetch = useIsFocused() && isOnline;
   const queryOptions = area && nearbyCache.getQueryOptions(createNearbyRequest(area, language));
   const { data, isError, isFetching } = useQuery<SavedArea>(
