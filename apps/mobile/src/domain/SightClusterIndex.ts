@@ -1,5 +1,5 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import Supercluster from 'supercluster';
 import type { MapRegion } from './mapRegion';
 import { type Sight, sortByProminence } from './sight';

@@ -7,7 +7,7 @@ import {
   sortByDistance,
   toRadians,
 } from '@tour-guide/geo';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { MapRegion } from './mapRegion';
 import type { Sight } from './sight';
 

@@ -6,7 +6,7 @@ const METERS_PER_MILE = 1_609.344;
 export interface DisplayDistance {
   value: number;
   unit: 'meters' | 'kilometers' | 'feet' | 'miles';
-  decimalCount: number;
+  decimalCount: 0 | 1;
 }
 
 /** Chooses the unit after rounding, so that 999.6 m becomes 1.0 km and never 1000 m. */

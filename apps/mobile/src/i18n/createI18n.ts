@@ -1,7 +1,7 @@
 // i18next selects plural forms with Intl.PluralRules, which Hermes lacks.
 import 'intl-pluralrules';
 import type { Language } from '@tour-guide/contracts';
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { createInstance, type i18n } from 'i18next';
 import { de } from './translations/de';
 import { en, type Translation } from './translations/en';

@@ -1,5 +1,6 @@
 import type { Language } from '@tour-guide/contracts';
-import { round } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { round } from 'es-toolkit/math/round';
 import type { i18n } from 'i18next';
 import { type DisplayDistance, toDisplayDistance } from '../domain/displayDistance';
 import type { Settings } from '../domain/settings';
@@ -7,6 +8,12 @@ import type { Settings } from '../domain/settings';
 const SPOKEN_ROUNDING_STEP = 10;
 
 type DistanceFormat = Pick<Settings, 'language' | 'unitSystem'>;
+
+/** On Hermes each `Intl.NumberFormat` is a native object, and lists format every distance at each location fix. */
+const getNumberFormats = memoize((language: Language) => ({
+  integer: new Intl.NumberFormat(language),
+  decimal: new Intl.NumberFormat(language, { minimumFractionDigits: 1 }),
+}));
 
 export function formatDistance(
   i18n: i18n,
@@ -34,5 +41,5 @@ export function formatSpokenDistance(
 function formatValue({ value, decimalCount }: DisplayDistance, language: Language): string {
   // Hermes formats through the platform, which rounds 1.25 to the even 1.2.
   const roundedValue = round(value, decimalCount);
-  return roundedValue.toLocaleString(language, { minimumFractionDigits: decimalCount });
+  return getNumberFormats(language)[decimalCount === 0 ? 'integer' : 'decimal'].format(roundedValue);
 }

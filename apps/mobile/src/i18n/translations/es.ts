@@ -106,7 +106,7 @@ export const es: Translation = {
     failed: 'No se pudo obtener una respuesta.',
     readAloud: 'Leer en voz alta',
     length: '{{length, number}} / {{maxLength, number}}',
-    simpler: 'Explícalo más fácil',
+    simpler: 'Explícalo de forma más sencilla',
     child: 'Cuéntalo para un niño',
     lookFor: '¿En qué debo fijarme?',
     again: 'Explica esa parte otra vez',

@@ -127,7 +127,7 @@ export const ko: Translation = {
     languageHint: '새 이야기에 적용됩니다. 저장된 해설의 언어는 그대로 유지됩니다.',
     narrationLength: '해설 길이',
     lengths: { short: '짧게', standard: '표준' },
-    lengthHint: '짧게는 약 400자, 표준은 약 800자입니다.',
+    lengthHint: '‘짧게’는 약 400자, ‘표준’은 약 800자입니다.',
     speechRate: '기본 말하기 속도',
     units: '거리 단위',
     unitSystems: { metric: '킬로미터', imperial: '마일' },

@@ -1,6 +1,7 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import type { Language, Place } from '@tour-guide/contracts';
-import { delay, Mutex } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise/delay';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import type { AddressService } from '../../services/AddressService';
 
 const MIN_REQUEST_INTERVAL_MS = 1_000;

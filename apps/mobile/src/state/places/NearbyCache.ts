@@ -1,7 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { dehydrate, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { type NearbyRequest, nearbyRequestSchema } from '@tour-guide/contracts';
-import { orderBy, uniqBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createSight, sightSchema } from '../../domain/sight';
