@@ -47,6 +47,13 @@ test('a bundled sight gets the map data of its catalog twin', async () => {
   expect((await findSightRecord('bundled:rome-colosseum')).record).toMatchObject(MAP_DATA);
 });
 
+test('a bundled sight keeps its own names, which match the title of its article', async () => {
+  const names = { local: 'Colosseo', en: 'Flavian Amphitheatre' };
+  await importPlaces([createPlace('', { lat: 41.8905, lng: 12.4925, category: 'ruins', names })]);
+
+  expect((await findSightRecord('bundled:rome-colosseum')).record?.names.en).toBe('Colosseum');
+});
+
 test('a bundled sight does not get the map data of a neighbor', async () => {
   await importPlaces([
     createPlace('Meta Sudans', { lat: 41.8902, lng: 12.4922, category: 'ruins', ...MAP_DATA }),

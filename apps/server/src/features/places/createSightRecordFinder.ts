@@ -35,7 +35,7 @@ async function queryCatalogTwin(pool: Pool, bundledPlace: PlaceRecord): Promise<
 function buildBundledSightRecord(bundledPlace: PlaceRecord, twin: SightRecord | null): SightRecord {
   const { lat, lng, names, category, article } = bundledPlace;
   const mapData = twin ?? { lat, lng, wikidataId: null, subject: null, facts: [], outline: null };
-  return { ...mapData, names: { ...names, ...twin?.names }, category, article };
+  return { ...mapData, names, category, article };
 }
 
 export function createSightRecordFinder({ pool, logger }: CatalogDependencies): FindSightRecord {
