@@ -4,10 +4,11 @@ import type { Config } from './config';
 import { migrateDatabase } from './database/migrateDatabase';
 import { GENERATION_TIMEOUT_MS } from './features/generation/registerGenerationRoutes';
 import type { HttpServer } from './http/HttpServer';
+import { trackOpenRequests } from './http/trackOpenRequests';
 import { StartupError } from './StartupError';
 
 const SHUTDOWN_TIMEOUT_MS = GENERATION_TIMEOUT_MS + 5_000;
-const IDLE_CONNECTION_CHECK_INTERVAL_MS = 100;
+const SHUTDOWN_POLL_INTERVAL_MS = 100;
 
 async function listenOnAddress(app: HttpServer, { host, port }: Config): Promise<string> {
   try {
@@ -18,13 +19,18 @@ async function listenOnAddress(app: HttpServer, { host, port }: Config): Promise
   }
 }
 
-/** Stops accepting connections, finishes the requests in flight, and exits. */
-async function stopServer(app: HttpServer): Promise<void> {
-  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS);
-  // close() ends only the keep-alive connections that are idle when it is called.
-  setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_CHECK_INTERVAL_MS);
-  await app.close();
-  process.exit(0);
+/** Returns a function that stops accepting connections, and exits once no request is in flight. */
+function createShutdownHandler(app: HttpServer): () => void {
+  const openRequests = trackOpenRequests(app);
+  // npm forwards a signal that the whole process group has received, so one request to stop can arrive twice.
+  return once(() => {
+    // Not awaited: it also waits for connections that carry no request, such as a load balancer's spare ones.
+    void app.close();
+    setInterval(() => {
+      if (openRequests.getCount() === 0) process.exit(0);
+    }, SHUTDOWN_POLL_INTERVAL_MS);
+    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS);
+  });
 }
 
 /** Migrates the database, then serves until SIGINT or SIGTERM. */
@@ -34,6 +40,7 @@ export async function startServer(dependencies: AppDependencies): Promise<void> 
   for (const name of migrationNames) logger.logStartup(`Applied migration ${name}`);
 
   const app = await createApp(dependencies);
+  const handleShutdown = createShutdownHandler(app);
   const url = await listenOnAddress(app, config);
 
   // Node's crash report prints the error's message and properties, which from now on can hold request data.
@@ -41,10 +48,7 @@ export async function startServer(dependencies: AppDependencies): Promise<void> 
     logger.logError('unexpected_error', error);
     process.exit(1);
   });
-
-  // npm forwards a signal that the whole process group has received, so one request to stop can arrive twice.
-  const handleSignal = once(() => void stopServer(app));
-  process.on('SIGINT', handleSignal).on('SIGTERM', handleSignal);
+  process.on('SIGINT', handleShutdown).on('SIGTERM', handleShutdown);
 
   logger.logStartup(`Model: ${model.description}`);
   logger.logStartup(`API listening on ${url}`);

@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { noop } from 'es-toolkit';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createTestDatabaseUrl, dropDatabase } from '../support/createTestDatabase';
 import { SAMPLE_PROMPT } from '../support/requestBodies';
@@ -75,6 +78,27 @@ describe('the production server', () => {
 
     expect(await (await response).json()).toEqual({ text: 'Look up.' });
     expect(await exitCode).toBe(0);
+  });
+
+  test('exits with 0 while a client holds a connection that it has not used', async () => {
+    const { server } = await startProductionServer();
+    const socket = connect(Number(new URL(server.url).port), '127.0.0.1').on('error', noop);
+    await once(socket, 'connect');
+    // The server accepts connections in order, so it has accepted `socket` once it answers.
+    await fetch(`${server.url}/health`);
+
+    expect(await server.stop()).toBe(0);
+  });
+
+  test('exits with 0 after a client disconnected during a request', async () => {
+    const { server, modelServer } = await startProductionServer();
+    const controller = new AbortController();
+    server.postJson('/generate', SAMPLE_PROMPT, { signal: controller.signal }).catch(noop);
+    await modelServer.waitForCall();
+
+    controller.abort();
+
+    expect(await server.stop()).toBe(0);
   });
 
   test('sends no CORS header', async () => {
