@@ -3,7 +3,7 @@ import { RateLimitError } from './ApiError';
 
 const WINDOW_SECONDS = { minute: 60, day: 86_400 };
 
-/** A per-client limit over a fixed window that starts at the client's first request. It lives in memory. */
+/** An in-memory limit per client, over a fixed window that starts at its first admitted request. */
 export interface RateLimit {
   /** Counts one request. Once `usableShare` of the limit is used, it throws a RateLimitError instead. */
   chargeClient: (clientKey: string, usableShare?: number) => Promise<void>;
@@ -14,7 +14,9 @@ export function createRateLimit(limit: number, window: keyof typeof WINDOW_SECON
   const limiter = new RateLimiterMemory({ points: limit, duration: WINDOW_SECONDS[window] });
 
   async function refundClient(clientKey: string): Promise<void> {
-    await limiter.reward(clientKey);
+    const { consumedPoints } = await limiter.reward(clientKey);
+    // Otherwise every refused address would hold memory for the whole window.
+    if (consumedPoints <= 0) await limiter.delete(clientKey);
   }
 
   async function chargeClient(clientKey: string, usableShare = 1): Promise<void> {

@@ -90,6 +90,17 @@ test("a refusal by the client's minute limit does not use up its day limit", asy
   expect((await postPrompt()).statusCode).toBe(200);
 });
 
+test("a request that the daily limit refuses does not start its client's window", async () => {
+  const { postPrompt } = await createApp({ MAX_GENERATIONS_PER_DAY: '5', RATE_LIMIT_GENERATE_PER_DAY: '1' });
+  await database.pool.query(`INSERT INTO generation_usage VALUES ('2030-05-01', 5)`);
+  await postPrompt();
+
+  vi.setSystemTime('2030-05-02T12:00:00Z');
+  await postPrompt();
+
+  expect((await postPrompt()).headers['retry-after']).toBe('86400');
+});
+
 describe('the daily limit', () => {
   test('admits exactly 10 of 100 concurrent requests over two replicas', async () => {
     const environment = { MAX_GENERATIONS_PER_DAY: '10', RATE_LIMIT_GENERATE_PER_MINUTE: '100' };
