@@ -48,6 +48,10 @@ function createIntegerSchema(minimum: number, maximum: number): z.ZodType<number
     .transform(Number);
 }
 
+const headerValueSchema = z
+  .string()
+  .regex(/^[ -~]+$/, 'must hold only printable ASCII characters, because it is sent in an HTTP header');
+
 // Messages about URLs omit the value, because a URL can hold a password.
 const httpUrlSchema = z
   .string()
@@ -86,15 +90,12 @@ const variablesSchema = databaseVariablesSchema.extend({
     )
     .optional(),
   MODEL_ID: z.string().optional(),
-  MODEL_API_KEY: z.string().optional(),
+  MODEL_API_KEY: headerValueSchema.optional(),
   MODEL_BASE_URL: httpUrlSchema.optional(),
   WIKIMEDIA_ENABLED: z
     .stringbool({ error: ({ input }) => `must be true or false, received "${String(input)}"` })
     .default(true),
-  WIKIMEDIA_CONTACT: z
-    .string()
-    .regex(/^[ -~]+$/, 'must hold only printable ASCII characters, because it is sent in an HTTP header')
-    .optional(),
+  WIKIMEDIA_CONTACT: headerValueSchema.optional(),
   WIKIPEDIA_API_URL: httpUrlSchema.default('https://{language}.wikipedia.org/w/api.php'),
   WIKIDATA_API_URL: httpUrlSchema.default('https://www.wikidata.org/w/api.php'),
   RATE_LIMIT_PLACES_PER_MINUTE: createIntegerSchema(1, MAX_LIMIT).default(600),

@@ -10,6 +10,8 @@ const EVENT_MESSAGES = {
   unexpected_error: 'An unexpected error occurred',
 };
 
+export type LogEvent = keyof typeof EVENT_MESSAGES;
+
 const REPEAT_INTERVAL_MS = 60_000;
 const MAX_CAUSE_DEPTH = 3;
 
@@ -17,7 +19,7 @@ const MAX_CAUSE_DEPTH = 3;
 export interface Logger {
   logStartup: (line: string) => void;
   /** Writes the event's fixed message and the class of `error`. An identical line is written once a minute. */
-  logError: (event: keyof typeof EVENT_MESSAGES, error?: unknown) => void;
+  logError: (event: LogEvent, error?: unknown) => void;
 }
 
 /** Omits messages and stacks, because those of the model client and PostgreSQL quote the request. */

@@ -139,7 +139,7 @@ test.each([
   expect((await postPrompt()).json()).toEqual({ text: expectedText });
 });
 
-test.each(['<think>No answer follows.</think>', '<think>Never closed.'])(
+test.each(['<think>No answer follows.</think>', '<think>Never closed.', 'Look up. <think>Never closed.'])(
   'answers 502 to %j',
   async (text) => {
     const { postPrompt } = await createModelTestApp(database.url, { behavior: { text } });

@@ -5,7 +5,7 @@ import type { UsageCounter } from './UsageCounter';
 const DAY_MS = 86_400_000;
 
 /** How many generations one replica admits per day without the database. */
-const OUTAGE_ALLOWANCE = 50;
+const MAX_OUTAGE_GENERATIONS = 50;
 const OUTAGE_RETRY_AFTER_MS = 30_000;
 
 /** What this replica knows about one UTC day. */
@@ -14,7 +14,7 @@ interface DailyUsage {
   /** The highest count seen in the database. */
   storedCount: number;
   /** Generations admitted while the database did not answer. */
-  outageCount: number;
+  outageGenerationCount: number;
 }
 
 /** Enforces MAX_GENERATIONS_PER_DAY over all replicas. */
@@ -53,16 +53,16 @@ export class DailyLimit {
 
   private getCurrentUsage(): DailyUsage {
     const date = new Date().toISOString().slice(0, 'YYYY-MM-DD'.length);
-    if (this.usage?.date !== date) this.usage = { date, storedCount: 0, outageCount: 0 };
+    if (this.usage?.date !== date) this.usage = { date, storedCount: 0, outageGenerationCount: 0 };
     return this.usage;
   }
 
   private chargeOutageAllowance(usage: DailyUsage, usableShare: number): void {
-    const isAllowanceUsed = usage.outageCount >= OUTAGE_ALLOWANCE * usableShare;
-    const isLimitUsed = usage.storedCount + usage.outageCount >= this.limit * usableShare;
+    const isAllowanceUsed = usage.outageGenerationCount >= MAX_OUTAGE_GENERATIONS * usableShare;
+    const isLimitUsed = usage.storedCount + usage.outageGenerationCount >= this.limit * usableShare;
     if (isAllowanceUsed || isLimitUsed) {
       throw new RateLimitError('Generations are limited until the database answers', OUTAGE_RETRY_AFTER_MS);
     }
-    usage.outageCount += 1;
+    usage.outageGenerationCount += 1;
   }
 }

@@ -39,7 +39,8 @@ export function createProviderModel(config: ModelConfig, logger: Logger): TextMo
 
       if (result.finishReason === 'content-filter') throw createContentBlockedError();
       const text = result.text.trim();
-      if (result.finishReason !== 'stop' || text === '' || text.startsWith('<think>')) {
+      const hasUnclosedReasoning = text.includes('<think>');
+      if (result.finishReason !== 'stop' || text === '' || hasUnclosedReasoning) {
         logger.logError('model_output_unusable');
         throw new ApiError('generation_failed', 'The model returned a truncated or empty answer');
       }

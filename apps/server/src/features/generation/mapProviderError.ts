@@ -1,6 +1,6 @@
 import { APICallError } from 'ai';
 import { ApiError, RateLimitError } from '../../http/ApiError';
-import type { Logger } from '../../http/Logger';
+import type { LogEvent, Logger } from '../../http/Logger';
 
 const DEFAULT_RETRY_AFTER_MS = 10_000;
 
@@ -17,6 +17,11 @@ function parseRetryAfterMs(header = ''): number {
   return Number.isFinite(delayMs) ? delayMs : DEFAULT_RETRY_AFTER_MS;
 }
 
+function getLogEvent(statusCode: number | undefined): LogEvent {
+  if (statusCode === 401 || statusCode === 403) return 'model_key_rejected';
+  return statusCode === 404 ? 'model_not_found' : 'model_failed';
+}
+
 /** Logs the failure and returns the client's error. Neither quotes `error`, which holds the whole prompt. */
 export function mapProviderError(error: unknown, logger: Logger): ApiError {
   const response = APICallError.isInstance(error) ? error : undefined;
@@ -24,18 +29,7 @@ export function mapProviderError(error: unknown, logger: Logger): ApiError {
     return createContentBlockedError();
   }
 
-  switch (response?.statusCode) {
-    case 401:
-    case 403:
-      logger.logError('model_key_rejected', error);
-      break;
-    case 404:
-      logger.logError('model_not_found', error);
-      break;
-    default:
-      logger.logError('model_failed', error);
-  }
-
+  logger.logError(getLogEvent(response?.statusCode), error);
   switch (response?.statusCode) {
     case 429:
     case 503:
