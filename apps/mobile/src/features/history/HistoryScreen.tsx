@@ -9,6 +9,7 @@ import type { Tour } from '../../domain/tour';
 import type { Walk } from '../../domain/walk/walk';
 import { AppText } from '../../ui/AppText';
 import { EmptyState } from '../../ui/EmptyState';
+import { LIST_WINDOW_SIZE } from '../../ui/listWindowSize';
 import { Separator } from '../../ui/Separator';
 import { SPACING } from '../../ui/theme';
 import type { ScreenProps } from '../common/routes';
@@ -36,6 +37,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
       <SectionList<Tour | Walk, { title: string }>
         sections={sections}
         keyExtractor={({ id }) => id}
+        windowSize={LIST_WINDOW_SIZE}
         renderItem={({ item }) => ('stops' in item ? <WalkRow walk={item} /> : <TourRow tour={item} />)}
         renderSectionHeader={({ section }) => (
           <AppText role="heading" variant="label" color="secondaryText" style={styles.sectionHeader}>

@@ -8,6 +8,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsOnline, useSettings } from '../../contexts/stateHooks';
 import { getSearchQueryOptions } from '../../state/places/getSearchQueryOptions';
 import { Button } from '../../ui/Button';
+import { LIST_WINDOW_SIZE } from '../../ui/listWindowSize';
 import { Section } from '../../ui/Section';
 import { Separator } from '../../ui/Separator';
 import { SPACING } from '../../ui/theme';
@@ -58,6 +59,7 @@ export function SearchResults({ searchField, locationBias, onSelect }: Props): R
     <FlatList
       data={isOnline ? places : []}
       keyExtractor={({ id }) => id}
+      windowSize={LIST_WINDOW_SIZE}
       renderItem={({ item }) => (
         <PlaceRow place={item} locationText={item.address} onPress={() => onSelect(item)} />
       )}

@@ -12,6 +12,7 @@ import { CATEGORY_ICONS } from '../../ui/categoryIcons';
 import { Chip } from '../../ui/Chip';
 import { HorizontalList } from '../../ui/HorizontalList';
 import { IconButton } from '../../ui/IconButton';
+import { LIST_WINDOW_SIZE } from '../../ui/listWindowSize';
 import { Separator } from '../../ui/Separator';
 import { SPACING } from '../../ui/theme';
 import { PlaceRow } from './PlaceRow';
@@ -81,6 +82,7 @@ export function SightList({ area, nearby, onSelect }: Props): ReactElement {
     <FlatList
       data={fix ? sortByDistance(matchingSights, fix) : matchingSights}
       keyExtractor={({ id }) => id}
+      windowSize={LIST_WINDOW_SIZE}
       renderItem={({ item }) => (
         <PlaceRow place={item} locationText={formatSightDistance(item)} onPress={() => onSelect(item)} />
       )}
