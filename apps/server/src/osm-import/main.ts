@@ -1,78 +1,25 @@
-import { basename } from 'node:path';
-import { SingleBar } from 'cli-progress';
-import { DatabaseError } from 'pg';
-import { loadDatabaseUrl } from '../config';
-import { createDatabaseIfMissing } from '../database/createDatabaseIfMissing';
-import { createPool } from '../database/createPool';
-import { migrateDatabase } from '../database/migrateDatabase';
-import type { Extract } from '../features/places/catalogTypes';
-import { createLogger } from '../http/Logger';
 import { StartupError } from '../StartupError';
 import { ExcessiveRemovalError } from './catalog-writer/ExcessiveRemovalError';
-import { type RegionSummary, writeCatalog } from './catalog-writer/writeCatalog';
 import { ImportError } from './ImportError';
 import { type ImportArguments, parseImportArguments, USAGE } from './parseImportArguments';
-import { readExtract } from './readExtract';
+import { StreetWorker } from './streets/StreetWorker';
 
-async function importFiles({ files, isForced }: ImportArguments): Promise<void> {
-  const databaseUrl = loadDatabaseUrl();
-  await createDatabaseIfMissing(databaseUrl);
-  await migrateDatabase(databaseUrl);
-
-  // Every file is read before the first write, so that one bad file changes nothing.
-  const entries = [];
-  for (const { path, region } of files) entries.push({ region, extract: await readWithProgressBar(path) });
-
-  console.error('Writing the catalog');
-  const pool = createPool(databaseUrl, createLogger(), { allowsLongStatements: true });
+async function runImport(importArguments: ImportArguments): Promise<void> {
+  const streetWorker = new StreetWorker(importArguments.files.map(({ path }) => path));
   try {
-    for (const summary of await writeCatalog(pool, entries, { isForced }))
-      console.log(formatSummary(summary));
-  } catch (error) {
-    if (!(error instanceof DatabaseError)) throw error;
-    throw new ImportError(`Cannot write the catalog, which is unchanged: ${error.message}`, { cause: error });
+    // The dynamic import lets both threads load their libraries at the same time.
+    const { importFiles } = await import('./importFiles');
+    await importFiles(importArguments, streetWorker);
   } finally {
-    await pool.end();
+    await streetWorker.terminate();
   }
-
-  const peakMegabytes = Math.round(process.resourceUsage().maxRSS / 1024);
-  console.log(`Finished in ${process.uptime().toFixed(1)} s with ${peakMegabytes} MB of memory`);
-}
-
-async function readWithProgressBar(path: string): Promise<Extract> {
-  const progressBar = new SingleBar({
-    format: 'Reading {fileName} [{bar}] {percentage}%',
-    noTTYOutput: true,
-  });
-  try {
-    return await readExtract(path, {
-      onProgress(fraction) {
-        // A file that cannot be opened gets its error message alone.
-        if (!progressBar.isActive) progressBar.start(1, fraction, { fileName: basename(path) });
-        progressBar.update(fraction);
-      },
-    });
-  } finally {
-    progressBar.stop();
-  }
-}
-
-function formatSummary({
-  region,
-  placeCount,
-  streetCount,
-  removedCount,
-  isUnchanged,
-}: RegionSummary): string {
-  const change = isUnchanged ? 'unchanged' : `removed places ${removedCount}`;
-  return `Region ${region}: places ${placeCount}, streets ${streetCount}, ${change}`;
 }
 
 try {
   // npm runs scripts in the repository's root, and keeps the directory where it was invoked in INIT_CWD.
   const importArguments = parseImportArguments(process.argv.slice(2), process.env.INIT_CWD ?? process.cwd());
   if (importArguments.isHelpRequested) console.log(USAGE);
-  else await importFiles(importArguments);
+  else await runImport(importArguments);
 } catch (error) {
   const isExpected =
     error instanceof ImportError || error instanceof StartupError || error instanceof ExcessiveRemovalError;

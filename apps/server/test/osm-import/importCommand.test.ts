@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { writeCatalog } from '../../src/osm-import/catalog-writer/writeCatalog';
-import { readExtract } from '../../src/osm-import/readExtract';
+import { readExtract } from '../support/osm/readExtract';
 import { createTestDatabase, createTestDatabaseUrl, dropDatabase } from '../support/createTestDatabase';
 import { runImportCommand } from '../support/osm/runImportCommand';
 import { TestMap } from '../support/osm/TestMap';

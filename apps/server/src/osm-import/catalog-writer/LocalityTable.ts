@@ -17,12 +17,7 @@ export class LocalityTable {
 
   /** Returns the locality's index in `localities`, and adds it if it is new. */
   internLocality({ district, city, state, countryCode }: Locality): number {
-    const key = [
-      this.getNamesId(district),
-      this.getNamesId(city),
-      this.getNamesId(state ?? null),
-      countryCode,
-    ].join();
+    const key = `${this.getNamesId(district)} ${this.getNamesId(city)} ${this.getNamesId(state ?? null)} ${countryCode ?? ''}`;
     const index = this.indexesByKey.get(key);
     if (index !== undefined) return index;
 

@@ -31,7 +31,7 @@ export class LocalityIndex {
   private readonly countries = new CountryIndex();
   private readonly states: AreaIndex<MapObject>;
   private readonly boundedSettlements: AreaIndex<Settlement>;
-  private readonly unboundedSettlements: SpatialIndex<Settlement>;
+  private readonly unboundedSettlements: Record<SettlementLevel, SpatialIndex<Settlement>>;
   private readonly settlementNames: Set<string>;
   private readonly territoryTagsByName: Map<string, Tags>;
   private readonly addressCounts: MapObjects['addressCounts'];
@@ -48,10 +48,10 @@ export class LocalityIndex {
   constructor(settlements: Settlement[], { territories, addressCounts }: MapObjects) {
     this.states = new AreaIndex(territories.filter(({ tags }) => getAdminLevel(tags) === STATE_ADMIN_LEVEL));
     this.boundedSettlements = new AreaIndex(settlements);
-    this.unboundedSettlements = new SpatialIndex(
-      settlements.filter(({ shape }) => shape.polygons.length === 0),
-      ({ shape, rule }) => padBoundingBox(getBoundingBox(shape), rule.radiusMeters),
-    );
+    this.unboundedSettlements = {
+      city: indexUnboundedSettlements(settlements, 'city'),
+      district: indexUnboundedSettlements(settlements, 'district'),
+    };
     this.settlementNames = new Set(settlements.map(({ tags }) => readLocalName(tags)));
     this.territoryTagsByName = new Map(territories.map(({ tags }) => [readLocalName(tags), tags]));
     this.addressCounts = addressCounts;
@@ -114,17 +114,25 @@ export class LocalityIndex {
     point: Coordinates,
     jurisdiction: Jurisdiction,
   ): Settlement | undefined {
-    const candidates = this.unboundedSettlements.findAtPoint(point).filter((settlement) => {
-      if (settlement.rule.level !== level) return false;
-      const { countryCode, state, city } = this.getJurisdiction(settlement);
-      return (
-        countryCode === jurisdiction.countryCode &&
-        state === jurisdiction.state &&
-        (!jurisdiction.city || city === jurisdiction.city)
-      );
-    });
-    const nearest = minBy(candidates, (settlement) => getRelativeDistance(settlement, point));
-    return nearest && getRelativeDistance(nearest, point) <= 1 ? nearest : undefined;
+    let nearestSettlement: Settlement | undefined;
+    let minRelativeDistance = 1;
+    for (const settlement of this.unboundedSettlements[level].findAtPoint(point)) {
+      const relativeDistance = getRelativeDistance(settlement, point);
+      if (relativeDistance >= minRelativeDistance || !this.isInJurisdiction(settlement, jurisdiction))
+        continue;
+      nearestSettlement = settlement;
+      minRelativeDistance = relativeDistance;
+    }
+    return nearestSettlement;
+  }
+
+  private isInJurisdiction(settlement: Settlement, jurisdiction: Jurisdiction): boolean {
+    const { countryCode, state, city } = this.getJurisdiction(settlement);
+    return (
+      countryCode === jurisdiction.countryCode &&
+      state === jurisdiction.state &&
+      (!jurisdiction.city || city === jurisdiction.city)
+    );
   }
 
   private findAddressNames(
@@ -142,6 +150,16 @@ export class LocalityIndex {
     this.addressNamesByLocalName.set(name, names);
     return names;
   }
+}
+
+function indexUnboundedSettlements(
+  settlements: Settlement[],
+  level: SettlementLevel,
+): SpatialIndex<Settlement> {
+  return new SpatialIndex(
+    settlements.filter(({ shape, rule }) => shape.polygons.length === 0 && rule.level === level),
+    ({ shape, rule }) => padBoundingBox(getBoundingBox(shape), rule.radiusMeters),
+  );
 }
 
 /** Returns the distance from the settlement's center as a multiple of its assumed radius. */

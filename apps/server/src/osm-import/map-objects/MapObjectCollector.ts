@@ -1,28 +1,36 @@
 import { buildShape } from '../geometry/buildShape';
-import type { Shape } from '../geometry/shapeTypes';
+import type { Position, Shape } from '../geometry/shapeTypes';
 import { AddressCounts } from '../localities/AddressCounts';
 import type { ElementVisitor, NodeBatch, OsmRelation, OsmWay } from '../pbf/elementTypes';
-import { selectStreetTags } from '../streets/selectStreetTags';
+import type { RelationMember } from '../pbf/EncodedMembers';
 import { readLocalName } from '../tags/names';
 import type { Tags } from '../tags/tags';
 import type { MapObject, MapObjects } from './mapObjectTypes';
 import { NodePositions } from './NodePositions';
 import { RelationMembers } from './RelationMembers';
-import { isArea, type SelectedRelation, type Selection, selectElement } from './selectElement';
+import { type ElementSelector, isArea, type SelectedRelation, type Selection } from './selectElement';
 
-type Element = Omit<MapObject, 'shape'>;
+type Element =
+  | { type: 'node'; id: number; tags: Tags; position: Position }
+  | { type: 'way'; id: number; tags: Tags; nodeIds: number[] }
+  | { type: 'relation'; id: number; tags: Tags; members: RelationMember[] };
 
 /** Keeps the selected elements and what their shapes need. It must visit relations, then ways, then nodes. */
 export class MapObjectCollector implements ElementVisitor {
-  private readonly relationMembers: RelationMembers;
-  private readonly ways: { id: number; selection: Selection; nodeIds: number[] }[] = [];
-  private readonly streetWays: (Element & { nodeIds: number[] })[] = [];
-  private readonly objects: Record<Selection['listName'], MapObject[]> = { sights: [], territories: [] };
+  private readonly elements: Record<Selection['listName'], Element[]> = { features: [], territories: [] };
   private readonly addressCounts = { city: new AddressCounts(), district: new AddressCounts() };
+  private readonly wayNodeIdLists: number[][] = [];
+  private readonly relationMembers: RelationMembers;
   private nodePositions: NodePositions | undefined;
 
-  constructor(private readonly relations: SelectedRelation[]) {
+  constructor(
+    private readonly selectElement: ElementSelector,
+    relations: SelectedRelation[],
+  ) {
     this.relationMembers = new RelationMembers(relations);
+    for (const { id, selection, members } of relations) {
+      this.elements[selection.listName].push({ type: 'relation', id, tags: selection.tags, members });
+    }
   }
 
   visitRelation(relation: OsmRelation): void {
@@ -32,65 +40,59 @@ export class MapObjectCollector implements ElementVisitor {
   visitWay(way: OsmWay): void {
     this.relationMembers.addWay(way);
 
-    const { id, nodeIds } = way;
-    const selection = selectElement('way', way.tags);
-    if (selection) this.ways.push({ id, selection, nodeIds: nodeIds.decodeDeltas() });
-    const tags = selectStreetTags(way.tags);
-    if (tags) this.streetWays.push({ type: 'way', id, tags, nodeIds: nodeIds.decodeDeltas() });
+    const selection = way.tags && this.selectElement('way', way.tags);
+    if (!selection) return;
+    const nodeIds = way.nodeIds.decodeDeltas();
+    this.wayNodeIdLists.push(nodeIds);
+    this.elements[selection.listName].push({ type: 'way', id: way.id, tags: selection.tags, nodeIds });
   }
 
   visitNodes(nodes: NodeBatch): void {
     this.getNodePositions().addNodes(nodes);
     for (const { index, tags } of nodes.taggedNodes) {
-      const point = { lat: nodes.lats[index], lng: nodes.lngs[index] };
+      const point = nodes.getPoint(index);
       this.addressCounts.city.addAddress(point, tags.get('addr:city'));
       this.addressCounts.district.addAddress(point, tags.get('addr:suburb'));
 
-      const selection = selectElement('node', tags);
+      const selection = this.selectElement('node', tags);
       if (!selection) continue;
-      const shape: Shape = { polygons: [], lines: [[[point.lng, point.lat]]] };
-      this.objects[selection.listName].push({
+      this.elements[selection.listName].push({
         type: 'node',
         id: nodes.ids[index],
         tags: selection.tags,
-        shape,
+        position: [point.lng, point.lat],
       });
     }
   }
 
   buildObjects(): MapObjects {
-    for (const { id, selection, nodeIds } of this.ways) {
-      const shape = this.buildShape(selection.tags, [nodeIds], []);
-      if (shape) this.objects[selection.listName].push({ type: 'way', id, tags: selection.tags, shape });
-    }
-    for (const { id, selection, members } of this.relations) {
-      const { outerPaths, innerPaths } = this.relationMembers.getPaths(members);
-      const shape = this.buildShape(selection.tags, outerPaths, innerPaths);
-      if (shape) this.objects[selection.listName].push({ type: 'relation', id, tags: selection.tags, shape });
-    }
     return {
-      sights: normalizeElements(this.objects.sights),
-      territories: normalizeElements(this.objects.territories),
-      streets: this.generateStreets(),
+      features: this.generateObjects(this.elements.features),
+      territories: [...this.generateObjects(this.elements.territories)],
       addressCounts: this.addressCounts,
     };
   }
 
-  private *generateStreets(): Generator<MapObject> {
-    const positions = this.getNodePositions();
-    for (const { type, id, tags, nodeIds } of normalizeElements(this.streetWays)) {
-      const shape = buildShape({ outerPaths: [nodeIds], innerPaths: [], isArea: false }, positions);
-      if (shape) yield { type, id, tags, shape };
+  private *generateObjects(elements: Element[]): Generator<MapObject> {
+    for (const element of normalizeElements(elements)) {
+      const shape = this.buildShape(element);
+      if (shape) yield { type: element.type, id: element.id, tags: element.tags, shape };
     }
   }
 
-  private buildShape(tags: Tags, outerPaths: number[][], innerPaths: number[][]): Shape | null {
-    return buildShape({ outerPaths, innerPaths, isArea: isArea(tags) }, this.getNodePositions());
+  private buildShape(element: Element): Shape | null {
+    if (element.type === 'node') return { polygons: [], lines: [[element.position]] };
+
+    const { outerPaths, innerPaths } =
+      element.type === 'way'
+        ? { outerPaths: [element.nodeIds], innerPaths: [] }
+        : this.relationMembers.getPaths(element.members);
+    return buildShape({ outerPaths, innerPaths, isArea: isArea(element.tags) }, this.getNodePositions());
   }
 
   private getNodePositions(): NodePositions {
     return (this.nodePositions ??= new NodePositions([
-      ...[...this.ways, ...this.streetWays].map(({ nodeIds }) => nodeIds),
+      ...this.wayNodeIdLists,
       ...this.relationMembers.getNodeIdLists(),
     ]));
   }
@@ -100,7 +102,7 @@ export class MapObjectCollector implements ElementVisitor {
  * Sorts the elements, so that the order of the file cannot change the catalog. Drops blank names, the
  * repeats in a file merged from overlapping extracts, and the negative ids of an editor's unsaved objects.
  */
-function normalizeElements<Item extends Element>(elements: Item[]): Item[] {
+function normalizeElements(elements: Element[]): Element[] {
   return elements
     .filter(({ id, tags }) => id > 0 && readLocalName(tags) !== '')
     .sort(compareElements)

@@ -15,12 +15,13 @@ export class NodePositions {
     this.lats = new Float64Array(this.ids.length);
   }
 
-  addNodes({ ids, lats, lngs }: NodeBatch): void {
+  addNodes({ ids, getPoint }: NodeBatch): void {
     for (let nodeIndex = 0; nodeIndex < ids.length; nodeIndex++) {
       const index = this.ids.findIndex(ids[nodeIndex]);
       if (index === -1) continue;
-      this.lngs[index] = lngs[nodeIndex];
-      this.lats[index] = lats[nodeIndex];
+      const { lat, lng } = getPoint(nodeIndex);
+      this.lngs[index] = lng;
+      this.lats[index] = lat;
     }
   }
 

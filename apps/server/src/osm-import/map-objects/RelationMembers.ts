@@ -1,5 +1,6 @@
 import type { Topology } from '../geometry/buildShape';
-import type { OsmRelation, OsmWay, RelationMember } from '../pbf/elementTypes';
+import type { OsmRelation, OsmWay } from '../pbf/elementTypes';
+import type { RelationMember } from '../pbf/EncodedMembers';
 import { IdIndex } from './IdIndex';
 import { isShapeMember, type SelectedRelation } from './selectElement';
 
@@ -16,11 +17,13 @@ export class RelationMembers {
   }
 
   /** Ignores a relation that is not a member. Call it before the first `addWay`. */
-  addRelation({ id, decodeMembers }: OsmRelation): void {
+  addRelation({ id, members }: OsmRelation): void {
     if (!this.membersByRelationId.has(id)) return;
-    const members = decodeMembers().filter((member) => member.type !== 'relation' && isShapeMember(member));
-    this.membersByRelationId.set(id, members);
-    this.requestMembers(members);
+    const leafMembers = members
+      .decode()
+      .filter((member) => member.type !== 'relation' && isShapeMember(member));
+    this.membersByRelationId.set(id, leafMembers);
+    this.requestMembers(leafMembers);
   }
 
   /** Ignores a way that is not a member. */

@@ -11,13 +11,12 @@ export interface MapObject {
   shape: Shape;
 }
 
-/** The objects of a file that the catalog is built from. A street can also be a sight. */
+/** The result of one read of a file. */
 export interface MapObjects {
-  sights: MapObject[];
+  /** The sights or the streets. Each shape is built during iteration, so it need not stay in memory. */
+  features: Generator<MapObject>;
   /** Settlements and administrative boundaries. */
   territories: MapObject[];
-  /** Streets outnumber the rest, so each shape is built during iteration and not retained. */
-  streets: Generator<MapObject>;
   addressCounts: { city: AddressCounts; district: AddressCounts };
 }
 

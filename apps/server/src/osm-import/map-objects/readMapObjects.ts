@@ -1,27 +1,51 @@
-import { open } from 'node:fs/promises';
+import { type FileHandle, open } from 'node:fs/promises';
 import { noop } from 'es-toolkit';
+import { ImportError } from '../ImportError';
 import type { ElementGroup, ElementType } from '../pbf/elementTypes';
 import { PbfFile } from '../pbf/PbfFile';
+import { PbfFormatError } from '../pbf/PbfFormatError';
 import { readElementGroups } from '../pbf/readElementGroups';
 import { MapObjectCollector } from './MapObjectCollector';
 import type { MapObjects } from './mapObjectTypes';
-import { isShapeMember, type SelectedRelation, selectElement } from './selectElement';
+import { type ElementSelector, isShapeMember, type SelectedRelation } from './selectElement';
 
 /** Receives the fraction of the current pass over the file that is done, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
+/** Starts a pass over the file, from its last group to its first. */
+type GroupReader = () => AsyncGenerator<ElementGroup>;
+
 /** Relations name the ways that they need, and ways name the nodes. */
 const VISIT_ORDER: ElementType[] = ['relation', 'way', 'node'];
 
-export async function readMapObjects(path: string, onProgress?: ProgressListener): Promise<MapObjects> {
-  const handle = await open(path);
+/** Reads the named elements that `selectElement` selects. The order of the file has no effect on the result. */
+export async function readMapObjects(
+  path: string,
+  selectElement: ElementSelector,
+  onProgress?: ProgressListener,
+): Promise<MapObjects> {
+  let handle: FileHandle | undefined;
   try {
+    handle = await open(path);
     const file = await PbfFile.readIndex(handle);
-    const collector = (await collectSorted(file, onProgress)) ?? (await collectUnsorted(file, onProgress));
+    const readGroups: GroupReader = () => readGroupsInReverse(file, onProgress);
+    const collector =
+      (await collectSorted(readGroups, selectElement)) ?? (await collectUnsorted(readGroups, selectElement));
     return collector.buildObjects();
+  } catch (error) {
+    if (!(error instanceof Error)) throw error;
+    throw new ImportError(`Cannot import ${path}: ${describeReadError(error)}`, { cause: error });
   } finally {
-    await handle.close();
+    await handle?.close();
   }
+}
+
+/** zlib and pbf report damaged bytes with plain errors, whose messages need the context. */
+function describeReadError(error: Error): string {
+  if ('code' in error && error.code === 'ENOENT') return 'no such file';
+  return error instanceof PbfFormatError || 'syscall' in error
+    ? error.message
+    : `a block cannot be decoded (${error.message})`;
 }
 
 /**
@@ -29,18 +53,18 @@ export async function readMapObjects(path: string, onProgress?: ProgressListener
  * a file in another order.
  */
 async function collectSorted(
-  file: PbfFile,
-  onProgress?: ProgressListener,
+  readGroups: GroupReader,
+  selectElement: ElementSelector,
 ): Promise<MapObjectCollector | null> {
-  const relations: SelectedRelation[] = [];
-  for await (const group of readGroups(file)) {
+  const relations: SelectedRelation[][] = [];
+  for await (const group of readGroups()) {
     if (group.type !== 'relation') break;
-    selectRelations(group, relations);
+    relations.push(selectRelations(group, selectElement));
   }
 
-  const collector = new MapObjectCollector(relations);
+  const collector = new MapObjectCollector(selectElement, relations.flat());
   let previousType = VISIT_ORDER[0];
-  for await (const group of readGroups(file, onProgress)) {
+  for await (const group of readGroups()) {
     if (VISIT_ORDER.indexOf(group.type) < VISIT_ORDER.indexOf(previousType)) return null;
     group.visitElements(collector);
     previousType = group.type;
@@ -49,34 +73,41 @@ async function collectSorted(
 }
 
 /** Makes one pass for each step. */
-async function collectUnsorted(file: PbfFile, onProgress?: ProgressListener): Promise<MapObjectCollector> {
-  const relations: SelectedRelation[] = [];
-  for await (const group of readGroups(file, onProgress)) {
-    if (group.type === 'relation') selectRelations(group, relations);
+async function collectUnsorted(
+  readGroups: GroupReader,
+  selectElement: ElementSelector,
+): Promise<MapObjectCollector> {
+  const relations: SelectedRelation[][] = [];
+  for await (const group of readGroups()) {
+    if (group.type === 'relation') relations.push(selectRelations(group, selectElement));
   }
 
-  const collector = new MapObjectCollector(relations);
+  const collector = new MapObjectCollector(selectElement, relations.flat());
   for (const type of VISIT_ORDER) {
-    for await (const group of readGroups(file, onProgress)) {
+    for await (const group of readGroups()) {
       if (group.type === type) group.visitElements(collector);
     }
   }
   return collector;
 }
 
-function selectRelations(group: ElementGroup, selectedRelations: SelectedRelation[]): void {
+function selectRelations(group: ElementGroup, selectElement: ElementSelector): SelectedRelation[] {
+  const relations: SelectedRelation[] = [];
   group.visitElements({
     visitNodes: noop,
     visitWay: noop,
-    visitRelation({ id, tags, decodeMembers }) {
-      const selection = selectElement('relation', tags);
-      if (selection)
-        selectedRelations.push({ id, selection, members: decodeMembers().filter(isShapeMember) });
+    visitRelation({ id, tags, members }) {
+      const selection = tags && selectElement('relation', tags);
+      if (selection) relations.push({ id, selection, members: members.decode().filter(isShapeMember) });
     },
   });
+  return relations;
 }
 
-async function* readGroups(file: PbfFile, onProgress?: ProgressListener): AsyncGenerator<ElementGroup> {
+async function* readGroupsInReverse(
+  file: PbfFile,
+  onProgress?: ProgressListener,
+): AsyncGenerator<ElementGroup> {
   let readBlockCount = 0;
   for await (const block of file.readBlocksInReverse()) {
     yield* readElementGroups(block, 'name').toReversed();

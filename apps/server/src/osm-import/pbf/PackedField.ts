@@ -40,21 +40,21 @@ export class PackedField {
 
   /** Decodes a list that stores each value as the difference from the previous one. */
   decodeDeltas(): number[] {
-    const { reader, start } = this;
-    const values = new Array<number>(this.countValues());
-    reader.pos = start;
-    for (let index = 0, value = 0; index < values.length; index++) {
-      value += reader.readSVarint();
-      values[index] = value;
-    }
+    const { reader, start, end } = this;
+    const values: number[] = [];
+    let value = 0;
+    for (reader.pos = start; reader.pos < end;) values.push((value += reader.readSVarint()));
     return values;
   }
 
-  /** Each integer ends with the only one of its bytes that is below 0x80. */
-  private countValues(): number {
-    const bytes = this.reader.buf;
-    let count = 0;
-    for (let position = this.start; position < this.end; position++) count += 1 - (bytes[position] >> 7);
-    return count;
+  /** Like `decodeDeltas`, for long lists: a typed array is slower to allocate and faster to fill. */
+  decodeDeltaColumn(): Float64Array {
+    const { reader, start, end } = this;
+    // Each value takes at least one byte.
+    const values = new Float64Array(end - start);
+    let valueCount = 0;
+    let value = 0;
+    for (reader.pos = start; reader.pos < end;) values[valueCount++] = value += reader.readSVarint();
+    return values.subarray(0, valueCount);
   }
 }

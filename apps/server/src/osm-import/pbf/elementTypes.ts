@@ -1,15 +1,14 @@
+import type { Coordinates } from '@tour-guide/geo';
+import type { EncodedMembers, RelationMember } from './EncodedMembers';
 import type { EncodedTags } from './EncodedTags';
 import type { PackedField } from './PackedField';
 
-/** In the order of a sorted file, which is also the order of the format's MemberType enum. */
-export const ELEMENT_TYPES = ['node', 'way', 'relation'] as const;
-export type ElementType = (typeof ELEMENT_TYPES)[number];
+export type ElementType = RelationMember['type'];
 
 /** Nodes as columns, because most only give a way its shape and are not worth an object each. */
 export interface NodeBatch {
-  ids: number[];
-  lats: number[];
-  lngs: number[];
+  ids: Float64Array;
+  getPoint: (index: number) => Coordinates;
   /** The nodes that have the required key, with their index in the columns. */
   taggedNodes: { index: number; tags: EncodedTags }[];
 }
@@ -21,17 +20,11 @@ export interface OsmWay {
   nodeIds: PackedField;
 }
 
-export interface RelationMember {
-  type: ElementType;
-  id: number;
-  role: string;
-}
-
 export interface OsmRelation {
   id: number;
   /** Null without the required key. */
   tags: EncodedTags | null;
-  decodeMembers: () => RelationMember[];
+  members: EncodedMembers;
 }
 
 export interface ElementVisitor {

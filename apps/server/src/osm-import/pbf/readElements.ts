@@ -1,11 +1,7 @@
+import type { Coordinates } from '@tour-guide/geo';
 import type { PbfReader } from 'pbf';
-import {
-  ELEMENT_TYPES,
-  type NodeBatch,
-  type OsmRelation,
-  type OsmWay,
-  type RelationMember,
-} from './elementTypes';
+import type { NodeBatch, OsmRelation, OsmWay } from './elementTypes';
+import { EncodedMembers } from './EncodedMembers';
 import { EncodedTags } from './EncodedTags';
 import { PackedField } from './PackedField';
 import { PbfFormatError } from './PbfFormatError';
@@ -46,9 +42,8 @@ export function readNode(block: Block): NodeBatch {
 
   const tags = selectTags(strings, node.keys, node.values);
   return {
-    ids: [node.id],
-    lats: convertToDegrees([node.lat], block.granularity, block.latOffset, 90),
-    lngs: convertToDegrees([node.lng], block.granularity, block.lngOffset, 180),
+    ids: Float64Array.of(node.id),
+    getPoint: () => convertToPoint(block, node.lat, node.lng),
     taggedNodes: tags ? [{ index: 0, tags }] : [],
   };
 }
@@ -56,15 +51,18 @@ export function readNode(block: Block): NodeBatch {
 export function readDenseNodes(block: Block): NodeBatch {
   const { reader } = block;
   const end = readFieldEnd(reader);
-  const nodes: NodeBatch = { ids: [], lats: [], lngs: [], taggedNodes: [] };
+  const columns = { ids: EMPTY, lats: EMPTY, lngs: EMPTY };
+  let taggedNodes: NodeBatch['taggedNodes'] = [];
   for (let field; (field = reader.nextField(end));) {
-    if (field === ELEMENT_FIELDS.id) nodes.ids = PackedField.read(block).decodeDeltas();
-    else if (field === NODE_FIELDS.lat) nodes.lats = PackedField.read(block).decodeDeltas();
-    else if (field === NODE_FIELDS.lng) nodes.lngs = PackedField.read(block).decodeDeltas();
-    else if (field === NODE_FIELDS.denseTags) nodes.taggedNodes = readDenseTags(block);
+    if (field === ELEMENT_FIELDS.id) columns.ids = PackedField.read(block);
+    else if (field === NODE_FIELDS.lat) columns.lats = PackedField.read(block);
+    else if (field === NODE_FIELDS.lng) columns.lngs = PackedField.read(block);
+    else if (field === NODE_FIELDS.denseTags) taggedNodes = readDenseTags(block);
   }
 
-  const { ids, lats, lngs, taggedNodes } = nodes;
+  const ids = columns.ids.decodeDeltaColumn();
+  const lats = columns.lats.decodeDeltaColumn();
+  const lngs = columns.lngs.decodeDeltaColumn();
   if (
     lats.length !== ids.length ||
     lngs.length !== ids.length ||
@@ -72,9 +70,7 @@ export function readDenseNodes(block: Block): NodeBatch {
   ) {
     throw new PbfFormatError(`the coordinates or tags of a block do not match its ${ids.length} node ids`);
   }
-  convertToDegrees(lats, block.granularity, block.latOffset, 90);
-  convertToDegrees(lngs, block.granularity, block.lngOffset, 180);
-  return nodes;
+  return { ids, taggedNodes, getPoint: (index) => convertToPoint(block, lats[index], lngs[index]) };
 }
 
 export function readWay(block: Block): OsmWay {
@@ -102,15 +98,8 @@ export function readRelation(block: Block): OsmRelation {
     else if (field === RELATION_FIELDS.memberTypes) relation.types = PackedField.read(block);
     else if (field === RELATION_FIELDS.roles) relation.roles = PackedField.read(block);
   }
-
-  function decodeMembers(): RelationMember[] {
-    const types = relation.types.decode();
-    const roles = relation.roles.decode();
-    return relation.ids
-      .decodeDeltas()
-      .map((id, index) => ({ type: ELEMENT_TYPES[types[index]], id, role: strings.get(roles[index]) }));
-  }
-  return { id: relation.id, tags: selectTags(strings, relation.keys, relation.values), decodeMembers };
+  const tags = selectTags(strings, relation.keys, relation.values);
+  return { id: relation.id, tags, members: new EncodedMembers(strings, relation) };
 }
 
 function selectTags(strings: StringTable, keys: PackedField, values: PackedField): EncodedTags | null {
@@ -143,20 +132,15 @@ function readDenseTags({ reader, strings }: Block): NodeBatch['taggedNodes'] {
   return taggedNodes;
 }
 
-/** Converts `values` in place. */
-function convertToDegrees(
-  values: number[],
-  granularity: number,
-  offset: number,
-  maxDegrees: number,
-): number[] {
-  for (let index = 0; index < values.length; index++) {
-    values[index] = (offset + granularity * values[index]) / NANODEGREES_PER_DEGREE;
-    if (Math.abs(values[index]) > maxDegrees) {
-      throw new PbfFormatError(
-        `a coordinate must be between -${maxDegrees} and ${maxDegrees}, received ${values[index]}`,
-      );
-    }
+function convertToPoint(
+  { granularity, latOffset, lngOffset }: Block,
+  latUnits: number,
+  lngUnits: number,
+): Coordinates {
+  const lat = (latOffset + granularity * latUnits) / NANODEGREES_PER_DEGREE;
+  const lng = (lngOffset + granularity * lngUnits) / NANODEGREES_PER_DEGREE;
+  if (Math.abs(lat) > 90 || Math.abs(lng) > 180) {
+    throw new PbfFormatError(`lat must be within ±90 and lng within ±180, received ${lat}, ${lng}`);
   }
-  return values;
+  return { lat, lng };
 }

@@ -54,11 +54,11 @@ function isZooExhibit({ rule, tags, shape }: Sight, zoos: AreaIndex<MapObject>):
 }
 
 function buildPlace(sight: Sight, duplicates: Sight[], localities: LocalityIndex): CatalogPlace {
-  const { tags, shape, rule, prominence } = sight;
+  const { tags, shape, rule, links, prominence } = sight;
   const id = formatPlaceId(sight);
   const marker = findMarker(shape);
-  const locality = localities.findLocality(marker);
-  const names = readNames(tags, locality.countryCode);
+  const { district, city, countryCode } = localities.findLocality(marker);
+  const names = readNames(tags, countryCode);
   return {
     id,
     mergedIds: duplicates
@@ -73,11 +73,16 @@ function buildPlace(sight: Sight, duplicates: Sight[], localities: LocalityIndex
     category: rule.category,
     prominence,
     isMinorPlaque: rule.category === 'plaque' && prominence <= MAX_MINOR_PLAQUE_PROMINENCE,
-    street: formatStreetAddress(tags, locality.countryCode),
+    street: formatStreetAddress(tags, countryCode),
     facts: readFacts(tags),
     outline: buildOutline(shape)?.map(normalizePosition) ?? null,
-    ...marker,
-    ...locality,
-    ...sight.links,
+    lat: marker.lat,
+    lng: marker.lng,
+    district,
+    city,
+    countryCode,
+    wikidataId: links.wikidataId,
+    article: links.article,
+    subject: links.subject,
   };
 }

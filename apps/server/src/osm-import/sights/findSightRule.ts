@@ -1,3 +1,4 @@
+import { appendValue } from '../appendValue';
 import { isListedHeritage, LISTED_HERITAGE } from '../tags/heritage';
 import { countNameLanguages } from '../tags/names';
 import { readWikimediaLinks } from '../tags/readWikimediaLinks';
@@ -14,10 +15,25 @@ export const SIGHT_CANDIDATE_PATTERNS: TagPattern[] = [
   ...SIGHT_RULES.filter((rule) => !rule.evidence).map((rule) => rule.tags),
 ];
 
-/** Returns the rule that makes the object a sight, or undefined when it is not one. */
+/** An object has few of the keys that the rules name, so most rules need no test. */
+const RULE_INDEXES_BY_KEY = new Map<string, number[]>();
+for (const [ruleIndex, { tags }] of SIGHT_RULES.entries()) {
+  for (const key of Object.keys(tags)) appendValue(RULE_INDEXES_BY_KEY, key, ruleIndex);
+}
+
+export function isSight(tags: Tags): boolean {
+  return findSightRule(tags) !== undefined && !isExcluded(tags);
+}
+
+/** Returns the first of `SIGHT_RULES` that matches. */
 export function findSightRule(tags: Tags): SightRule | undefined {
-  const rule = SIGHT_RULES.find((candidate) => matchesRule(tags, candidate));
-  return rule && !isExcluded(tags) ? rule : undefined;
+  let firstRuleIndex = SIGHT_RULES.length;
+  for (const key of tags.keys()) {
+    for (const ruleIndex of RULE_INDEXES_BY_KEY.get(key) ?? []) {
+      if (ruleIndex < firstRuleIndex && matchesRule(tags, SIGHT_RULES[ruleIndex])) firstRuleIndex = ruleIndex;
+    }
+  }
+  return SIGHT_RULES.at(firstRuleIndex);
 }
 
 function matchesRule(tags: Tags, rule: SightRule): boolean {

@@ -16,7 +16,7 @@ const STREET_HIGHWAYS = new Set([
 const STREET_KEYS = new Set(NAME_KEYS);
 
 /** Returns the name tags of a way that is a street, or null for any other way. */
-export function selectStreetTags(tags: EncodedTags | null): Tags | null {
-  const isStreet = tags && STREET_HIGHWAYS.has(tags.get('highway') ?? '') && tags.get('tunnel') !== 'yes';
+export function selectStreetTags(tags: EncodedTags): Tags | null {
+  const isStreet = STREET_HIGHWAYS.has(tags.get('highway') ?? '') && tags.get('tunnel') !== 'yes';
   return isStreet ? tags.decode(STREET_KEYS) : null;
 }

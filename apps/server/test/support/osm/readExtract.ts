@@ -1,0 +1,8 @@
+import type { Extract } from '../../../src/features/places/catalogTypes';
+import { readPlaces } from '../../../src/osm-import/readPlaces';
+import { readStreets } from '../../../src/osm-import/streets/readStreets';
+
+/** Reads what the import command reads, without the start-up time of its worker thread. */
+export async function readExtract(path: string): Promise<Extract> {
+  return { places: await readPlaces(path), streets: await readStreets(path) };
+}
