@@ -1,5 +1,5 @@
 import { userInfo } from 'node:os';
-import { type ClientConfig, Pool } from 'pg';
+import { type ClientConfig, Pool, type PoolClient } from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
 import type { Logger } from '../http/Logger';
 
@@ -25,18 +25,30 @@ export function buildClientConfig(databaseUrl: string): ClientConfig {
   return { ...config, user };
 }
 
+/**
+ * Ends a client that stays checked out for `timeoutMs`, which rejects its query. pg's query_timeout option has the
+ * same effect, but keeps every query's rows and request in memory until the next full garbage collection.
+ */
+function setCheckoutTimeout(pool: Pool, timeoutMs: number): void {
+  const timers = new WeakMap<PoolClient, NodeJS.Timeout>();
+  pool.on('acquire', (client) => {
+    const timer = setTimeout(() => void client.end(), timeoutMs);
+    timers.set(client, timer);
+  });
+  pool.on('release', (_error, client) => clearTimeout(timers.get(client)));
+}
+
 export function createPool(databaseUrl: string, logger: Logger, options: PoolOptions = {}): Pool {
-  const queryTimeoutMs = options.allowsLongStatements ? undefined : QUERY_TIMEOUT_MS;
   const clientConfig = buildClientConfig(databaseUrl);
   const pool = new Pool({
     ...clientConfig,
     options: `${clientConfig.options ?? ''} ${PLANNER_OPTIONS}`,
     keepAlive: true,
     connectionTimeoutMillis: options.connectionTimeoutMs ?? CONNECTION_TIMEOUT_MS,
-    // PostgreSQL enforces statement_timeout; query_timeout covers a server that no longer answers.
-    statement_timeout: queryTimeoutMs,
-    query_timeout: queryTimeoutMs,
+    statement_timeout: options.allowsLongStatements ? undefined : QUERY_TIMEOUT_MS,
   });
+  // PostgreSQL enforces statement_timeout, which is of no use once it no longer answers.
+  if (!options.allowsLongStatements) setCheckoutTimeout(pool, QUERY_TIMEOUT_MS);
 
   // An error event with no listener ends the process. The pool listens only on idle clients.
   const logDatabaseError = (error: Error): void => logger.logError('database_failed', error);
