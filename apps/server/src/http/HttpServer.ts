@@ -43,6 +43,8 @@ export async function createHttpServer(logger: Logger, trustedProxies: string[] 
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // Node applies the longer of the two timeouts to the body, and this one defaults to 60 s.
+    http: { headersTimeout: REQUEST_TIMEOUT_MS },
     // Fastify's 503 during shutdown does not have the contract's error shape.
     return503OnClosing: false,
     frameworkErrors: handleError,

@@ -122,3 +122,9 @@ test.each([
 
   expect([response.statusCode, response.json().error.code]).toEqual([expectedStatus, expectedCode]);
 });
+
+test('gives a client 30 s to send its headers and body', async () => {
+  const { app } = await createApp();
+
+  expect([app.server.headersTimeout, app.server.requestTimeout]).toEqual([30_000, 30_000]);
+});
