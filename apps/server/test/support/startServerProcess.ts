@@ -1,11 +1,14 @@
-import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
+import rootManifest from '../../../../package.json';
 import { VARIABLE_NAMES } from '../../src/config';
 import type { Environment } from '../../src/readEnvironment';
 
-const ENTRY_POINTS = {
-  production: fileURLToPath(new URL('../../src/main.ts', import.meta.url)),
-  development: fileURLToPath(new URL('../../dev/main.ts', import.meta.url)),
+const ROOT_DIRECTORY = new URL('../../../..', import.meta.url);
+
+/** Each script begins with `exec`, so the shell's process id and signals are the server's. */
+const ENTRY_POINT_COMMANDS = {
+  production: rootManifest.scripts.start,
+  development: rootManifest.scripts['dev:server'],
 };
 
 // An empty variable hides the value that the developer's shell or .env gives it.
@@ -20,7 +23,7 @@ interface ServerProcessOptions {
   databaseUrl: string;
   environment?: Environment;
   /** Only the development entry point has CORS and the fake model. */
-  entryPoint?: keyof typeof ENTRY_POINTS;
+  entryPoint?: keyof typeof ENTRY_POINT_COMMANDS;
 }
 
 export interface ServerProcess {
@@ -36,7 +39,9 @@ export interface ServerProcess {
 /** Runs the real server on a free loopback port. Rejects with the exit code and output if it does not start. */
 export async function startServerProcess(options: ServerProcessOptions): Promise<ServerProcess> {
   const { databaseUrl, environment, entryPoint = 'production' } = options;
-  const subprocess = execa(process.execPath, ['--import', 'tsx', ENTRY_POINTS[entryPoint]], {
+  const subprocess = execa(ENTRY_POINT_COMMANDS[entryPoint], {
+    shell: true,
+    cwd: ROOT_DIRECTORY,
     env: { ...DEFAULT_ENVIRONMENT, DATABASE_URL: databaseUrl, ...environment },
     all: true,
     reject: false,
