@@ -47,6 +47,7 @@ test.each([
   ['an ordinary street with an article', { highway: 'residential', ...ARTICLE }],
   ['a congregation without a building', { amenity: 'place_of_worship', religion: 'christian' }],
   ['an object with historic=no', { historic: 'no', building: 'yes' }],
+  ['a stone whose name is a number', { historic: 'boundary_stone', name: '38' }],
   ['a museum with a blank name', { tourism: 'museum', name: ' ; ' }],
 ])('does not import %s', async (_description, tags) => {
   expect(await readSight(tags)).toBeUndefined();

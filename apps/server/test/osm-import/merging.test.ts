@@ -98,6 +98,35 @@ test('keeps a crypt apart from the cathedral whose article has a section on it',
   expect(await readIds(map)).toEqual([['osm:w1'], ['osm:n2']]);
 });
 
+test('keeps a museum apart from the one whose links were copied to it, and drops the links', async () => {
+  const map = new TestMap();
+  const links = { wikidata: 'Q1', wikipedia: 'de:Stadtmuseum' };
+  map.addWay({ ...MUSEUM, ...links });
+  map.addWay({ ...MUSEUM, ...links, name: 'Kunsthalle' }, createSquare(90, [0, 200]));
+
+  expect((await map.readExtract()).sights).toMatchObject([
+    { id: 'osm:w1', wikidataId: 'Q1' },
+    { id: 'osm:w2', wikidataId: null, article: null },
+  ]);
+});
+
+test("merges a detached wing that has the museum's name and Wikidata id", async () => {
+  const map = new TestMap();
+  map.addWay({ ...MUSEUM, wikidata: 'Q1' });
+  map.addWay({ ...MUSEUM, wikidata: 'Q1', name: 'Stadtmuseum Nord' }, createSquare(30, [0, 200]));
+
+  expect(await readIds(map)).toEqual([['osm:w1', 'osm:w2']]);
+});
+
+test('keeps sights with different Wikidata ids apart when they share an article', async () => {
+  const map = new TestMap();
+  const cemetery = { landuse: 'cemetery', wikipedia: 'de:Friedhofstraße' };
+  map.addWay({ ...cemetery, name: 'Domfriedhof', wikidata: 'Q1' });
+  map.addWay({ ...cemetery, name: 'Waldfriedhof', wikidata: 'Q2' }, createSquare(40, [0, 200]));
+
+  expect(await readIds(map)).toEqual([['osm:w1'], ['osm:w2']]);
+});
+
 test('merges 10,000 namesakes at two positions into two sights', async () => {
   const map = new TestMap();
   for (let index = 0; index < 10_000; index++) map.addNode(MUSEUM, [0, (index % 2) * 2_000]);

@@ -29,6 +29,18 @@ test('ignores a height and a date that are not numbers', async () => {
   expect(await readProminence({ historic: 'castle', height: 'tall', start_date: 'old' })).toBe(0.247);
 });
 
+test.each([
+  [0.079, { tourism: 'viewpoint', access: 'private' }],
+  [0.079, { tourism: 'viewpoint', access: 'no' }],
+  [0.157, { tourism: 'viewpoint', access: 'no', foot: 'yes' }],
+  [0.237, { historic: 'castle', access: 'private' }],
+])(
+  'halves prominence only where a visitor must enter and cannot: %d for %j',
+  async (expectedProminence, tags) => {
+    expect(await readProminence(tags)).toBe(expectedProminence);
+  },
+);
+
 test('makes a landmark of a cathedral with an article and many translations', async () => {
   expect(await readProminence(FAMOUS_CATHEDRAL)).toBeGreaterThan(LANDMARK_PROMINENCE);
 });

@@ -16,6 +16,7 @@ test.each(['de:Große Burg', 'de:Große_Burg;de:Kleine Burg', 'https://de.wikipe
 test.each([
   ['subject tags', { historic: 'monument', 'subject:wikidata': 'Q7', 'subject:wikipedia': 'en:Subject' }],
   ["an aircraft's type", { historic: 'aircraft;memorial', wikidata: 'Q7', wikipedia: 'en:Subject' }],
+  ["a grave's article", { historic: 'tomb', cemetery: 'grave', wikidata: 'Q7', wikipedia: 'en:Subject' }],
   [
     "a plaque's article",
     { historic: 'memorial', memorial: 'plaque', wikidata: 'Q7', wikipedia: 'en:Subject' },

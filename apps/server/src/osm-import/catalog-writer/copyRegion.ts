@@ -13,7 +13,7 @@ function getCompleteness({ mergedIds, outline, district, city }: CatalogPlace): 
   return mergedIds.length + compact([outline, district, city]).length;
 }
 
-const PLACES = `places (region_id, place_index, locality_index, latitude_band, lat, lng, prominence,
+const PLACES_TABLE = `places (region_id, place_index, locality_index, latitude_band, lat, lng, prominence,
   completeness, is_minor_plaque, category, object_ids, summary, details)`;
 
 function* generatePlaceRows(
@@ -40,7 +40,7 @@ function* generatePlaceRows(
   }
 }
 
-const SEARCH_KEYS = 'search_keys (region_id, place_index, tier, search_cell, key)';
+const SEARCH_KEYS_TABLE = 'search_keys (region_id, place_index, tier, search_cell, key)';
 
 function* generateSearchKeyRows(regionId: number, places: CatalogPlace[]): Generator<Row> {
   for (const [placeIndex, place] of places.entries()) {
@@ -49,7 +49,7 @@ function* generateSearchKeyRows(regionId: number, places: CatalogPlace[]): Gener
   }
 }
 
-const STREET_GROUPS = 'street_groups (region_id, street_cell, locality_index, streets)';
+const STREET_GROUPS_TABLE = 'street_groups (region_id, street_cell, locality_index, streets)';
 
 function* generateStreetRows(
   regionId: number,
@@ -61,7 +61,7 @@ function* generateStreetRows(
   }
 }
 
-const LOCALITIES = 'localities (region_id, locality_index, locality)';
+const LOCALITIES_TABLE = 'localities (region_id, locality_index, locality)';
 
 function* generateLocalityRows(regionId: number, { localities }: LocalityTable): Generator<Row> {
   for (const [localityIndex, locality] of localities.entries()) yield [regionId, localityIndex, locality];
@@ -77,9 +77,14 @@ export async function copyRegion(client: ClientBase, regionId: number, extract: 
   const places = extract.places.toSorted(comparePositions);
   const localities = new LocalityTable();
   const checksum = createHash('sha256');
-  await copyRows(client, PLACES, generatePlaceRows(regionId, places, localities), checksum);
-  await copyRows(client, SEARCH_KEYS, generateSearchKeyRows(regionId, places), checksum);
-  await copyRows(client, STREET_GROUPS, generateStreetRows(regionId, extract.streets, localities), checksum);
-  await copyRows(client, LOCALITIES, generateLocalityRows(regionId, localities), checksum);
+  await copyRows(client, PLACES_TABLE, generatePlaceRows(regionId, places, localities), checksum);
+  await copyRows(client, SEARCH_KEYS_TABLE, generateSearchKeyRows(regionId, places), checksum);
+  await copyRows(
+    client,
+    STREET_GROUPS_TABLE,
+    generateStreetRows(regionId, extract.streets, localities),
+    checksum,
+  );
+  await copyRows(client, LOCALITIES_TABLE, generateLocalityRows(regionId, localities), checksum);
   return checksum.digest('hex');
 }

@@ -1,7 +1,7 @@
 import type { BoundingBox, Coordinates } from '@tour-guide/geo';
 import Flatbush from 'flatbush';
 import { getCellBox, memoizeByCell } from './gridCells';
-import { unwrapLongitude } from './projection';
+import { containsPoint } from './measurements';
 
 const LONGITUDE_SHIFTS = [0, -360, 360];
 
@@ -38,9 +38,4 @@ export class SpatialIndex<Item> {
       (shift) => this.tree?.search(west + shift, south, east + shift, north) ?? [],
     );
   }
-}
-
-function containsPoint({ west, south, east, north }: BoundingBox, point: Coordinates): boolean {
-  const lng = unwrapLongitude(point.lng, (west + east) / 2);
-  return point.lat >= south && point.lat <= north && lng >= west && lng <= east;
 }

@@ -1,11 +1,16 @@
-import type { BoundingBox } from '@tour-guide/geo';
+import type { BoundingBox, Coordinates } from '@tour-guide/geo';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { maxBy, sumBy } from 'es-toolkit';
-import { getMetersPerLongitudeDegree, METERS_PER_DEGREE, Projection } from './projection';
+import { getMetersPerLongitudeDegree, METERS_PER_DEGREE, Projection, unwrapLongitude } from './projection';
 import type { Polygon, Position, Shape } from './shapeTypes';
 
 export function containsPosition(polygon: Polygon, position: Position): boolean {
   return booleanPointInPolygon(position, { type: 'Polygon', coordinates: polygon });
+}
+
+export function containsPoint({ west, south, east, north }: BoundingBox, point: Coordinates): boolean {
+  const lng = unwrapLongitude(point.lng, (west + east) / 2);
+  return point.lat >= south && point.lat <= north && lng >= west && lng <= east;
 }
 
 /** Returns the outer rings and the lines. */

@@ -1,5 +1,5 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
-import { memoize, minBy } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import type { Locality, Names } from '../../features/places/catalogTypes';
 import { AreaIndex } from '../geometry/AreaIndex';
 import { getBoundingBox, padBoundingBox } from '../geometry/measurements';

@@ -9,7 +9,7 @@ import type { LocalityIndex } from '../localities/LocalityIndex';
 import { formatPlaceId, type MapObject } from '../map-objects/mapObjectTypes';
 import { formatStreetAddress } from '../streets/formatStreetAddress';
 import { isWorldHeritage } from '../tags/heritage';
-import { readAliases, readNames } from '../tags/names';
+import { readAliases, readLocalName, readNames } from '../tags/names';
 import { readFacts } from '../tags/readFacts';
 import { matchesPattern } from '../tags/tags';
 import { createSight, type Sight } from './createSight';
@@ -27,12 +27,19 @@ export function buildSightPlaces(objects: MapObject[], localities: LocalityIndex
   const sights = objects
     .map(createSight)
     .filter((sight) => sight !== null)
-    .filter((sight) => !isScattered(sight) && !isZooExhibit(sight, zoos));
+    .filter((sight) => !isOnlyNumbered(sight) && !isScattered(sight) && !isZooExhibit(sight, zoos));
   const places = groupDuplicates(sights).flatMap((duplicates) => {
     const sight = mergeSights(duplicates);
-    return isCitySized(sight) ? [] : [buildPlace(sight, duplicates, localities)];
+    return exceedsMaxExtent(sight) ? [] : [buildPlace(sight, duplicates, localities)];
   });
   return promoteLocalLandmarks(places);
+}
+
+/** Boundary stones and milestones are often named with their number. */
+function isOnlyNumbered({ tags, rule, links }: Sight): boolean {
+  return (
+    rule.category === 'monument' && !links.wikidataId && !links.article && !/\p{L}/u.test(readLocalName(tags))
+  );
 }
 
 /** A heritage listing of many buildings is not one place, even when the extract holds only a few of them. */
@@ -43,7 +50,7 @@ function isScattered({ tags, shape, rule }: Sight): boolean {
 }
 
 /** No marker stands for a border, a road or a protected zone that spans a city. */
-function isCitySized({ shape, rule }: Sight): boolean {
+function exceedsMaxExtent({ shape, rule }: Sight): boolean {
   return !CATEGORIES_OF_ANY_SIZE.includes(rule.category) && getExtentMeters(shape) > MAX_EXTENT_METERS;
 }
 

@@ -10,7 +10,7 @@ export interface Sight extends MapObject {
   prominence: number;
 }
 
-/** Returns null when the object is not a sight. */
+/** Returns null when no rule matches. */
 export function createSight({ type, id, tags, shape }: MapObject): Sight | null {
   const rule = findSightRule(tags);
   if (!rule) return null;

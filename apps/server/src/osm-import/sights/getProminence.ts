@@ -1,3 +1,4 @@
+import type { Category } from '@tour-guide/contracts';
 import { clamp, round, sumBy } from 'es-toolkit';
 import { getAreaSquareMeters } from '../geometry/measurements';
 import { scaleLogarithmically } from '../scaleLogarithmically';
@@ -11,7 +12,7 @@ type UnratedSight = Pick<Sight, 'tags' | 'shape' | 'rule' | 'links'>;
 interface Signal {
   maxScore: number;
   /** Returns the share of `maxScore` that the sight gets, with true as 1. */
-  measure: (sight: UnratedSight) => number | boolean;
+  measureShare: (sight: UnratedSight) => number | boolean;
 }
 
 const DETAIL_KEYS = [
@@ -26,21 +27,27 @@ const DETAIL_KEYS = [
 
 /** Scores are in hundredths of prominence, and add to the `baseScore` of the sight's rule. */
 const SIGNALS: Signal[] = [
-  { maxScore: 12, measure: isDocumented },
-  { maxScore: 8, measure: ({ links }) => links.article !== null },
+  { maxScore: 12, measureShare: isDocumented },
+  { maxScore: 8, measureShare: ({ links }) => links.article !== null },
   // This shows interest from abroad, and compensates English names for having few translations.
-  { maxScore: 4, measure: ({ links }) => links.article?.language === 'en' },
+  { maxScore: 4, measureShare: ({ links }) => links.article?.language === 'en' },
   // Mappers translate the names of sights that they have heard of, but in some cities every name.
-  { maxScore: 34, measure: (sight) => measureTranslations(sight) * (isDocumented(sight) ? 1 : 0.5) },
-  { maxScore: 11, measure: createTagMeasure({ tourism: ['attraction'], attraction: '*', landmark: '*' }) },
-  { maxScore: 10, measure: ({ tags }) => isWorldHeritage(tags) },
-  { maxScore: 3, measure: ({ tags }) => isListedHeritage(tags) },
-  { maxScore: 6, measure: createTagMeasure({ importance: ['international', 'national'] }) },
-  { maxScore: 8, measure: ({ shape }) => scaleLogarithmically(getAreaSquareMeters(shape), 200, 10_000) },
-  { maxScore: 8, measure: measureHeight },
-  { maxScore: 4, measure: measureAge },
-  { maxScore: 4, measure: ({ tags }) => Math.min(1, DETAIL_KEYS.filter((key) => tags.has(key)).length / 4) },
-  { maxScore: 2, measure: ({ links }) => links.subject !== null },
+  { maxScore: 34, measureShare: (sight) => measureTranslations(sight) * (isDocumented(sight) ? 1 : 0.5) },
+  {
+    maxScore: 11,
+    measureShare: createTagMeasure({ tourism: ['attraction'], attraction: '*', landmark: '*' }),
+  },
+  { maxScore: 10, measureShare: ({ tags }) => isWorldHeritage(tags) },
+  { maxScore: 3, measureShare: ({ tags }) => isListedHeritage(tags) },
+  { maxScore: 6, measureShare: createTagMeasure({ importance: ['international', 'national'] }) },
+  { maxScore: 8, measureShare: ({ shape }) => scaleLogarithmically(getAreaSquareMeters(shape), 200, 10_000) },
+  { maxScore: 8, measureShare: measureHeight },
+  { maxScore: 4, measureShare: measureAge },
+  {
+    maxScore: 4,
+    measureShare: ({ tags }) => Math.min(1, DETAIL_KEYS.filter((key) => tags.has(key)).length / 4),
+  },
+  { maxScore: 2, measureShare: ({ links }) => links.subject !== null },
 ];
 
 /** Below every city, so that search lists a city ahead of the sights named after it. */
@@ -48,11 +55,30 @@ const MAX_SIGHT_PROMINENCE = 0.89;
 /** Scores above this count a third, which keeps the most famous sights in order below the maximum. */
 const COMPRESSION_THRESHOLD = 75;
 
+/** A visitor has to enter these, whereas a closed palace is still seen from the street. */
+const CATEGORIES_NEEDING_ACCESS: Category[] = ['artwork', 'market', 'museum', 'park', 'square', 'viewpoint'];
+const PRIVATE_GROUNDS: TagPattern = { access: ['private'], 'garden:type': ['private', 'residential'] };
+const PUBLIC_ACCESS: TagPattern = {
+  foot: ['yes', 'designated', 'permissive'],
+  tourism: ['attraction'],
+  fee: '*',
+};
+const INACCESSIBLE_SCORE_FACTOR = 0.5;
+
 export function getProminence(sight: UnratedSight): number {
   const score =
-    sight.rule.baseScore + sumBy(SIGNALS, ({ maxScore, measure }) => maxScore * Number(measure(sight)));
+    sight.rule.baseScore +
+    sumBy(SIGNALS, ({ maxScore, measureShare }) => maxScore * Number(measureShare(sight)));
   const compressedScore = Math.min(score, COMPRESSION_THRESHOLD + (score - COMPRESSION_THRESHOLD) / 3);
-  return round(clamp(compressedScore / 100, 0, MAX_SIGHT_PROMINENCE), 3);
+  const factor = isInaccessible(sight) ? INACCESSIBLE_SCORE_FACTOR : 1;
+  return round(clamp((compressedScore * factor) / 100, 0, MAX_SIGHT_PROMINENCE), 3);
+}
+
+function isInaccessible({ tags, rule }: UnratedSight): boolean {
+  const isClosed = tags.get('access') === 'no' || matchesPattern(tags, PRIVATE_GROUNDS);
+  return (
+    isClosed && CATEGORIES_NEEDING_ACCESS.includes(rule.category) && !matchesPattern(tags, PUBLIC_ACCESS)
+  );
 }
 
 /** An attraction also counts when its link is to a section of another article. */
@@ -78,6 +104,6 @@ function measureAge({ tags }: UnratedSight): number {
   return year ? clamp((1800 - Number(year[0])) / 400, 0, 1) : 0;
 }
 
-function createTagMeasure(pattern: TagPattern): Signal['measure'] {
+function createTagMeasure(pattern: TagPattern): Signal['measureShare'] {
   return ({ tags }) => matchesPattern(tags, pattern);
 }

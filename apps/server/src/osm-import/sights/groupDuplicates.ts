@@ -6,6 +6,7 @@ import { getBoundingBox, padBoundingBox } from '../geometry/measurements';
 import { SpatialIndex } from '../geometry/SpatialIndex';
 import { getFirstValue, getValues } from '../tags/tags';
 import type { Sight } from './createSight';
+import { removeCopiedLinks } from './removeCopiedLinks';
 
 // The largest gaps between the bounding boxes of two objects that are one sight.
 const SAME_LINK_GAP_METERS = 1_000;
@@ -29,6 +30,12 @@ interface Entry {
 
 /** Partitions `sights` into groups that each describe one real sight. */
 export function groupDuplicates(sights: Sight[]): Sight[][] {
+  return groupByIdentifiers(sights).flatMap((duplicates) =>
+    duplicates.length === 1 ? [duplicates] : groupByIdentifiers(removeCopiedLinks(duplicates)),
+  );
+}
+
+function groupByIdentifiers(sights: Sight[]): Sight[][] {
   const duplicatesBySight = findDuplicates(sights);
   return findConnectedComponents(sights, (sight) => duplicatesBySight.get(sight) ?? []);
 }

@@ -77,14 +77,14 @@ function simplifyChineseName(name: string): string {
   return [...new Set(convertToSimplified(name).split(/ ?\/ ?/))].join('/');
 }
 
+/** Returns every name that search matches, with repeats. */
+export function readAllNames(tags: Tags): string[] {
+  return [...tags.keys()].filter((key) => ALIAS_KEYS.has(key)).flatMap((key) => getValues(tags, key));
+}
+
 /** Returns the names, in any of `tagSets`, that are not among the displayed `names`. */
 export function readAliases(tagSets: Tags[], names: Names): string[] {
-  const aliases = new Set<string>();
-  for (const tags of tagSets) {
-    for (const key of tags.keys()) {
-      if (ALIAS_KEYS.has(key)) getValues(tags, key).forEach((alias) => aliases.add(alias));
-    }
-  }
+  const aliases = new Set(tagSets.flatMap(readAllNames));
   for (const name of Object.values(names)) aliases.delete(name);
   return [...aliases].sort();
 }

@@ -14,10 +14,13 @@ const VEHICLES: TagPattern = {
   memorial: ['vehicle'],
 };
 
-/** The article of a plaque or a bust describes a person. */
+/** The article of a plaque, a bust or a grave describes a person. */
 const PERSONAL_MEMORIALS: TagPattern = {
   memorial: ['blue_plaque', 'bust', 'plaque', 'stolperstein'],
   artwork_type: ['bust'],
+  cemetery: ['grave'],
+  historic: ['grave'],
+  tomb: ['tombstone'],
 };
 
 /** On these, `memorial=plaque` means that the object has a plaque, not that it is one. */

@@ -4,5 +4,6 @@ import { readStreets } from '../../../src/osm-import/streets/readStreets';
 
 /** Reads what the import command reads, without the start-up time of its worker thread. */
 export async function readExtract(path: string): Promise<Extract> {
-  return { places: await readPlaces(path), streets: await readStreets(path) };
+  const [places, streets] = await Promise.all([readPlaces(path), readStreets(path)]);
+  return { places, streets };
 }
