@@ -13,7 +13,7 @@ import { waitUntil } from '../support/waitUntil';
 const database = await useTestDatabase();
 
 async function startProductionServer(environment = {}) {
-  const modelServer = await startModelServer({ text: 'Look up.', delayMs: Infinity });
+  const modelServer = await startModelServer({ delayMs: Infinity });
   onTestFinished(modelServer.close);
   const server = await startServerProcess({
     databaseUrl: database.url,
@@ -68,13 +68,13 @@ describe('the production server', () => {
 
   test('finishes a request in flight and exits with 0, even after a second SIGTERM', async () => {
     const { server, modelServer } = await startProductionServer();
+    modelServer.setBehavior({ text: 'Look up.', delayMs: 2_000 });
     const response = server.postJson('/generate', SAMPLE_PROMPT);
     await modelServer.waitForCall();
 
     void server.stop();
     await waitUntil(() => isRefusingConnections(server));
     const exitCode = server.stop();
-    modelServer.releaseCalls();
 
     expect(await (await response).json()).toEqual({ text: 'Look up.' });
     expect(await exitCode).toBe(0);
