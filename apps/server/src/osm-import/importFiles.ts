@@ -1,31 +1,29 @@
+import { basename } from 'node:path';
+import { SingleBar } from 'cli-progress';
 import { DatabaseError } from 'pg';
 import { loadDatabaseUrl } from '../config';
 import { createDatabaseIfMissing } from '../database/createDatabaseIfMissing';
 import { createPool } from '../database/createPool';
 import { migrateDatabase } from '../database/migrateDatabase';
+import type { Extract } from '../features/places/catalogTypes';
 import { createLogger } from '../http/Logger';
 import { type RegionSummary, writeCatalog } from './catalog-writer/writeCatalog';
+import type { ExtractReader } from './ExtractReader';
 import { ImportError } from './ImportError';
 import type { ImportArguments } from './parseImportArguments';
-import type { StreetWorker } from './streets/StreetWorker';
 
 export async function importFiles(
   { files, isForced }: ImportArguments,
-  streetWorker: StreetWorker,
+  reader: ExtractReader,
 ): Promise<void> {
   const databaseUrl = loadDatabaseUrl();
-  // The reader's libraries load while PostgreSQL works.
-  const [{ readPlacesWithProgressBar }] = await Promise.all([
-    import('./readPlacesWithProgressBar'),
-    createDatabaseIfMissing(databaseUrl).then(() => migrateDatabase(databaseUrl)),
-  ]);
+  await createDatabaseIfMissing(databaseUrl);
+  await migrateDatabase(databaseUrl);
 
   // Every file is read before the first write, so that one bad file changes nothing.
   const entries = [];
-  for (const { path, region } of files) {
-    const places = await readPlacesWithProgressBar(path);
-    entries.push({ region, extract: { places, streets: await streetWorker.receiveStreets() } });
-  }
+  for (const { path, region } of files)
+    entries.push({ region, extract: await receiveWithProgressBar(reader, path) });
 
   console.error('Writing the catalog');
   const pool = createPool(databaseUrl, createLogger(), { allowsLongStatements: true });
@@ -41,6 +39,22 @@ export async function importFiles(
 
   const peakMegabytes = Math.round(process.resourceUsage().maxRSS / 1024);
   console.log(`Finished in ${process.uptime().toFixed(1)} s with ${peakMegabytes} MB of memory`);
+}
+
+async function receiveWithProgressBar(reader: ExtractReader, path: string): Promise<Extract> {
+  const progressBar = new SingleBar({
+    format: 'Reading {fileName} [{bar}] {percentage}%',
+    noTTYOutput: true,
+  });
+  try {
+    return await reader.receiveExtract((fraction) => {
+      // A file that cannot be opened gets its error message alone.
+      if (!progressBar.isActive) progressBar.start(1, fraction, { fileName: basename(path) });
+      progressBar.update(fraction);
+    });
+  } finally {
+    progressBar.stop();
+  }
 }
 
 function formatSummary({

@@ -1,17 +1,19 @@
 import { StartupError } from '../StartupError';
 import { ExcessiveRemovalError } from './catalog-writer/ExcessiveRemovalError';
+import { ExtractReader } from './ExtractReader';
 import { ImportError } from './ImportError';
 import { type ImportArguments, parseImportArguments, USAGE } from './parseImportArguments';
-import { StreetWorker } from './streets/StreetWorker';
 
 async function runImport(importArguments: ImportArguments): Promise<void> {
-  const streetWorker = new StreetWorker(importArguments.files.map(({ path }) => path));
+  // The dynamic import lets the reader work while this thread loads the database's libraries.
+  const [reader, { importFiles }] = await Promise.all([
+    ExtractReader.startReading(importArguments.files.map(({ path }) => path)),
+    import('./importFiles'),
+  ]);
   try {
-    // The dynamic import lets both threads load their libraries at the same time.
-    const { importFiles } = await import('./importFiles');
-    await importFiles(importArguments, streetWorker);
+    await importFiles(importArguments, reader);
   } finally {
-    await streetWorker.terminate();
+    await reader.stopReading();
   }
 }
 

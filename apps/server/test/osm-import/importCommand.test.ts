@@ -52,6 +52,14 @@ test('reports a second import of a file as unchanged', async () => {
   expect((await runImport('town.osm.pbf')).stdout).toContain('unchanged');
 });
 
+test('imports each of several files as its own region', async () => {
+  const { runImport } = await createTownCatalog();
+
+  const { stdout } = await runImport('museum.osm.pbf', 'town.osm.pbf');
+
+  expect(stdout).toMatch(/^Region museum: places 1, streets 0.*\nRegion town: places 3, streets 1/);
+});
+
 test('names a missing file in one line', async () => {
   const { runImport } = await createTownCatalog();
 
