@@ -12,10 +12,13 @@ async function isFound(name: string, query: string) {
   const place = createPlace(name);
   const keys = [...buildSearchKeyTiers(place).keys()];
   const { records } = await findMatchingRecords(
-    async (ranges) =>
-      ranges.some(({ firstKey, lastKey }) => keys.some((key) => key >= firstKey && key <= lastKey))
-        ? [place]
-        : [],
+    async ({ ranges, correctionGroups }) => {
+      const prefixes = correctionGroups.flatMap((group) => group.prefixes);
+      const isLookedUp = (key: string) =>
+        ranges.some(({ firstKey, lastKey }) => key >= firstKey && key <= lastKey) ||
+        prefixes.some((prefix) => key.startsWith(prefix));
+      return keys.some(isLookedUp) ? [place] : [];
+    },
     { words: splitSearchWords(query) },
   );
   return records.length === 1;

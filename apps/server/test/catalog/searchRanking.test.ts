@@ -80,6 +80,25 @@ test('finds a nearby sight with the words in another order when distant ones mat
   expect((await searchNames('clock museum', { locationBias: CENTER }))[0]).toBe('Museum of the Clock');
 });
 
+test('corrects a typo in the second word when both words occur in hundreds of other names', async () => {
+  await importPlaces([
+    ...createDistantNamesakes('Waldkapelle'),
+    ...createDistantNamesakes('Hubertus'),
+    createPlace('Waldkapelle Hubertus', { prominence: 0.1 }),
+  ]);
+
+  expect(await searchNames('waldkapelle hubetrus')).toEqual(['Waldkapelle Hubertus']);
+});
+
+test('finds every correction of a typo, whatever its prominence', async () => {
+  await importPlaces([
+    createPlace('Kranturm', { prominence: 0.05 }),
+    createPlace('Grinturm', { prominence: 0.95 }),
+  ]);
+
+  expect(await searchNames('krinturm')).toEqual(['Grinturm', 'Kranturm']);
+});
+
 test('returns at most ten results', async () => {
   await importPlaces(createPlaceRow('Waldkapelle', 30, 1));
 

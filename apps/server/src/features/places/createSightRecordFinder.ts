@@ -16,7 +16,7 @@ import { SourceCalls } from './SourceCalls';
 function queryPossibleTwins(pool: Pool, place: PlaceRecord): Promise<PlaceRecord[]> {
   if (isSettlement(place)) {
     const ranges = getSearchNames(place).flatMap(({ words }) => buildPhraseRanges(words));
-    return queryRecordsByKey(pool, ranges, [place]);
+    return queryRecordsByKey(pool, { ranges, centers: [place], correctionGroups: [] });
   }
   const { lat, lng } = place;
   return queryNearbyRecords(pool, {

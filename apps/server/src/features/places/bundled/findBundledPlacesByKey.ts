@@ -1,8 +1,7 @@
 import { sortBy, uniq } from 'es-toolkit';
 import sortedIndex from 'es-toolkit/compat/sortedIndex';
-import sortedLastIndex from 'es-toolkit/compat/sortedLastIndex';
 import type { PlaceRecord } from '../PlaceSource';
-import type { KeyRange } from '../search/keyRanges';
+import { type CorrectionGroup, type KeyLookup, LAST_CODE_POINT } from '../search/keyRanges';
 import { buildSearchKeyTiers } from '../search/searchKeys';
 import { BUNDLED_PLACES } from './bundledPlaces';
 
@@ -12,11 +11,24 @@ const SORTED_ENTRIES = sortBy(
   ['key'],
 );
 const SORTED_KEYS = SORTED_ENTRIES.map(({ key }) => key);
+const SORTED_PLACES = SORTED_ENTRIES.map(({ place }) => place);
+
+function findPlacesInRange(firstKey: string, lastKey: string): PlaceRecord[] {
+  const startIndex = sortedIndex(SORTED_KEYS, firstKey);
+  let endIndex = startIndex;
+  while (endIndex < SORTED_KEYS.length && SORTED_KEYS[endIndex] <= lastKey) endIndex += 1;
+  return SORTED_PLACES.slice(startIndex, endIndex);
+}
+
+function findCorrectedPlaces({ stem, prefixes }: CorrectionGroup): PlaceRecord[] {
+  const hasStem = SORTED_KEYS.at(sortedIndex(SORTED_KEYS, stem))?.startsWith(stem);
+  return hasStem ? prefixes.flatMap((prefix) => findPlacesInRange(prefix, prefix + LAST_CODE_POINT)) : [];
+}
 
 /** The in-memory counterpart of `queryRecordsByKey`. The bundled places are few, so it applies no limit. */
-export function findBundledPlacesByKey(ranges: KeyRange[]): PlaceRecord[] {
-  const entries = ranges.flatMap(({ firstKey, lastKey }) =>
-    SORTED_ENTRIES.slice(sortedIndex(SORTED_KEYS, firstKey), sortedLastIndex(SORTED_KEYS, lastKey)),
-  );
-  return uniq(entries.map(({ place }) => place));
+export function findBundledPlacesByKey({ ranges, correctionGroups }: KeyLookup): PlaceRecord[] {
+  return uniq([
+    ...ranges.flatMap(({ firstKey, lastKey }) => findPlacesInRange(firstKey, lastKey)),
+    ...correctionGroups.flatMap(findCorrectedPlaces),
+  ]);
 }

@@ -1,16 +1,15 @@
-import type { Coordinates } from '@tour-guide/geo';
 import { compact, maxBy, range } from 'es-toolkit';
 import { isSettlement } from '../isSettlement';
 import type { PlaceRecord } from '../PlaceSource';
 import { findTypoMatches } from './findTypoMatches';
-import { buildPartRanges, buildPhraseRanges, type KeyRange } from './keyRanges';
+import { addCorrections, buildPartRanges, buildPhraseRanges, type KeyLookup } from './keyRanges';
 import { rankRecords, type SearchQuery } from './rankRecords';
 import { scorePhrase } from './scoreNames';
 import { getSearchNames } from './searchNames';
 
 const MIN_TOWN_PROMINENCE = 0.7;
 
-type FindRecordsByKey = (ranges: KeyRange[], centers: Coordinates[]) => Promise<PlaceRecord[]>;
+type FindRecordsByKey = (lookup: KeyLookup) => Promise<PlaceRecord[]>;
 
 export interface RecordMatches {
   /** Best first. */
@@ -55,15 +54,18 @@ export async function findMatchingRecords(
   query: SearchQuery,
 ): Promise<RecordMatches> {
   const { words, locationBias } = query;
-  const ranges = [...buildPhraseRanges(words), ...buildPartRanges(words)];
-  const centers = compact([locationBias]);
-  let records = await findRecordsByKey(ranges, centers);
+  const lookup: KeyLookup = {
+    ranges: [...buildPhraseRanges(words), ...buildPartRanges(words)],
+    centers: compact([locationBias]),
+    correctionGroups: [],
+  };
+  let records = await findRecordsByKey(lookup);
 
   const namedSettlement = findNamedSettlement(records, words);
   if (namedSettlement && !isIncidental(namedSettlement.settlement, records, words)) {
-    centers.push(namedSettlement.settlement);
-    ranges.push(...buildPhraseRanges(namedSettlement.otherWords));
-    records = await findRecordsByKey(ranges, centers);
+    lookup.centers.push(namedSettlement.settlement);
+    lookup.ranges.push(...buildPhraseRanges(namedSettlement.otherWords));
+    records = await findRecordsByKey(lookup);
   }
 
   const literalMatches = rankRecords(records, query);
@@ -73,7 +75,7 @@ export async function findMatchingRecords(
     query,
     nameWords: namedSettlement?.otherWords ?? words,
     records,
-    extendLookup: (typoRanges) => findRecordsByKey([...ranges, ...typoRanges], centers),
+    extendLookup: (phrase) => findRecordsByKey(addCorrections(lookup, phrase.words, phrase.typoOffset)),
   });
   return { records: typoMatches, isLiteral: false };
 }

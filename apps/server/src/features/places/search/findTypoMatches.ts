@@ -1,13 +1,20 @@
 import type { PlaceRecord } from '../PlaceSource';
 import { isCategoryWord } from './categoryWords';
-import { buildTypoRanges, type KeyRange } from './keyRanges';
 import { rankRecords, type SearchQuery } from './rankRecords';
 import { matchesWholeNameWithTypo } from './scoreMatch';
+import { scorePhrase } from './scoreNames';
 import { getSearchNames } from './searchNames';
+import { trimStopWords } from './stopWords';
 import { canHaveTypo } from './typos';
 
 /** A longer query has enough correct words to find its place without corrections. */
 const MAX_CORRECTED_QUERY_LENGTH = 50;
+
+interface MistypedPhrase {
+  words: string[];
+  /** The number of leading characters, without spaces, that are taken to be right. */
+  typoOffset: number;
+}
 
 interface TypoSearch {
   query: SearchQuery;
@@ -15,17 +22,25 @@ interface TypoSearch {
   nameWords: string[];
   /** What the lookup of the query as typed returned. */
   records: PlaceRecord[];
-  /** Repeats that lookup with further ranges. */
-  extendLookup: (ranges: KeyRange[]) => Promise<PlaceRecord[]>;
+  /** Repeats that lookup with the corrections of a phrase. */
+  extendLookup: (phrase: MistypedPhrase) => Promise<PlaceRecord[]>;
 }
 
-/** The whole phrase is the most selective, but no key holds it when it includes a city or a kind of sight. */
-function listPhrasesToCorrect(records: PlaceRecord[], words: string[]): string[][] {
-  const knownWords = new Set(records.flatMap(getSearchNames).flatMap((name) => name.words));
-  const unknownWord = words.find(
-    (word) => canHaveTypo(word) && !knownWords.has(word) && !isCategoryWord(word),
+/**
+ * The typo is most likely in a word that no name has. The whole phrase is more selective than that word, but no
+ * key holds the phrase when it includes a city or a kind of sight.
+ */
+function listPhrasesToCorrect(records: PlaceRecord[], words: string[]): MistypedPhrase[] {
+  const names = records.flatMap(getSearchNames);
+  const unknownIndex = words.findIndex(
+    (word) => canHaveTypo(word) && !isCategoryWord(word) && scorePhrase(names, word, false) === 0,
   );
-  return unknownWord && words.length > 1 ? [words, [unknownWord]] : [words];
+  const wholePhrase = { words, typoOffset: 0 };
+  if (unknownIndex === -1 || words.length === 1) return [wholePhrase];
+
+  const unknownWord = { words: [words[unknownIndex]], typoOffset: 0 };
+  if (unknownIndex === 0) return [wholePhrase, unknownWord];
+  return [{ words, typoOffset: words.slice(0, unknownIndex).join('').length }, wholePhrase, unknownWord];
 }
 
 /** Returns the records that match with one typo, best first. */
@@ -41,8 +56,8 @@ export async function findTypoMatches({
     return rankRecords(records, query, { allowsTypo: true });
   }
 
-  for (const phrase of listPhrasesToCorrect(records, nameWords)) {
-    const matches = rankRecords(await extendLookup(buildTypoRanges(phrase)), query, { allowsTypo: true });
+  for (const phrase of listPhrasesToCorrect(records, trimStopWords(nameWords))) {
+    const matches = rankRecords(await extendLookup(phrase), query, { allowsTypo: true });
     if (matches.length > 0) return matches;
   }
   return [];

@@ -32,6 +32,11 @@ export function normalizeSearchNames(names: string[]): SearchName[] {
   return names.map((name) => searchNamesByName.memo(name)).filter(({ text }) => text !== '');
 }
 
+// One search matches a record several times, and every search matches the same bundled records.
+const searchNamesByPlace = new WeakMap<NamedPlace, SearchName[]>();
+
 export function getSearchNames(place: NamedPlace): SearchName[] {
-  return normalizeSearchNames(listNames(place));
+  const searchNames = searchNamesByPlace.get(place) ?? normalizeSearchNames(listNames(place));
+  searchNamesByPlace.set(place, searchNames);
+  return searchNames;
 }

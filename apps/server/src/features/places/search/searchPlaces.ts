@@ -23,16 +23,13 @@ const MAX_RECORD_COUNT = 2 * MAX_SEARCH_RESULT_COUNT;
 
 function searchCatalogAndBundled(pool: Pool, query: SearchQuery): Promise<RecordMatches> {
   return findMatchingRecords(
-    async (ranges, centers) => [
-      ...(await queryRecordsByKey(pool, ranges, centers)),
-      ...findBundledPlacesByKey(ranges),
-    ],
+    async (lookup) => [...(await queryRecordsByKey(pool, lookup)), ...findBundledPlacesByKey(lookup)],
     query,
   );
 }
 
 function searchBundled(query: SearchQuery): Promise<RecordMatches> {
-  return findMatchingRecords((ranges) => Promise.resolve(findBundledPlacesByKey(ranges)), query);
+  return findMatchingRecords((lookup) => Promise.resolve(findBundledPlacesByKey(lookup)), query);
 }
 
 /** Wikipedia also matches an article's text, and such a result is less likely than a typo. */

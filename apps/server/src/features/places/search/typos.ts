@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import { hasCjkCharacter } from './splitSearchWords';
 
 /** Shorter text is within one edit of too many names. */
@@ -9,38 +8,28 @@ const ALPHABETS = [
   'abcdefghijklmnopqrstuvwxyz',
   'абвгдежзиклмнопрстуфхцчшщъыьэюяієј',
   'αβγδεζηθικλμνξοπρστυφχψω',
-];
+].map((alphabet) => Array.from(alphabet));
 
 export function canHaveTypo(text: string): boolean {
   return text.length >= (hasCjkCharacter(text) ? MIN_CJK_TYPO_LENGTH : MIN_TYPO_LENGTH);
 }
 
-function listAlphabetLetters(characters: string[]): string[] {
-  const alphabets = ALPHABETS.filter((alphabet) =>
-    characters.some((character) => alphabet.includes(character)),
-  );
-  return Array.from(alphabets.join(''));
+/** Returns the letters that a typo in `text` can have replaced or omitted. */
+export function listAlphabetLetters(text: string): string[] {
+  if (hasCjkCharacter(text)) return [];
+  return ALPHABETS.filter((letters) => letters.some((letter) => text.includes(letter))).flat();
 }
 
-/** Returns the texts that result from one edit within the first `editableLength` characters of `text`. */
-export function listCorrections(text: string, editableLength: number): string[] {
-  const characters = Array.from(text);
-  const letters = hasCjkCharacter(text) ? [] : listAlphabetLetters(characters);
-  return range(Math.min(characters.length, editableLength)).flatMap((index) => {
-    const replaceCharacters = (count: number, replacement: string): string =>
-      characters.toSpliced(index, count, replacement).join('');
-    return [
-      replaceCharacters(1, ''),
-      replaceCharacters(
-        2,
-        characters
-          .slice(index, index + 2)
-          .reverse()
-          .join(''),
-      ),
-      ...letters.flatMap((letter) => [replaceCharacters(0, letter), replaceCharacters(1, letter)]),
-    ];
-  });
+/** Returns the texts that result from one edit at the first character of `text`. */
+export function listLeadingEdits(text: string, letters: string[]): string[] {
+  const [first, second = ''] = text;
+  const afterFirst = text.slice(first.length);
+  return [
+    afterFirst,
+    second + first + afterFirst.slice(second.length),
+    ...letters.map((letter) => letter + afterFirst),
+    ...letters.map((letter) => letter + text),
+  ];
 }
 
 /**
