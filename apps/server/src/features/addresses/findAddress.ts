@@ -1,7 +1,7 @@
 import { localizeNames } from '@tour-guide/bundled-sights';
 import type { Address, ReverseRequest } from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters, sortByDistance } from '@tour-guide/geo';
-import type { Pool } from 'pg';
+import { type Queryable, runWithPooledClient } from '../../database/runWithPooledClient';
 import { ApiError } from '../../http/ApiError';
 import { findBundledPlacesInCircle } from '../places/bundled/bundledPlaces';
 import { completeCity } from '../places/bundled/completeCity';
@@ -38,15 +38,15 @@ function findNearestBundledPlace(point: Coordinates): PlaceRecord | null {
   return sortByDistance(findBundledPlacesInCircle(point, CITY_RADIUS_METERS), point).at(0) ?? null;
 }
 
-async function queryAddressParts(pool: Pool, request: ReverseRequest): Promise<AddressParts | null> {
-  const place = await queryNearestPlace(pool, request, DISTRICT_RADIUS_METERS);
+async function queryAddressParts(client: Queryable, request: ReverseRequest): Promise<AddressParts | null> {
+  const place = await queryNearestPlace(client, request, DISTRICT_RADIUS_METERS);
   if (place?.street && getDistanceMeters(request, place) <= SAME_SIGHT_RADIUS_METERS) return place;
 
-  const street = await queryNearestStreet(pool, request, STREET_RADIUS_METERS);
+  const street = await queryNearestStreet(client, request, STREET_RADIUS_METERS);
   if (street) return { ...street.locality, street: localizeNames(street.names, request.language).name };
   if (place) return { ...getLocalityAround(place), street: null };
 
-  return getCityParts(request, await queryNearestPlace(pool, request, CITY_RADIUS_METERS));
+  return getCityParts(request, await queryNearestPlace(client, request, CITY_RADIUS_METERS));
 }
 
 /** Returns null where no street, district or city is known, as at sea. */
@@ -56,8 +56,9 @@ export async function findAddress(
 ): Promise<Address | null> {
   const calls = new SourceCalls(logger);
   const parts =
-    (await calls.callCatalog(() => queryAddressParts(pool, request))) ??
-    getCityParts(request, findNearestBundledPlace(request));
+    (await calls.callCatalog(() =>
+      runWithPooledClient(pool, (client) => queryAddressParts(client, request)),
+    )) ?? getCityParts(request, findNearestBundledPlace(request));
   if (parts) {
     const city = completeCity({ ...parts, lat: request.lat, lng: request.lng });
     if (parts.street ?? parts.district ?? city) return buildAddress({ ...parts, city }, request.language);

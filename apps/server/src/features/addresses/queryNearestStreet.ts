@@ -1,6 +1,6 @@
 import { type Coordinates, getBoundingBoxes } from '@tour-guide/geo';
 import { minBy } from 'es-toolkit';
-import type { Pool } from 'pg';
+import type { Queryable } from '../../database/runWithPooledClient';
 import { getStreetCellRanges } from '../places/catalog/grids';
 import type { Locality, Names } from '../places/catalogTypes';
 import { getLineDistanceMeters } from './getLineDistanceMeters';
@@ -23,12 +23,12 @@ interface NearestStreet {
 }
 
 export async function queryNearestStreet(
-  pool: Pool,
+  client: Queryable,
   point: Coordinates,
   radiusMeters: number,
 ): Promise<NearestStreet | null> {
   const cellRanges = getBoundingBoxes(point, radiusMeters).flatMap(getStreetCellRanges);
-  const { rows } = await pool.query<{ streets: StoredStreet[]; locality: Locality }>({
+  const { rows } = await client.query<{ streets: StoredStreet[]; locality: Locality }>({
     name: 'street_groups',
     text: SELECT_STREET_GROUPS,
     values: [cellRanges.map(([firstCell]) => firstCell), cellRanges.map(([, lastCell]) => lastCell)],

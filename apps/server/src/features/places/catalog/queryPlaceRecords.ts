@@ -1,4 +1,4 @@
-import type { Pool } from 'pg';
+import type { Queryable } from '../../../database/runWithPooledClient';
 import type { Locality } from '../catalogTypes';
 import type { PlaceRecord } from '../PlaceSource';
 import type { PlaceSummary } from './storedPlaces';
@@ -12,7 +12,10 @@ interface SelectionQuery {
 }
 
 /** Reads the selected places that are not duplicates, in no order. */
-export async function queryPlaceRecords(pool: Pool, selection: SelectionQuery): Promise<PlaceRecord[]> {
+export async function queryPlaceRecords(
+  client: Queryable,
+  selection: SelectionQuery,
+): Promise<PlaceRecord[]> {
   // LIMIT keeps the subquery a lookup by primary key, whatever number of rows the planner expects.
   const text = `
     SELECT json_agg(summary) AS summaries,
@@ -24,7 +27,7 @@ export async function queryPlaceRecords(pool: Pool, selection: SelectionQuery): 
       LIMIT 1
     ) place
     GROUP BY selected.region_id, place.locality_index`;
-  const { rows } = await pool.query<{ summaries: PlaceSummary[]; locality: Locality }>({
+  const { rows } = await client.query<{ summaries: PlaceSummary[]; locality: Locality }>({
     ...selection,
     text,
   });

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import type { Pool } from 'pg';
+import type { Queryable } from '../../../database/runWithPooledClient';
 import type { PlaceRecord } from '../PlaceSource';
 import { type KeyLookup, LAST_CODE_POINT } from '../search/keyRanges';
 import { TIERS } from '../search/searchKeys';
@@ -50,7 +50,7 @@ function buildDistinctSelection(selection: string): string {
 
 /** Returns the most prominent places of each range and correction, in no order. */
 export function queryRecordsByKey(
-  pool: Pool,
+  client: Queryable,
   { ranges, centers, correctionGroups }: KeyLookup,
 ): Promise<PlaceRecord[]> {
   const rangeValues = [
@@ -63,9 +63,9 @@ export function queryRecordsByKey(
   // Most lookups have no corrections, and the smaller plan starts faster.
   if (correctionGroups.length === 0) {
     const text = buildDistinctSelection(SELECT_PLACES_IN_RANGES);
-    return queryPlaceRecords(pool, { name: 'places_by_key', text, values: rangeValues });
+    return queryPlaceRecords(client, { name: 'places_by_key', text, values: rangeValues });
   }
-  return queryPlaceRecords(pool, {
+  return queryPlaceRecords(client, {
     name: 'places_by_corrected_key',
     text: buildDistinctSelection(`${SELECT_PLACES_IN_RANGES} UNION ALL ${SELECT_CORRECTED_PLACES}`),
     values: [

@@ -24,7 +24,8 @@ export async function findNearbyPlaces(
 
   const records = [...catalogRecords, ...findBundledPlacesInCircle(request, request.radius)];
   const candidates = mergeCandidates([
-    ...records.map((record) => ({ ...record, address: formatShortAddress(record, request.language) })),
+    // With a new key after the spread, V8 would create a hidden class for each object.
+    ...records.map((record) => ({ address: formatShortAddress(record, request.language), ...record })),
     ...(fallbackCandidates ?? []),
   ]);
   return buildPlacesResponse(selectNearbySights(candidates, request), request.language, calls.isPartial);

@@ -1,6 +1,6 @@
 import type { PlacesResponse, SearchRequest } from '@tour-guide/contracts';
 import { partition } from 'es-toolkit';
-import type { Pool } from 'pg';
+import { type Queryable, runWithPooledClient } from '../../../database/runWithPooledClient';
 import { formatFullAddress } from '../../addresses/formatAddress';
 import { buildPlacesResponse } from '../buildPlacesResponse';
 import { findBundledPlacesByKey } from '../bundled/findBundledPlacesByKey';
@@ -21,9 +21,9 @@ const MAX_SEARCH_RESULT_COUNT = 10;
 /** Merging at most halves the records, since a place has at most one twin among them. */
 const MAX_RECORD_COUNT = 2 * MAX_SEARCH_RESULT_COUNT;
 
-function searchCatalogAndBundled(pool: Pool, query: SearchQuery): Promise<RecordMatches> {
+function searchCatalogAndBundled(client: Queryable, query: SearchQuery): Promise<RecordMatches> {
   return findMatchingRecords(
-    async (lookup) => [...(await queryRecordsByKey(pool, lookup)), ...findBundledPlacesByKey(lookup)],
+    async (lookup) => [...(await queryRecordsByKey(client, lookup)), ...findBundledPlacesByKey(lookup)],
     query,
   );
 }
@@ -55,7 +55,9 @@ export async function searchPlaces(
 
   const calls = new SourceCalls(logger);
   const { records, isLiteral } =
-    (await calls.callCatalog(() => searchCatalogAndBundled(pool, query))) ?? (await searchBundled(query));
+    (await calls.callCatalog(() =>
+      runWithPooledClient(pool, (client) => searchCatalogAndBundled(client, query)),
+    )) ?? (await searchBundled(query));
   const fallbackResults =
     fallbackSource && isSubmitted && !isLiteral
       ? await calls.callFallback(() => fallbackSource.searchPlaces(request))
@@ -63,7 +65,7 @@ export async function searchPlaces(
 
   const matches = records
     .slice(0, MAX_RECORD_COUNT)
-    .map((record) => ({ ...record, address: formatFullAddress(record, language) }));
+    .map((record) => ({ address: formatFullAddress(record, language), ...record }));
   const candidates = mergeCandidates(orderWithFallback(matches, fallbackResults ?? [], query.words));
   return buildPlacesResponse(candidates.slice(0, MAX_SEARCH_RESULT_COUNT), language, calls.isPartial);
 }
