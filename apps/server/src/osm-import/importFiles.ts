@@ -8,22 +8,18 @@ import { migrateDatabase } from '../database/migrateDatabase';
 import type { Extract } from '../features/places/catalogTypes';
 import { createLogger } from '../http/Logger';
 import { type RegionSummary, writeCatalog } from './catalog-writer/writeCatalog';
-import type { ExtractReader } from './ExtractReader';
 import { ImportError } from './ImportError';
 import type { ImportArguments } from './parseImportArguments';
+import { readExtract } from './readExtract';
 
-export async function importFiles(
-  { files, isForced }: ImportArguments,
-  reader: ExtractReader,
-): Promise<void> {
+export async function importFiles({ files, isForced }: ImportArguments): Promise<void> {
   const databaseUrl = loadDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(databaseUrl);
 
   // Every file is read before the first write, so that one bad file changes nothing.
   const entries = [];
-  for (const { path, region } of files)
-    entries.push({ region, extract: await receiveWithProgressBar(reader, path) });
+  for (const { path, region } of files) entries.push({ region, extract: await readWithProgressBar(path) });
 
   console.error('Writing the catalog');
   const pool = createPool(databaseUrl, createLogger(), { allowsLongStatements: true });
@@ -41,13 +37,13 @@ export async function importFiles(
   console.log(`Finished in ${process.uptime().toFixed(1)} s with ${peakMegabytes} MB of memory`);
 }
 
-async function receiveWithProgressBar(reader: ExtractReader, path: string): Promise<Extract> {
+async function readWithProgressBar(path: string): Promise<Extract> {
   const progressBar = new SingleBar({
     format: 'Reading {fileName} [{bar}] {percentage}%',
     noTTYOutput: true,
   });
   try {
-    return await reader.receiveExtract((fraction) => {
+    return await readExtract(path, (fraction) => {
       // A file that cannot be opened gets its error message alone.
       if (!progressBar.isActive) progressBar.start(1, fraction, { fileName: basename(path) });
       progressBar.update(fraction);

@@ -6,8 +6,8 @@ import { describe, expect, test } from 'vitest';
 import { queryNearbyRecords } from '../../src/features/places/catalog/queryNearbyRecords';
 import { selectNearbySights } from '../../src/features/places/nearby/selectNearbySights';
 import { writeCatalog } from '../../src/osm-import/catalog-writer/writeCatalog';
+import { readExtract } from '../../src/osm-import/readExtract';
 import { createCatalogClient } from '../catalog/createCatalogClient';
-import { readExtract } from '../support/osm/readExtract';
 import { useTestDatabase } from '../support/useTestDatabase';
 
 interface LandmarkArea extends Coordinates {

@@ -3,7 +3,7 @@ import { getDistanceMeters } from '@tour-guide/geo';
 import { memoize } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { containsPosition } from '../../src/osm-import/geometry/measurements';
-import { readExtract } from '../support/osm/readExtract';
+import { readExtract } from '../../src/osm-import/readExtract';
 
 const loadExtract = memoize((name: string) =>
   readExtract(join(process.env.DATA_DIRECTORY, 'osm', `${name}.osm.pbf`)),

@@ -3,12 +3,13 @@ import type { Position, Shape } from '../geometry/shapeTypes';
 import { AddressCounts } from '../localities/AddressCounts';
 import type { ElementVisitor, NodeBatch, OsmRelation, OsmWay } from '../pbf/elementTypes';
 import type { RelationMember } from '../pbf/EncodedMembers';
+import { selectStreetTags } from '../streets/selectStreetTags';
 import { readLocalName } from '../tags/names';
 import type { Tags } from '../tags/tags';
 import type { MapObject, MapObjects } from './mapObjectTypes';
 import { NodePositions } from './NodePositions';
 import { RelationMembers } from './RelationMembers';
-import { type ElementSelector, isArea, type SelectedRelation, type Selection } from './selectElement';
+import { isArea, selectElement, type SelectedRelation, type Selection } from './selectElement';
 
 type Element =
   | { type: 'node'; id: number; tags: Tags; position: Position }
@@ -17,16 +18,14 @@ type Element =
 
 /** Keeps the selected elements and what their shapes need. It must visit relations, then ways, then nodes. */
 export class MapObjectCollector implements ElementVisitor {
-  private readonly elements: Record<Selection['listName'], Element[]> = { features: [], territories: [] };
+  private readonly elements: Record<Selection['listName'], Element[]> = { sights: [], territories: [] };
+  private readonly streets: Element[] = [];
   private readonly addressCounts = { city: new AddressCounts(), district: new AddressCounts() };
   private readonly wayNodeIdLists: number[][] = [];
   private readonly relationMembers: RelationMembers;
   private nodePositions: NodePositions | undefined;
 
-  constructor(
-    private readonly selectElement: ElementSelector,
-    relations: SelectedRelation[],
-  ) {
+  constructor(relations: SelectedRelation[]) {
     this.relationMembers = new RelationMembers(relations);
     for (const { id, selection, members } of relations) {
       this.elements[selection.listName].push({ type: 'relation', id, tags: selection.tags, members });
@@ -40,11 +39,12 @@ export class MapObjectCollector implements ElementVisitor {
   visitWay(way: OsmWay): void {
     this.relationMembers.addWay(way);
 
-    const selection = way.tags && this.selectElement('way', way.tags);
-    if (!selection) return;
-    const nodeIds = way.nodeIds.decodeDeltas();
-    this.wayNodeIdLists.push(nodeIds);
-    this.elements[selection.listName].push({ type: 'way', id: way.id, tags: selection.tags, nodeIds });
+    if (!way.tags) return;
+    const selection = selectElement('way', way.tags);
+    if (selection) this.elements[selection.listName].push(this.retainWay(way, selection.tags));
+    // A famous street is both a sight and a street.
+    const streetTags = selectStreetTags(way.tags);
+    if (streetTags) this.streets.push(this.retainWay(way, streetTags));
   }
 
   visitNodes(nodes: NodeBatch): void {
@@ -54,7 +54,7 @@ export class MapObjectCollector implements ElementVisitor {
       this.addressCounts.city.addAddress(point, tags.get('addr:city'));
       this.addressCounts.district.addAddress(point, tags.get('addr:suburb'));
 
-      const selection = this.selectElement('node', tags);
+      const selection = selectElement('node', tags);
       if (!selection) continue;
       this.elements[selection.listName].push({
         type: 'node',
@@ -67,10 +67,17 @@ export class MapObjectCollector implements ElementVisitor {
 
   buildObjects(): MapObjects {
     return {
-      features: this.generateObjects(this.elements.features),
+      sights: [...this.generateObjects(this.elements.sights)],
+      streets: this.generateObjects(this.streets),
       territories: [...this.generateObjects(this.elements.territories)],
       addressCounts: this.addressCounts,
     };
+  }
+
+  private retainWay(way: OsmWay, tags: Tags): Element {
+    const nodeIds = way.nodeIds.decodeDeltas();
+    this.wayNodeIdLists.push(nodeIds);
+    return { type: 'way', id: way.id, tags, nodeIds };
   }
 
   private *generateObjects(elements: Element[]): Generator<MapObject> {

@@ -13,8 +13,9 @@ export interface MapObject {
 
 /** The result of one read of a file. */
 export interface MapObjects {
-  /** The sights or the streets. Each shape is built during iteration, so it need not stay in memory. */
-  features: Generator<MapObject>;
+  sights: MapObject[];
+  /** Each shape is built during iteration, so it need not stay in memory. */
+  streets: Generator<MapObject>;
   /** Settlements and administrative boundaries. */
   territories: MapObject[];
   addressCounts: { city: AddressCounts; district: AddressCounts };

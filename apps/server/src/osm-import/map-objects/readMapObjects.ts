@@ -7,7 +7,7 @@ import { PbfFormatError } from '../pbf/PbfFormatError';
 import { readElementGroups } from '../pbf/readElementGroups';
 import { MapObjectCollector } from './MapObjectCollector';
 import type { MapObjects } from './mapObjectTypes';
-import { type ElementSelector, isShapeMember, type SelectedRelation } from './selectElement';
+import { isShapeMember, selectElement, type SelectedRelation } from './selectElement';
 
 /** Receives the fraction of the current pass over the file that is done, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
@@ -18,19 +18,14 @@ type GroupReader = () => AsyncGenerator<ElementGroup>;
 /** Relations name the ways that they need, and ways name the nodes. */
 const VISIT_ORDER: ElementType[] = ['relation', 'way', 'node'];
 
-/** Reads the named elements that `selectElement` selects. The order of the file has no effect on the result. */
-export async function readMapObjects(
-  path: string,
-  selectElement: ElementSelector,
-  onProgress?: ProgressListener,
-): Promise<MapObjects> {
+/** Reads the named sights, territories and streets. The order of the file has no effect on the result. */
+export async function readMapObjects(path: string, onProgress?: ProgressListener): Promise<MapObjects> {
   let handle: FileHandle | undefined;
   try {
     handle = await open(path);
     const file = await PbfFile.readIndex(handle);
     const readGroups: GroupReader = () => readGroupsInReverse(file, onProgress);
-    const collector =
-      (await collectSorted(readGroups, selectElement)) ?? (await collectUnsorted(readGroups, selectElement));
+    const collector = (await collectSorted(readGroups)) ?? (await collectUnsorted(readGroups));
     return collector.buildObjects();
   } catch (error) {
     if (!(error instanceof Error)) throw error;
@@ -52,17 +47,14 @@ function describeReadError(error: Error): string {
  * Published extracts list nodes, then ways, then relations, so one pass in reverse suffices. Returns null for
  * a file in another order.
  */
-async function collectSorted(
-  readGroups: GroupReader,
-  selectElement: ElementSelector,
-): Promise<MapObjectCollector | null> {
+async function collectSorted(readGroups: GroupReader): Promise<MapObjectCollector | null> {
   const relations: SelectedRelation[][] = [];
   for await (const group of readGroups()) {
     if (group.type !== 'relation') break;
-    relations.push(selectRelations(group, selectElement));
+    relations.push(selectRelations(group));
   }
 
-  const collector = new MapObjectCollector(selectElement, relations.flat());
+  const collector = new MapObjectCollector(relations.flat());
   let previousType = VISIT_ORDER[0];
   for await (const group of readGroups()) {
     if (VISIT_ORDER.indexOf(group.type) < VISIT_ORDER.indexOf(previousType)) return null;
@@ -73,16 +65,13 @@ async function collectSorted(
 }
 
 /** Makes one pass for each step. */
-async function collectUnsorted(
-  readGroups: GroupReader,
-  selectElement: ElementSelector,
-): Promise<MapObjectCollector> {
+async function collectUnsorted(readGroups: GroupReader): Promise<MapObjectCollector> {
   const relations: SelectedRelation[][] = [];
   for await (const group of readGroups()) {
-    if (group.type === 'relation') relations.push(selectRelations(group, selectElement));
+    if (group.type === 'relation') relations.push(selectRelations(group));
   }
 
-  const collector = new MapObjectCollector(selectElement, relations.flat());
+  const collector = new MapObjectCollector(relations.flat());
   for (const type of VISIT_ORDER) {
     for await (const group of readGroups()) {
       if (group.type === type) group.visitElements(collector);
@@ -91,7 +80,7 @@ async function collectUnsorted(
   return collector;
 }
 
-function selectRelations(group: ElementGroup, selectElement: ElementSelector): SelectedRelation[] {
+function selectRelations(group: ElementGroup): SelectedRelation[] {
   const relations: SelectedRelation[] = [];
   group.visitElements({
     visitNodes: noop,

@@ -3,16 +3,12 @@ import type { ElementType } from '../pbf/elementTypes';
 import type { RelationMember } from '../pbf/EncodedMembers';
 import type { EncodedTags, TagFilter } from '../pbf/EncodedTags';
 import { isSight, SIGHT_CANDIDATE_PATTERNS } from '../sights/findSightRule';
-import { selectStreetTags } from '../streets/selectStreetTags';
 import { matchesPattern, type TagPattern, type Tags } from '../tags/tags';
 
 export interface Selection {
   tags: Tags;
-  listName: 'features' | 'territories';
+  listName: 'sights' | 'territories';
 }
-
-/** Returns null for an element that is not needed, usually without decoding its tags. */
-export type ElementSelector = (type: ElementType, encodedTags: EncodedTags) => Selection | null;
 
 export interface SelectedRelation {
   id: number;
@@ -38,24 +34,15 @@ const PLACE_RELATION_TYPES = new Set([
 const IGNORED_MEMBER_ROLES = new Set(['admin_centre', 'subarea', 'parking', 'ticket_office']);
 
 const PLACE_FILTER = createTagFilter([...SIGHT_CANDIDATE_PATTERNS, TERRITORY_CANDIDATE_PATTERN]);
-const TERRITORY_FILTER = createTagFilter([TERRITORY_CANDIDATE_PATTERN]);
 
-export function selectSightOrTerritory(type: ElementType, encodedTags: EncodedTags): Selection | null {
+/** Returns null unless the element is a sight or a territory, usually without decoding its tags. */
+export function selectElement(type: ElementType, encodedTags: EncodedTags): Selection | null {
   if (!encodedTags.passesFilter(PLACE_FILTER)) return null;
   if (type === 'relation' && !PLACE_RELATION_TYPES.has(encodedTags.get('type') ?? '')) return null;
 
   const tags = encodedTags.decode();
-  if (isSight(tags)) return { tags, listName: 'features' };
+  if (isSight(tags)) return { tags, listName: 'sights' };
   return isTerritory(tags) ? { tags, listName: 'territories' } : null;
-}
-
-export function selectStreetOrTerritory(type: ElementType, encodedTags: EncodedTags): Selection | null {
-  const tags = type === 'way' ? selectStreetTags(encodedTags) : null;
-  if (tags) return { tags, listName: 'features' };
-  if (!encodedTags.passesFilter(TERRITORY_FILTER)) return null;
-
-  const selection = selectSightOrTerritory(type, encodedTags);
-  return selection?.listName === 'territories' ? selection : null;
 }
 
 function createTagFilter(patterns: TagPattern[]): TagFilter {

@@ -3,7 +3,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Extract } from '../../../src/features/places/catalogTypes';
-import { readExtract } from './readExtract';
+import { readExtract } from '../../../src/osm-import/readExtract';
 
 export async function readBytesAsExtract(bytes: Uint8Array): Promise<Extract> {
   const path = join(tmpdir(), `${randomUUID()}.osm.pbf`);

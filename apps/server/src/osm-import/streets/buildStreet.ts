@@ -2,26 +2,14 @@ import type { CatalogStreet } from '../../features/places/catalogTypes';
 import { getPaths } from '../geometry/measurements';
 import { normalizePosition } from '../geometry/projection';
 import { simplifyPath } from '../geometry/simplifyPath';
-import { findSettlements } from '../localities/findSettlements';
-import { LocalityIndex } from '../localities/LocalityIndex';
+import type { LocalityIndex } from '../localities/LocalityIndex';
 import { formatPlaceId, type MapObject } from '../map-objects/mapObjectTypes';
-import { readMapObjects } from '../map-objects/readMapObjects';
-import { selectStreetOrTerritory } from '../map-objects/selectElement';
 import { readNames } from '../tags/names';
 import { hasStreetAddresses } from './formatStreetAddress';
 
 const TOLERANCE_METERS = 3;
 
-/** Reads the named streets of an .osm.pbf file. Throws an ImportError for a file that cannot be read. */
-export async function readStreets(path: string): Promise<CatalogStreet[]> {
-  const objects = await readMapObjects(path, selectStreetOrTerritory);
-  const localities = new LocalityIndex(findSettlements(objects.territories), objects);
-  return Array.from(objects.features, (way) => buildStreet(way, localities)).filter(
-    (street) => street !== null,
-  );
-}
-
-function buildStreet(way: MapObject, localities: LocalityIndex): CatalogStreet | null {
+export function buildStreet(way: MapObject, localities: LocalityIndex): CatalogStreet | null {
   const [path] = getPaths(way.shape);
   if (path.length < 2) return null;
 
