@@ -34,7 +34,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   const url = createTestDatabaseUrl();
   await createDatabaseIfMissing(url);
   const pool = createPool(url, createLogger(noop), { allowsLongStatements: true });
-  const drop = async () => {
+  const dropTestDatabase = async () => {
     await pool.end();
     await dropDatabase(url);
   };
@@ -42,8 +42,8 @@ export async function createTestDatabase(): Promise<TestDatabase> {
   try {
     await migrateDatabase(url);
   } catch (error) {
-    await drop();
+    await dropTestDatabase();
     throw error;
   }
-  return { url, pool, drop };
+  return { url, pool, drop: dropTestDatabase };
 }
