@@ -1,5 +1,4 @@
 import { noop } from 'es-toolkit';
-import type { Pool } from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createPool } from '../../src/database/createPool';
 import { findNearbyPlaces } from '../../src/features/places/nearby/findNearbyPlaces';
@@ -85,7 +84,7 @@ test('nearby answers within 3 s when both the database and the fallback hang', a
   onTestFinished(() => void vi.useRealTimers());
   const hangCall = () => new Promise<never>(noop);
   const dependencies = {
-    pool: { query: hangCall } as unknown as Pool,
+    pool: { query: hangCall },
     fallbackSource: { findNearby: hangCall, searchPlaces: hangCall },
     logger: createLogger(noop),
   };
