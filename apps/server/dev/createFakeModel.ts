@@ -1,5 +1,5 @@
 import { delay } from 'es-toolkit';
-import type { TextModel } from '../src/features/generation/TextModel';
+import type { TextModel } from '../src/model/TextModel';
 
 /** Keyed by the language's English name, as the app's prompts give it. */
 const SAMPLE_TEXTS = {

@@ -1,8 +1,8 @@
 import cors from '@fastify/cors';
 import { loadConfig } from '../src/config';
 import { createDatabaseIfMissing } from '../src/database/createDatabaseIfMissing';
-import { createProviderModel } from '../src/features/generation/createProviderModel';
 import { createLogger } from '../src/http/Logger';
+import { createProviderModel } from '../src/model/createProviderModel';
 import { runStartup } from '../src/runStartup';
 import { startServer } from '../src/startServer';
 import { createFakeModel } from './createFakeModel';

@@ -1,20 +1,20 @@
 import type { Pool } from 'pg';
+import { createSightRecordFinder } from './catalog/createSightRecordFinder';
 import type { Config } from './config';
 import { createPool } from './database/createPool';
 import { registerAddressRoutes } from './features/addresses/registerAddressRoutes';
+import { registerDetailsRoutes } from './features/details/registerDetailsRoutes';
 import { GenerationLimiter } from './features/generation/GenerationLimiter';
 import { registerGenerationRoutes } from './features/generation/registerGenerationRoutes';
-import type { TextModel } from './features/generation/TextModel';
 import { registerHealthRoutes } from './features/health/registerHealthRoutes';
-import { createSightRecordFinder } from './features/places/createSightRecordFinder';
 import { registerPlaceRoutes } from './features/places/registerPlaceRoutes';
-import { registerDetailsRoutes } from './features/sources/details/registerDetailsRoutes';
-import { createWikipediaPlaceSource } from './features/sources/fallback/createWikipediaPlaceSource';
-import { createWikimedia } from './features/sources/wikimedia/Wikimedia';
 import { getClientKey } from './http/getClientKey';
 import { createHttpServer, type HttpServer } from './http/HttpServer';
 import type { Logger } from './http/Logger';
 import { createRateLimit } from './http/RateLimit';
+import type { TextModel } from './model/TextModel';
+import { createWikipediaPlaceSource } from './wikimedia/fallback/createWikipediaPlaceSource';
+import { createWikimedia } from './wikimedia/Wikimedia';
 
 /**
  * Below the place routes' 2 s deadline. Otherwise an overloaded server spends its connections on queries whose

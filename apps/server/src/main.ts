@@ -1,6 +1,6 @@
 import { loadConfig } from './config';
-import { createProviderModel } from './features/generation/createProviderModel';
 import { createLogger } from './http/Logger';
+import { createProviderModel } from './model/createProviderModel';
 import { runStartup } from './runStartup';
 import { startServer } from './startServer';
 import { StartupError } from './StartupError';

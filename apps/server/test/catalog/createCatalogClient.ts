@@ -1,9 +1,9 @@
 import type { Address, Place } from '@tour-guide/contracts';
 import { noop } from 'es-toolkit';
 import type { Pool } from 'pg';
+import { createSightRecordFinder } from '../../src/catalog/createSightRecordFinder';
+import type { PlaceSource } from '../../src/catalog/PlaceSource';
 import { registerAddressRoutes } from '../../src/features/addresses/registerAddressRoutes';
-import { createSightRecordFinder } from '../../src/features/places/createSightRecordFinder';
-import type { PlaceSource } from '../../src/features/places/PlaceSource';
 import { registerPlaceRoutes } from '../../src/features/places/registerPlaceRoutes';
 import { createHttpServer } from '../../src/http/HttpServer';
 import { createLogger } from '../../src/http/Logger';

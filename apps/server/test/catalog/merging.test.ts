@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { PlaceCandidate } from '../../src/features/places/PlaceSource';
+import type { PlaceCandidate } from '../../src/catalog/PlaceSource';
 import { createFallbackPlace, createPlace, createSettlement, getPosition } from './catalogFixtures';
 import { createCatalogClient } from './createCatalogClient';
 import { useCatalog } from './useCatalog';

@@ -1,7 +1,7 @@
 import { type Coordinates, getDistanceMeters, wrapLongitude } from '@tour-guide/geo';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { CatalogPlace } from '../../src/features/places/catalogTypes';
+import type { CatalogPlace } from '../../src/catalog/catalogTypes';
 import { createPlace } from './catalogFixtures';
 import { useCatalog } from './useCatalog';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { writeCatalog } from '../../src/osm-import/catalog-writer/writeCatalog';
+import { writeCatalog } from '../../src/catalog/writer/writeCatalog';
 import { createPlace, createPlaceRow } from './catalogFixtures';
 import { useCatalog } from './useCatalog';
 

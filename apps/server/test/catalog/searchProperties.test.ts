@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { buildSearchKeyTiers } from '../../src/catalog/search-keys/searchKeys';
+import { splitSearchWords } from '../../src/catalog/search-keys/splitSearchWords';
 import { findMatchingRecords } from '../../src/features/places/search/findMatchingRecords';
-import { buildSearchKeyTiers } from '../../src/features/places/search/searchKeys';
-import { splitSearchWords } from '../../src/features/places/search/splitSearchWords';
 import { createPlace } from './catalogFixtures';
 
 const OPTIONS = { seed: 3, numRuns: 200 };

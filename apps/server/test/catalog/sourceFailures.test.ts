@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createPool } from '../../src/database/createPool';
-import { findNearbyPlaces } from '../../src/features/places/nearby/findNearbyPlaces';
+import { findNearbyPlaces } from '../../src/features/places/findNearbyPlaces';
 import { createLogger } from '../../src/http/Logger';
 import { startDatabaseProxy } from '../support/startDatabaseProxy';
 import { createFallbackPlace, createPlace } from './catalogFixtures';

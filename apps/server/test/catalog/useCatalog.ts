@@ -1,6 +1,6 @@
 import { beforeEach } from 'vitest';
-import type { CatalogPlace, CatalogStreet } from '../../src/features/places/catalogTypes';
-import { writeCatalog } from '../../src/osm-import/catalog-writer/writeCatalog';
+import type { CatalogPlace, CatalogStreet } from '../../src/catalog/catalogTypes';
+import { writeCatalog } from '../../src/catalog/writer/writeCatalog';
 import { useTestDatabase } from '../support/useTestDatabase';
 import { createCatalogClient } from './createCatalogClient';
 

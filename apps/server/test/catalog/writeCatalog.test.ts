@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { writeCatalog } from '../../src/osm-import/catalog-writer/writeCatalog';
+import { writeCatalog } from '../../src/catalog/writer/writeCatalog';
 import { waitUntil } from '../support/waitUntil';
 import { createPlace, createPlaceRow, createStreet } from './catalogFixtures';
 import { useCatalog } from './useCatalog';

@@ -3,10 +3,10 @@ import { join } from 'node:path';
 import type { Place } from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { describe, expect, test } from 'vitest';
-import { queryNearbyRecords } from '../../src/features/places/catalog/queryNearbyRecords';
-import { selectNearbySights } from '../../src/features/places/nearby/selectNearbySights';
-import { writeCatalog } from '../../src/osm-import/catalog-writer/writeCatalog';
-import { readExtract } from '../../src/osm-import/readExtract';
+import { queryNearbyRecords } from '../../src/catalog/queries/queryNearbyRecords';
+import { selectNearbySights } from '../../src/catalog/selectNearbySights';
+import { writeCatalog } from '../../src/catalog/writer/writeCatalog';
+import { readExtract } from '../../src/commands/osm-import/readExtract';
 import { createCatalogClient } from '../catalog/createCatalogClient';
 import { useTestDatabase } from '../support/useTestDatabase';
 

@@ -2,8 +2,8 @@ import { join } from 'node:path';
 import { getDistanceMeters } from '@tour-guide/geo';
 import { memoize } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { containsPosition } from '../../src/osm-import/geometry/measurements';
-import { readExtract } from '../../src/osm-import/readExtract';
+import { containsPosition } from '../../src/commands/osm-import/geometry/measurements';
+import { readExtract } from '../../src/commands/osm-import/readExtract';
 
 const loadExtract = memoize((name: string) =>
   readExtract(join(process.env.DATA_DIRECTORY, 'osm', `${name}.osm.pbf`)),

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { findPagesInCircle } from '../../src/features/sources/fallback/findPagesInCircle';
+import { findPagesInCircle } from '../../src/wikimedia/fallback/findPagesInCircle';
 import { createDetailsApp, createTestWikimedia } from '../support/wikimedia/createTestWikimedia';
 
 interface GeosearchResult {

@@ -9,7 +9,7 @@ import {
 import { mapValues } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { writeCatalog } from '../../src/osm-import/catalog-writer/writeCatalog';
+import { writeCatalog } from '../../src/catalog/writer/writeCatalog';
 import { CENTER, createPlace, createSettlement, createStreet } from '../catalog/catalogFixtures';
 import { createModelTestApp } from '../support/createModelTestApp';
 import { startColosseumWikimedia } from '../support/startColosseumWikimedia';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseImportArguments } from '../../src/osm-import/parseImportArguments';
+import { parseImportArguments } from '../../src/commands/osm-import/parseImportArguments';
 
 test.each([
   [['maps/zürich.osm.pbf']],

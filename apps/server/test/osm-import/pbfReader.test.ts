@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { ImportError } from '../../src/osm-import/ImportError';
+import { ImportError } from '../../src/commands/osm-import/ImportError';
 import {
   encodeBlob,
   encodeBlock,

@@ -2,8 +2,8 @@ import { onTestFinished } from 'vitest';
 import { createFakeModel } from '../../dev/createFakeModel';
 import { createApp } from '../../src/app';
 import { loadConfig } from '../../src/config';
-import { createProviderModel } from '../../src/features/generation/createProviderModel';
 import { createLogger } from '../../src/http/Logger';
+import { createProviderModel } from '../../src/model/createProviderModel';
 import type { Environment } from '../../src/readEnvironment';
 
 interface TestAppOptions {

@@ -1,19 +1,19 @@
 import { localizeNames } from '@tour-guide/bundled-sights';
 import type { Address, ReverseRequest } from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters, sortByDistance } from '@tour-guide/geo';
+import { findBundledPlacesInCircle } from '../../catalog/bundled/bundledPlaces';
+import { completeCity } from '../../catalog/bundled/completeCity';
+import type { Locality } from '../../catalog/catalogTypes';
+import { findCountryCode } from '../../catalog/countries';
+import { type AddressParts, buildAddress } from '../../catalog/formatAddress';
+import { isSettlement } from '../../catalog/isSettlement';
+import type { CatalogDependencies } from '../../catalog/PlaceDependencies';
+import type { PlaceRecord } from '../../catalog/PlaceSource';
+import { queryNearestPlace } from '../../catalog/queries/queryNearestPlace';
+import { queryNearestStreet } from '../../catalog/queries/queryNearestStreet';
+import { SourceCalls } from '../../catalog/SourceCalls';
 import { type Queryable, runWithPooledClient } from '../../database/runWithPooledClient';
 import { ApiError } from '../../http/ApiError';
-import { findBundledPlacesInCircle } from '../places/bundled/bundledPlaces';
-import { completeCity } from '../places/bundled/completeCity';
-import type { Locality } from '../places/catalogTypes';
-import { isSettlement } from '../places/isSettlement';
-import type { CatalogDependencies } from '../places/PlaceDependencies';
-import type { PlaceRecord } from '../places/PlaceSource';
-import { SourceCalls } from '../places/SourceCalls';
-import { findCountryCode } from './countries';
-import { type AddressParts, buildAddress } from './formatAddress';
-import { queryNearestPlace } from './queryNearestPlace';
-import { queryNearestStreet } from './queryNearestStreet';
 
 /** A request this close to a sight's marker is about that sight, so its own street and number apply. */
 const SAME_SIGHT_RADIUS_METERS = 5;

@@ -1,6 +1,6 @@
 import { reverseRequestSchema, reverseResponseSchema } from '@tour-guide/contracts';
+import type { CatalogDependencies } from '../../catalog/PlaceDependencies';
 import type { HttpServer } from '../../http/HttpServer';
-import type { CatalogDependencies } from '../places/PlaceDependencies';
 import { findAddress } from './findAddress';
 
 export function registerAddressRoutes(server: HttpServer, dependencies: CatalogDependencies): void {

@@ -9,8 +9,8 @@ import { ApiError } from '../../http/ApiError';
 import { getClientKey } from '../../http/getClientKey';
 import type { HttpServer } from '../../http/HttpServer';
 import type { Logger } from '../../http/Logger';
+import type { TextModel } from '../../model/TextModel';
 import type { GenerationLimiter } from './GenerationLimiter';
-import type { TextModel } from './TextModel';
 
 /** Below the app's 30 s deadline, which also covers its request for a sight's details. */
 export const GENERATION_TIMEOUT_MS = 23_000;

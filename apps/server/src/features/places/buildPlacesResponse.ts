@@ -1,7 +1,7 @@
 import { localizeNames } from '@tour-guide/bundled-sights';
 import type { Language, PlacesResponse } from '@tour-guide/contracts';
+import type { PlaceCandidate } from '../../catalog/PlaceSource';
 import { ApiError } from '../../http/ApiError';
-import type { PlaceCandidate } from './PlaceSource';
 
 /** Throws `unavailable` for an empty partial result, which a client would take for an area without sights. */
 export function buildPlacesResponse(

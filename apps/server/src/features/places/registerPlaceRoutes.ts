@@ -1,7 +1,7 @@
 import { nearbyRequestSchema, placesResponseSchema, searchRequestSchema } from '@tour-guide/contracts';
+import type { PlaceDependencies } from '../../catalog/PlaceDependencies';
 import type { HttpServer } from '../../http/HttpServer';
-import { findNearbyPlaces } from './nearby/findNearbyPlaces';
-import type { PlaceDependencies } from './PlaceDependencies';
+import { findNearbyPlaces } from './findNearbyPlaces';
 import { searchPlaces } from './search/searchPlaces';
 
 export function registerPlaceRoutes(server: HttpServer, dependencies: PlaceDependencies): void {

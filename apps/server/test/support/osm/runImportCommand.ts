@@ -5,7 +5,7 @@ const SERVER_DIRECTORY = resolve(import.meta.dirname, '../../..');
 
 /** Starts the import as npm does when it is invoked in `invocationDirectory`. */
 export function runImportCommand(databaseUrl: string, invocationDirectory: string, args: string[]) {
-  return execa(process.execPath, ['--import', 'tsx', 'src/osm-import/main.ts', ...args], {
+  return execa(process.execPath, ['--import', 'tsx', 'src/commands/osm-import/main.ts', ...args], {
     cwd: SERVER_DIRECTORY,
     env: { DATABASE_URL: databaseUrl, INIT_CWD: invocationDirectory },
     reject: false,

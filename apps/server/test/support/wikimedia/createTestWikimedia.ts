@@ -1,11 +1,11 @@
 import { assert, onTestFinished } from 'vitest';
+import type { SightRecord } from '../../../src/catalog/PlaceSource';
 import { loadConfig } from '../../../src/config';
-import type { SightRecord } from '../../../src/features/places/PlaceSource';
-import { registerDetailsRoutes } from '../../../src/features/sources/details/registerDetailsRoutes';
-import { createWikipediaPlaceSource } from '../../../src/features/sources/fallback/createWikipediaPlaceSource';
-import { createWikimedia } from '../../../src/features/sources/wikimedia/Wikimedia';
+import { registerDetailsRoutes } from '../../../src/features/details/registerDetailsRoutes';
 import { createHttpServer } from '../../../src/http/HttpServer';
 import { createLogger } from '../../../src/http/Logger';
+import { createWikipediaPlaceSource } from '../../../src/wikimedia/fallback/createWikipediaPlaceSource';
+import { createWikimedia } from '../../../src/wikimedia/Wikimedia';
 import { startWikimediaServer } from './startWikimediaServer';
 import type { WikimediaFixtures } from './wikimediaFixtures';
 

@@ -1,11 +1,16 @@
 import { compact, maxBy, range } from 'es-toolkit';
-import { isSettlement } from '../isSettlement';
-import type { PlaceRecord } from '../PlaceSource';
+import { isSettlement } from '../../../catalog/isSettlement';
+import type { PlaceRecord } from '../../../catalog/PlaceSource';
+import {
+  addCorrections,
+  buildPartRanges,
+  buildPhraseRanges,
+  type KeyLookup,
+} from '../../../catalog/search-keys/keyRanges';
+import { getSearchNames } from '../../../catalog/search-keys/searchNames';
 import { findTypoMatches } from './findTypoMatches';
-import { addCorrections, buildPartRanges, buildPhraseRanges, type KeyLookup } from './keyRanges';
 import { rankRecords, type SearchQuery } from './rankRecords';
 import { scorePhrase } from './scoreNames';
-import { getSearchNames } from './searchNames';
 
 const MIN_TOWN_PROMINENCE = 0.7;
 

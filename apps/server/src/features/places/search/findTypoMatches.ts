@@ -1,11 +1,11 @@
-import type { PlaceRecord } from '../PlaceSource';
-import { isCategoryWord } from './categoryWords';
+import type { PlaceRecord } from '../../../catalog/PlaceSource';
+import { isCategoryWord } from '../../../catalog/search-keys/categoryWords';
+import { getSearchNames } from '../../../catalog/search-keys/searchNames';
+import { trimStopWords } from '../../../catalog/search-keys/stopWords';
+import { canHaveTypo } from '../../../catalog/search-keys/typos';
 import { rankRecords, type SearchQuery } from './rankRecords';
 import { matchesWholeNameWithTypo } from './scoreMatch';
 import { scorePhrase } from './scoreNames';
-import { getSearchNames } from './searchNames';
-import { trimStopWords } from './stopWords';
-import { canHaveTypo } from './typos';
 
 /** A longer query has enough correct words to find its place without corrections. */
 const MAX_CORRECTED_QUERY_LENGTH = 50;

@@ -1,6 +1,6 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { orderBy } from 'es-toolkit';
-import type { PlaceRecord } from '../PlaceSource';
+import type { PlaceRecord } from '../../../catalog/PlaceSource';
 import { scoreMatch } from './scoreMatch';
 
 /** Enough to put a town before its famous namesake, and too little to put a statue before a city. */

@@ -1,12 +1,16 @@
 import { compact, memoize, range, uniq } from 'es-toolkit';
-import { listCountryNames } from '../../addresses/countries';
-import { findBundledCityAround } from '../bundled/completeCity';
-import type { PlaceRecord } from '../PlaceSource';
-import { getCategoryWords } from './categoryWords';
+import { findBundledCityAround } from '../../../catalog/bundled/completeCity';
+import { listCountryNames } from '../../../catalog/countries';
+import type { PlaceRecord } from '../../../catalog/PlaceSource';
+import { getCategoryWords } from '../../../catalog/search-keys/categoryWords';
+import {
+  getSearchNames,
+  normalizeSearchNames,
+  type SearchName,
+} from '../../../catalog/search-keys/searchNames';
+import { hasCjkCharacter } from '../../../catalog/search-keys/splitSearchWords';
+import { trimStopWords } from '../../../catalog/search-keys/stopWords';
 import { MATCH_SCORES, scoreNames, scorePhrase } from './scoreNames';
-import { getSearchNames, normalizeSearchNames, type SearchName } from './searchNames';
-import { hasCjkCharacter } from './splitSearchWords';
-import { trimStopWords } from './stopWords';
 
 /** "Berlin Cathedral" as a name is a better match than a "Cathedral" in Berlin. */
 const CONTEXT_MATCH_FACTOR = 0.85;

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
-import type { SearchName } from './searchNames';
-import { hasCjkCharacter } from './splitSearchWords';
-import { isStopWord } from './stopWords';
-import { canHaveTypo, findTypoMatchEnds } from './typos';
+import type { SearchName } from '../../../catalog/search-keys/searchNames';
+import { hasCjkCharacter } from '../../../catalog/search-keys/splitSearchWords';
+import { isStopWord } from '../../../catalog/search-keys/stopWords';
+import { canHaveTypo, findTypoMatchEnds } from '../../../catalog/search-keys/typos';
 
 const MIN_CJK_WORD_LENGTH = 2;
 /** A shorter phrase with a typo must match whole words, or "koln" would find "Kolosseum". */

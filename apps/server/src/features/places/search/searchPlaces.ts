@@ -1,19 +1,19 @@
 import type { PlacesResponse, SearchRequest } from '@tour-guide/contracts';
 import { partition } from 'es-toolkit';
+import { findBundledPlacesByKey } from '../../../catalog/bundled/findBundledPlacesByKey';
+import { formatFullAddress } from '../../../catalog/formatAddress';
+import { mergeCandidates } from '../../../catalog/merging/mergeCandidates';
+import type { PlaceDependencies } from '../../../catalog/PlaceDependencies';
+import type { PlaceCandidate } from '../../../catalog/PlaceSource';
+import { queryRecordsByKey } from '../../../catalog/queries/queryRecordsByKey';
+import { getSearchNames } from '../../../catalog/search-keys/searchNames';
+import { splitSearchWords } from '../../../catalog/search-keys/splitSearchWords';
+import { SourceCalls } from '../../../catalog/SourceCalls';
 import { type Queryable, runWithPooledClient } from '../../../database/runWithPooledClient';
-import { formatFullAddress } from '../../addresses/formatAddress';
 import { buildPlacesResponse } from '../buildPlacesResponse';
-import { findBundledPlacesByKey } from '../bundled/findBundledPlacesByKey';
-import { queryRecordsByKey } from '../catalog/queryRecordsByKey';
-import { mergeCandidates } from '../merging/mergeCandidates';
-import type { PlaceDependencies } from '../PlaceDependencies';
-import type { PlaceCandidate } from '../PlaceSource';
-import { SourceCalls } from '../SourceCalls';
 import { findMatchingRecords, type RecordMatches } from './findMatchingRecords';
 import type { SearchQuery } from './rankRecords';
 import { scoreNames } from './scoreNames';
-import { getSearchNames } from './searchNames';
-import { splitSearchWords } from './splitSearchWords';
 
 /** The cost of matching grows with the square of the word count. A CJK character counts as a word. */
 const MAX_QUERY_WORD_COUNT = 32;

@@ -1,0 +1,102 @@
+import type { Category } from '@tour-guide/contracts';
+import { getDistanceMeters } from '@tour-guide/geo';
+import { compact, difference, intersection, isEqual, isSubset, sortBy, uniq } from 'es-toolkit';
+import type { ArticleReference } from '../catalogTypes';
+import { isSettlement } from '../isSettlement';
+import type { PlaceCandidate } from '../PlaceSource';
+import { isCategoryWord } from '../search-keys/categoryWords';
+import { normalizeSearchNames } from '../search-keys/searchNames';
+import { isStopWord } from '../search-keys/stopWords';
+
+export type PlaceIdentity = Omit<PlaceCandidate, 'address'>;
+
+export const EVIDENCE = { wikidataId: 5, article: 4, name: 3, nameWithKind: 2, partialName: 1, none: 0 };
+
+const MAX_DISTANCE_METERS = {
+  settlement: 20_000,
+  sight: 2_000,
+  /** A town can have two churches of St. Mary. */
+  compactNamesake: 300,
+  /** For weak evidence: the markers must be on one building. */
+  sameBuilding: 50,
+};
+
+/** Sources can put the markers of one such place far apart. */
+const EXTENSIVE_CATEGORIES: Category[] = ['settlement', 'park', 'nature', 'castle', 'bridge'];
+/** One source can use these for what another calls a museum or a church. */
+const GENERIC_CATEGORIES: Category[] = ['landmark', 'building', 'other'];
+/** These are often named after the sight next to them. */
+const NAMESAKE_CATEGORIES: Category[] = ['settlement', 'plaque'];
+
+export function getMaxTwinDistanceMeters(place: PlaceIdentity): number {
+  return isSettlement(place) ? MAX_DISTANCE_METERS.settlement : MAX_DISTANCE_METERS.sight;
+}
+
+function hasArticle(place: PlaceIdentity, article: ArticleReference | null): boolean {
+  if (!article) return false;
+  return isEqual(place.article, article) || place.articleTitles?.[article.language] === article.title;
+}
+
+function countSharedNames(firstNames: string[], secondNames: string[]): number {
+  const listTexts = (names: string[]): string[] => uniq(normalizeSearchNames(names).map(({ text }) => text));
+  return intersection(listTexts(firstNames), listTexts(secondNames)).length;
+}
+
+/** A city's aliases do not identify it, since they include its famous districts. */
+function listIdentifyingNames(place: PlaceIdentity): string[] {
+  const aliases = isSettlement(place) ? [] : (place.aliases ?? []);
+  return compact([...Object.values(place.names), ...aliases, place.article?.title]);
+}
+
+function hasSameName(first: PlaceIdentity, second: PlaceIdentity, distanceMeters: number): boolean {
+  const categories = [first.category, second.category];
+  const areBothExtensive = categories.every((category) => EXTENSIVE_CATEGORIES.includes(category));
+  if (distanceMeters > MAX_DISTANCE_METERS.compactNamesake && !areBothExtensive) return false;
+
+  if (
+    first.category === second.category ||
+    categories.some((category) => GENERIC_CATEGORIES.includes(category))
+  ) {
+    return countSharedNames(listIdentifyingNames(first), listIdentifyingNames(second)) > 0;
+  }
+  // A palace can be a museum, but one misplaced translation must not turn a statue into the church behind it.
+  const minSharedCount = distanceMeters <= MAX_DISTANCE_METERS.sameBuilding ? 1 : 2;
+  return countSharedNames(Object.values(first.names), Object.values(second.names)) >= minSharedCount;
+}
+
+/** Returns the words that one local name adds to the other, or null when neither holds all of the other's. */
+function findAddedWords(first: PlaceIdentity, second: PlaceIdentity): string[] | null {
+  const wordLists = normalizeSearchNames([first.names.local, second.names.local]).map(({ words }) => words);
+  const [shorterWords, longerWords] = sortBy(wordLists, ['length']);
+  if (wordLists.length < 2 || !isSubset(longerWords, shorterWords)) return null;
+  return difference(longerWords, shorterWords);
+}
+
+/** "Museum Speelklok" is "Speelklok", while "Speelklok Annex" can be a part of it. */
+function getLongerNameEvidence(first: PlaceIdentity, second: PlaceIdentity, distanceMeters: number): number {
+  const areComparable =
+    first.category === second.category && distanceMeters <= MAX_DISTANCE_METERS.compactNamesake;
+  const addedWords = areComparable ? findAddedWords(first, second) : null;
+  if (!addedWords) return EVIDENCE.none;
+  if (addedWords.every((word) => isCategoryWord(word) || isStopWord(word))) return EVIDENCE.nameWithKind;
+  return distanceMeters <= MAX_DISTANCE_METERS.sameBuilding ? EVIDENCE.partialName : EVIDENCE.none;
+}
+
+/** Returns the strength of the evidence that two sources describe one place, or 0 when there is none. */
+export function getTwinEvidence(first: PlaceIdentity, second: PlaceIdentity): number {
+  if (first.wikidataId && second.wikidataId) {
+    return first.wikidataId === second.wikidataId ? EVIDENCE.wikidataId : EVIDENCE.none;
+  }
+
+  const distanceMeters = getDistanceMeters(first, second);
+  if (distanceMeters > getMaxTwinDistanceMeters(first)) return EVIDENCE.none;
+  if (hasArticle(first, second.article) || hasArticle(second, first.article)) return EVIDENCE.article;
+
+  if (
+    NAMESAKE_CATEGORIES.some((category) => (first.category === category) !== (second.category === category))
+  ) {
+    return EVIDENCE.none;
+  }
+  if (hasSameName(first, second, distanceMeters)) return EVIDENCE.name;
+  return getLongerNameEvidence(first, second, distanceMeters);
+}

@@ -1,0 +1,23 @@
+import type { Coordinates } from '@tour-guide/geo';
+import { chunk } from 'es-toolkit';
+import type { CatalogStreet, Names } from './catalogTypes';
+
+/** A unit is about 1 m. Integers are half as long in JSON as fractions, and faster to write. */
+const UNITS_PER_DEGREE = 100_000;
+
+/** An element of street_groups.streets: all the lines of one name. */
+export interface StoredStreet {
+  names: Names;
+  lines: number[][];
+}
+
+export function encodeLine(line: CatalogStreet['line']): number[] {
+  const units: number[] = [];
+  for (const [lng, lat] of line)
+    units.push(Math.round(lng * UNITS_PER_DEGREE), Math.round(lat * UNITS_PER_DEGREE));
+  return units;
+}
+
+export function decodeLine(units: number[]): Coordinates[] {
+  return chunk(units, 2).map(([lng, lat]) => ({ lat: lat / UNITS_PER_DEGREE, lng: lng / UNITS_PER_DEGREE }));
+}

@@ -1,0 +1,65 @@
+import { appendValue } from '../../../catalog/appendValue';
+import { isListedHeritage, LISTED_HERITAGE } from '../tags/heritage';
+import { countNameLanguages } from '../tags/names';
+import { readWikimediaLinks } from '../tags/readWikimediaLinks';
+import { matchesPattern, type TagPattern, type Tags } from '../tags/tags';
+import { EXCLUSION_RULES } from './exclusionRules';
+import { type Evidence, SIGHT_RULES, type SightRule } from './sightRules';
+
+const MIN_NAME_LANGUAGE_COUNT = 9;
+
+/** Every sight matches one of these, because it has evidence or its rule needs none. */
+export const SIGHT_CANDIDATE_PATTERNS: TagPattern[] = [
+  { tourism: ['attraction'], wikidata: '*', wikipedia: '*' },
+  LISTED_HERITAGE,
+  ...SIGHT_RULES.filter((rule) => !rule.evidence).map((rule) => rule.tags),
+];
+
+/** An object has few of the keys that the rules name, so most rules need no test. */
+const RULE_INDEXES_BY_KEY = new Map<string, number[]>();
+for (const [ruleIndex, { tags }] of SIGHT_RULES.entries()) {
+  for (const key of Object.keys(tags)) appendValue(RULE_INDEXES_BY_KEY, key, ruleIndex);
+}
+
+export function isSight(tags: Tags): boolean {
+  return findSightRule(tags) !== undefined && !isExcluded(tags);
+}
+
+/** Returns the first of `SIGHT_RULES` that matches. */
+export function findSightRule(tags: Tags): SightRule | undefined {
+  let firstRuleIndex = SIGHT_RULES.length;
+  for (const key of tags.keys()) {
+    for (const ruleIndex of RULE_INDEXES_BY_KEY.get(key) ?? []) {
+      if (ruleIndex < firstRuleIndex && matchesRule(tags, SIGHT_RULES[ruleIndex])) firstRuleIndex = ruleIndex;
+    }
+  }
+  return SIGHT_RULES.at(firstRuleIndex);
+}
+
+function matchesRule(tags: Tags, rule: SightRule): boolean {
+  return (
+    matchesPattern(tags, rule.tags) &&
+    (!rule.and || matchesPattern(tags, rule.and)) &&
+    !(rule.unless && matchesPattern(tags, rule.unless)) &&
+    (!rule.evidence || hasEvidence(tags, rule.evidence))
+  );
+}
+
+function hasEvidence(tags: Tags, evidence: Evidence): boolean {
+  const { article, wikidataId } = readWikimediaLinks(tags);
+  const isAttraction = matchesPattern(tags, { tourism: ['attraction'] });
+  switch (evidence) {
+    case 'record':
+      return isAttraction || article !== null || wikidataId !== null || isListedHeritage(tags);
+    case 'article':
+      return isAttraction || article !== null;
+    case 'translations':
+      return article !== null && countNameLanguages(tags) >= MIN_NAME_LANGUAGE_COUNT;
+  }
+}
+
+function isExcluded(tags: Tags): boolean {
+  return EXCLUSION_RULES.some(
+    (rule) => matchesPattern(tags, rule.tags) && !(rule.unless && matchesPattern(tags, rule.unless)),
+  );
+}

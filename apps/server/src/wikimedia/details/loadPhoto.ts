@@ -1,0 +1,32 @@
+import { withTimeout } from 'es-toolkit';
+import { ApiError } from '../../http/ApiError';
+import type { Download } from '../WikimediaClient';
+import { isWikimediaFailure } from '../WikimediaError';
+import type { DetailsDependencies } from './DetailsDependencies';
+import { findPhotoFileName } from './findPhotoFileName';
+import { findMapData, findTopics } from './sightLookup';
+
+/** No narration waits for a photo, so it may take nearly all of the app's 8 s request timeout. */
+const PHOTO_TIMEOUT_MS = 7_000;
+
+async function findPhoto(
+  { wikimedia, findSightRecord }: DetailsDependencies,
+  id: string,
+): Promise<Download | null> {
+  if (!wikimedia) return null;
+  const { record } = await findMapData(findSightRecord, id);
+  const fileName = await findPhotoFileName(wikimedia.wikipedia, await findTopics(wikimedia, id, record));
+  return fileName === null ? null : wikimedia.commons.findImage(fileName);
+}
+
+export async function loadPhoto(dependencies: DetailsDependencies, id: string): Promise<Download> {
+  try {
+    const photo = await withTimeout(() => findPhoto(dependencies, id), PHOTO_TIMEOUT_MS);
+    if (photo) return photo;
+  } catch (error) {
+    if (!isWikimediaFailure(error)) throw error;
+    dependencies.logger.logError('wikimedia_failed', error);
+    throw new ApiError('unavailable', 'Wikimedia does not answer');
+  }
+  throw new ApiError('not_found', `No photo exists for id ${id}`);
+}

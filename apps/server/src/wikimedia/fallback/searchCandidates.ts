@@ -1,0 +1,62 @@
+import type { SearchRequest } from '@tour-guide/contracts';
+import { normalizeName } from '@tour-guide/geo';
+import { compact, uniq, zip } from 'es-toolkit';
+import { findCountryCode, getCountryName } from '../../catalog/countries';
+import { joinAddressParts } from '../../catalog/formatAddress';
+import type { PlaceCandidate } from '../../catalog/PlaceSource';
+import { getUnlistedClassIds } from '../classifyEntity';
+import { findLocalEdition } from '../editions';
+import { type Entity, getItemIds } from '../Entity';
+import { findReadableLabel } from '../labels';
+import type { Wikimedia } from '../Wikimedia';
+import type { Page } from '../WikipediaApi';
+import { buildCandidate } from './buildCandidate';
+import { loadPageEntities } from './loadPageEntities';
+
+const MAX_EDITION_COUNT = 2;
+const MAX_PAGES_PER_EDITION = 10;
+
+function selectEditions({ language, locationBias }: SearchRequest): string[] {
+  const editions = compact([language, locationBias && findLocalEdition(locationBias), 'en']);
+  return uniq(editions).slice(0, MAX_EDITION_COUNT);
+}
+
+/**
+ * Drops pages that only mention the query. The first result is exempt, because it can be the match for
+ * another name of the place or for a corrected spelling.
+ */
+function selectMatchingPages(pages: Page[], query: string): Page[] {
+  const words = normalizeName(query).split(' ');
+  return pages
+    .filter(({ title }, index) => index === 0 || words.some((word) => normalizeName(title).includes(word)))
+    .slice(0, MAX_PAGES_PER_EDITION);
+}
+
+function getAreaIds(entity: Entity): string[] {
+  return getItemIds(entity, 'administrativeArea').slice(0, 1);
+}
+
+/** Returns the sights and settlements that match the query, best first, each with its area and country. */
+export async function searchCandidates(
+  { wikipedia, wikidata }: Wikimedia,
+  request: SearchRequest,
+): Promise<PlaceCandidate[]> {
+  const { query, language } = request;
+  const results = await Promise.all(
+    selectEditions(request).map((edition) => wikipedia.searchPages(edition, query)),
+  );
+  const interleavedPages = compact(zip(...results.map((pages) => selectMatchingPages(pages, query))).flat());
+  const pageEntities = await loadPageEntities(wikidata, interleavedPages);
+  const labels = await wikidata.findLabels(
+    pageEntities.flatMap(({ entity }) => [...getUnlistedClassIds(entity), ...getAreaIds(entity)]),
+  );
+
+  return pageEntities.flatMap(({ page, entity }) => {
+    const candidate = buildCandidate(page, entity, labels);
+    if (!candidate) return [];
+    const areaNames = getAreaIds(entity).map((id) => findReadableLabel(labels.get(id), language));
+    const countryCode = findCountryCode(candidate);
+    const countryName = countryCode && getCountryName(countryCode, language);
+    return [{ ...candidate, address: joinAddressParts([...areaNames, countryName], language) || null }];
+  });
+}
