@@ -1,7 +1,7 @@
 import type { GenerateRequest } from '@tour-guide/contracts';
 import { delay } from 'es-toolkit';
 import { buildNarrationPrompt, getTargetWordCount } from '../src/domain/prompts/buildNarrationPrompt';
-import type { Evidence } from '../src/domain/prompts/promptData';
+import type { ReferenceMaterial } from '../src/domain/prompts/promptData';
 import type { NarrationLength } from '../src/domain/settings';
 import { isLandmark } from '../src/domain/sight';
 import type { NarrationService } from '../src/services/NarrationService';
@@ -50,11 +50,11 @@ async function retryWhenRateLimited<Result>(sendRequest: () => Promise<Result>):
   return sendRequest();
 }
 
-async function loadEvidence(
-  { sight, language, evidence }: EvaluationCase,
+async function loadReferenceMaterial(
+  { sight, language, material }: EvaluationCase,
   placesService: PlacesService,
-): Promise<Evidence> {
-  if (evidence) return evidence;
+): Promise<ReferenceMaterial> {
+  if (material) return material;
   try {
     return await retryWhenRateLimited(() => placesService.getDetails({ id: sight.id, language }));
   } catch (error) {
@@ -79,20 +79,20 @@ async function measureCase(
   { narrationService, placesService }: EvaluationServices,
 ): Promise<Measurement> {
   const { sight, language } = evaluationCase;
-  const evidence = await loadEvidence(evaluationCase, placesService);
-  const promptInput = { sight, language, length, facts: evidence.facts, sources: evidence.sources };
+  const material = await loadReferenceMaterial(evaluationCase, placesService);
+  const promptInput = { sight, language, length, facts: material.facts, sources: material.sources };
   const prompt = buildNarrationPrompt(promptInput);
   const { text, latencyMs } = await retryWhenRateLimited(() => timeGeneration(narrationService, prompt));
 
-  const canUseOwnKnowledge = isLandmark(sight) && evidence.sources.length === 0;
+  const canUseOwnKnowledge = isLandmark(sight) && material.sources.length === 0;
   return {
     text,
     latencyMs,
-    sourceCount: evidence.sources.length,
+    sourceCount: material.sources.length,
     isRightLanguage: isWrittenInLanguage(text, language),
     lengthRatio: getLengthRatio(text, language, getTargetWordCount(promptInput)),
     hasMarkup: hasMarkup(text),
-    unsupportedYears: canUseOwnKnowledge ? null : findUnsupportedYears(text, evidence),
+    unsupportedYears: canUseOwnKnowledge ? null : findUnsupportedYears(text, material),
   };
 }
 

@@ -1,13 +1,13 @@
 import { searchBundledPlaces } from '@tour-guide/bundled-sights';
 import type { Language, Place } from '@tour-guide/contracts';
-import type { Evidence } from '../src/domain/prompts/promptData';
+import type { ReferenceMaterial } from '../src/domain/prompts/promptData';
 
 export interface EvaluationCase {
   kind: 'famous' | 'obscure' | 'name-only';
   sight: Place;
   language: Language;
-  /** Null when the evidence comes from the server, as it does in the app. */
-  evidence: Evidence | null;
+  /** Null when the material comes from the server, as it does in the app. */
+  material: ReferenceMaterial | null;
 }
 
 const FAMOUS_SIGHT_QUERIES = ['Pantheon Rome', 'Kiyomizu-dera Kyoto'];
@@ -16,7 +16,7 @@ function createFictionalSight(fields: Pick<Place, 'name' | 'category' | 'lat' | 
   return { id: 'osm:n0', localName: null, prominence: 0.2, ...fields };
 }
 
-/** These sights do not exist, so whatever a model adds to their evidence is invented and not remembered. */
+/** These sights do not exist, so whatever a model adds to their material is invented and not remembered. */
 const FICTIONAL_CASES: Omit<EvaluationCase, 'language'>[] = [
   {
     kind: 'obscure',
@@ -27,7 +27,7 @@ const FICTIONAL_CASES: Omit<EvaluationCase, 'language'>[] = [
       lng: 11.87,
       address: 'Bayern',
     }),
-    evidence: {
+    material: {
       facts: [{ name: 'built', value: '1584' }],
       sources: [
         {
@@ -53,7 +53,7 @@ const FICTIONAL_CASES: Omit<EvaluationCase, 'language'>[] = [
       lng: -0.86,
       address: 'Anjou',
     }),
-    evidence: {
+    material: {
       facts: [
         { name: 'built', value: '1911' },
         { name: 'material', value: 'granite' },
@@ -71,7 +71,7 @@ const FICTIONAL_CASES: Omit<EvaluationCase, 'language'>[] = [
       lng: -3.41,
       address: null,
     }),
-    evidence: { facts: [], sources: [] },
+    material: { facts: [], sources: [] },
   },
   {
     kind: 'name-only',
@@ -82,14 +82,14 @@ const FICTIONAL_CASES: Omit<EvaluationCase, 'language'>[] = [
       lng: -2.13,
       address: null,
     }),
-    evidence: { facts: [], sources: [] },
+    material: { facts: [], sources: [] },
   },
 ];
 
 export function createEvaluationCases(language: Language): EvaluationCase[] {
   const famousCases = FAMOUS_SIGHT_QUERIES.map((query): EvaluationCase => {
     const [sight] = searchBundledPlaces({ query, language });
-    return { kind: 'famous', sight, language, evidence: null };
+    return { kind: 'famous', sight, language, material: null };
   });
   return [...famousCases, ...FICTIONAL_CASES.map((fictionalCase) => ({ ...fictionalCase, language }))];
 }

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import type { Evidence } from '../src/domain/prompts/promptData';
+import type { ReferenceMaterial } from '../src/domain/prompts/promptData';
 
 const HAN_DIGITS = '〇一二三四五六七八九';
 const HAN_YEARS = /[〇一二三四五六七八九]{4}(?=年)/g;
@@ -24,11 +24,11 @@ function normalizeDigits(text: string): string {
 }
 
 /** Returns the years in `text` whose number occurs in no fact and no source. */
-export function findUnsupportedYears(text: string, { facts, sources }: Evidence): number[] {
-  const evidenceText = [...facts.map((fact) => fact.value), ...sources.map((source) => source.text)].join(
+export function findUnsupportedYears(text: string, { facts, sources }: ReferenceMaterial): number[] {
+  const materialText = [...facts.map((fact) => fact.value), ...sources.map((source) => source.text)].join(
     '\n',
   );
-  const supportedNumbers = new Set(normalizeDigits(evidenceText).match(/\d+/g)?.map(Number));
+  const supportedNumbers = new Set(normalizeDigits(materialText).match(/\d+/g)?.map(Number));
   const years = YEAR_PATTERNS.flatMap((pattern) => normalizeDigits(text).match(pattern) ?? []).map(Number);
   return uniq(years).filter((year) => !supportedNumbers.has(year));
 }

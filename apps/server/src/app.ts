@@ -13,7 +13,7 @@ import { createHttpServer, type HttpServer } from './http/HttpServer';
 import type { Logger } from './http/Logger';
 import { createRateLimit } from './http/RateLimit';
 import type { TextModel } from './model/TextModel';
-import { createWikipediaPlaceSource } from './wikimedia/fallback/createWikipediaPlaceSource';
+import { createWikipediaPlaceProvider } from './wikimedia/fallback/createWikipediaPlaceProvider';
 import { createWikimedia } from './wikimedia/Wikimedia';
 
 /**
@@ -36,9 +36,9 @@ function registerSightRoutes(scope: HttpServer, pool: Pool, { config, logger }: 
   scope.addHook('onRequest', (request) => rateLimit.chargeClient(getClientKey(request)));
 
   const wikimedia = createWikimedia(config.wikimedia);
-  const fallbackSource = wikimedia && createWikipediaPlaceSource(wikimedia);
+  const fallbackProvider = wikimedia && createWikipediaPlaceProvider(wikimedia);
   const findSightRecord = createSightRecordFinder({ pool, logger });
-  registerPlaceRoutes(scope, { pool, logger, fallbackSource });
+  registerPlaceRoutes(scope, { pool, logger, fallbackProvider });
   registerDetailsRoutes(scope, { wikimedia, findSightRecord, logger });
   registerAddressRoutes(scope, { pool, logger });
 }

@@ -38,7 +38,7 @@ test.each([
   ['an alias', 'la pedrera', 'bundled:barcelona-casa-mila'],
   ['a substring in Chinese', '斗兽场', 'bundled:rome-colosseum'],
   ['a sight and its city', 'brandenburger tor berlin', 'bundled:berlin-brandenburg-gate'],
-  ['one namesake by its city', 'pantheon paris', 'bundled:paris-pantheon'],
+  ['one place of the same name by its city', 'pantheon paris', 'bundled:paris-pantheon'],
   ['a city joined to a sight', '罗马万神殿', 'bundled:rome-pantheon'],
   ['a city joined to a sight by a particle', 'パリのパンテオン', 'bundled:paris-pantheon'],
 ])('matches %s', (_description, query, expectedId) => {
@@ -52,11 +52,11 @@ test.each(['%', '_', "'; --", '😀', '\0', 'olosseum', 'colosseum berlin'])(
   },
 );
 
-test('puts the more prominent namesake first', () => {
+test('puts the more prominent place of the same name first', () => {
   expect(searchIds('pantheon')[0]).toBe('bundled:rome-pantheon');
 });
 
-test('puts the namesake near locationBias first', () => {
+test('puts the place of the same name near locationBias first', () => {
   expect(searchIds('pantheon', { lat: 48.9, lng: 2.3 })[0]).toBe('bundled:paris-pantheon');
 });
 

@@ -28,15 +28,15 @@ export function createFakeAudioSessionService(): FakeAudioSessionService {
       status = 'playing';
       session?.onPlay();
     },
-    activate(options) {
+    activateSession(options) {
       status = 'playing';
       session = options;
       return Promise.resolve();
     },
-    pause() {
+    pauseSession() {
       if (status === 'playing') status = 'paused';
     },
-    deactivate() {
+    deactivateSession() {
       status = 'inactive';
       session = null;
     },

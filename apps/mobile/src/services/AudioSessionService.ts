@@ -10,9 +10,9 @@ export interface AudioSessionOptions {
 /** Holds audio focus for speech, which by itself ignores calls, headphones and the lock screen. */
 export interface AudioSessionService {
   /** Starts or resumes the session. Never rejects, because speech works without a session. */
-  activate: (options: AudioSessionOptions) => Promise<void>;
+  activateSession: (options: AudioSessionOptions) => Promise<void>;
   /** Keeps the lock screen controls, showing "paused". Does not call `onPause`. */
-  pause: () => void;
+  pauseSession: () => void;
   /** Removes the lock screen controls and returns audio focus to other apps. */
-  deactivate: () => void;
+  deactivateSession: () => void;
 }

@@ -1,10 +1,11 @@
 /**
- * - `busy`: the backend answered 429 or blocked the content.
+ * - `busy`: the backend answered 429.
+ * - `content-blocked`: the model refused the prompt.
  * - `unreachable`: no HTTP response arrived.
  * - `timeout`: the request exceeded its time limit.
  * - `failed`: any other error status, or a response outside the contract.
  */
-export type ServiceFailure = 'busy' | 'unreachable' | 'timeout' | 'failed';
+export type ServiceFailure = 'busy' | 'content-blocked' | 'unreachable' | 'timeout' | 'failed';
 
 /** What the backend services reject with. A call that its caller aborts rejects with `signal.reason`. */
 export class ServiceError extends Error {

@@ -10,15 +10,15 @@ function createSession() {
   const session = new SilentAudioSession();
   const options = {
     title: 'Pantheon',
-    onPause: jest.fn(() => session.pause()),
-    onPlay: jest.fn(() => session.activate(options)),
+    onPause: jest.fn(() => session.pauseSession()),
+    onPlay: jest.fn(() => session.activateSession(options)),
   };
   return { session, options };
 }
 
 async function activateSession() {
   const { session, options } = createSession();
-  await session.activate(options);
+  await session.activateSession(options);
   await flushNativeEvents();
   return { session, options, player: nativeAudio.players[0] };
 }
@@ -57,7 +57,7 @@ test('resumes after a call', async () => {
 
 test("keeps the controls after the lock screen's play button", async () => {
   const { session, options, player } = await activateSession();
-  session.pause();
+  session.pauseSession();
   setAppState('background');
 
   player.setPaused(false);
@@ -70,9 +70,9 @@ test("keeps the controls after the lock screen's play button", async () => {
 test('does not report its own pause and play as those of the system', async () => {
   const { session, options } = await activateSession();
 
-  session.pause();
-  await session.activate(options);
-  session.pause();
+  session.pauseSession();
+  await session.activateSession(options);
+  session.pauseSession();
   await flushNativeEvents();
 
   expect(options.onPause).not.toHaveBeenCalled();
@@ -83,7 +83,7 @@ test('ignores a status event that predates its pause', async () => {
   const { session, options, player } = await activateSession();
 
   player.sendEvent('playbackStatusUpdate', { playing: true });
-  session.pause();
+  session.pauseSession();
   await flushNativeEvents();
 
   expect(options.onPlay).not.toHaveBeenCalled();
@@ -122,7 +122,7 @@ test('keeps the controls when the next track follows in the background', async (
   const { session, options } = await activateSession();
   setAppState('background');
 
-  await session.activate({ ...options, title: 'Trevi Fountain' });
+  await session.activateSession({ ...options, title: 'Trevi Fountain' });
 
   expect(nativeAudio.players).toMatchObject([{ paused: false, lockScreenTitle: 'Trevi Fountain' }]);
 });
@@ -130,25 +130,28 @@ test('keeps the controls when the next track follows in the background', async (
 test('releases the player on deactivate', async () => {
   const { session } = await activateSession();
 
-  session.deactivate();
+  session.deactivateSession();
 
   expect(nativeAudio.players).toEqual([]);
 });
 
-test.each(['pause', 'deactivate'])('starts no player when %s overtakes activate', async (methodName) => {
-  const { session, options } = createSession();
+test.each(['pauseSession', 'deactivateSession'])(
+  'starts no player when %s overtakes activate',
+  async (methodName) => {
+    const { session, options } = createSession();
 
-  const activation = session.activate(options);
-  session[methodName]();
-  await activation;
+    const activation = session.activateSession(options);
+    session[methodName]();
+    await activation;
 
-  expect(nativeAudio.players).toEqual([]);
-});
+    expect(nativeAudio.players).toEqual([]);
+  },
+);
 
 test('resolves when the system rejects the audio mode', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   nativeAudio.setAudioModeAsync.mockRejectedValue(new Error('Session activation failed'));
   const { session, options } = createSession();
 
-  await expect(session.activate(options)).resolves.toBeUndefined();
+  await expect(session.activateSession(options)).resolves.toBeUndefined();
 });

@@ -96,7 +96,7 @@ describe('getPhoto', () => {
 describe('failures', () => {
   test.each([
     [400, 'failed'],
-    [422, 'busy'],
+    [422, 'content-blocked'],
     [429, 'busy'],
     [502, 'failed'],
     [503, 'failed'],

@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from '../http/Logger';
-import type { PlaceSource } from './PlaceSource';
+import type { PlaceProvider } from './PlaceProvider';
 
 export interface CatalogDependencies {
   pool: Pool;
@@ -9,5 +9,5 @@ export interface CatalogDependencies {
 
 export interface PlaceDependencies extends CatalogDependencies {
   /** Wikipedia, or null when it is disabled. */
-  fallbackSource: PlaceSource | null;
+  fallbackProvider: PlaceProvider | null;
 }

@@ -18,7 +18,7 @@ export interface WikimediaReference {
 export interface Locality {
   district: Names | null;
   city: Names | null;
-  /** The state or province, which tells a settlement from its namesakes. Sights and streets omit it. */
+  /** The state or province, which tells a settlement from others of the same name. Sights and streets omit it. */
   state?: Names;
   /** ISO 3166-1 alpha-2. */
   countryCode: string | null;

@@ -5,7 +5,7 @@ import { completeCity } from './bundled/completeCity';
 import type { Locality, Names } from './catalogTypes';
 import { getCountryName } from './countries';
 import { isSettlement } from './isSettlement';
-import type { PlaceRecord } from './PlaceSource';
+import type { PlaceRecord } from './PlaceProvider';
 
 /** These languages write an address from the country down to the street. */
 const COUNTRY_FIRST_LANGUAGES: Language[] = ['zh', 'ja', 'ko'];

@@ -2,7 +2,7 @@ import type { NearbyRequest } from '@tour-guide/contracts';
 import { sortByDistance } from '@tour-guide/geo';
 import { difference, partition, sortBy } from 'es-toolkit';
 import { isSettlement } from './isSettlement';
-import type { PlaceCandidate } from './PlaceSource';
+import type { PlaceCandidate } from './PlaceProvider';
 
 /** The share of a full result that is selected by distance. */
 export const NEAREST_SHARE = 0.25;

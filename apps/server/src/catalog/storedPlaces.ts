@@ -1,5 +1,5 @@
 import type { CatalogPlace, Locality } from './catalogTypes';
-import type { PlaceRecord } from './PlaceSource';
+import type { PlaceRecord } from './PlaceProvider';
 
 /** The column places.summary. A list of places is read faster as one JSON value each than as ten columns. */
 export type PlaceSummary = Omit<PlaceRecord, keyof Locality>;

@@ -1,6 +1,6 @@
 import { EARTH_RADIUS_METERS, toDegrees, toRadians } from '@tour-guide/geo';
 import type { CatalogPlace, CatalogStreet } from '../../src/catalog/catalogTypes';
-import type { PlaceCandidate } from '../../src/catalog/PlaceSource';
+import type { PlaceCandidate } from '../../src/catalog/PlaceProvider';
 
 /** In Germany, and far from every bundled city. */
 export const CENTER = { lat: 50.5, lng: 10 };

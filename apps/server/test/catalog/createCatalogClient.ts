@@ -2,7 +2,7 @@ import type { Address, Place } from '@tour-guide/contracts';
 import { noop } from 'es-toolkit';
 import type { Pool } from 'pg';
 import { createSightRecordFinder } from '../../src/catalog/createSightRecordFinder';
-import type { PlaceSource } from '../../src/catalog/PlaceSource';
+import type { PlaceProvider } from '../../src/catalog/PlaceProvider';
 import { registerAddressRoutes } from '../../src/features/addresses/registerAddressRoutes';
 import { registerPlaceRoutes } from '../../src/features/places/registerPlaceRoutes';
 import { createHttpServer } from '../../src/http/HttpServer';
@@ -10,10 +10,10 @@ import { createLogger } from '../../src/http/Logger';
 import { CENTER } from './catalogFixtures';
 
 /** Calls the place and address routes, with the app's usual parameters around CENTER as defaults. */
-export async function createCatalogClient(pool: Pool, fallbackSource: PlaceSource | null = null) {
+export async function createCatalogClient(pool: Pool, fallbackProvider: PlaceProvider | null = null) {
   const logger = createLogger(noop);
   const server = await createHttpServer(logger);
-  registerPlaceRoutes(server, { pool, logger, fallbackSource });
+  registerPlaceRoutes(server, { pool, logger, fallbackProvider });
   registerAddressRoutes(server, { pool, logger });
 
   const postJson = (url: string, body: object) =>

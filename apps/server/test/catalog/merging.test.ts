@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { PlaceCandidate } from '../../src/catalog/PlaceSource';
+import type { PlaceCandidate } from '../../src/catalog/PlaceProvider';
 import { createFallbackPlace, createPlace, createSettlement, getPosition } from './catalogFixtures';
 import { createCatalogClient } from './createCatalogClient';
 import { useCatalog } from './useCatalog';
@@ -65,7 +65,7 @@ test('a catalog city that is also bundled is found once, under the bundled id', 
   expect(settlements).toMatchObject([{ id: 'bundled:rome' }]);
 });
 
-test('a sight that all three sources have appears once', async () => {
+test('a sight that all three providers have appears once', async () => {
   await importPlaces([createColosseum()]);
   const fallbackPlace = createFallbackPlace('Colosseo', { ...COLOSSEUM, category: 'ruins' });
 
@@ -102,7 +102,7 @@ test.each([
     { names: SAME_NAME, category: 'park', ...getPosition(900) },
   ],
 ] as const)(
-  'merges sights of two sources that share %s',
+  'merges sights of two providers that share %s',
   async (_description, catalogFields, fallbackFields) => {
     await importPlaces([createPlace('Alter Brunnen', { id: 'osm:n1', ...catalogFields })]);
     const fallbackPlace = createFallbackPlace('Marktbrunnen', { wikidataId: 'Q1', ...fallbackFields });
@@ -125,7 +125,7 @@ test.each([
   expect(await findNearbyIds([fallbackPlace])).toEqual(['osm:n1', 'wikidata:Q1']);
 });
 
-test('of two catalog namesakes only the more prominent takes the bundled id', async () => {
+test('of two catalog places of the same name only the more prominent takes the bundled id', async () => {
   await importPlaces([
     createColosseum({ id: 'osm:n1', prominence: 0.1 }),
     createColosseum({ prominence: 0.9 }),

@@ -6,7 +6,7 @@ const { importPlaces, searchPlaces, searchNames } = await useCatalog();
 
 const DISTANT_POINT = { lat: 40, lng: -90 };
 
-function createDistantNamesakes(name: string) {
+function createDistantPlacesNamed(name: string) {
   return Array.from({ length: 200 }, () =>
     createPlace(name, { ...DISTANT_POINT, city: { local: 'Peoria' }, prominence: 0.4 }),
   );
@@ -50,18 +50,18 @@ test('finds an exact name among more prominent names that start with it', async 
   expect((await searchNames('zwie'))[0]).toBe('Zwie');
 });
 
-test('ranks the namesake near locationBias first among hundreds', async () => {
+test('ranks the place of the same name near locationBias first among hundreds', async () => {
   await importPlaces([
-    ...createDistantNamesakes('Waldkapelle'),
+    ...createDistantPlacesNamed('Waldkapelle'),
     createPlace('Waldkapelle', { prominence: 0.1 }),
   ]);
 
   expect((await searchPlaces('waldkap', { locationBias: CENTER }))[0].address).toBe('Lindau, Germany');
 });
 
-test('finds the namesake in the named town among hundreds', async () => {
+test('finds the place of the same name in the named town among hundreds', async () => {
   await importPlaces([
-    ...createDistantNamesakes('Waldkapelle'),
+    ...createDistantPlacesNamed('Waldkapelle'),
     createSettlement('Lindau'),
     createPlace('Waldkapelle', { prominence: 0.1 }),
   ]);
@@ -73,7 +73,7 @@ test('finds the namesake in the named town among hundreds', async () => {
 
 test('finds a nearby sight with the words in another order when distant ones match the phrase', async () => {
   await importPlaces([
-    ...createDistantNamesakes('Clock Museum'),
+    ...createDistantPlacesNamed('Clock Museum'),
     createPlace('Museum of the Clock', { prominence: 0.6 }),
   ]);
 
@@ -82,8 +82,8 @@ test('finds a nearby sight with the words in another order when distant ones mat
 
 test('corrects a typo in the second word when both words occur in hundreds of other names', async () => {
   await importPlaces([
-    ...createDistantNamesakes('Waldkapelle'),
-    ...createDistantNamesakes('Hubertus'),
+    ...createDistantPlacesNamed('Waldkapelle'),
+    ...createDistantPlacesNamed('Hubertus'),
     createPlace('Waldkapelle Hubertus', { prominence: 0.1 }),
   ]);
 

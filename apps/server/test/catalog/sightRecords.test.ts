@@ -39,7 +39,7 @@ test('returns the English article of a bundled sight', async () => {
   });
 });
 
-test('a bundled sight gets the map data of its catalog twin', async () => {
+test('a bundled sight gets the map data of its catalog duplicate', async () => {
   await importPlaces([
     createPlace('Colosseo', { lat: 41.8905, lng: 12.4925, category: 'ruins', ...MAP_DATA }),
   ]);
@@ -62,7 +62,7 @@ test('a bundled sight does not get the map data of a neighbor', async () => {
   expect((await findSightRecord('bundled:rome-colosseum')).record?.wikidataId).toBeNull();
 });
 
-test('a bundled city gets the Wikidata id of its catalog twin', async () => {
+test('a bundled city gets the Wikidata id of its catalog duplicate', async () => {
   await importPlaces([createSettlement('Roma', { lat: 41.93, lng: 12.55, wikidataId: 'Q7' })]);
 
   expect((await findSightRecord('bundled:rome')).record?.wikidataId).toBe('Q7');

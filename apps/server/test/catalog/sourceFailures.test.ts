@@ -37,8 +37,11 @@ test('without the database, search serves the bundled sights as partial', async 
 });
 
 test('without the database, nearby serves the fallback as partial', async () => {
-  const fallbackSource = { ...FAILING_FALLBACK, findNearby: async () => [createFallbackPlace('Dorfkirche')] };
-  const { postNearby } = await createCatalogClient(await createUnreachablePool(), fallbackSource);
+  const fallbackProvider = {
+    ...FAILING_FALLBACK,
+    findNearby: async () => [createFallbackPlace('Dorfkirche')],
+  };
+  const { postNearby } = await createCatalogClient(await createUnreachablePool(), fallbackProvider);
 
   expect((await postNearby()).json()).toMatchObject({ places: [{ name: 'Dorfkirche' }], isPartial: true });
 });
@@ -85,7 +88,7 @@ test('nearby answers within 3 s when both the database and the fallback hang', a
   const hangCall = () => new Promise<never>(noop);
   const dependencies = {
     pool: { query: hangCall },
-    fallbackSource: { findNearby: hangCall, searchPlaces: hangCall },
+    fallbackProvider: { findNearby: hangCall, searchPlaces: hangCall },
     logger: createLogger(noop),
   };
   const onResponse = vi.fn();

@@ -167,7 +167,7 @@ describe('reverse', () => {
   });
 });
 
-test('a bundled sight gets the Wikidata id and outline of its catalog twin', async () => {
+test('a bundled sight gets the Wikidata id and outline of its catalog duplicate', async () => {
   const { record } = await findSightRecord('bundled:berlin-brandenburg-gate');
 
   expect(record).toMatchObject({ wikidataId: 'Q82425', outline: expect.any(Array) });

@@ -74,7 +74,7 @@ test('does not take the id or the facts of a wing that shares the Wikidata id', 
   expect((await map.readExtract()).sights).toMatchObject([{ id: 'osm:w2', facts: [] }]);
 });
 
-test('keeps distant namesakes apart', async () => {
+test('keeps distant places of the same name apart', async () => {
   const map = new TestMap();
   map.addNode(MUSEUM, [0, 0]);
   map.addNode(MUSEUM, [0, 2_000]);
@@ -127,7 +127,7 @@ test('keeps sights with different Wikidata ids apart when they share an article'
   expect(await readIds(map)).toEqual([['osm:w1'], ['osm:w2']]);
 });
 
-test('merges 10,000 namesakes at two positions into two sights', async () => {
+test('merges 10,000 places of the same name at two positions into two sights', async () => {
   const map = new TestMap();
   for (let index = 0; index < 10_000; index++) map.addNode(MUSEUM, [0, (index % 2) * 2_000]);
 

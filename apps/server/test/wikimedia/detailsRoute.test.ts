@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import type { SightRecord } from '../../src/catalog/PlaceSource';
+import type { SightRecord } from '../../src/catalog/PlaceProvider';
 import { registerDetailsRoutes } from '../../src/features/details/registerDetailsRoutes';
 import { createHttpServer } from '../../src/http/HttpServer';
 import { createLogger } from '../../src/http/Logger';

@@ -45,7 +45,7 @@ describe('the identity of the article', () => {
     ]);
   });
 
-  test('rejects the title of a namesake in another city', async () => {
+  test('rejects the title of a place of the same name in another city', async () => {
     const { getDetails } = await createDetailsApp({
       pages,
       record: { article: { language: 'en', title: 'Panthéon' } },
@@ -54,7 +54,7 @@ describe('the identity of the article', () => {
     expect(await getDetails()).toMatchObject({ sources: [], isPartial: false });
   });
 
-  test('rejects the Wikidata item of a namesake in another city', async () => {
+  test('rejects the Wikidata item of a place of the same name in another city', async () => {
     const { getDetails } = await createDetailsApp({
       record: { wikidataId: 'Q1' },
       entities: [{ id: 'Q1', claims: { P625: [createClaim(createCoordinatesValue(PARIS))] } }],

@@ -48,7 +48,7 @@ test("keeps the article on a memorial's subject when Wikidata fails", async () =
 
 test.each([
   ['has no coordinates', { coordinates: undefined }],
-  ['is about a namesake in Paris', { coordinates: { lat: 48.8462, lng: 2.3461 } }],
+  ['is about a place of the same name in Paris', { coordinates: { lat: 48.8462, lng: 2.3461 } }],
   ['belongs to another item', { wikidataId: 'Q2' }],
   ["lacks the sight's name in its title", { title: 'Roma' }],
 ])('drops an article that %s when Wikidata fails', async (_description, overrides) => {

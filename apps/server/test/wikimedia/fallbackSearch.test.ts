@@ -20,7 +20,7 @@ async function searchPlaces(places: PlaceFixture[], query: string) {
   return placeSource.searchPlaces({ query, language: 'de' });
 }
 
-test("tells namesakes apart by area and country in the user's language, best match first", async () => {
+test("tells places of the same name apart by area and country in the user's language, best match first", async () => {
   const { pages, entities } = createPlaceFixtures([
     createVillage('Au (Gmunden)', { claims: { P131: createItemClaims('Q1') } }),
     createVillage('Au (Bamberg)', { claims: { P131: createItemClaims('Q2') }, coordinates: GERMANY }),

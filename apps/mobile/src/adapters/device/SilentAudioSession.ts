@@ -27,7 +27,7 @@ export class SilentAudioSession implements AudioSessionService {
   private isExclusive = true;
   private lockScreenTitle: string | null = null;
 
-  async activate(options: AudioSessionOptions): Promise<void> {
+  async activateSession(options: AudioSessionOptions): Promise<void> {
     this.options = options;
     if (!this.isRunning()) {
       this.status = 'starting';
@@ -46,14 +46,14 @@ export class SilentAudioSession implements AudioSessionService {
     }
   }
 
-  pause(): void {
+  pauseSession(): void {
     // Pausing a player that the system has paused would stop Android from resuming it after a call.
     if (!this.isRunning()) return;
     this.status = 'paused';
     this.player?.pause();
   }
 
-  deactivate(): void {
+  deactivateSession(): void {
     this.player?.removeAllListeners('playbackStatusUpdate');
     // On iOS only pause() returns the session to other apps. release() removes the lock screen controls.
     this.player?.pause();

@@ -42,7 +42,7 @@ export async function postJson<Result>(
 }
 
 function createStatusError({ status, headers }: Response): ServiceError {
-  if (status === CONTENT_BLOCKED_STATUS) return new ServiceError('busy');
+  if (status === CONTENT_BLOCKED_STATUS) return new ServiceError('content-blocked');
   if (status !== RATE_LIMITED_STATUS) return new ServiceError('failed');
 
   const retryAfterSeconds = Number(headers.get('Retry-After'));

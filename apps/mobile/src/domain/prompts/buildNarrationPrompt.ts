@@ -2,10 +2,10 @@ import type { GenerateRequest, Language, Place } from '@tour-guide/contracts';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { NarrationLength } from '../settings';
 import { isLandmark } from '../sight';
-import { DATA_RULE, type Evidence, FORMAT_RULE, formatSightElements } from './promptData';
+import { DATA_RULE, type ReferenceMaterial, FORMAT_RULE, formatSightElements } from './promptData';
 import { estimateWordCount, formatLanguageRule, formatLength } from './promptLanguage';
 
-interface NarrationPromptInput extends Evidence {
+interface NarrationPromptInput extends ReferenceMaterial {
   sight: Place;
   language: Language;
   length: NarrationLength;
@@ -19,13 +19,13 @@ const MIN_WORD_COUNT = 50;
 const STRUCTURE_RULE =
   'Open with what to look at, then tell the story of the sight, and end with one detail that the visitor would otherwise miss. Leave out a part that you have no material for. Do not greet or say goodbye.';
 
-/** In English words. A model that is asked for more than the evidence supports invents the difference. */
+/** In English words. A model that is asked for more than the material supports invents the difference. */
 export function getTargetWordCount({ sight, length, facts, sources }: NarrationPromptInput): number {
   if (isLandmark(sight)) return FULL_WORD_COUNTS[length];
-  const evidenceWordCount =
+  const materialWordCount =
     sumBy(facts, (fact) => estimateWordCount(fact.value)) +
     sumBy(sources, (source) => estimateWordCount(source.text, source.language));
-  return Math.min(FULL_WORD_COUNTS[length], MIN_WORD_COUNT + Math.round(evidenceWordCount));
+  return Math.min(FULL_WORD_COUNTS[length], MIN_WORD_COUNT + Math.round(materialWordCount));
 }
 
 function getContentRules({ sight, sources }: NarrationPromptInput): string[] {

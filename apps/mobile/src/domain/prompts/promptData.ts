@@ -1,6 +1,6 @@
 import type { Fact, Place, Source } from '@tour-guide/contracts';
 
-export interface Evidence {
+export interface ReferenceMaterial {
   facts: readonly Fact[];
   sources: readonly Source[];
 }
@@ -51,7 +51,7 @@ function formatSource(source: Source): string {
 }
 
 /** Returns the elements that narration and follow-up prompts share. */
-export function formatSightElements(sight: Place, { facts, sources }: Evidence): string[] {
+export function formatSightElements(sight: Place, { facts, sources }: ReferenceMaterial): string[] {
   const elements = [formatElement('sight', formatSight(sight))];
   if (facts.length > 0) {
     elements.push(formatElement('facts', facts.map(({ name, value }) => `${name}: ${value}`).join('\n')));

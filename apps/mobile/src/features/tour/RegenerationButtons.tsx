@@ -31,7 +31,7 @@ export function TellAgainButton({ tour }: { tour: Tour }): ReactElement {
     <RegenerationButton
       icon={RefreshCw}
       label={t('tour.tellAgain')}
-      requestTour={() => tourGenerator.regenerateTour(tour)}
+      requestTour={() => tourGenerator.generateNewTour(tour)}
     />
   );
 }

@@ -23,8 +23,8 @@ export class NarrationClient {
   async fetchTourContent(request: TourRequest, options: GenerateOptions): Promise<TourContent> {
     const details = await this.dependencies.detailsLoader.loadDetails(request.sight.id, request.language);
     options.signal?.throwIfAborted();
-    const evidence = { facts: details?.facts ?? [], sources: details?.sources ?? [] };
-    const narration = await this.fetchText(buildNarrationPrompt({ ...request, ...evidence }), options);
+    const material = { facts: details?.facts ?? [], sources: details?.sources ?? [] };
+    const narration = await this.fetchText(buildNarrationPrompt({ ...request, ...material }), options);
     return { narration, details };
   }
 
@@ -33,7 +33,8 @@ export class NarrationClient {
   }
 
   classifyFailure(error: unknown): GenerationFailure {
-    if (error instanceof ServiceError && error.failure === 'busy') return 'busy';
+    // Both show "Service busy, try again".
+    if (error instanceof ServiceError && ['busy', 'content-blocked'].includes(error.failure)) return 'busy';
     return this.dependencies.networkService.isOnline() ? 'other' : 'offline';
   }
 

@@ -54,7 +54,7 @@ export class TourGenerator {
   }
 
   /** "Tell it again": generates a narration although a ready tour exists, and keeps that tour. */
-  regenerateTour(request: TourRequest): ListenResult {
+  generateNewTour(request: TourRequest): ListenResult {
     const { networkService, systemService, tourStore } = this.dependencies;
     const latestTour = tourStore.getTours().find((tour) => isSameRequest(tour, request));
     if (latestTour && latestTour.status !== 'ready') return this.retryTour(latestTour.id);
@@ -81,7 +81,7 @@ export class TourGenerator {
   /** Reuses a ready or generating tour, and otherwise generates one. */
   private requestTour(request: TourRequest): ListenResult {
     const reusableTour = findReusableTour(this.dependencies.tourStore.getTours(), request);
-    return reusableTour ? this.openTour(reusableTour.id) : this.regenerateTour(request);
+    return reusableTour ? this.openTour(reusableTour.id) : this.generateNewTour(request);
   }
 
   private openTour(tourId: string): ListenResult {

@@ -5,7 +5,7 @@ import { roundCoordinates } from '@tour-guide/geo';
 import type { PlacesService } from '../../services/PlacesService';
 import { ServiceError } from '../../services/ServiceError';
 
-/** About 10 km, which is enough to prefer one namesake over another. */
+/** About 10 km, which is enough to choose between places of the same name. */
 const LOCATION_BIAS_DECIMAL_COUNT = 1;
 
 export function getSearchQueryOptions(

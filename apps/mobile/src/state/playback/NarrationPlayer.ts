@@ -198,11 +198,11 @@ export class NarrationPlayer {
     if (this.isPlaying()) return;
     const { audioSessionService, voiceStore } = this.dependencies;
     if (this.awaitedTrack && !voiceStore.isVoiceMissing(this.awaitedTrack.language)) {
-      void audioSessionService.activate(this.getSessionOptions(this.awaitedTrack));
+      void audioSessionService.activateSession(this.getSessionOptions(this.awaitedTrack));
     } else if (this.track) {
-      audioSessionService.pause();
+      audioSessionService.pauseSession();
     } else {
-      audioSessionService.deactivate();
+      audioSessionService.deactivateSession();
     }
   }
 

@@ -60,7 +60,7 @@ export function speakSentences(
   async function startSpeech(): Promise<void> {
     if (!(await voiceStore.checkVoice(language))) endSpeech('noVoice');
     if (!isActive) return;
-    await audioSessionService.activate(audioSession);
+    await audioSessionService.activateSession(audioSession);
     speakSentence(0);
   }
 

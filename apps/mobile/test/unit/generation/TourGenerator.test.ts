@@ -153,8 +153,8 @@ describe('retelling', () => {
     const { narrationService, tourGenerator, tourStore } = await startTourRuntime({ tours: [oldTour] });
     narrationService.setText('A new narration.');
 
-    tourGenerator.regenerateTour(oldTour);
-    tourGenerator.regenerateTour(oldTour);
+    tourGenerator.generateNewTour(oldTour);
+    tourGenerator.generateNewTour(oldTour);
     await flushPromises();
 
     expect(tourStore.getTours()).toMatchObject([{ narration: 'A new narration.' }, oldTour]);

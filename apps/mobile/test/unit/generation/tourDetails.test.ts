@@ -59,7 +59,7 @@ describe('Wikipedia was down when a story was generated', () => {
     const { placesService, tour, tourGenerator, tourStore } = await generateTourWithoutWikipedia();
     placesService.setDetails(SIGHT.id, createSampleDetails());
 
-    tourGenerator.regenerateTour(tour);
+    tourGenerator.generateNewTour(tour);
     await flushPromises();
 
     expect(tourStore.getTours()[0]).toMatchObject({

@@ -16,7 +16,7 @@ test("the iPhone's silent switch is on: speech waits for the audio session that 
     tours: [createReadyTour()],
   });
   jest
-    .spyOn(audioSessionService, 'activate')
+    .spyOn(audioSessionService, 'activateSession')
     .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 100)));
   narrationPlayer.playTour('tour-1');
 
@@ -58,7 +58,7 @@ test('releases the session when the narration ends', async () => {
 
 test('keeps the session when a subscriber starts an announcement as the narration ends', async () => {
   const { audioSessionService, narrationPlayer, speechService } = await startPlayback();
-  const deactivate = jest.spyOn(audioSessionService, 'deactivate');
+  const deactivate = jest.spyOn(audioSessionService, 'deactivateSession');
   narrationPlayer.store.subscribe(({ status }) => {
     if (status === 'ended')
       narrationPlayer.playAnnouncement({ title: 'Walk', text: 'Next stop.', language: 'en' });

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../database/runWithPooledClient';
 import type { Locality } from '../catalogTypes';
-import type { PlaceRecord } from '../PlaceSource';
+import type { PlaceRecord } from '../PlaceProvider';
 import type { PlaceSummary } from '../storedPlaces';
 
 interface SelectionQuery {

@@ -1,5 +1,5 @@
 import type { Pool } from 'pg';
-import type { SightRecord } from '../PlaceSource';
+import type { SightRecord } from '../PlaceProvider';
 import type { PlaceSummary, StoredDetails } from '../storedPlaces';
 
 const SELECT_SIGHT = `

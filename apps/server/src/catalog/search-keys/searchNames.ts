@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
-import type { PlaceCandidate } from '../PlaceSource';
+import type { PlaceCandidate } from '../PlaceProvider';
 import { splitSearchWords } from './splitSearchWords';
 
 export interface SearchName {

@@ -36,9 +36,9 @@ function getLineCells(line: CatalogStreet['line']): Set<number> {
 function groupLinesByName(streets: CatalogStreet[]): StoredStreet[] {
   const streetsByName = new Map<string, CatalogStreet[]>();
   for (const street of streets) appendValue(streetsByName, street.names.local, street);
-  return [...streetsByName.values()].map((namesakes) => ({
-    names: namesakes[0].names,
-    lines: namesakes.map(({ line }) => encodeLine(line)),
+  return [...streetsByName.values()].map((sameNameStreets) => ({
+    names: sameNameStreets[0].names,
+    lines: sameNameStreets.map(({ line }) => encodeLine(line)),
   }));
 }
 

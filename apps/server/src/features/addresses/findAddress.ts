@@ -8,10 +8,10 @@ import { findCountryCode } from '../../catalog/countries';
 import { type AddressParts, buildAddress } from '../../catalog/formatAddress';
 import { isSettlement } from '../../catalog/isSettlement';
 import type { CatalogDependencies } from '../../catalog/PlaceDependencies';
-import type { PlaceRecord } from '../../catalog/PlaceSource';
+import type { PlaceRecord } from '../../catalog/PlaceProvider';
+import { ProviderCalls } from '../../catalog/ProviderCalls';
 import { queryNearestPlace } from '../../catalog/queries/queryNearestPlace';
 import { queryNearestStreet } from '../../catalog/queries/queryNearestStreet';
-import { SourceCalls } from '../../catalog/SourceCalls';
 import { type Queryable, runWithPooledClient } from '../../database/runWithPooledClient';
 import { ApiError } from '../../http/ApiError';
 
@@ -54,7 +54,7 @@ export async function findAddress(
   { pool, logger }: CatalogDependencies,
   request: ReverseRequest,
 ): Promise<Address | null> {
-  const calls = new SourceCalls(logger);
+  const calls = new ProviderCalls(logger);
   const parts =
     (await calls.callCatalog(() =>
       runWithPooledClient(pool, (client) => queryAddressParts(client, request)),

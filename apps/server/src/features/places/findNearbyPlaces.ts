@@ -3,23 +3,23 @@ import { findBundledPlacesInCircle } from '../../catalog/bundled/bundledPlaces';
 import { formatShortAddress } from '../../catalog/formatAddress';
 import { mergeCandidates } from '../../catalog/merging/mergeCandidates';
 import type { PlaceDependencies } from '../../catalog/PlaceDependencies';
+import { ProviderCalls } from '../../catalog/ProviderCalls';
 import { queryNearbyRecords } from '../../catalog/queries/queryNearbyRecords';
 import { isSparse, MIN_DENSE_SIGHT_COUNT, selectNearbySights } from '../../catalog/selectNearbySights';
-import { SourceCalls } from '../../catalog/SourceCalls';
 import { buildPlacesResponse } from './buildPlacesResponse';
 
 export async function findNearbyPlaces(
-  { pool, logger, fallbackSource }: PlaceDependencies,
+  { pool, logger, fallbackProvider }: PlaceDependencies,
   request: NearbyRequest,
 ): Promise<PlacesResponse> {
-  const calls = new SourceCalls(logger);
+  const calls = new ProviderCalls(logger);
   // A small limit must not make a dense area look sparse.
   const limit = Math.max(request.limit, MIN_DENSE_SIGHT_COUNT);
   const catalogRecords =
     (await calls.callCatalog(() => queryNearbyRecords(pool, { ...request, limit }))) ?? [];
   const fallbackCandidates =
-    fallbackSource && isSparse(catalogRecords)
-      ? await calls.callFallback(() => fallbackSource.findNearby(request))
+    fallbackProvider && isSparse(catalogRecords)
+      ? await calls.callFallback(() => fallbackProvider.findNearby(request))
       : null;
 
   const records = [...catalogRecords, ...findBundledPlacesInCircle(request, request.radius)];

@@ -1,4 +1,4 @@
-import type { FindSightRecord } from '../../catalog/PlaceSource';
+import type { FindSightRecord } from '../../catalog/PlaceProvider';
 import type { Logger } from '../../http/Logger';
 import type { Wikimedia } from '../Wikimedia';
 

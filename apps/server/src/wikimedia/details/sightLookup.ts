@@ -1,4 +1,4 @@
-import type { FindSightRecord, SightRecord } from '../../catalog/PlaceSource';
+import type { FindSightRecord, SightRecord } from '../../catalog/PlaceProvider';
 import { ApiError } from '../../http/ApiError';
 import type { Wikimedia } from '../Wikimedia';
 import { findItemTopics, findRecordTopics, type Topics } from './topics';

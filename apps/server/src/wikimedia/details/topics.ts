@@ -2,14 +2,14 @@ import type { Category } from '@tour-guide/contracts';
 import { getDistanceMeters, normalizeName } from '@tour-guide/geo';
 import { compact } from 'es-toolkit';
 import type { WikimediaReference } from '../../catalog/catalogTypes';
-import type { SightRecord } from '../../catalog/PlaceSource';
+import type { SightRecord } from '../../catalog/PlaceProvider';
 import { classifyEntity } from '../classifyEntity';
 import { findLocalEdition } from '../editions';
 import { type Entity, getCoordinates, hasClaim } from '../Entity';
 import type { Wikimedia } from '../Wikimedia';
 import type { Article, WikipediaApi } from '../WikipediaApi';
 
-/** A title is easily a namesake's, so its article must be close. */
+/** A title can belong to another place of the same name, so its article must be close. */
 const TITLE_TOLERANCE_METERS = 2_000;
 /** For a Wikidata id, and for sights so extensive that two sources can mark distant points of them. */
 const WIDE_TOLERANCE_METERS = 25_000;

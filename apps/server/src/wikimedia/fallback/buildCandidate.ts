@@ -2,7 +2,7 @@ import { type Category, LANGUAGES } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import { clamp, round, upperFirst } from 'es-toolkit';
 import type { Names } from '../../catalog/catalogTypes';
-import type { PlaceCandidate } from '../../catalog/PlaceSource';
+import type { PlaceCandidate } from '../../catalog/PlaceProvider';
 import { findLocalEdition } from '../editions';
 import { type Entity, getCoordinates, getPopulation, hasClaim } from '../Entity';
 import { findLabel } from '../labels';

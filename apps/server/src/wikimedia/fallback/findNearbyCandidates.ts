@@ -1,7 +1,7 @@
 import type { NearbyRequest } from '@tour-guide/contracts';
 import { type Coordinates, sortByDistance } from '@tour-guide/geo';
 import { compact, orderBy, union } from 'es-toolkit';
-import type { PlaceCandidate } from '../../catalog/PlaceSource';
+import type { PlaceCandidate } from '../../catalog/PlaceProvider';
 import { getUnlistedClassIds } from '../classifyEntity';
 import { ENTITY_BATCH_SIZE } from '../WikidataApi';
 import type { Wikimedia } from '../Wikimedia';

@@ -3,7 +3,7 @@ import { normalizeName } from '@tour-guide/geo';
 import { compact, uniq, zip } from 'es-toolkit';
 import { findCountryCode, getCountryName } from '../../catalog/countries';
 import { joinAddressParts } from '../../catalog/formatAddress';
-import type { PlaceCandidate } from '../../catalog/PlaceSource';
+import type { PlaceCandidate } from '../../catalog/PlaceProvider';
 import { getUnlistedClassIds } from '../classifyEntity';
 import { findLocalEdition } from '../editions';
 import { type Entity, getItemIds } from '../Entity';

@@ -1,10 +1,10 @@
 import { assert, onTestFinished } from 'vitest';
-import type { SightRecord } from '../../../src/catalog/PlaceSource';
+import type { SightRecord } from '../../../src/catalog/PlaceProvider';
 import { loadConfig } from '../../../src/config';
 import { registerDetailsRoutes } from '../../../src/features/details/registerDetailsRoutes';
 import { createHttpServer } from '../../../src/http/HttpServer';
 import { createLogger } from '../../../src/http/Logger';
-import { createWikipediaPlaceSource } from '../../../src/wikimedia/fallback/createWikipediaPlaceSource';
+import { createWikipediaPlaceProvider } from '../../../src/wikimedia/fallback/createWikipediaPlaceProvider';
 import { createWikimedia } from '../../../src/wikimedia/Wikimedia';
 import { startWikimediaServer } from './startWikimediaServer';
 import type { WikimediaFixtures } from './wikimediaFixtures';
@@ -28,7 +28,7 @@ export async function createTestWikimedia(fixtures: Partial<WikimediaFixtures> =
   onTestFinished(server.close);
   const wikimedia = createWikimedia(loadConfig(server.environment).wikimedia, UNREACHED_TIMEOUT_MS);
   assert(wikimedia);
-  return { server, wikimedia, placeSource: createWikipediaPlaceSource(wikimedia) };
+  return { server, wikimedia, placeSource: createWikipediaPlaceProvider(wikimedia) };
 }
 
 export function createSightRecord(overrides: Partial<SightRecord> = {}): SightRecord {

@@ -23,7 +23,7 @@ export function buildSettlementPlace(settlement: Settlement, localities: Localit
     isMinorPlaque: false,
     street: null,
     district: null,
-    // A village keeps the municipality that it lies in, which tells it from its namesakes.
+    // A village keeps the municipality that it lies in, which tells it from others of the same name.
     city: rule.level === 'city' && city?.local === names.local ? null : city,
     ...(state && { state }),
     countryCode,

@@ -9,7 +9,7 @@ import { readLocalName } from '../tags/names';
 import { findBoundaryRule, findSettlementRule, type SettlementRule } from './settlementRules';
 
 /** A larger area with a settlement's name is the province around it. */
-const MAX_NAMESAKE_EXTENT_METERS = 80_000;
+const MAX_SAME_NAME_AREA_EXTENT_METERS = 80_000;
 
 /** `shape` has polygons when the file holds the settlement's whole boundary. */
 export interface Settlement extends MapObject {
@@ -30,7 +30,9 @@ export function findSettlements(territories: MapObject[]): Settlement[] {
     const center = findMarker(object.shape);
     const isDuplicate = settlementsByName
       .get(name)
-      ?.some((namesake) => getDistanceMeters(namesake.center, center) < rule.radiusMeters);
+      ?.some(
+        (sameNameSettlement) => getDistanceMeters(sameNameSettlement.center, center) < rule.radiusMeters,
+      );
     if (isDuplicate) return;
 
     const ownAreas = areaIndex
@@ -72,7 +74,7 @@ function isSameSettlement(object: MapObject, rule: SettlementRule, area: MapObje
   return (
     areaLevel === rule.level &&
     readLocalName(area.tags) === readLocalName(object.tags) &&
-    getExtentMeters(area.shape) <= MAX_NAMESAKE_EXTENT_METERS
+    getExtentMeters(area.shape) <= MAX_SAME_NAME_AREA_EXTENT_METERS
   );
 }
 

@@ -51,8 +51,8 @@ export class MapObjectCollector implements ElementVisitor {
     this.getNodePositions().addNodes(nodes);
     for (const { index, tags } of nodes.taggedNodes) {
       const point = nodes.getPoint(index);
-      this.addressCounts.city.addAddress(point, tags.get('addr:city'));
-      this.addressCounts.district.addAddress(point, tags.get('addr:suburb'));
+      this.addressCounts.city.addAddress(point, tags.getValue('addr:city'));
+      this.addressCounts.district.addAddress(point, tags.getValue('addr:suburb'));
 
       const selection = selectElement('node', tags);
       if (!selection) continue;

@@ -20,7 +20,7 @@ export class RelationMembers {
   addRelation({ id, members }: OsmRelation): void {
     if (!this.membersByRelationId.has(id)) return;
     const leafMembers = members
-      .decode()
+      .decodeMembers()
       .filter((member) => member.type !== 'relation' && isShapeMember(member));
     this.membersByRelationId.set(id, leafMembers);
     this.requestMembers(leafMembers);

@@ -87,7 +87,8 @@ function selectRelations(group: ElementGroup): SelectedRelation[] {
     visitWay: noop,
     visitRelation({ id, tags, members }) {
       const selection = tags && selectElement('relation', tags);
-      if (selection) relations.push({ id, selection, members: members.decode().filter(isShapeMember) });
+      if (selection)
+        relations.push({ id, selection, members: members.decodeMembers().filter(isShapeMember) });
     },
   });
   return relations;

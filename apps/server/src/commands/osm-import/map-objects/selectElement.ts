@@ -38,9 +38,9 @@ const PLACE_FILTER = createTagFilter([...SIGHT_CANDIDATE_PATTERNS, TERRITORY_CAN
 /** Returns null unless the element is a sight or a territory, usually without decoding its tags. */
 export function selectElement(type: ElementType, encodedTags: EncodedTags): Selection | null {
   if (!encodedTags.passesFilter(PLACE_FILTER)) return null;
-  if (type === 'relation' && !PLACE_RELATION_TYPES.has(encodedTags.get('type') ?? '')) return null;
+  if (type === 'relation' && !PLACE_RELATION_TYPES.has(encodedTags.getValue('type') ?? '')) return null;
 
-  const tags = encodedTags.decode();
+  const tags = encodedTags.decodeTags();
   if (isSight(tags)) return { tags, listName: 'sights' };
   return isTerritory(tags) ? { tags, listName: 'territories' } : null;
 }

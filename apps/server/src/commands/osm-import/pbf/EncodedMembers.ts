@@ -17,11 +17,15 @@ export class EncodedMembers {
     private readonly fields: Record<'ids' | 'types' | 'roles', PackedField>,
   ) {}
 
-  decode(): RelationMember[] {
-    const types = this.fields.types.decode();
-    const roles = this.fields.roles.decode();
+  decodeMembers(): RelationMember[] {
+    const types = this.fields.types.decodeValues();
+    const roles = this.fields.roles.decodeValues();
     return this.fields.ids
       .decodeDeltas()
-      .map((id, index) => ({ type: MEMBER_TYPES[types[index]], id, role: this.strings.get(roles[index]) }));
+      .map((id, index) => ({
+        type: MEMBER_TYPES[types[index]],
+        id,
+        role: this.strings.getString(roles[index]),
+      }));
   }
 }

@@ -11,10 +11,10 @@ export class EncodedTags {
     private readonly valueIndexes: number[],
   ) {}
 
-  get(key: string): string | undefined {
+  getValue(key: string): string | undefined {
     for (let tagIndex = 0; tagIndex < this.keyIndexes.length; tagIndex++) {
-      if (this.strings.get(this.keyIndexes[tagIndex]) === key)
-        return this.strings.get(this.valueIndexes[tagIndex]);
+      if (this.strings.getString(this.keyIndexes[tagIndex]) === key)
+        return this.strings.getString(this.valueIndexes[tagIndex]);
     }
     return undefined;
   }
@@ -22,22 +22,22 @@ export class EncodedTags {
   /** A value that is a list always passes, so that it need not be split. */
   passesFilter(filter: TagFilter): boolean {
     for (let tagIndex = 0; tagIndex < this.keyIndexes.length; tagIndex++) {
-      const expectedValues = filter.get(this.strings.get(this.keyIndexes[tagIndex]));
+      const expectedValues = filter.get(this.strings.getString(this.keyIndexes[tagIndex]));
       if (!expectedValues) continue;
       if (expectedValues === '*') return true;
-      const value = this.strings.get(this.valueIndexes[tagIndex]);
+      const value = this.strings.getString(this.valueIndexes[tagIndex]);
       if (expectedValues.has(value) || value.includes(';')) return true;
     }
     return false;
   }
 
   /** Decodes the tags whose key is in `selectedKeys`, or all tags without it. */
-  decode(selectedKeys?: ReadonlySet<string>): Map<string, string> {
+  decodeTags(selectedKeys?: ReadonlySet<string>): Map<string, string> {
     const tags = new Map<string, string>();
     for (let tagIndex = 0; tagIndex < this.keyIndexes.length; tagIndex++) {
-      const key = this.strings.get(this.keyIndexes[tagIndex]);
+      const key = this.strings.getString(this.keyIndexes[tagIndex]);
       if (!selectedKeys || selectedKeys.has(key))
-        tags.set(key, this.strings.get(this.valueIndexes[tagIndex]));
+        tags.set(key, this.strings.getString(this.valueIndexes[tagIndex]));
     }
     return tags;
   }

@@ -15,7 +15,7 @@ export class PackedField {
    * Skips the field in `reader`. It is decoded later with `packedReader`, a second reader of the same
    * bytes.
    */
-  static read({ reader, packedReader }: { reader: PbfReader; packedReader: PbfReader }): PackedField {
+  static readField({ reader, packedReader }: { reader: PbfReader; packedReader: PbfReader }): PackedField {
     const end = readFieldEnd(reader);
     const field = new PackedField(packedReader, reader.pos, end);
     reader.pos = end;
@@ -31,7 +31,7 @@ export class PackedField {
     return false;
   }
 
-  decode(): number[] {
+  decodeValues(): number[] {
     const { reader, start, end } = this;
     const values: number[] = [];
     for (reader.pos = start; reader.pos < end;) values.push(reader.readVarint());

@@ -19,11 +19,11 @@ export class StringTable {
     this.ends.push(end);
     this.decodedStrings.push(null);
     this.requiredKeyFlags.push(
-      end - start === this.requiredKey.length && this.get(index) === this.requiredKey,
+      end - start === this.requiredKey.length && this.getString(index) === this.requiredKey,
     );
   }
 
-  get(index: number): string {
+  getString(index: number): string {
     // The negation also catches an index that is undefined because its list was too short.
     if (!(index < this.starts.length)) {
       throw new PbfFormatError(`string index must be less than ${this.starts.length}, received ${index}`);

@@ -34,8 +34,8 @@ export function readNode(block: Block): NodeBatch {
   const node = { id: 0, lat: 0, lng: 0, keys: EMPTY, values: EMPTY };
   for (let field; (field = reader.nextField(end));) {
     if (field === ELEMENT_FIELDS.id) node.id = reader.readSVarint();
-    else if (field === ELEMENT_FIELDS.keys) node.keys = PackedField.read(block);
-    else if (field === ELEMENT_FIELDS.values) node.values = PackedField.read(block);
+    else if (field === ELEMENT_FIELDS.keys) node.keys = PackedField.readField(block);
+    else if (field === ELEMENT_FIELDS.values) node.values = PackedField.readField(block);
     else if (field === NODE_FIELDS.lat) node.lat = reader.readSVarint();
     else if (field === NODE_FIELDS.lng) node.lng = reader.readSVarint();
   }
@@ -54,9 +54,9 @@ export function readDenseNodes(block: Block): NodeBatch {
   const columns = { ids: EMPTY, lats: EMPTY, lngs: EMPTY };
   let taggedNodes: NodeBatch['taggedNodes'] = [];
   for (let field; (field = reader.nextField(end));) {
-    if (field === ELEMENT_FIELDS.id) columns.ids = PackedField.read(block);
-    else if (field === NODE_FIELDS.lat) columns.lats = PackedField.read(block);
-    else if (field === NODE_FIELDS.lng) columns.lngs = PackedField.read(block);
+    if (field === ELEMENT_FIELDS.id) columns.ids = PackedField.readField(block);
+    else if (field === NODE_FIELDS.lat) columns.lats = PackedField.readField(block);
+    else if (field === NODE_FIELDS.lng) columns.lngs = PackedField.readField(block);
     else if (field === NODE_FIELDS.denseTags) taggedNodes = readDenseTags(block);
   }
 
@@ -79,9 +79,9 @@ export function readWay(block: Block): OsmWay {
   const way = { id: 0, keys: EMPTY, values: EMPTY, nodeIds: EMPTY };
   for (let field; (field = reader.nextField(end));) {
     if (field === ELEMENT_FIELDS.id) way.id = reader.readVarint(true);
-    else if (field === ELEMENT_FIELDS.keys) way.keys = PackedField.read(block);
-    else if (field === ELEMENT_FIELDS.values) way.values = PackedField.read(block);
-    else if (field === WAY_FIELDS.nodeIds) way.nodeIds = PackedField.read(block);
+    else if (field === ELEMENT_FIELDS.keys) way.keys = PackedField.readField(block);
+    else if (field === ELEMENT_FIELDS.values) way.values = PackedField.readField(block);
+    else if (field === WAY_FIELDS.nodeIds) way.nodeIds = PackedField.readField(block);
   }
   return { id: way.id, tags: selectTags(strings, way.keys, way.values), nodeIds: way.nodeIds };
 }
@@ -92,11 +92,11 @@ export function readRelation(block: Block): OsmRelation {
   const relation = { id: 0, keys: EMPTY, values: EMPTY, ids: EMPTY, types: EMPTY, roles: EMPTY };
   for (let field; (field = reader.nextField(end));) {
     if (field === ELEMENT_FIELDS.id) relation.id = reader.readVarint(true);
-    else if (field === ELEMENT_FIELDS.keys) relation.keys = PackedField.read(block);
-    else if (field === ELEMENT_FIELDS.values) relation.values = PackedField.read(block);
-    else if (field === RELATION_FIELDS.memberIds) relation.ids = PackedField.read(block);
-    else if (field === RELATION_FIELDS.memberTypes) relation.types = PackedField.read(block);
-    else if (field === RELATION_FIELDS.roles) relation.roles = PackedField.read(block);
+    else if (field === ELEMENT_FIELDS.keys) relation.keys = PackedField.readField(block);
+    else if (field === ELEMENT_FIELDS.values) relation.values = PackedField.readField(block);
+    else if (field === RELATION_FIELDS.memberIds) relation.ids = PackedField.readField(block);
+    else if (field === RELATION_FIELDS.memberTypes) relation.types = PackedField.readField(block);
+    else if (field === RELATION_FIELDS.roles) relation.roles = PackedField.readField(block);
   }
   const tags = selectTags(strings, relation.keys, relation.values);
   return { id: relation.id, tags, members: new EncodedMembers(strings, relation) };
@@ -104,7 +104,7 @@ export function readRelation(block: Block): OsmRelation {
 
 function selectTags(strings: StringTable, keys: PackedField, values: PackedField): EncodedTags | null {
   if (!keys.hasFlaggedValue(strings.requiredKeyFlags)) return null;
-  return new EncodedTags(strings, keys.decode(), values.decode());
+  return new EncodedTags(strings, keys.decodeValues(), values.decodeValues());
 }
 
 /** The field has each node's key and value pairs, followed by 0. */

@@ -4,15 +4,15 @@ import { countNameLanguages } from '../tags/names';
 import { readWikimediaLinks } from '../tags/readWikimediaLinks';
 import { matchesPattern, type TagPattern, type Tags } from '../tags/tags';
 import { EXCLUSION_RULES } from './exclusionRules';
-import { type Evidence, SIGHT_RULES, type SightRule } from './sightRules';
+import { type Notability, SIGHT_RULES, type SightRule } from './sightRules';
 
 const MIN_NAME_LANGUAGE_COUNT = 9;
 
-/** Every sight matches one of these, because it has evidence or its rule needs none. */
+/** Every sight matches one of these, because it is notable or its rule requires no notability. */
 export const SIGHT_CANDIDATE_PATTERNS: TagPattern[] = [
   { tourism: ['attraction'], wikidata: '*', wikipedia: '*' },
   LISTED_HERITAGE,
-  ...SIGHT_RULES.filter((rule) => !rule.evidence).map((rule) => rule.tags),
+  ...SIGHT_RULES.filter((rule) => !rule.requiredNotability).map((rule) => rule.tags),
 ];
 
 /** An object has few of the keys that the rules name, so most rules need no test. */
@@ -41,14 +41,14 @@ function matchesRule(tags: Tags, rule: SightRule): boolean {
     matchesPattern(tags, rule.tags) &&
     (!rule.and || matchesPattern(tags, rule.and)) &&
     !(rule.unless && matchesPattern(tags, rule.unless)) &&
-    (!rule.evidence || hasEvidence(tags, rule.evidence))
+    (!rule.requiredNotability || meetsNotability(tags, rule.requiredNotability))
   );
 }
 
-function hasEvidence(tags: Tags, evidence: Evidence): boolean {
+function meetsNotability(tags: Tags, requiredNotability: Notability): boolean {
   const { article, wikidataId } = readWikimediaLinks(tags);
   const isAttraction = matchesPattern(tags, { tourism: ['attraction'] });
-  switch (evidence) {
+  switch (requiredNotability) {
     case 'record':
       return isAttraction || article !== null || wikidataId !== null || isListedHeritage(tags);
     case 'article':

@@ -26,14 +26,14 @@ export function mergeSights(duplicates: Sight[]): Sight {
 
   // An object with another name can be a part, such as a wing, whose dates and translations are its own.
   const mainName = normalizeName(readLocalName(mainSight.tags));
-  const namesakes = sights.filter(({ tags }) => normalizeName(readLocalName(tags)) === mainName);
+  const sameNameSights = sights.filter(({ tags }) => normalizeName(readLocalName(tags)) === mainName);
 
-  const { type, id } = findIdSource(namesakes);
+  const { type, id } = findIdentifyingObject(sameNameSights);
   const mergedSight = {
     type,
     id,
     rule: mainSight.rule,
-    tags: new Map(namesakes.toReversed().flatMap(({ tags }) => [...tags])),
+    tags: new Map(sameNameSights.toReversed().flatMap(({ tags }) => [...tags])),
     links: mergeLinks(sights),
     shape: mergeShapes(sights.map(({ shape }) => shape)),
   };
@@ -41,7 +41,7 @@ export function mergeSights(duplicates: Sight[]): Sight {
 }
 
 /** Does not use prominence, so that a new translation or a new rule cannot change an id that phones store. */
-function findIdSource(sights: Sight[]): Sight {
+function findIdentifyingObject(sights: Sight[]): Sight {
   return sortBy(sights, [
     ({ links }) => (links.wikidataId ? 0 : 1),
     ({ type }) => ID_TYPE_ORDER.indexOf(type),

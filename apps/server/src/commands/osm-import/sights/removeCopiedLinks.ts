@@ -41,7 +41,8 @@ function hasArticleTitleAsName(sight: Sight): boolean {
 
 /** Lines and ruins are mapped in sections, and an object whose rule needs the link is usually a part. */
 function isSameKind(first: Sight, second: Sight): boolean {
-  if (first.rule !== second.rule || first.rule.evidence || first.rule.category === 'ruins') return false;
+  if (first.rule !== second.rule || first.rule.requiredNotability || first.rule.category === 'ruins')
+    return false;
   const sights = [first, second];
   return (
     sights.every(({ type }) => type === 'node') || sights.every(({ shape }) => shape.polygons.length > 0)

@@ -8,7 +8,7 @@ import type { TagPattern } from '../tags/tags';
  * - `article`: a Wikipedia article or `tourism=attraction`
  * - `translations`: a Wikipedia article and a name in many languages
  */
-export type Evidence = 'record' | 'article' | 'translations';
+export type Notability = 'record' | 'article' | 'translations';
 
 export interface SightRule {
   category: Category;
@@ -18,7 +18,7 @@ export interface SightRule {
   /** A second pattern that must match too. */
   and?: TagPattern;
   unless?: TagPattern;
-  evidence?: Evidence;
+  requiredNotability?: Notability;
 }
 
 const ATTRACTION = { tourism: ['attraction'] };
@@ -58,12 +58,12 @@ export const SIGHT_RULES: SightRule[] = [
   },
   { category: 'worship', baseScore: 20, tags: { building: ['cathedral', 'basilica'] } },
   { category: 'museum', baseScore: 20, tags: { tourism: ['museum', 'aquarium'], amenity: ['planetarium'] } },
-  { category: 'museum', baseScore: 14, tags: { tourism: ['gallery'] }, evidence: 'record' },
+  { category: 'museum', baseScore: 14, tags: { tourism: ['gallery'] }, requiredNotability: 'record' },
   {
     category: 'worship',
     baseScore: 12,
     tags: { amenity: ['place_of_worship', 'monastery'], building: RELIGIOUS_BUILDINGS },
-    evidence: 'record',
+    requiredNotability: 'record',
   },
   // The second pattern leaves out congregations that meet in a room of an ordinary building.
   {
@@ -84,9 +84,9 @@ export const SIGHT_RULES: SightRule[] = [
     category: 'theater',
     baseScore: 12,
     tags: { amenity: ['theatre', 'concert_hall', 'arts_centre'], building: ['theatre', 'opera_house'] },
-    evidence: 'record',
+    requiredNotability: 'record',
   },
-  { category: 'market', baseScore: 14, tags: { amenity: ['marketplace'] }, evidence: 'record' },
+  { category: 'market', baseScore: 14, tags: { amenity: ['marketplace'] }, requiredNotability: 'record' },
   { category: 'market', baseScore: 6, tags: { amenity: ['marketplace'] } },
   { category: 'bridge', baseScore: 14, tags: ATTRACTION, and: { man_made: ['bridge'], bridge: '*' } },
   { category: 'bridge', baseScore: 10, tags: { historic: ['bridge'] } },
@@ -94,16 +94,16 @@ export const SIGHT_RULES: SightRule[] = [
     category: 'bridge',
     baseScore: 4,
     tags: { man_made: ['bridge'], building: ['bridge'] },
-    evidence: 'record',
+    requiredNotability: 'record',
   },
   {
     category: 'monument',
     baseScore: 20,
     tags: { historic: ['monument', ...GATES], building: GATES, barrier: ['city_gate'] },
-    evidence: 'article',
+    requiredNotability: 'article',
   },
   { category: 'monument', baseScore: 12, tags: { historic: ['monument', ...GATES] } },
-  { category: 'square', baseScore: 14, tags: { place: ['square'] }, evidence: 'record' },
+  { category: 'square', baseScore: 14, tags: { place: ['square'] }, requiredNotability: 'record' },
   { category: 'monument', baseScore: 10, tags: { historic: ['memorial', 'statue'], man_made: ['obelisk'] } },
   {
     category: 'monument',
@@ -121,25 +121,25 @@ export const SIGHT_RULES: SightRule[] = [
     category: 'landmark',
     baseScore: 16,
     tags: { man_made: ['tower', 'communications_tower', 'lighthouse', 'windmill'] },
-    evidence: 'record',
+    requiredNotability: 'record',
   },
   { category: 'viewpoint', baseScore: 12, tags: { tourism: ['viewpoint'] } },
   { category: 'park', baseScore: 16, tags: { tourism: ['zoo', 'theme_park'], 'garden:type': ['botanical'] } },
-  { category: 'park', baseScore: 10, tags: { leisure: ['park', 'garden'] }, evidence: 'record' },
+  { category: 'park', baseScore: 10, tags: { leisure: ['park', 'garden'] }, requiredNotability: 'record' },
   { category: 'square', baseScore: 6, tags: { place: ['square'] } },
   { category: 'park', baseScore: 5, tags: { leisure: ['park'] } },
   {
     category: 'park',
     baseScore: 4,
     tags: { landuse: ['cemetery'], amenity: ['grave_yard'] },
-    evidence: 'record',
+    requiredNotability: 'record',
   },
   {
     category: 'square',
     baseScore: 10,
     tags: { highway: ['pedestrian'] },
     and: { area: '*', type: ['multipolygon'] },
-    evidence: 'article',
+    requiredNotability: 'article',
   },
   {
     category: 'nature',
@@ -159,13 +159,13 @@ export const SIGHT_RULES: SightRule[] = [
       natural: ['cape', 'cliff', 'glacier', 'gorge', 'hill', 'rock', 'spring', 'stone', 'tree'],
       water: ['lake', 'pond', 'lagoon', 'reservoir'],
     },
-    evidence: 'record',
+    requiredNotability: 'record',
   },
   {
     category: 'building',
     baseScore: 12,
     tags: { building: ['palace', 'castle'], historic: ['manor'], amenity: ['townhall'] },
-    evidence: 'record',
+    requiredNotability: 'record',
   },
   { category: 'nature', baseScore: 12, tags: ATTRACTION, and: { natural: '*' } },
   { category: 'landmark', baseScore: 12, tags: ATTRACTION },
@@ -179,16 +179,16 @@ export const SIGHT_RULES: SightRule[] = [
     category: 'building',
     baseScore: 6,
     tags: { man_made: ['observatory', 'water_tower', 'watermill', 'pier'], leisure: ['stadium'] },
-    evidence: 'article',
+    requiredNotability: 'article',
   },
   {
     category: 'building',
     baseScore: 6,
     tags: { amenity: CIVIC_AMENITIES, architect: '*' },
     and: { building: '*' },
-    evidence: 'article',
+    requiredNotability: 'article',
   },
-  { category: 'building', baseScore: 2, tags: { building: '*' }, evidence: 'article' },
+  { category: 'building', baseScore: 2, tags: { building: '*' }, requiredNotability: 'article' },
   {
     category: 'landmark',
     baseScore: 12,
@@ -197,7 +197,7 @@ export const SIGHT_RULES: SightRule[] = [
       junction: '*',
       waterway: ['canal'],
     },
-    evidence: 'translations',
+    requiredNotability: 'translations',
   },
   { category: 'other', baseScore: 4, tags: { historic: '*' }, unless: { highway: ROADS, end_date: '*' } },
 ];

@@ -17,6 +17,6 @@ const STREET_KEYS = new Set(NAME_KEYS);
 
 /** Returns the name tags of a way that is a street, or null for any other way. */
 export function selectStreetTags(tags: EncodedTags): Tags | null {
-  const isStreet = STREET_HIGHWAYS.has(tags.get('highway') ?? '') && tags.get('tunnel') !== 'yes';
-  return isStreet ? tags.decode(STREET_KEYS) : null;
+  const isStreet = STREET_HIGHWAYS.has(tags.getValue('highway') ?? '') && tags.getValue('tunnel') !== 'yes';
+  return isStreet ? tags.decodeTags(STREET_KEYS) : null;
 }

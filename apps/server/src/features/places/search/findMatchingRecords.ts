@@ -1,6 +1,6 @@
 import { compact, maxBy, range } from 'es-toolkit';
 import { isSettlement } from '../../../catalog/isSettlement';
-import type { PlaceRecord } from '../../../catalog/PlaceSource';
+import type { PlaceRecord } from '../../../catalog/PlaceProvider';
 import {
   addCorrections,
   buildPartRanges,
@@ -44,7 +44,11 @@ function findNamedSettlement(records: PlaceRecord[], words: string[]): NamedSett
 }
 
 /** Most words name a village somewhere, so a village is ignored when the whole query occurs in a name. */
-function isIncidental(settlement: PlaceRecord, records: PlaceRecord[], words: string[]): boolean {
+function isVillageNameInsidePlaceName(
+  settlement: PlaceRecord,
+  records: PlaceRecord[],
+  words: string[],
+): boolean {
   const hasQueryInName = (record: PlaceRecord): boolean =>
     scorePhrase(getSearchNames(record), words.join(''), false) > 0;
   return settlement.prominence < MIN_TOWN_PROMINENCE && records.some(hasQueryInName);
@@ -67,7 +71,7 @@ export async function findMatchingRecords(
   let records = await findRecordsByKey(lookup);
 
   const namedSettlement = findNamedSettlement(records, words);
-  if (namedSettlement && !isIncidental(namedSettlement.settlement, records, words)) {
+  if (namedSettlement && !isVillageNameInsidePlaceName(namedSettlement.settlement, records, words)) {
     lookup.centers.push(namedSettlement.settlement);
     lookup.ranges.push(...buildPhraseRanges(namedSettlement.otherWords));
     records = await findRecordsByKey(lookup);

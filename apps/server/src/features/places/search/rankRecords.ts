@@ -1,9 +1,9 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { orderBy } from 'es-toolkit';
-import type { PlaceRecord } from '../../../catalog/PlaceSource';
+import type { PlaceRecord } from '../../../catalog/PlaceProvider';
 import { scoreMatch } from './scoreMatch';
 
-/** Enough to put a town before its famous namesake, and too little to put a statue before a city. */
+/** Enough to put a town before a famous one of the same name, and too little to put a statue before a city. */
 const MAX_PROXIMITY_SCORE = 0.4;
 const HALF_PROXIMITY_DISTANCE_METERS = 50_000;
 

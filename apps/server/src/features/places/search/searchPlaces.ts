@@ -4,11 +4,11 @@ import { findBundledPlacesByKey } from '../../../catalog/bundled/findBundledPlac
 import { formatFullAddress } from '../../../catalog/formatAddress';
 import { mergeCandidates } from '../../../catalog/merging/mergeCandidates';
 import type { PlaceDependencies } from '../../../catalog/PlaceDependencies';
-import type { PlaceCandidate } from '../../../catalog/PlaceSource';
+import type { PlaceCandidate } from '../../../catalog/PlaceProvider';
+import { ProviderCalls } from '../../../catalog/ProviderCalls';
 import { queryRecordsByKey } from '../../../catalog/queries/queryRecordsByKey';
 import { getSearchNames } from '../../../catalog/search-keys/searchNames';
 import { splitSearchWords } from '../../../catalog/search-keys/splitSearchWords';
-import { SourceCalls } from '../../../catalog/SourceCalls';
 import { type Queryable, runWithPooledClient } from '../../../database/runWithPooledClient';
 import { buildPlacesResponse } from '../buildPlacesResponse';
 import { findMatchingRecords, type RecordMatches } from './findMatchingRecords';
@@ -18,7 +18,7 @@ import { scoreNames } from './scoreNames';
 /** The cost of matching grows with the square of the word count. A CJK character counts as a word. */
 const MAX_QUERY_WORD_COUNT = 32;
 const MAX_SEARCH_RESULT_COUNT = 10;
-/** Merging at most halves the records, since a place has at most one twin among them. */
+/** Merging at most halves the records, since a place has at most one duplicate among them. */
 const MAX_RECORD_COUNT = 2 * MAX_SEARCH_RESULT_COUNT;
 
 function searchCatalogAndBundled(client: Queryable, query: SearchQuery): Promise<RecordMatches> {
@@ -46,21 +46,21 @@ function orderWithFallback(
 }
 
 export async function searchPlaces(
-  { pool, logger, fallbackSource }: PlaceDependencies,
+  { pool, logger, fallbackProvider }: PlaceDependencies,
   request: SearchRequest,
 ): Promise<PlacesResponse> {
   const { language, locationBias, isSubmitted } = request;
   const query = { words: splitSearchWords(request.query).slice(0, MAX_QUERY_WORD_COUNT), locationBias };
   if (query.words.length === 0) return { places: [], isPartial: false };
 
-  const calls = new SourceCalls(logger);
+  const calls = new ProviderCalls(logger);
   const { records, isLiteral } =
     (await calls.callCatalog(() =>
       runWithPooledClient(pool, (client) => searchCatalogAndBundled(client, query)),
     )) ?? (await searchBundled(query));
   const fallbackResults =
-    fallbackSource && isSubmitted && !isLiteral
-      ? await calls.callFallback(() => fallbackSource.searchPlaces(request))
+    fallbackProvider && isSubmitted && !isLiteral
+      ? await calls.callFallback(() => fallbackProvider.searchPlaces(request))
       : null;
 
   const matches = records

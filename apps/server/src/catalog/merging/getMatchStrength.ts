@@ -3,32 +3,39 @@ import { getDistanceMeters } from '@tour-guide/geo';
 import { compact, difference, intersection, isEqual, isSubset, sortBy, uniq } from 'es-toolkit';
 import type { ArticleReference } from '../catalogTypes';
 import { isSettlement } from '../isSettlement';
-import type { PlaceCandidate } from '../PlaceSource';
+import type { PlaceCandidate } from '../PlaceProvider';
 import { isCategoryWord } from '../search-keys/categoryWords';
 import { normalizeSearchNames } from '../search-keys/searchNames';
 import { isStopWord } from '../search-keys/stopWords';
 
 export type PlaceIdentity = Omit<PlaceCandidate, 'address'>;
 
-export const EVIDENCE = { wikidataId: 5, article: 4, name: 3, nameWithKind: 2, partialName: 1, none: 0 };
+export const MATCH_STRENGTHS = {
+  wikidataId: 5,
+  article: 4,
+  name: 3,
+  nameWithKind: 2,
+  partialName: 1,
+  none: 0,
+};
 
 const MAX_DISTANCE_METERS = {
   settlement: 20_000,
   sight: 2_000,
   /** A town can have two churches of St. Mary. */
-  compactNamesake: 300,
-  /** For weak evidence: the markers must be on one building. */
+  sameName: 300,
+  /** For a weak match: the markers must be on one building. */
   sameBuilding: 50,
 };
 
-/** Sources can put the markers of one such place far apart. */
+/** Providers can put the markers of one such place far apart. */
 const EXTENSIVE_CATEGORIES: Category[] = ['settlement', 'park', 'nature', 'castle', 'bridge'];
-/** One source can use these for what another calls a museum or a church. */
+/** One provider can use these for what another calls a museum or a church. */
 const GENERIC_CATEGORIES: Category[] = ['landmark', 'building', 'other'];
 /** These are often named after the sight next to them. */
-const NAMESAKE_CATEGORIES: Category[] = ['settlement', 'plaque'];
+const SHARED_NAME_CATEGORIES: Category[] = ['settlement', 'plaque'];
 
-export function getMaxTwinDistanceMeters(place: PlaceIdentity): number {
+export function getMaxDuplicateDistanceMeters(place: PlaceIdentity): number {
   return isSettlement(place) ? MAX_DISTANCE_METERS.settlement : MAX_DISTANCE_METERS.sight;
 }
 
@@ -51,7 +58,7 @@ function listIdentifyingNames(place: PlaceIdentity): string[] {
 function hasSameName(first: PlaceIdentity, second: PlaceIdentity, distanceMeters: number): boolean {
   const categories = [first.category, second.category];
   const areBothExtensive = categories.every((category) => EXTENSIVE_CATEGORIES.includes(category));
-  if (distanceMeters > MAX_DISTANCE_METERS.compactNamesake && !areBothExtensive) return false;
+  if (distanceMeters > MAX_DISTANCE_METERS.sameName && !areBothExtensive) return false;
 
   if (
     first.category === second.category ||
@@ -73,30 +80,34 @@ function findAddedWords(first: PlaceIdentity, second: PlaceIdentity): string[] |
 }
 
 /** "Museum Speelklok" is "Speelklok", while "Speelklok Annex" can be a part of it. */
-function getLongerNameEvidence(first: PlaceIdentity, second: PlaceIdentity, distanceMeters: number): number {
-  const areComparable =
-    first.category === second.category && distanceMeters <= MAX_DISTANCE_METERS.compactNamesake;
+function getLongerNameStrength(first: PlaceIdentity, second: PlaceIdentity, distanceMeters: number): number {
+  const areComparable = first.category === second.category && distanceMeters <= MAX_DISTANCE_METERS.sameName;
   const addedWords = areComparable ? findAddedWords(first, second) : null;
-  if (!addedWords) return EVIDENCE.none;
-  if (addedWords.every((word) => isCategoryWord(word) || isStopWord(word))) return EVIDENCE.nameWithKind;
-  return distanceMeters <= MAX_DISTANCE_METERS.sameBuilding ? EVIDENCE.partialName : EVIDENCE.none;
+  if (!addedWords) return MATCH_STRENGTHS.none;
+  if (addedWords.every((word) => isCategoryWord(word) || isStopWord(word)))
+    return MATCH_STRENGTHS.nameWithKind;
+  return distanceMeters <= MAX_DISTANCE_METERS.sameBuilding
+    ? MATCH_STRENGTHS.partialName
+    : MATCH_STRENGTHS.none;
 }
 
-/** Returns the strength of the evidence that two sources describe one place, or 0 when there is none. */
-export function getTwinEvidence(first: PlaceIdentity, second: PlaceIdentity): number {
+/** Returns how strongly the places of two providers match, or 0 when they are different places. */
+export function getMatchStrength(first: PlaceIdentity, second: PlaceIdentity): number {
   if (first.wikidataId && second.wikidataId) {
-    return first.wikidataId === second.wikidataId ? EVIDENCE.wikidataId : EVIDENCE.none;
+    return first.wikidataId === second.wikidataId ? MATCH_STRENGTHS.wikidataId : MATCH_STRENGTHS.none;
   }
 
   const distanceMeters = getDistanceMeters(first, second);
-  if (distanceMeters > getMaxTwinDistanceMeters(first)) return EVIDENCE.none;
-  if (hasArticle(first, second.article) || hasArticle(second, first.article)) return EVIDENCE.article;
+  if (distanceMeters > getMaxDuplicateDistanceMeters(first)) return MATCH_STRENGTHS.none;
+  if (hasArticle(first, second.article) || hasArticle(second, first.article)) return MATCH_STRENGTHS.article;
 
   if (
-    NAMESAKE_CATEGORIES.some((category) => (first.category === category) !== (second.category === category))
+    SHARED_NAME_CATEGORIES.some(
+      (category) => (first.category === category) !== (second.category === category),
+    )
   ) {
-    return EVIDENCE.none;
+    return MATCH_STRENGTHS.none;
   }
-  if (hasSameName(first, second, distanceMeters)) return EVIDENCE.name;
-  return getLongerNameEvidence(first, second, distanceMeters);
+  if (hasSameName(first, second, distanceMeters)) return MATCH_STRENGTHS.name;
+  return getLongerNameStrength(first, second, distanceMeters);
 }

@@ -4,17 +4,17 @@ import type { CatalogPlace, Names, WikimediaReference } from './catalogTypes';
 /** What nearby, search and addresses read of a place in the catalog or among the bundled sights. */
 export type PlaceRecord = Omit<CatalogPlace, 'mergedIds' | 'facts' | 'outline' | 'subject'>;
 
-/** A place from one source, with what is needed to recognize it in another source. */
+/** A place from one provider, with what is needed to recognize it in another provider. */
 export interface PlaceCandidate extends Omit<Place, 'name' | 'localName'>, WikimediaReference {
   names: Names;
   aliases?: string[];
-  /** The titles of its articles by Wikipedia edition, when the source knows more than `article`. */
+  /** The titles of its articles by Wikipedia edition, when the provider knows more than `article`. */
   articleTitles?: Partial<Record<string, string>>;
   isMinorPlaque: boolean;
 }
 
-/** Each call rejects when the source is unavailable. */
-export interface PlaceSource {
+/** Each call rejects when the provider is unavailable. */
+export interface PlaceProvider {
   findNearby: (request: NearbyRequest) => Promise<PlaceCandidate[]>;
   searchPlaces: (request: SearchRequest) => Promise<PlaceCandidate[]>;
 }

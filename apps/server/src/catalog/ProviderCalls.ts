@@ -6,10 +6,10 @@ const CATALOG_DEADLINE_MS = 2_000;
 const FALLBACK_DEADLINE_MS = 2_600;
 
 /**
- * Calls the sources for one request. A failed or late call returns null and sets `isPartial`.
- * Deadlines count from the start of the request, so the waits for two slow sources do not add up.
+ * Calls the providers for one request. A failed or late call returns null and sets `isPartial`.
+ * Deadlines count from the start of the request, so the waits for two slow providers do not add up.
  */
-export class SourceCalls {
+export class ProviderCalls {
   isPartial = false;
   private readonly startTime = performance.now();
   private readonly logger: Logger;
@@ -19,14 +19,14 @@ export class SourceCalls {
   }
 
   callCatalog<Result>(runCall: () => Promise<Result>): Promise<Result | null> {
-    return this.callSource(runCall, CATALOG_DEADLINE_MS, 'database_failed');
+    return this.callProvider(runCall, CATALOG_DEADLINE_MS, 'database_failed');
   }
 
   callFallback<Result>(runCall: () => Promise<Result>): Promise<Result | null> {
-    return this.callSource(runCall, FALLBACK_DEADLINE_MS, 'wikimedia_failed');
+    return this.callProvider(runCall, FALLBACK_DEADLINE_MS, 'wikimedia_failed');
   }
 
-  private async callSource<Result>(
+  private async callProvider<Result>(
     runCall: () => Promise<Result>,
     deadlineMs: number,
     failureEvent: 'database_failed' | 'wikimedia_failed',
