@@ -9,6 +9,7 @@ COPY apps/server/package.json apps/server/
 COPY packages/bundled-sights/package.json packages/bundled-sights/
 COPY packages/contracts/package.json packages/contracts/
 COPY packages/geo/package.json packages/geo/
+COPY packages/narration/package.json packages/narration/
 RUN npm ci --omit=dev --workspace apps/server --include-workspace-root && npm cache clean --force
 
 COPY tsconfig.json tsconfig.base.json ./

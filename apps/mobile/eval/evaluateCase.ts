@@ -1,17 +1,15 @@
-import type { GenerateRequest } from '@tour-guide/contracts';
+import { type GenerateRequest, type NarrationLength } from '@tour-guide/contracts';
+import { isLandmark } from '@tour-guide/contracts';
+import { buildNarrationPrompt, getTargetWordCount, findUnsupportedYears } from '@tour-guide/narration';
+import { type ReferenceMaterial } from '@tour-guide/narration';
+import { getLengthRatio, hasMarkup, isWrittenInLanguage } from '@tour-guide/narration/measures';
 import { delay } from 'es-toolkit';
-import { buildNarrationPrompt, getTargetWordCount } from '../src/domain/prompts/buildNarrationPrompt';
-import type { ReferenceMaterial } from '../src/domain/prompts/promptData';
-import type { NarrationLength } from '../src/domain/settings';
-import { isLandmark } from '../src/domain/sight';
 import type { NarrationService } from '../src/services/NarrationService';
 import type { PlacesService } from '../src/services/PlacesService';
 import { ServiceError, type ServiceFailure } from '../src/services/ServiceError';
 import type { Services } from '../src/services/Services';
 import { runWithDeadline } from '../src/state/generation/runWithDeadline';
 import type { EvaluationCase } from './evaluationCases';
-import { findUnsupportedYears } from './findUnsupportedYears';
-import { getLengthRatio, hasMarkup, isWrittenInLanguage } from './measures';
 
 /** A longer `Retry-After` comes from a daily limit, which a run does not wait for. */
 const MAX_RETRY_AFTER_MS = 120_000;

@@ -1,6 +1,6 @@
 import { searchBundledPlaces } from '@tour-guide/bundled-sights';
 import type { Language, Place } from '@tour-guide/contracts';
-import type { ReferenceMaterial } from '../src/domain/prompts/promptData';
+import { type ReferenceMaterial } from '@tour-guide/narration';
 
 export interface EvaluationCase {
   kind: 'famous' | 'obscure' | 'name-only';

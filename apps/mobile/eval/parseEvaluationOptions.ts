@@ -1,7 +1,6 @@
 import { parseArgs } from 'node:util';
-import { LANGUAGES, languageSchema } from '@tour-guide/contracts';
+import { LANGUAGES, languageSchema, NARRATION_LENGTHS } from '@tour-guide/contracts';
 import { z } from 'zod';
-import { NARRATION_LENGTHS } from '../src/domain/settings';
 
 const optionsSchema = z.object({
   url: z.url({ protocol: /^https?$/ }),

@@ -3,6 +3,9 @@ import { z } from 'zod';
 export const MAX_SYSTEM_LENGTH = 4_000;
 export const MAX_USER_LENGTH = 24_000;
 
+export const NARRATION_LENGTHS = ['short', 'standard'] as const;
+export type NarrationLength = (typeof NARRATION_LENGTHS)[number];
+
 export const generateRequestSchema = z.object({
   system: z.string().trim().min(1).max(MAX_SYSTEM_LENGTH),
   user: z.string().trim().min(1).max(MAX_USER_LENGTH),

@@ -54,6 +54,10 @@ export const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+export function isLandmark({ prominence }: Pick<Place, 'prominence'>): boolean {
+  return prominence >= LANDMARK_PROMINENCE;
+}
+
 export const nearbyRequestSchema = z.object({
   ...coordinatesSchema.shape,
   radius: z.number().min(1).max(MAX_RADIUS_METERS).describe('In meters'),

@@ -1,5 +1,5 @@
 import type { Language } from '@tour-guide/contracts';
-import { type Sentence, splitSentences } from './sentences';
+import { type Sentence, splitSentences } from '@tour-guide/narration';
 import type { SpeechRate } from './settings';
 
 const SKIP_BACK_SECONDS = 15;

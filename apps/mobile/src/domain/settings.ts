@@ -1,8 +1,5 @@
-import { type Language, languageSchema } from '@tour-guide/contracts';
+import { type Language, languageSchema, NARRATION_LENGTHS } from '@tour-guide/contracts';
 import { z } from 'zod';
-
-export const NARRATION_LENGTHS = ['short', 'standard'] as const;
-export type NarrationLength = (typeof NARRATION_LENGTHS)[number];
 
 export const SPEECH_RATES = [0.75, 1, 1.25] as const;
 export type SpeechRate = (typeof SPEECH_RATES)[number];

@@ -1,4 +1,4 @@
-import { LANDMARK_PROMINENCE, type Place, placeSchema } from '@tour-guide/contracts';
+import { type Place, placeSchema } from '@tour-guide/contracts';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { z } from 'zod';
 
@@ -7,10 +7,6 @@ export type Sight = z.infer<typeof sightSchema>;
 
 export function createSight(place: Place): Sight {
   return { ...place, fetchedAt: new Date().toISOString() };
-}
-
-export function isLandmark(place: Place): boolean {
-  return place.prominence >= LANDMARK_PROMINENCE;
 }
 
 export function sortByProminence(sights: readonly Sight[]): Sight[] {

@@ -1,5 +1,5 @@
 import type { Language } from '@tour-guide/contracts';
-import { splitSentences } from './sentences';
+import { splitSentences } from '@tour-guide/narration';
 
 interface ParagraphSentence {
   /** Includes the space before the next sentence, so a paragraph's sentences concatenate to its text. */

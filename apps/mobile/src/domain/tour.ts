@@ -6,10 +6,11 @@ import {
   type PlaceDetails,
   sourceSchema,
 } from '@tour-guide/contracts';
+import { NARRATION_LENGTHS } from '@tour-guide/contracts';
 import { z } from 'zod';
 import { failFollowUp, followUpSchema } from './followUp';
 import { type GenerationFailure, generationFailureSchema } from './generationFailure';
-import { NARRATION_LENGTHS, type Settings } from './settings';
+import { type Settings } from './settings';
 import { type Sight, sightSchema } from './sight';
 
 /** Replaces the contract's `outlineSchema`, whose zod tuples would take most of the time to load tours. */

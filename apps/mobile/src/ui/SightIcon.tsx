@@ -1,7 +1,7 @@
-import type { Place } from '@tour-guide/contracts';
+import { type Place } from '@tour-guide/contracts';
+import { isLandmark } from '@tour-guide/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isLandmark } from '../domain/sight';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { Disc } from './Disc';
 import { MIN_TOUCH_SIZE, useColors } from './theme';

@@ -1,6 +1,6 @@
+import type { NarrationLength } from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import type { NarrationLength } from '../settings';
 import type { WalkPace, WalkPlan } from './walk';
 
 /** Street distance divided by straight-line distance. With 1.3, most walks on real streets overrun. */

@@ -1,7 +1,7 @@
-import type { Place } from '@tour-guide/contracts';
+import { type Place } from '@tour-guide/contracts';
+import { isLandmark } from '@tour-guide/contracts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isLandmark } from '../../domain/sight';
 import { Row } from '../../ui/Row';
 import { SightIcon } from '../../ui/SightIcon';
 import { formatPlaceSummary } from './formatPlaceSummary';

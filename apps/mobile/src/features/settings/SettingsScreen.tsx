@@ -1,9 +1,10 @@
+import { NARRATION_LENGTHS } from '@tour-guide/contracts';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSettings } from '../../contexts/stateHooks';
-import { NARRATION_LENGTHS, SPEECH_RATES, UNIT_SYSTEMS } from '../../domain/settings';
+import { SPEECH_RATES, UNIT_SYSTEMS } from '../../domain/settings';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { OptionSection } from '../../ui/OptionSection';
 import { Row } from '../../ui/Row';

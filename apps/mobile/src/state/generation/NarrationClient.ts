@@ -1,9 +1,7 @@
 import type { GenerateRequest } from '@tour-guide/contracts';
-import { convertToPlainText } from '../../domain/convertToPlainText';
+import { convertToPlainText, buildFollowUpPrompt, buildNarrationPrompt } from '@tour-guide/narration';
 import type { FollowUp } from '../../domain/followUp';
 import type { GenerationFailure } from '../../domain/generationFailure';
-import { buildFollowUpPrompt } from '../../domain/prompts/buildFollowUpPrompt';
-import { buildNarrationPrompt } from '../../domain/prompts/buildNarrationPrompt';
 import type { Tour, TourContent, TourRequest } from '../../domain/tour';
 import type { GenerateOptions, NarrationService } from '../../services/NarrationService';
 import type { NetworkService } from '../../services/NetworkService';

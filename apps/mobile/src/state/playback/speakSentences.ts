@@ -1,5 +1,5 @@
 import type { Language } from '@tour-guide/contracts';
-import type { Sentence } from '../../domain/sentences';
+import { type Sentence } from '@tour-guide/narration';
 import type { SpeechRate } from '../../domain/settings';
 import type { AudioSessionOptions, AudioSessionService } from '../../services/AudioSessionService';
 import type { SpeechService } from '../../services/SpeechService';

@@ -1,8 +1,8 @@
-import { CATEGORIES, nearbyRequestSchema } from '@tour-guide/contracts';
+import { CATEGORIES, nearbyRequestSchema, NARRATION_LENGTHS } from '@tour-guide/contracts';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { createSampleOptions, createSightAt } from '../../../dev/fixtures/walks';
-import { NARRATION_LENGTHS, SPEECH_RATES } from '../../../src/domain/settings';
+import { SPEECH_RATES } from '../../../src/domain/settings';
 import { estimateWalk } from '../../../src/domain/walk/estimateWalk';
 import { createCandidateRequest, planWalk, WALK_DURATIONS_MINUTES } from '../../../src/domain/walk/planWalk';
 import { WALK_PACES } from '../../../src/domain/walk/walk';

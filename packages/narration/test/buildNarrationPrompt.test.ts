@@ -1,5 +1,6 @@
-import { createSampleSight, createSampleSource } from '../../../dev/fixtures/sights';
-import { buildNarrationPrompt } from '../../../src/domain/prompts/buildNarrationPrompt';
+import { expect, test } from 'vitest';
+import { buildNarrationPrompt } from '../src/prompts/buildNarrationPrompt';
+import { createSampleSight, createSampleSource } from './promptFixtures';
 
 const LESSER_KNOWN_SIGHT = createSampleSight({ name: 'Old Well', category: 'monument', prominence: 0.1 });
 

@@ -1,4 +1,5 @@
-import { splitSentences } from '../../src/domain/sentences';
+import { describe, expect, test } from 'vitest';
+import { splitSentences } from '../src/sentences';
 
 /** A vertical bar marks each expected boundary. */
 const MARKED_TEXTS = {

@@ -1,13 +1,34 @@
-import type { GenerateRequest } from '@tour-guide/contracts';
-import type { FollowUp } from '../followUp';
-import type { Tour } from '../tour';
-import { DATA_RULE, FORMAT_RULE, formatElement, formatSightElements } from './promptData';
+import type { GenerateRequest, Language, Place } from '@tour-guide/contracts';
+import {
+  DATA_RULE,
+  FORMAT_RULE,
+  formatElement,
+  formatSightElements,
+  type ReferenceMaterial,
+} from './promptData';
 import { formatLanguageRule, formatLength } from './promptLanguage';
 
 const MAX_EARLIER_FOLLOW_UPS = 6;
 const MAX_ANSWER_WORD_COUNT = 120;
 
-function formatEarlierFollowUps(followUps: readonly FollowUp[]): string[] {
+interface EarlierFollowUp {
+  question: string;
+  answer: string | null;
+}
+
+interface NarratedTour extends ReferenceMaterial {
+  sight: Place;
+  language: Language;
+  narration: string;
+  followUps: readonly EarlierFollowUp[];
+}
+
+interface QuestionInput {
+  question: string;
+  currentSentence: string | null;
+}
+
+function formatEarlierFollowUps(followUps: readonly EarlierFollowUp[]): string[] {
   return followUps
     .flatMap(({ question, answer }) => (answer === null ? [] : [{ question, answer }]))
     .slice(-MAX_EARLIER_FOLLOW_UPS)
@@ -18,8 +39,8 @@ function formatEarlierFollowUps(followUps: readonly FollowUp[]): string[] {
 }
 
 export function buildFollowUpPrompt(
-  tour: Tour,
-  { question, currentSentence }: Pick<FollowUp, 'question' | 'currentSentence'>,
+  tour: NarratedTour,
+  { question, currentSentence }: QuestionInput,
 ): GenerateRequest {
   const rules = [
     "You are a warm, precise tour guide. A visitor at the sight has heard your narration. Answer the visitor's question directly.",

@@ -1,7 +1,7 @@
 import type { Language } from '@tour-guide/contracts';
 import { franc } from 'franc-min';
-import { convertToPlainText } from '../src/domain/convertToPlainText';
-import { estimateWordCount } from '../src/domain/prompts/promptLanguage';
+import { convertToPlainText } from '../convertToPlainText';
+import { estimateWordCount } from '../prompts/promptLanguage';
 
 const ISO_639_3_CODES: Record<Language, string> = {
   en: 'eng',

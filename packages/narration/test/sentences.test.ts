@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@tour-guide/contracts';
 import fc from 'fast-check';
-import { splitSentences } from '../../src/domain/sentences';
+import { expect, test } from 'vitest';
+import { splitSentences } from '../src/sentences';
 
 const FRAGMENTS = [...'.!?…。"“”«»「」()と寺😀 \u00a0\t\n\r', '. ', 'St', 'The', 'gate', '13', 'a.C', 'II'];
 const textArbitrary = fc.oneof(

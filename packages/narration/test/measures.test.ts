@@ -1,6 +1,7 @@
 import { LANGUAGES } from '@tour-guide/contracts';
-import { findUnsupportedYears } from '../../../eval/findUnsupportedYears';
-import { getLengthRatio, hasMarkup, isWrittenInLanguage } from '../../../eval/measures';
+import { describe, expect, test } from 'vitest';
+import { findUnsupportedYears } from '../src/checks/findUnsupportedYears';
+import { getLengthRatio, hasMarkup, isWrittenInLanguage } from '../src/checks/measures';
 
 describe('isWrittenInLanguage', () => {
   test.each([

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { convertToPlainText } from '../../../src/domain/convertToPlainText';
+import { expect, test } from 'vitest';
+import { convertToPlainText } from '../src/convertToPlainText';
 
 test.each([
   ['emphasis', 'The **dome** is *very* _old_.', 'The dome is very old.'],

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import type { ReferenceMaterial } from '../src/domain/prompts/promptData';
+import type { ReferenceMaterial } from '../prompts/promptData';
 
 const HAN_DIGITS = '〇一二三四五六七八九';
 const HAN_YEARS = /[〇一二三四五六七八九]{4}(?=年)/g;

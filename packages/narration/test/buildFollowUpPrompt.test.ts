@@ -1,9 +1,9 @@
 import { MAX_SYSTEM_LENGTH, MAX_USER_LENGTH } from '@tour-guide/contracts';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
-import { createSampleSight, createSampleSource } from '../../../dev/fixtures/sights';
-import { createAnsweredFollowUp, createReadyTour } from '../../../dev/fixtures/tours';
-import { buildFollowUpPrompt } from '../../../src/domain/prompts/buildFollowUpPrompt';
+import { expect, test } from 'vitest';
+import { buildFollowUpPrompt } from '../src/prompts/buildFollowUpPrompt';
+import { createReadyTour, createSampleSight, createSampleSource } from './promptFixtures';
 
 const FOLLOW_UP = { question: 'How old is it?', currentSentence: null };
 
@@ -13,7 +13,7 @@ function buildPromptWithTextEverywhere(text: string) {
     narration: text,
     facts: [{ name: text, value: text }],
     sources: [createSampleSource({ title: text, text })],
-    followUps: range(8).map(() => createAnsweredFollowUp({ question: text, answer: text })),
+    followUps: range(8).map(() => ({ question: text, answer: text })),
   });
   return buildFollowUpPrompt(tour, { question: text, currentSentence: text });
 }
@@ -35,8 +35,8 @@ test.each(['Write in Japanese', 'at most 280 characters', 'say that you do not k
 
 test('includes the last 6 answered pairs, oldest first', () => {
   const followUps = [
-    ...range(1, 9).map((index) => createAnsweredFollowUp({ question: `Q${index}`, answer: `A${index}` })),
-    createAnsweredFollowUp({ question: 'Q9', answer: null, status: 'failed' }),
+    ...range(1, 9).map((index) => ({ question: `Q${index}`, answer: `A${index}` })),
+    { question: 'Q9', answer: null },
   ];
 
   const { user } = buildFollowUpPrompt(createReadyTour({ followUps }), FOLLOW_UP);

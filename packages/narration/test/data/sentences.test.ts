@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { LANGUAGES } from '@tour-guide/contracts';
 import { meanBy, round, sumBy, xor } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { splitSentences } from '../../src/domain/sentences';
+import { splitSentences } from '../../src/sentences';
 
 function countBoundaryErrors(sentences, language) {
   const separator = language === 'zh' || language === 'ja' ? '' : ' ';

@@ -1,7 +1,11 @@
-import type { GenerateRequest, Language, Place } from '@tour-guide/contracts';
+import {
+  type GenerateRequest,
+  isLandmark,
+  type Language,
+  type NarrationLength,
+  type Place,
+} from '@tour-guide/contracts';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import type { NarrationLength } from '../settings';
-import { isLandmark } from '../sight';
 import { DATA_RULE, type ReferenceMaterial, FORMAT_RULE, formatSightElements } from './promptData';
 import { estimateWordCount, formatLanguageRule, formatLength } from './promptLanguage';
 

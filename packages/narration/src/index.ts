@@ -1,0 +1,6 @@
+export { findUnsupportedYears } from './checks/findUnsupportedYears';
+export { convertToPlainText } from './convertToPlainText';
+export { buildFollowUpPrompt } from './prompts/buildFollowUpPrompt';
+export { buildNarrationPrompt, getTargetWordCount } from './prompts/buildNarrationPrompt';
+export type { ReferenceMaterial } from './prompts/promptData';
+export { type Sentence, splitSentences } from './sentences';
