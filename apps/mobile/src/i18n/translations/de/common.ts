@@ -1,0 +1,48 @@
+export const commonTexts = {
+  common: {
+    back: 'Zurück',
+    cancel: 'Abbrechen',
+    close: 'Schließen',
+    continue: 'Weiter',
+    delete: 'Löschen',
+    retry: 'Erneut versuchen',
+    offline: 'Du bist offline.',
+    busy: 'Dienst ausgelastet, bitte erneut versuchen',
+    saveFailed:
+      'Deine letzten Änderungen konnten nicht gespeichert werden. Gib Speicherplatz frei und versuche es erneut.',
+    readFailed: 'Einige gespeicherte Einträge ließen sich nicht öffnen. Starte die App neu.',
+  },
+  language: {
+    title: 'Sprache',
+    heading: 'Wähle deine Sprache',
+    explanation:
+      'Geschichten und Antworten hörst du in dieser Sprache. Du kannst sie in den Einstellungen ändern.',
+  },
+  units: {
+    meters: '{{value}} m',
+    kilometers: '{{value}} km',
+    feet: '{{value}} ft',
+    miles: '{{value}} mi',
+    minutes: '{{value, number}} Min.',
+  },
+  categories: {
+    landmark: 'Wahrzeichen',
+    museum: 'Museum',
+    worship: 'Sakralbau',
+    castle: 'Burg oder Schloss',
+    ruins: 'Ruine',
+    monument: 'Denkmal',
+    artwork: 'Kunstwerk',
+    plaque: 'Gedenktafel',
+    building: 'Gebäude',
+    theater: 'Theater',
+    square: 'Platz oder Straße',
+    market: 'Markt',
+    bridge: 'Brücke',
+    park: 'Park',
+    nature: 'Natur',
+    viewpoint: 'Aussichtspunkt',
+    settlement: 'Ort oder Viertel',
+    other: 'Sehenswertes',
+  },
+};

@@ -1,0 +1,42 @@
+export const planTexts = {
+  plan: {
+    title: 'Route planen',
+    introduction:
+      'Jede Geschichte beginnt, sobald du ankommst – das Handy bleibt in der Tasche. Der Spaziergang startet in der Kartenmitte.',
+    duration: 'Dauer',
+    pace: 'Tempo',
+    paces: { normal: 'Normal', relaxed: 'Gemütlich' },
+    route: 'Strecke',
+    roundTrip: 'Rundweg',
+    oneWay: 'Nur Hinweg',
+    interests: 'Interessen (optional)',
+    submit: 'Spaziergang planen',
+    planning: 'Wird geplant …',
+    failures: {
+      'too-few-sights':
+        'Für einen Spaziergang ist zu wenig Sehenswertes in Reichweite. Plane mehr Zeit ein oder verschiebe die Karte.',
+      'too-few-matches':
+        'Weniger als zwei Orte passen zu deinen Interessen. Wähle mehr Interessen oder keine.',
+      'too-little-time':
+        'In diese Zeit passen weniger als zwei Stationen. Plane mehr Zeit ein oder verschiebe die Karte.',
+    },
+  },
+  download: {
+    start: 'Spaziergang laden',
+    cancel: 'Download abbrechen',
+    progress: 'Geladen: {{done, number}} von {{total, number}}',
+    complete: 'Geladen. Dieser Spaziergang funktioniert offline.',
+    failed: 'Einige Geschichten konnten nicht geladen werden.',
+    noVoiceTitle: 'Keine Offline-Stimme für diese Sprache',
+    noVoiceMessage: 'Du kannst die Geschichten lesen, sie werden aber nicht vorgelesen.',
+    anyway: 'Trotzdem laden',
+    statuses: {
+      missing: 'Nicht geladen',
+      queued: 'Wartet …',
+      downloading: 'Wird geladen …',
+      waiting: 'Dienst ausgelastet, bitte warten …',
+      failed: 'Download fehlgeschlagen',
+      incomplete: 'Quellen oder Foto fehlen',
+    },
+  },
+};

@@ -1,0 +1,37 @@
+export const tourTexts = {
+  tour: {
+    title: 'Tour',
+    preparing: 'Preparing your story…',
+    failed: "Couldn't prepare the story. Try again",
+    readyToRead: 'Your story is ready to read.',
+    share: 'Share',
+    shareSignature: 'Written by AI in Ai Tour Guide',
+    playFromHere: 'Play from here',
+    tellAgain: 'Tell it again',
+    // Shown in the language of Settings, which is also the language that it offers.
+    retell: 'Retell in English',
+    aiNotice:
+      'Stories are written by AI and can contain mistakes. Your questions are sent to the AI provider, so leave out personal details.',
+    gotIt: 'Got it',
+    sources: 'Sources',
+    sourceCredit: 'Wikipedia contributors, {{license}}',
+    subjectSource: 'About what this memorial commemorates',
+    factsCredit: 'Includes facts from OpenStreetMap or Wikidata.',
+    noSource: 'No article about this sight was found, so this story was written without one.',
+    sourcesUnreachable: "Sources couldn't be reached, so this story was written without them.",
+  },
+  question: {
+    heading: 'Your questions',
+    label: 'Your question',
+    placeholder: 'Ask a question',
+    send: 'Send',
+    pending: 'Finding the answer…',
+    failed: "Couldn't get an answer.",
+    readAloud: 'Read aloud',
+    length: '{{length, number}} / {{maxLength, number}}',
+    simpler: 'Explain it more simply',
+    child: 'Tell it for a child',
+    lookFor: 'What should I look for?',
+    again: 'Explain that part again',
+  },
+};

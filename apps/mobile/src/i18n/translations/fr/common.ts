@@ -1,0 +1,48 @@
+export const commonTexts = {
+  common: {
+    back: 'Retour',
+    cancel: 'Annuler',
+    close: 'Fermer',
+    continue: 'Continuer',
+    delete: 'Supprimer',
+    retry: 'Réessayer',
+    offline: 'Vous êtes hors ligne.',
+    busy: 'Service surchargé, réessayez',
+    saveFailed:
+      'Vos dernières modifications n’ont pas pu être enregistrées. Libérez de l’espace, puis réessayez.',
+    readFailed: 'Certains éléments enregistrés n’ont pas pu être ouverts. Relancez l’application.',
+  },
+  language: {
+    title: 'Langue',
+    heading: 'Choisissez votre langue',
+    explanation:
+      'Les récits et les réponses seront dans cette langue. Vous pourrez la changer dans les réglages.',
+  },
+  units: {
+    meters: '{{value}} m',
+    kilometers: '{{value}} km',
+    feet: '{{value}} pi',
+    miles: '{{value}} mi',
+    minutes: '{{value, number}} min',
+  },
+  categories: {
+    landmark: 'Site emblématique',
+    museum: 'Musée',
+    worship: 'Lieu de culte',
+    castle: 'Château ou palais',
+    ruins: 'Ruines',
+    monument: 'Monument',
+    artwork: 'Œuvre d’art',
+    plaque: 'Plaque',
+    building: 'Bâtiment',
+    theater: 'Théâtre',
+    square: 'Place ou rue',
+    market: 'Marché',
+    bridge: 'Pont',
+    park: 'Parc',
+    nature: 'Nature',
+    viewpoint: 'Point de vue',
+    settlement: 'Ville ou quartier',
+    other: 'Point d’intérêt',
+  },
+};

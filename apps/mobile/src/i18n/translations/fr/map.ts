@@ -1,0 +1,48 @@
+export const mapTexts = {
+  location: {
+    heading: 'Découvrez ce qui vous entoure',
+    explanation:
+      'Votre position sert uniquement à centrer la carte et à trouver les lieux proches. Votre position exacte ne quitte jamais votre téléphone.',
+    allow: 'Autoriser',
+    notNow: 'Plus tard',
+    openSettings: 'Ouvrir les réglages',
+    myLocation: 'Ma position',
+    locating: 'Recherche de votre position…',
+    unavailable: 'Position introuvable. Réessayez à l’extérieur ou recherchez un lieu.',
+    disabled:
+      'La localisation est désactivée. Activez-la dans les réglages du téléphone ou recherchez un lieu.',
+  },
+  map: {
+    title: 'Carte',
+    list: 'Liste',
+    searchThisArea: 'Chercher dans cette zone',
+    loading: 'Recherche de lieux…',
+    empty: 'Aucun lieu trouvé ici. Dézoomez ou déplacez la carte.',
+    lookFarther: 'Chercher plus loin',
+    loadFailed: 'Impossible de charger les lieux',
+    partial: 'Certains lieux peuvent manquer.',
+    offline: 'Hors ligne – lieux enregistrés affichés',
+    chooseCity: 'Recherchez une ville pour voir ses lieux à visiter.',
+    topSights: 'Incontournables',
+    nearbySights: 'À proximité',
+    refresh: 'Actualiser',
+    allCategories: 'Tout',
+    categoryFilter: 'Filtrer par catégorie',
+    topSight: 'Incontournable',
+    sightCount_one: '{{count, number}} lieu',
+    sightCount_other: '{{count, number}} lieux',
+  },
+  search: {
+    label: 'Rechercher un lieu',
+    placeholder: 'Rechercher un lieu',
+    popularCities: 'Villes populaires',
+    searching: 'Recherche…',
+    noResults: 'Aucun résultat. Vérifiez l’orthographe ou essayez une ville voisine.',
+    searchEverywhere: 'Chercher partout',
+  },
+  sight: {
+    listen: 'Écouter',
+    photoLabel: 'Photo de {{name}}',
+    photoCredit: 'Photo : {{author}}, {{license}}',
+  },
+};

@@ -1,0 +1,38 @@
+export const planTexts = {
+  plan: {
+    title: '规划步行路线',
+    introduction: '手机放在口袋里，每到一站就自动讲解。路线从地图中心出发。',
+    duration: '时长',
+    pace: '步速',
+    paces: { normal: '正常', relaxed: '悠闲' },
+    route: '路线',
+    roundTrip: '环线',
+    oneWay: '单程',
+    interests: '兴趣（可选）',
+    submit: '生成我的路线',
+    planning: '正在规划…',
+    failures: {
+      'too-few-sights': '步行范围内的景点太少。请增加时长或移动地图。',
+      'too-few-matches': '符合你兴趣的景点不足两个。请多选几项兴趣，或全部不选。',
+      'too-little-time': '这段时间不够游览两站。请增加时长或移动地图。',
+    },
+  },
+  download: {
+    start: '下载路线',
+    cancel: '取消下载',
+    progress: '已下载：{{done, number}} / {{total, number}}',
+    complete: '下载完成。这条路线可以离线使用。',
+    failed: '部分故事下载失败。',
+    noVoiceTitle: '没有此语言的离线语音',
+    noVoiceMessage: '你可以阅读故事，但无法收听。',
+    anyway: '仍然下载',
+    statuses: {
+      missing: '未下载',
+      queued: '等待中…',
+      downloading: '正在下载…',
+      waiting: '服务繁忙，等待中…',
+      failed: '下载失败',
+      incomplete: '缺少资料或照片',
+    },
+  },
+};
