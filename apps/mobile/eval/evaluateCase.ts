@@ -90,7 +90,7 @@ async function measureCase(
     isRightLanguage: isWrittenInLanguage(text, language),
     lengthRatio: getLengthRatio(text, language, getTargetWordCount(promptInput)),
     hasMarkup: hasMarkup(text),
-    unsupportedYears: canUseOwnKnowledge ? null : findUnsupportedYears(text, material),
+    unsupportedYears: canUseOwnKnowledge ? null : findUnsupportedYears(text, promptInput),
   };
 }
 

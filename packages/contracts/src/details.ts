@@ -1,12 +1,19 @@
 import { z } from 'zod';
+import { narrationLengthSchema } from './generation';
 import { languageSchema } from './language';
-import { isPartialSchema, placeIdSchema } from './places';
+import { isPartialSchema, placeIdSchema, placeSchema } from './places';
 
 /** The limit on the sum of all sources' `text` lengths. */
 export const MAX_SOURCE_TEXT_LENGTH = 6_000;
 export const MAX_PHOTO_BYTES = 1_000_000;
 
-export const detailsRequestSchema = z.object({ id: placeIdSchema, language: languageSchema });
+export const detailsRequestSchema = z.object({
+  id: placeIdSchema,
+  language: languageSchema,
+  narrationLength: narrationLengthSchema
+    .optional()
+    .describe('Selects the stored narration; standard by default'),
+});
 export type DetailsRequest = z.infer<typeof detailsRequestSchema>;
 
 export const factSchema = z.object({ name: z.string(), value: z.string() });
@@ -32,6 +39,13 @@ const outlineSchema = z.array(z.tuple([z.number(), z.number()])).describe('A clo
 export type Outline = z.infer<typeof outlineSchema>;
 
 export const placeDetailsSchema = z.object({
+  place: placeSchema.nullish().describe('In the requested language; null when its source does not answer'),
+  narration: z
+    .string()
+    .nullish()
+    .describe(
+      'Checked plain text, written ahead of time from these facts and sources; null when none is stored',
+    ),
   facts: z.array(factSchema),
   sources: z.array(sourceSchema),
   photo: photoCreditSchema.nullable(),

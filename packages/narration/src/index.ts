@@ -1,4 +1,5 @@
 export { findUnsupportedYears } from './checks/findUnsupportedYears';
+export { cleanNarration } from './cleanNarration';
 export { convertToPlainText } from './convertToPlainText';
 export { buildFollowUpPrompt } from './prompts/buildFollowUpPrompt';
 export { buildNarrationPrompt, getTargetWordCount } from './prompts/buildNarrationPrompt';

@@ -82,6 +82,7 @@ describe('hasMarkup', () => {
 
 describe('findUnsupportedYears', () => {
   const EVIDENCE = {
+    sight: { name: 'Salzstadel', address: null },
     facts: [{ name: 'built', value: '1584-05-01' }],
     sources: [{ text: 'Es brannte 1731.' }],
   };

@@ -1,5 +1,11 @@
-import { uniq } from 'es-toolkit';
+import type { Place } from '@tour-guide/contracts';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReferenceMaterial } from '../prompts/promptData';
+
+/** A name such as "Place du 8-Mai-1945" supports its year too. */
+export interface YearEvidence extends ReferenceMaterial {
+  sight: Pick<Place, 'name' | 'address'>;
+}
 
 const HAN_DIGITS = '〇一二三四五六七八九';
 const HAN_YEARS = /[〇一二三四五六七八九]{4}(?=年)/g;
@@ -17,18 +23,57 @@ const YEARS_BEFORE_ERA =
 const YEARS_AFTER_ERA = /(?<=(?:\bA\.?D\.?|公元前?|紀元前?|西暦|기원전|서기)\s?)\d{1,4}(?!\d|世[纪紀]|세기)/g;
 const YEAR_PATTERNS = [FOUR_DIGIT_YEARS, YEARS_BEFORE_ERA, YEARS_AFTER_ERA];
 
+const DECADE_PREFIX = /(?:années|años|anni|anos|jaren|década del?) $/i;
+const DECADE_SUFFIX = /^(?:['’]?s\b|er|年代|년대)/;
+const MAX_AFFIX_LENGTH = 12;
+
+const THOUSANDS_SEPARATORS = /(?<=\d)[.,'’ \u00A0\u202F](?=\d{3}(?!\d))/g;
+/** "1914–18" and "1870/71". */
+const ABBREVIATED_YEAR_RANGES = /(\d\d)\d\d[–/-](\d\d)(?![\d-])/g;
+
 function normalizeDigits(text: string): string {
   return text
     .replace(/[０-９]/g, (digit) => digit.normalize('NFKC'))
     .replace(HAN_YEARS, (year) => year.replace(/./g, (digit) => String(HAN_DIGITS.indexOf(digit))));
 }
 
-/** Returns the years in `text` whose number occurs in no fact and no source. */
-export function findUnsupportedYears(text: string, { facts, sources }: ReferenceMaterial): number[] {
-  const materialText = [...facts.map((fact) => fact.value), ...sources.map((source) => source.text)].join(
-    '\n',
-  );
-  const supportedNumbers = new Set(normalizeDigits(materialText).match(/\d+/g)?.map(Number));
-  const years = YEAR_PATTERNS.flatMap((pattern) => normalizeDigits(text).match(pattern) ?? []).map(Number);
-  return uniq(years).filter((year) => !supportedNumbers.has(year));
+function listNumbers({ sight, facts, sources }: YearEvidence): number[] {
+  const texts = [
+    sight.name,
+    sight.address,
+    ...facts.map((fact) => fact.value),
+    ...sources.map((source) => source.text),
+  ];
+  const text = normalizeDigits(texts.join('\n'));
+  const spellings = [
+    text,
+    text.replace(THOUSANDS_SEPARATORS, ''),
+    text.replace(ABBREVIATED_YEAR_RANGES, '$1$2'),
+  ];
+  return uniq(spellings.join('\n').match(/\d+/g) ?? []).map(Number);
+}
+
+/** Returns how many years the match stands for: 1 for "1990", 10 for "the 1990s" and 100 for "the 1800s". */
+function getYearSpan({ 0: digits, index, input }: RegExpExecArray): number {
+  const endIndex = index + digits.length;
+  const isPeriod =
+    DECADE_PREFIX.test(input.slice(Math.max(0, index - MAX_AFFIX_LENGTH), index)) ||
+    DECADE_SUFFIX.test(input.slice(endIndex, endIndex + MAX_AFFIX_LENGTH));
+  if (!isPeriod || !digits.endsWith('0')) return 1;
+  return digits.endsWith('00') ? 100 : 10;
+}
+
+/** Returns the years in `text` that `evidence` lacks. A decade is supported by any of its years. */
+export function findUnsupportedYears(text: string, evidence: YearEvidence): number[] {
+  const normalizedText = normalizeDigits(text);
+  const matches = YEAR_PATTERNS.flatMap((pattern) => Array.from(normalizedText.matchAll(pattern)));
+  if (matches.length === 0) return [];
+
+  const supportedNumbers = listNumbers(evidence);
+  const unsupportedMatches = matches.filter((match) => {
+    const startYear = Number(match[0]);
+    const endYear = startYear + getYearSpan(match);
+    return !supportedNumbers.some((number) => number >= startYear && number < endYear);
+  });
+  return uniq(unsupportedMatches.map(([digits]) => Number(digits)));
 }
