@@ -1,8 +1,8 @@
-import type { Category, Fact, Language, Outline } from '@tour-guide/contracts';
+import type { Names } from '@tour-guide/bundled-sights';
+import type { Category, Fact, Outline } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 
-/** `local` is the name on the sign. A language is present when the data has a name in it. */
-export type Names = { local: string } & Partial<Record<Language, string>>;
+export type { Names };
 
 export interface ArticleReference {
   /** The Wikipedia edition, such as `de` or `ca`. */
@@ -24,11 +24,12 @@ export interface Locality {
   countryCode: string | null;
 }
 
-/** A sight, or a city, town, village or district when `category` is `settlement`. */
-export interface CatalogPlace extends Coordinates, WikimediaReference, Locality {
+/**
+ * A sight, or a city, town, village or district when `category` is `settlement`. The catalog, the bundled sights
+ * and Wikipedia all list their places in this form.
+ */
+export interface PlaceRecord extends Coordinates, WikimediaReference, Locality {
   id: string;
-  /** The ids of the other map objects that were merged into this place. */
-  mergedIds: string[];
   names: Names;
   /** Further names that search matches and no screen shows. */
   aliases: string[];
@@ -37,6 +38,14 @@ export interface CatalogPlace extends Coordinates, WikimediaReference, Locality 
   isMinorPlaque: boolean;
   /** The street, with the house number when known. */
   street: string | null;
+  /** The titles of its articles by Wikipedia edition, when the provider knows more than `article`. */
+  articleTitles?: Partial<Record<string, string>>;
+}
+
+/** All that is known about a place: what the import writes, and what a request for one sight reads. */
+export interface CatalogPlace extends PlaceRecord {
+  /** The ids of the other map objects that were merged into this place. */
+  mergedIds: string[];
   facts: Fact[];
   outline: Outline | null;
   /** What a memorial or artwork commemorates. */

@@ -5,7 +5,8 @@ import { isSettlement } from './isSettlement';
 import { getMaxDuplicateDistanceMeters } from './merging/getMatchStrength';
 import { pairDuplicates } from './merging/pairDuplicates';
 import type { CatalogDependencies } from './PlaceDependencies';
-import type { FindSightRecord, PlaceRecord, SightRecord } from './PlaceProvider';
+import type { CatalogPlace, PlaceRecord } from './catalogTypes';
+import type { FindSightRecord } from './PlaceProvider';
 import { ProviderCalls } from './ProviderCalls';
 import { queryNearbyRecords } from './queries/queryNearbyRecords';
 import { queryRecordsByKey } from './queries/queryRecordsByKey';
@@ -27,15 +28,15 @@ function queryPossibleDuplicates(pool: Pool, place: PlaceRecord): Promise<PlaceR
   });
 }
 
-async function queryCatalogDuplicate(pool: Pool, bundledPlace: PlaceRecord): Promise<SightRecord | null> {
+async function queryCatalogDuplicate(pool: Pool, bundledPlace: PlaceRecord): Promise<CatalogPlace | null> {
   const pair = pairDuplicates(await queryPossibleDuplicates(pool, bundledPlace), [bundledPlace]).at(0);
   return pair ? querySightRecord(pool, pair.first.id) : null;
 }
 
-function buildBundledSightRecord(bundledPlace: PlaceRecord, duplicate: SightRecord | null): SightRecord {
-  const { lat, lng, names, category, article } = bundledPlace;
-  const mapData = duplicate ?? { lat, lng, wikidataId: null, subject: null, facts: [], outline: null };
-  return { ...mapData, names, category, article };
+function buildBundledSightRecord(bundledPlace: PlaceRecord, duplicate: CatalogPlace | null): CatalogPlace {
+  if (!duplicate) return { ...bundledPlace, mergedIds: [], subject: null, facts: [], outline: null };
+  const { id, names, category, article } = bundledPlace;
+  return { ...duplicate, id, names, category, article };
 }
 
 export function createSightRecordFinder({ pool, logger }: CatalogDependencies): FindSightRecord {

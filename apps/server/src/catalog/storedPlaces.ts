@@ -1,18 +1,19 @@
-import type { CatalogPlace, Locality } from './catalogTypes';
-import type { PlaceRecord } from './PlaceProvider';
+import type { CatalogPlace, Locality, PlaceRecord } from './catalogTypes';
 
-/** The column places.summary. A list of places is read faster as one JSON value each than as ten columns. */
-export type PlaceSummary = Omit<PlaceRecord, keyof Locality>;
+/** The JSON columns of the table places. */
+export interface PlaceColumns {
+  /** A list of places is read faster as one JSON value each than as ten columns. */
+  summary: Omit<PlaceRecord, keyof Locality>;
+  /** Only a request for one sight reads this. */
+  details: Omit<CatalogPlace, keyof PlaceRecord | 'mergedIds'>;
+}
 
-/** The column places.details, which only a request for one sight reads. */
-export type StoredDetails = Pick<CatalogPlace, 'facts' | 'outline' | 'subject'>;
-
-export function buildPlaceSummary(place: CatalogPlace): PlaceSummary {
+export function buildPlaceSummary(place: CatalogPlace): PlaceColumns['summary'] {
   const { id, lat, lng, category, prominence, isMinorPlaque, names, aliases, street, wikidataId, article } =
     place;
   return { id, lat, lng, category, prominence, isMinorPlaque, names, aliases, street, wikidataId, article };
 }
 
-export function buildStoredDetails({ facts, outline, subject }: CatalogPlace): StoredDetails {
+export function buildStoredDetails({ facts, outline, subject }: CatalogPlace): PlaceColumns['details'] {
   return { facts, outline, subject };
 }

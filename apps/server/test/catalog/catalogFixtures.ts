@@ -1,6 +1,5 @@
 import { EARTH_RADIUS_METERS, toDegrees, toRadians } from '@tour-guide/geo';
-import type { CatalogPlace, CatalogStreet } from '../../src/catalog/catalogTypes';
-import type { PlaceCandidate } from '../../src/catalog/PlaceProvider';
+import type { CatalogPlace, CatalogStreet, PlaceRecord } from '../../src/catalog/catalogTypes';
 
 /** In Germany, and far from every bundled city. */
 export const CENTER = { lat: 50.5, lng: 10 };
@@ -73,7 +72,7 @@ export function createStreet(
   };
 }
 
-export function createFallbackPlace(name: string, overrides: Partial<PlaceCandidate> = {}): PlaceCandidate {
+export function createFallbackPlace(name: string, overrides: Partial<PlaceRecord> = {}): PlaceRecord {
   const wikidataId = overrides.wikidataId ?? `Q${nextObjectId++}`;
-  return { ...createPlace(name), id: `wikidata:${wikidataId}`, wikidataId, address: null, ...overrides };
+  return { ...createPlace(name), id: `wikidata:${wikidataId}`, wikidataId, ...overrides };
 }

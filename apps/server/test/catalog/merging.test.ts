@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { PlaceCandidate } from '../../src/catalog/PlaceProvider';
+import type { PlaceRecord } from '../../src/catalog/catalogTypes';
 import { createFallbackPlace, createPlace, createSettlement, getPosition } from './catalogFixtures';
 import { createCatalogClient } from './createCatalogClient';
 import { useCatalog } from './useCatalog';
@@ -9,7 +9,7 @@ const { pool, importPlaces, findNearby, searchPlaces } = await useCatalog();
 const COLOSSEUM = { lat: 41.8902, lng: 12.4922 };
 const AROUND_COLOSSEUM = { ...COLOSSEUM, radius: 100 };
 
-async function findNearbyIds(fallbackPlaces: PlaceCandidate[], body = {}) {
+async function findNearbyIds(fallbackPlaces: PlaceRecord[], body = {}) {
   const getPlaces = async () => fallbackPlaces;
   const client = await createCatalogClient(pool, { findNearby: getPlaces, searchPlaces: getPlaces });
   return (await client.findNearby(body)).map(({ id }) => id).sort();

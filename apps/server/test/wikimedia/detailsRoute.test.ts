@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import type { SightRecord } from '../../src/catalog/PlaceProvider';
+import type { CatalogPlace } from '../../src/catalog/catalogTypes';
 import { registerDetailsRoutes } from '../../src/features/details/registerDetailsRoutes';
 import { createHttpServer } from '../../src/http/HttpServer';
 import { createLogger } from '../../src/http/Logger';
@@ -8,7 +8,7 @@ import { createDetailsApp, createSightRecord } from '../support/wikimedia/create
 import { FAILURE_MODES } from '../support/wikimedia/startWikimediaServer';
 import { createClaim, createItemClaims, createStringValue } from '../support/wikimedia/wikimediaFixtures';
 
-const MAP_DATA: Pick<SightRecord, 'facts' | 'outline'> = {
+const MAP_DATA: Pick<CatalogPlace, 'facts' | 'outline'> = {
   facts: [{ name: 'inscription', value: 'To the fallen' }],
   outline: [
     [12.476, 41.898],

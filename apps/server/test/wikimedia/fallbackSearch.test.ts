@@ -32,8 +32,13 @@ test("tells places of the same name apart by area and country in the user's lang
   const { placeSource } = await createTestWikimedia({ pages, entities: [...entities, ...areas] });
 
   expect(await placeSource.searchPlaces({ query: 'Au', language: 'de' })).toMatchObject([
-    { names: { local: 'Au' }, category: 'settlement', address: 'Bezirk Gmunden, Österreich' },
-    { names: { local: 'Au' }, category: 'settlement', address: 'Landkreis Bamberg, Deutschland' },
+    { names: { local: 'Au' }, category: 'settlement', city: { local: 'Bezirk Gmunden' }, countryCode: 'AT' },
+    {
+      names: { local: 'Au' },
+      category: 'settlement',
+      city: { local: 'Landkreis Bamberg' },
+      countryCode: 'DE',
+    },
   ]);
 });
 
@@ -48,7 +53,7 @@ test('finds a village that only the edition around locationBias knows, without s
     locationBias: { lat: 47.6, lng: 13.6 },
   });
 
-  expect(candidates).toMatchObject([{ names: { local: 'Obertraun' }, address: '오스트리아' }]);
+  expect(candidates).toMatchObject([{ names: { local: 'Obertraun' }, countryCode: 'AT' }]);
   expect(JSON.stringify(server.requests)).not.toMatch(/47\.6|13\.6/);
 });
 

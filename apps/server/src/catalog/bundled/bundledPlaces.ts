@@ -2,7 +2,7 @@ import { type BundledRecord, getBundledRecords } from '@tour-guide/bundled-sight
 import { type Coordinates, filterByRadius, getBoundingBoxes } from '@tour-guide/geo';
 import KDBush from 'kdbush';
 import { isSettlement } from '../isSettlement';
-import type { PlaceRecord } from '../PlaceProvider';
+import type { PlaceRecord } from '../catalogTypes';
 
 function createPlaceRecord(record: BundledRecord): PlaceRecord {
   const { id, lat, lng, category, prominence, names, aliases, countryCode } = record;

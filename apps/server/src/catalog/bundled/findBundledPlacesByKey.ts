@@ -1,6 +1,6 @@
 import { sortBy, uniq } from 'es-toolkit';
 import sortedIndex from 'es-toolkit/compat/sortedIndex';
-import type { PlaceRecord } from '../PlaceProvider';
+import type { PlaceRecord } from '../catalogTypes';
 import { type CorrectionGroup, type KeyLookup, LAST_CODE_POINT } from '../search-keys/keyRanges';
 import { buildSearchKeyTiers } from '../search-keys/searchKeys';
 import { BUNDLED_PLACES } from './bundledPlaces';

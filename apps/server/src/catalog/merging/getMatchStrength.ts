@@ -1,14 +1,12 @@
 import type { Category } from '@tour-guide/contracts';
 import { getDistanceMeters } from '@tour-guide/geo';
 import { compact, difference, intersection, isEqual, isSubset, sortBy, uniq } from 'es-toolkit';
-import type { ArticleReference } from '../catalogTypes';
+import type { ArticleReference, PlaceRecord } from '../catalogTypes';
+import { isExtensive } from '../isExtensive';
 import { isSettlement } from '../isSettlement';
-import type { PlaceCandidate } from '../PlaceProvider';
 import { isCategoryWord } from '../search-keys/categoryWords';
 import { normalizeSearchNames } from '../search-keys/searchNames';
 import { isStopWord } from '../search-keys/stopWords';
-
-export type PlaceIdentity = Omit<PlaceCandidate, 'address'>;
 
 export const MATCH_STRENGTHS = {
   wikidataId: 5,
@@ -28,18 +26,16 @@ const MAX_DISTANCE_METERS = {
   sameBuilding: 50,
 };
 
-/** Providers can put the markers of one such place far apart. */
-const EXTENSIVE_CATEGORIES: Category[] = ['settlement', 'park', 'nature', 'castle', 'bridge'];
 /** One provider can use these for what another calls a museum or a church. */
 const GENERIC_CATEGORIES: Category[] = ['landmark', 'building', 'other'];
 /** These are often named after the sight next to them. */
 const SHARED_NAME_CATEGORIES: Category[] = ['settlement', 'plaque'];
 
-export function getMaxDuplicateDistanceMeters(place: PlaceIdentity): number {
+export function getMaxDuplicateDistanceMeters(place: PlaceRecord): number {
   return isSettlement(place) ? MAX_DISTANCE_METERS.settlement : MAX_DISTANCE_METERS.sight;
 }
 
-function hasArticle(place: PlaceIdentity, article: ArticleReference | null): boolean {
+function hasArticle(place: PlaceRecord, article: ArticleReference | null): boolean {
   if (!article) return false;
   return isEqual(place.article, article) || place.articleTitles?.[article.language] === article.title;
 }
@@ -50,14 +46,14 @@ function countSharedNames(firstNames: string[], secondNames: string[]): number {
 }
 
 /** A city's aliases do not identify it, since they include its famous districts. */
-function listIdentifyingNames(place: PlaceIdentity): string[] {
-  const aliases = isSettlement(place) ? [] : (place.aliases ?? []);
+function listIdentifyingNames(place: PlaceRecord): string[] {
+  const aliases = isSettlement(place) ? [] : place.aliases;
   return compact([...Object.values(place.names), ...aliases, place.article?.title]);
 }
 
-function hasSameName(first: PlaceIdentity, second: PlaceIdentity, distanceMeters: number): boolean {
+function hasSameName(first: PlaceRecord, second: PlaceRecord, distanceMeters: number): boolean {
   const categories = [first.category, second.category];
-  const areBothExtensive = categories.every((category) => EXTENSIVE_CATEGORIES.includes(category));
+  const areBothExtensive = isExtensive(first) && isExtensive(second);
   if (distanceMeters > MAX_DISTANCE_METERS.sameName && !areBothExtensive) return false;
 
   if (
@@ -72,7 +68,7 @@ function hasSameName(first: PlaceIdentity, second: PlaceIdentity, distanceMeters
 }
 
 /** Returns the words that one local name adds to the other, or null when neither holds all of the other's. */
-function findAddedWords(first: PlaceIdentity, second: PlaceIdentity): string[] | null {
+function findAddedWords(first: PlaceRecord, second: PlaceRecord): string[] | null {
   const wordLists = normalizeSearchNames([first.names.local, second.names.local]).map(({ words }) => words);
   const [shorterWords, longerWords] = sortBy(wordLists, ['length']);
   if (wordLists.length < 2 || !isSubset(longerWords, shorterWords)) return null;
@@ -80,7 +76,7 @@ function findAddedWords(first: PlaceIdentity, second: PlaceIdentity): string[] |
 }
 
 /** "Museum Speelklok" is "Speelklok", while "Speelklok Annex" can be a part of it. */
-function getLongerNameStrength(first: PlaceIdentity, second: PlaceIdentity, distanceMeters: number): number {
+function getLongerNameStrength(first: PlaceRecord, second: PlaceRecord, distanceMeters: number): number {
   const areComparable = first.category === second.category && distanceMeters <= MAX_DISTANCE_METERS.sameName;
   const addedWords = areComparable ? findAddedWords(first, second) : null;
   if (!addedWords) return MATCH_STRENGTHS.none;
@@ -92,7 +88,7 @@ function getLongerNameStrength(first: PlaceIdentity, second: PlaceIdentity, dist
 }
 
 /** Returns how strongly the places of two providers match, or 0 when they are different places. */
-export function getMatchStrength(first: PlaceIdentity, second: PlaceIdentity): number {
+export function getMatchStrength(first: PlaceRecord, second: PlaceRecord): number {
   if (first.wikidataId && second.wikidataId) {
     return first.wikidataId === second.wikidataId ? MATCH_STRENGTHS.wikidataId : MATCH_STRENGTHS.none;
   }

@@ -1,9 +1,10 @@
 import { orderBy } from 'es-toolkit';
-import { MATCH_STRENGTHS, getMatchStrength, type PlaceIdentity } from './getMatchStrength';
+import type { PlaceRecord } from '../catalogTypes';
+import { MATCH_STRENGTHS, getMatchStrength } from './getMatchStrength';
 
-interface DuplicatePair<First, Second> {
-  first: First;
-  second: Second;
+interface DuplicatePair {
+  first: PlaceRecord;
+  second: PlaceRecord;
   strength: number;
 }
 
@@ -11,10 +12,7 @@ interface DuplicatePair<First, Second> {
  * Pairs the places of two providers that are the same real place. Each place is in at most one pair: the one with
  * the strongest match, then the highest prominence.
  */
-export function pairDuplicates<First extends PlaceIdentity, Second extends PlaceIdentity>(
-  firstPlaces: First[],
-  secondPlaces: Second[],
-): DuplicatePair<First, Second>[] {
+export function pairDuplicates(firstPlaces: PlaceRecord[], secondPlaces: PlaceRecord[]): DuplicatePair[] {
   const pairs = firstPlaces
     .flatMap((first) =>
       secondPlaces.map((second) => ({ first, second, strength: getMatchStrength(first, second) })),

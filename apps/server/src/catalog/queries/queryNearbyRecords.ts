@@ -1,6 +1,6 @@
 import type { NearbyRequest } from '@tour-guide/contracts';
 import type { Pool } from 'pg';
-import type { PlaceRecord } from '../PlaceProvider';
+import type { PlaceRecord } from '../catalogTypes';
 import { MAX_MINOR_PLAQUE_COUNT, NEAREST_SHARE } from '../selectNearbySights';
 import { buildCircleParameters, SELECT_PLACES_IN_CIRCLE } from './circleQuery';
 import { queryPlaceRecords } from './queryPlaceRecords';

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@tour-guide/geo';
 import type { Queryable } from '../../database/runWithPooledClient';
-import type { PlaceRecord } from '../PlaceProvider';
+import type { PlaceRecord } from '../catalogTypes';
 import { buildCircleParameters, SELECT_PLACES_IN_CIRCLE } from './circleQuery';
 import { queryPlaceRecords } from './queryPlaceRecords';
 

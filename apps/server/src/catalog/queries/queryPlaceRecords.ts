@@ -1,7 +1,6 @@
 import type { Queryable } from '../../database/runWithPooledClient';
-import type { Locality } from '../catalogTypes';
-import type { PlaceRecord } from '../PlaceProvider';
-import type { PlaceSummary } from '../storedPlaces';
+import type { Locality, PlaceRecord } from '../catalogTypes';
+import type { PlaceColumns } from '../storedPlaces';
 
 interface SelectionQuery {
   /** The name of the prepared statement. */
@@ -27,7 +26,7 @@ export async function queryPlaceRecords(
       LIMIT 1
     ) place
     GROUP BY selected.region_id, place.locality_index`;
-  const { rows } = await client.query<{ summaries: PlaceSummary[]; locality: Locality }>({
+  const { rows } = await client.query<{ summaries: PlaceColumns['summary'][]; locality: Locality }>({
     ...selection,
     text,
   });

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { Queryable } from '../../database/runWithPooledClient';
 import { getSearchCellsAround } from '../grids';
-import type { PlaceRecord } from '../PlaceProvider';
+import type { PlaceRecord } from '../catalogTypes';
 import { type KeyLookup, LAST_CODE_POINT } from '../search-keys/keyRanges';
 import { TIERS } from '../search-keys/searchKeys';
 import { queryPlaceRecords } from './queryPlaceRecords';

@@ -1,16 +1,22 @@
 import type { Pool } from 'pg';
-import type { SightRecord } from '../PlaceProvider';
-import type { PlaceSummary, StoredDetails } from '../storedPlaces';
+import type { CatalogPlace, Locality } from '../catalogTypes';
+import type { PlaceColumns } from '../storedPlaces';
 
 const SELECT_SIGHT = `
-  SELECT summary, details FROM places
+  SELECT summary, details, object_ids[2:] AS "mergedIds",
+    (SELECT locality FROM localities
+     WHERE (region_id, locality_index) = (places.region_id, places.locality_index))
+  FROM places
   WHERE object_ids @> ARRAY[$1]
   ORDER BY is_duplicate, region_id, place_index
   LIMIT 1`;
 
 /** Finds a place by its id, or by the id of an object that was merged into it. */
-export async function querySightRecord(pool: Pool, id: string): Promise<SightRecord | null> {
-  const { rows } = await pool.query<{ summary: PlaceSummary; details: StoredDetails }>(SELECT_SIGHT, [id]);
+export async function querySightRecord(pool: Pool, id: string): Promise<CatalogPlace | null> {
+  const { rows } = await pool.query<PlaceColumns & { mergedIds: string[]; locality: Locality }>(
+    SELECT_SIGHT,
+    [id],
+  );
   const row = rows.at(0);
-  return row ? { ...row.summary, ...row.details } : null;
+  return row ? { ...row.summary, ...row.locality, ...row.details, mergedIds: row.mergedIds } : null;
 }

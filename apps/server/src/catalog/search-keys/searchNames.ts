@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
-import type { PlaceCandidate } from '../PlaceProvider';
+import type { PlaceRecord } from '../catalogTypes';
 import { splitSearchWords } from './splitSearchWords';
 
 export interface SearchName {
@@ -11,7 +11,7 @@ export interface SearchName {
   boundaries: number[];
 }
 
-type NamedPlace = Pick<PlaceCandidate, 'names' | 'aliases'>;
+type NamedPlace = Pick<PlaceRecord, 'names' | 'aliases'>;
 
 // Normalization is most of the cost of matching, and the names of cities and landmarks recur in every request.
 const searchNamesByName = new LRUCache<string, SearchName>({
@@ -23,7 +23,7 @@ const searchNamesByName = new LRUCache<string, SearchName>({
   },
 });
 
-export function listNames({ names, aliases = [] }: NamedPlace): string[] {
+export function listNames({ names, aliases }: NamedPlace): string[] {
   return uniq([...Object.values(names), ...aliases]);
 }
 

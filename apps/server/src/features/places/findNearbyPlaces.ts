@@ -1,6 +1,6 @@
 import type { NearbyRequest, PlacesResponse } from '@tour-guide/contracts';
 import { findBundledPlacesInCircle } from '../../catalog/bundled/bundledPlaces';
-import { formatShortAddress } from '../../catalog/formatAddress';
+import { localizePlace } from '../../catalog/localizePlace';
 import { mergeCandidates } from '../../catalog/merging/mergeCandidates';
 import type { PlaceDependencies } from '../../catalog/PlaceDependencies';
 import { ProviderCalls } from '../../catalog/ProviderCalls';
@@ -22,11 +22,13 @@ export async function findNearbyPlaces(
       ? await calls.callFallback(() => fallbackProvider.findNearby(request))
       : null;
 
-  const records = [...catalogRecords, ...findBundledPlacesInCircle(request, request.radius)];
   const candidates = mergeCandidates([
-    // With a new key after the spread, V8 would create a hidden class for each object.
-    ...records.map((record) => ({ address: formatShortAddress(record, request.language), ...record })),
+    ...catalogRecords,
+    ...findBundledPlacesInCircle(request, request.radius),
     ...(fallbackCandidates ?? []),
   ]);
-  return buildPlacesResponse(selectNearbySights(candidates, request), request.language, calls.isPartial);
+  const places = selectNearbySights(candidates, request).map((record) =>
+    localizePlace(record, request.language),
+  );
+  return buildPlacesResponse(places, calls.isPartial);
 }

@@ -1,4 +1,5 @@
-import type { FindSightRecord, SightRecord } from '../../catalog/PlaceProvider';
+import type { CatalogPlace } from '../../catalog/catalogTypes';
+import type { FindSightRecord } from '../../catalog/PlaceProvider';
 import { ApiError } from '../../http/ApiError';
 import type { Wikimedia } from '../Wikimedia';
 import { findItemTopics, findRecordTopics, type Topics } from './topics';
@@ -22,7 +23,7 @@ export async function findMapData(findSightRecord: FindSightRecord, id: string):
 export async function findTopics(
   wikimedia: Wikimedia,
   id: string,
-  record: SightRecord | null,
+  record: CatalogPlace | null,
 ): Promise<Topics> {
   if (record) return findRecordTopics(wikimedia, record);
   const topics = await findItemTopics(wikimedia, id.slice(WIKIDATA_ID_PREFIX.length));

@@ -1,8 +1,8 @@
 import type { Category } from '@tour-guide/contracts';
 import { getDistanceMeters, normalizeName } from '@tour-guide/geo';
 import { compact } from 'es-toolkit';
-import type { WikimediaReference } from '../../catalog/catalogTypes';
-import type { SightRecord } from '../../catalog/PlaceProvider';
+import type { CatalogPlace, WikimediaReference } from '../../catalog/catalogTypes';
+import { isExtensive } from '../../catalog/isExtensive';
 import { classifyEntity } from '../classifyEntity';
 import { findLocalEdition } from '../editions';
 import { type Entity, getCoordinates, hasClaim } from '../Entity';
@@ -13,7 +13,6 @@ import type { Article, WikipediaApi } from '../WikipediaApi';
 const TITLE_TOLERANCE_METERS = 2_000;
 /** For a Wikidata id, and for sights so extensive that two sources can mark distant points of them. */
 const WIDE_TOLERANCE_METERS = 25_000;
-const EXTENSIVE_CATEGORIES: Category[] = ['park', 'nature', 'ruins', 'bridge', 'settlement'];
 /** A sight of these categories can be a whole district or village. */
 const DISTRICT_CATEGORIES: Category[] = ['settlement', 'landmark', 'square', 'market', 'nature', 'other'];
 
@@ -49,27 +48,27 @@ function isSubjectEntity(entity: Entity): boolean {
   return kind === 'person' || kind === 'event' || isClass;
 }
 
-function isSurroundingSettlement(entity: Entity, record: SightRecord): boolean {
+function isSurroundingSettlement(entity: Entity, record: CatalogPlace): boolean {
   if (classifyEntity(entity) !== 'settlement' || DISTRICT_CATEGORIES.includes(record.category)) return false;
   // An inhabited fortress is a settlement too, but one that has the sight's name.
   const sightNames = Object.values(record.names).map(normalizeName);
   return !compact(Object.values(entity.labels)).some((label) => sightNames.includes(normalizeName(label)));
 }
 
-function isAboutSight({ entity, article }: Topic, record: SightRecord): boolean {
+function isAboutSight({ entity, article }: Topic, record: CatalogPlace): boolean {
   if (entity && isSurroundingSettlement(entity, record)) return false;
 
   const isFoundById = article === null;
   const points = compact([article?.coordinates, entity && getCoordinates(entity)]);
   if (points.length === 0) return isFoundById;
 
-  const hasWideTolerance = isFoundById || EXTENSIVE_CATEGORIES.includes(record.category);
+  const hasWideTolerance = isFoundById || isExtensive(record);
   const toleranceMeters = hasWideTolerance ? WIDE_TOLERANCE_METERS : TITLE_TOLERANCE_METERS;
   return points.some((point) => getDistanceMeters(point, record) <= toleranceMeters);
 }
 
 /** Follows the record's Wikidata ids and article titles, and drops a link that leads to another place. */
-export async function findRecordTopics(wikimedia: Wikimedia, record: SightRecord): Promise<Topics> {
+export async function findRecordTopics(wikimedia: Wikimedia, record: CatalogPlace): Promise<Topics> {
   const [topic, subject] = await Promise.all([
     loadTopic(wikimedia, record),
     loadTopic(wikimedia, record.subject),
@@ -86,7 +85,7 @@ export async function findRecordTopics(wikimedia: Wikimedia, record: SightRecord
 }
 
 /** Only its item would reveal an article on the surrounding town, so the title must hold the sight's name. */
-function isConfirmedWithoutWikidata(article: Article, record: SightRecord): boolean {
+function isConfirmedWithoutWikidata(article: Article, record: CatalogPlace): boolean {
   if (article.wikidataId && record.wikidataId && article.wikidataId !== record.wikidataId) return false;
   const title = normalizeName(article.title);
   const hasSightName = Object.values(record.names).some((name) => title.includes(normalizeName(name)));
@@ -96,7 +95,7 @@ function isConfirmedWithoutWikidata(article: Article, record: SightRecord): bool
 /** Follows only the record's article titles, for when Wikidata does not answer. */
 export async function findTopicsWithoutWikidata(
   wikipedia: WikipediaApi,
-  record: SightRecord,
+  record: CatalogPlace,
 ): Promise<Topics> {
   const [article, subjectArticle] = await Promise.all([
     record.article && wikipedia.findArticle(record.article),

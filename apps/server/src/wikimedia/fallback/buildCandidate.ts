@@ -1,8 +1,7 @@
 import { type Category, LANGUAGES } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import { clamp, round, upperFirst } from 'es-toolkit';
-import type { Names } from '../../catalog/catalogTypes';
-import type { PlaceCandidate } from '../../catalog/PlaceProvider';
+import type { Names, PlaceRecord } from '../../catalog/catalogTypes';
 import { findLocalEdition } from '../editions';
 import { type Entity, getCoordinates, getPopulation, hasClaim } from '../Entity';
 import { findLabel } from '../labels';
@@ -46,7 +45,7 @@ function buildNames(page: Page, entity: Entity, point: Coordinates): Names {
 }
 
 /** Returns null when the page is not about a sight or a settlement on Earth. */
-export function buildCandidate(page: Page, entity: Entity, classes: EntitiesById): PlaceCandidate | null {
+export function buildCandidate(page: Page, entity: Entity, classes: EntitiesById): PlaceRecord | null {
   const point = page.coordinates ?? getCoordinates(entity);
   const category = findCategory(entity, classes);
   if (!point || !category) return null;
@@ -54,10 +53,14 @@ export function buildCandidate(page: Page, entity: Entity, classes: EntitiesById
     id: `wikidata:${entity.id}`,
     ...point,
     names: buildNames(page, entity, point),
+    aliases: [],
     category,
-    address: null,
     prominence: round(clamp(computeProminence(entity, category), MIN_PROMINENCE, 1), 2),
     isMinorPlaque: false,
+    street: null,
+    district: null,
+    city: null,
+    countryCode: null,
     wikidataId: entity.id,
     article: { language: page.language, title: page.title },
     articleTitles: entity.articleTitles,

@@ -1,7 +1,7 @@
 import type { NearbyRequest } from '@tour-guide/contracts';
 import { type Coordinates, sortByDistance } from '@tour-guide/geo';
 import { compact, orderBy, union } from 'es-toolkit';
-import type { PlaceCandidate } from '../../catalog/PlaceProvider';
+import type { PlaceRecord } from '../../catalog/catalogTypes';
 import { getUnlistedClassIds } from '../classifyEntity';
 import { ENTITY_BATCH_SIZE } from '../WikidataApi';
 import type { Wikimedia } from '../Wikimedia';
@@ -23,7 +23,7 @@ function selectPages(pages: LocatedPage[], center: Coordinates): LocatedPage[] {
 export async function findNearbyCandidates(
   { wikipedia, wikidata }: Wikimedia,
   request: NearbyRequest,
-): Promise<PlaceCandidate[]> {
+): Promise<PlaceRecord[]> {
   const pages = await findPagesInCircle(wikipedia, request);
   const pageEntities = await loadPageEntities(wikidata, selectPages(pages, request));
   const classes = await wikidata.findLabels(

@@ -1,9 +1,8 @@
 import type { SearchRequest } from '@tour-guide/contracts';
 import { normalizeName } from '@tour-guide/geo';
 import { compact, uniq, zip } from 'es-toolkit';
-import { findCountryCode, getCountryName } from '../../catalog/countries';
-import { joinAddressParts } from '../../catalog/formatAddress';
-import type { PlaceCandidate } from '../../catalog/PlaceProvider';
+import { findCountryCode } from '../../catalog/countries';
+import type { PlaceRecord } from '../../catalog/catalogTypes';
 import { getUnlistedClassIds } from '../classifyEntity';
 import { findLocalEdition } from '../editions';
 import { type Entity, getItemIds } from '../Entity';
@@ -40,7 +39,7 @@ function getAreaIds(entity: Entity): string[] {
 export async function searchCandidates(
   { wikipedia, wikidata }: Wikimedia,
   request: SearchRequest,
-): Promise<PlaceCandidate[]> {
+): Promise<PlaceRecord[]> {
   const { query, language } = request;
   const results = await Promise.all(
     selectEditions(request).map((edition) => wikipedia.searchPages(edition, query)),
@@ -54,9 +53,8 @@ export async function searchCandidates(
   return pageEntities.flatMap(({ page, entity }) => {
     const candidate = buildCandidate(page, entity, labels);
     if (!candidate) return [];
-    const areaNames = getAreaIds(entity).map((id) => findReadableLabel(labels.get(id), language));
-    const countryCode = findCountryCode(candidate);
-    const countryName = countryCode && getCountryName(countryCode, language);
-    return [{ ...candidate, address: joinAddressParts([...areaNames, countryName], language) || null }];
+    const [areaName] = getAreaIds(entity).map((id) => findReadableLabel(labels.get(id), language));
+    const city = areaName ? { local: areaName } : null;
+    return [{ ...candidate, city, countryCode: findCountryCode(candidate) }];
   });
 }

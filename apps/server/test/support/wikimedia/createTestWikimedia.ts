@@ -1,11 +1,12 @@
 import { assert, onTestFinished } from 'vitest';
-import type { SightRecord } from '../../../src/catalog/PlaceProvider';
+import type { CatalogPlace } from '../../../src/catalog/catalogTypes';
 import { loadConfig } from '../../../src/config';
 import { registerDetailsRoutes } from '../../../src/features/details/registerDetailsRoutes';
 import { createHttpServer } from '../../../src/http/HttpServer';
 import { createLogger } from '../../../src/http/Logger';
 import { createWikipediaPlaceProvider } from '../../../src/wikimedia/fallback/createWikipediaPlaceProvider';
 import { createWikimedia } from '../../../src/wikimedia/Wikimedia';
+import { createPlace } from '../../catalog/catalogFixtures';
 import { startWikimediaServer } from './startWikimediaServer';
 import type { WikimediaFixtures } from './wikimediaFixtures';
 
@@ -18,7 +19,7 @@ export const ROME = { lat: 41.8986, lng: 12.4769 };
 interface DetailsTestOptions extends Partial<WikimediaFixtures> {
   timeoutMs?: number;
   /** The map data of SIGHT_ID, which defaults to a church in Rome that has only a name. */
-  record?: Partial<SightRecord>;
+  record?: Partial<CatalogPlace>;
   isCatalogPartial?: boolean;
 }
 
@@ -31,18 +32,15 @@ export async function createTestWikimedia(fixtures: Partial<WikimediaFixtures> =
   return { server, wikimedia, placeSource: createWikipediaPlaceProvider(wikimedia) };
 }
 
-export function createSightRecord(overrides: Partial<SightRecord> = {}): SightRecord {
-  return {
+export function createSightRecord(overrides: Partial<CatalogPlace> = {}): CatalogPlace {
+  return createPlace('Pantheon', {
+    id: SIGHT_ID,
     ...ROME,
-    names: { local: 'Pantheon' },
     category: 'worship',
-    wikidataId: null,
-    article: null,
-    subject: null,
-    facts: [],
-    outline: null,
+    city: { local: 'Roma' },
+    countryCode: 'IT',
     ...overrides,
-  };
+  });
 }
 
 /** Serves the details and photo routes from a catalog of one sight and a loopback Wikimedia. */

@@ -1,6 +1,6 @@
 import { compact, maxBy, range } from 'es-toolkit';
 import { isSettlement } from '../../../catalog/isSettlement';
-import type { PlaceRecord } from '../../../catalog/PlaceProvider';
+import type { PlaceRecord } from '../../../catalog/catalogTypes';
 import {
   addCorrections,
   buildPartRanges,

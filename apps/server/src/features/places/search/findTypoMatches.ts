@@ -1,4 +1,4 @@
-import type { PlaceRecord } from '../../../catalog/PlaceProvider';
+import type { PlaceRecord } from '../../../catalog/catalogTypes';
 import { isCategoryWord } from '../../../catalog/search-keys/categoryWords';
 import { getSearchNames } from '../../../catalog/search-keys/searchNames';
 import { trimStopWords } from '../../../catalog/search-keys/stopWords';

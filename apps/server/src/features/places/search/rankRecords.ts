@@ -1,6 +1,6 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { orderBy } from 'es-toolkit';
-import type { PlaceRecord } from '../../../catalog/PlaceProvider';
+import type { PlaceRecord } from '../../../catalog/catalogTypes';
 import { scoreMatch } from './scoreMatch';
 
 /** Enough to put a town before a famous one of the same name, and too little to put a statue before a city. */

@@ -1,7 +1,7 @@
 import { compact, memoize, range, uniq } from 'es-toolkit';
 import { findBundledCityAround } from '../../../catalog/bundled/completeCity';
 import { listCountryNames } from '../../../catalog/countries';
-import type { PlaceRecord } from '../../../catalog/PlaceProvider';
+import type { PlaceRecord } from '../../../catalog/catalogTypes';
 import { getCategoryWords } from '../../../catalog/search-keys/categoryWords';
 import {
   getSearchNames,

@@ -2,9 +2,10 @@ import type { PlacesResponse, SearchRequest } from '@tour-guide/contracts';
 import { partition } from 'es-toolkit';
 import { findBundledPlacesByKey } from '../../../catalog/bundled/findBundledPlacesByKey';
 import { formatFullAddress } from '../../../catalog/formatAddress';
+import { localizePlace } from '../../../catalog/localizePlace';
 import { mergeCandidates } from '../../../catalog/merging/mergeCandidates';
 import type { PlaceDependencies } from '../../../catalog/PlaceDependencies';
-import type { PlaceCandidate } from '../../../catalog/PlaceProvider';
+import type { PlaceRecord } from '../../../catalog/catalogTypes';
 import { ProviderCalls } from '../../../catalog/ProviderCalls';
 import { queryRecordsByKey } from '../../../catalog/queries/queryRecordsByKey';
 import { getSearchNames } from '../../../catalog/search-keys/searchNames';
@@ -34,10 +35,10 @@ function searchBundled(query: SearchQuery): Promise<RecordMatches> {
 
 /** Wikipedia also matches an article's text, and such a result is less likely than a typo. */
 function orderWithFallback(
-  typoMatches: PlaceCandidate[],
-  fallbackResults: PlaceCandidate[],
+  typoMatches: PlaceRecord[],
+  fallbackResults: PlaceRecord[],
   words: string[],
-): PlaceCandidate[] {
+): PlaceRecord[] {
   const [nameMatches, textMatches] = partition(
     fallbackResults,
     (candidate) => scoreNames(getSearchNames(candidate), words, false) > 0,
@@ -63,9 +64,9 @@ export async function searchPlaces(
       ? await calls.callFallback(() => fallbackProvider.searchPlaces(request))
       : null;
 
-  const matches = records
-    .slice(0, MAX_RECORD_COUNT)
-    .map((record) => ({ address: formatFullAddress(record, language), ...record }));
-  const candidates = mergeCandidates(orderWithFallback(matches, fallbackResults ?? [], query.words));
-  return buildPlacesResponse(candidates.slice(0, MAX_SEARCH_RESULT_COUNT), language, calls.isPartial);
+  const matches = records.slice(0, MAX_RECORD_COUNT);
+  const places = mergeCandidates(orderWithFallback(matches, fallbackResults ?? [], query.words))
+    .slice(0, MAX_SEARCH_RESULT_COUNT)
+    .map((record) => localizePlace(record, language, formatFullAddress));
+  return buildPlacesResponse(places, calls.isPartial);
 }

@@ -1,0 +1,15 @@
+import { localizeNames } from '@tour-guide/bundled-sights';
+import type { Language, Place } from '@tour-guide/contracts';
+import type { PlaceRecord } from './catalogTypes';
+import { formatShortAddress } from './formatAddress';
+
+/** Returns the place as a response shows it. */
+export function localizePlace(
+  record: PlaceRecord,
+  language: Language,
+  formatAddress = formatShortAddress,
+): Place {
+  const { id, names, lat, lng, category, prominence } = record;
+  const { name, localName } = localizeNames(names, language);
+  return { id, name, localName, lat, lng, category, address: formatAddress(record, language), prominence };
+}
