@@ -39,6 +39,11 @@ export function wrapLongitude(lng: number): number {
   return Math.abs(lng) <= 180 ? lng : lng - 360 * Math.round(lng / 360);
 }
 
+/** Returns the equivalent of `lng` that is within 180 degrees of `referenceLng`. */
+export function unwrapLongitude(lng: number, referenceLng: number): number {
+  return lng + 360 * Math.round((referenceLng - lng) / 360);
+}
+
 export function roundCoordinates({ lat, lng }: Coordinates, decimalCount: number): Coordinates {
   return { lat: Number(lat.toFixed(decimalCount)), lng: Number(lng.toFixed(decimalCount)) };
 }

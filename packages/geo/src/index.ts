@@ -1,3 +1,6 @@
 export * from './boundingBoxes';
 export * from './coordinates';
 export * from './normalizeName';
+export * from './paths';
+export * from './polygons';
+export * from './projection';

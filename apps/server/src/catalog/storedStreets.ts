@@ -1,4 +1,4 @@
-import type { Coordinates } from '@tour-guide/geo';
+import type { Position } from '@tour-guide/geo';
 import { chunk } from 'es-toolkit';
 import type { CatalogStreet, Names } from './catalogTypes';
 
@@ -18,6 +18,6 @@ export function encodeLine(line: CatalogStreet['line']): number[] {
   return units;
 }
 
-export function decodeLine(units: number[]): Coordinates[] {
-  return chunk(units, 2).map(([lng, lat]) => ({ lat: lat / UNITS_PER_DEGREE, lng: lng / UNITS_PER_DEGREE }));
+export function decodeLine(units: number[]): Position[] {
+  return chunk(units, 2).map(([lng, lat]) => [lng / UNITS_PER_DEGREE, lat / UNITS_PER_DEGREE]);
 }

@@ -1,8 +1,7 @@
 import { join } from 'node:path';
-import { getDistanceMeters } from '@tour-guide/geo';
+import { containsPosition, getDistanceMeters } from '@tour-guide/geo';
 import { memoize } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { containsPosition } from '../../src/commands/osm-import/geometry/measurements';
 import { readExtract } from '../../src/commands/osm-import/readExtract';
 
 const loadExtract = memoize((name: string) =>

@@ -1,11 +1,10 @@
+import { containsPosition, unwrapLongitude } from '@tour-guide/geo';
 import { chunk, range } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildOutline } from '../../src/commands/osm-import/geometry/buildOutline';
 import { findMarker } from '../../src/commands/osm-import/geometry/findMarker';
 import { joinPaths } from '../../src/commands/osm-import/geometry/joinPaths';
-import { containsPosition } from '../../src/commands/osm-import/geometry/measurements';
-import { unwrapLongitude } from '../../src/commands/osm-import/geometry/projection';
 import { IdIndex } from '../../src/commands/osm-import/map-objects/IdIndex';
 
 const OPTIONS = { seed: 1 };

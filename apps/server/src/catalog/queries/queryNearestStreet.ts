@@ -1,10 +1,9 @@
-import { type Coordinates, getBoundingBoxes } from '@tour-guide/geo';
+import { type Coordinates, findNearestPathPoint, getBoundingBoxes } from '@tour-guide/geo';
 import { minBy } from 'es-toolkit';
 import type { Queryable } from '../../database/runWithPooledClient';
 import type { Locality, Names } from '../catalogTypes';
 import { getStreetCellRanges } from '../grids';
 import { decodeLine, type StoredStreet } from '../storedStreets';
-import { getLineDistanceMeters } from './getLineDistanceMeters';
 
 const SELECT_STREET_GROUPS = `
   SELECT street_group.* FROM unnest($1::bigint[], $2::bigint[]) AS cell_range (first_cell, last_cell), LATERAL (
@@ -36,7 +35,9 @@ export async function queryNearestStreet(
 
   const measuredStreets = rows.flatMap(({ streets, locality }) =>
     streets.map(({ names, lines }) => {
-      const distancesMeters = lines.map((line) => getLineDistanceMeters(point, decodeLine(line)));
+      const distancesMeters = lines.map(
+        (line) => findNearestPathPoint(decodeLine(line), point).distanceMeters,
+      );
       return { names, locality, distanceMeters: Math.min(...distancesMeters) };
     }),
   );

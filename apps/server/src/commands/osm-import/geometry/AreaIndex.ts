@@ -1,8 +1,13 @@
-import type { Coordinates } from '@tour-guide/geo';
-import { containsPosition, getBoundingBox, getRingAreaSquareMeters } from './measurements';
-import { unwrapLongitude } from './projection';
-import { MIN_RING_LENGTH, type Polygon, type Position, type Shape } from './shapeTypes';
-import { simplifyPath } from './simplifyPath';
+import {
+  containsPosition,
+  type Coordinates,
+  type Polygon,
+  type Position,
+  simplifyPath,
+  unwrapLongitude,
+} from '@tour-guide/geo';
+import { getBoundingBox, getRingAreaSquareMeters } from './measurements';
+import { MIN_RING_LENGTH, type Shape } from './shapeTypes';
 import { SpatialIndex } from './SpatialIndex';
 
 const TOLERANCE_METERS = 5;

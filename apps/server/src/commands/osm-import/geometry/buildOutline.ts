@@ -1,6 +1,6 @@
+import { type Position, simplifyPath } from '@tour-guide/geo';
 import { findLargestPolygon } from './measurements';
-import { MIN_RING_LENGTH, type Position, type Shape } from './shapeTypes';
-import { simplifyPath } from './simplifyPath';
+import { MIN_RING_LENGTH, type Shape } from './shapeTypes';
 
 const MAX_OUTLINE_LENGTH = 100;
 const MIN_TOLERANCE_METERS = 1;

@@ -1,8 +1,8 @@
+import { containsPosition, type Polygon, type Position, unwrapLongitude } from '@tour-guide/geo';
 import { minBy } from 'es-toolkit';
 import { isClosed, joinPaths } from './joinPaths';
-import { containsPosition, getRingAreaSquareMeters } from './measurements';
-import { unwrapLongitude } from './projection';
-import { MIN_RING_LENGTH, type Polygon, type Position, type Shape } from './shapeTypes';
+import { getRingAreaSquareMeters } from './measurements';
+import { MIN_RING_LENGTH, type Shape } from './shapeTypes';
 
 /** Paths of node ids. A path of one id is a point. */
 export interface Topology {

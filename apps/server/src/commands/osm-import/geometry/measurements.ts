@@ -1,12 +1,15 @@
-import type { BoundingBox, Coordinates } from '@tour-guide/geo';
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import {
+  type BoundingBox,
+  type Coordinates,
+  getMetersPerLongitudeDegree,
+  METERS_PER_DEGREE,
+  type Polygon,
+  type Position,
+  Projection,
+  unwrapLongitude,
+} from '@tour-guide/geo';
 import { maxBy, sumBy } from 'es-toolkit';
-import { getMetersPerLongitudeDegree, METERS_PER_DEGREE, Projection, unwrapLongitude } from './projection';
-import type { Polygon, Position, Shape } from './shapeTypes';
-
-export function containsPosition(polygon: Polygon, position: Position): boolean {
-  return booleanPointInPolygon(position, { type: 'Polygon', coordinates: polygon });
-}
+import type { Shape } from './shapeTypes';
 
 export function containsPoint({ west, south, east, north }: BoundingBox, point: Coordinates): boolean {
   const lng = unwrapLongitude(point.lng, (west + east) / 2);

@@ -1,8 +1,4 @@
-/** [lng, lat], or [x, y] in meters after projection. */
-export type Position = [number, number];
-
-/** Closed rings: the outer ring, then its holes. */
-export type Polygon = Position[][];
+import type { Polygon, Position } from '@tour-guide/geo';
 
 /**
  * The geometry of a map object. A line of one position is a point. Longitudes are continuous, so they pass

@@ -1,5 +1,6 @@
+import type { Position } from '@tour-guide/geo';
 import { buildShape } from '../geometry/buildShape';
-import type { Position, Shape } from '../geometry/shapeTypes';
+import type { Shape } from '../geometry/shapeTypes';
 import { AddressCounts } from '../localities/AddressCounts';
 import type { ElementVisitor, NodeBatch, OsmRelation, OsmWay } from '../pbf/elementTypes';
 import type { RelationMember } from '../pbf/EncodedMembers';

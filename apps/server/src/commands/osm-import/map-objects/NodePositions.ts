@@ -1,4 +1,4 @@
-import type { Position } from '../geometry/shapeTypes';
+import type { Position } from '@tour-guide/geo';
 import type { NodeBatch } from '../pbf/elementTypes';
 import { IdIndex } from './IdIndex';
 

@@ -4,7 +4,7 @@ import { AreaIndex } from '../geometry/AreaIndex';
 import { buildOutline } from '../geometry/buildOutline';
 import { findMarker } from '../geometry/findMarker';
 import { getExtentMeters } from '../geometry/measurements';
-import { normalizePosition } from '../geometry/projection';
+import { normalizePosition } from '../geometry/normalizePosition';
 import type { LocalityIndex } from '../localities/LocalityIndex';
 import { formatPlaceId, type MapObject } from '../map-objects/mapObjectTypes';
 import { formatStreetAddress } from '../streets/formatStreetAddress';

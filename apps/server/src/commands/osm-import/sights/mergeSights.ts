@@ -1,7 +1,6 @@
-import { normalizeName } from '@tour-guide/geo';
+import { normalizeName, unwrapLongitude } from '@tour-guide/geo';
 import { maxBy, sortBy } from 'es-toolkit';
 import { getAreaSquareMeters } from '../geometry/measurements';
-import { unwrapLongitude } from '../geometry/projection';
 import type { Shape } from '../geometry/shapeTypes';
 import { readLocalName } from '../tags/names';
 import type { WikimediaLinks } from '../tags/readWikimediaLinks';

@@ -1,7 +1,7 @@
+import { simplifyPath } from '@tour-guide/geo';
 import type { CatalogStreet } from '../../../catalog/catalogTypes';
 import { getPaths } from '../geometry/measurements';
-import { normalizePosition } from '../geometry/projection';
-import { simplifyPath } from '../geometry/simplifyPath';
+import { normalizePosition } from '../geometry/normalizePosition';
 import type { LocalityIndex } from '../localities/LocalityIndex';
 import { formatPlaceId, type MapObject } from '../map-objects/mapObjectTypes';
 import { readNames } from '../tags/names';
