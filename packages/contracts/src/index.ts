@@ -4,3 +4,4 @@ export * from './errors';
 export * from './generation';
 export * from './language';
 export * from './places';
+export * from './walks';
