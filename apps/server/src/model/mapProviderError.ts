@@ -1,6 +1,7 @@
 import { APICallError } from 'ai';
 import { ApiError, RateLimitError } from '../http/ApiError';
 import type { LogEvent, Logger } from '../http/Logger';
+import { parseRetryAfterMs } from '../http/parseRetryAfterMs';
 
 const DEFAULT_RETRY_AFTER_MS = 10_000;
 
@@ -9,12 +10,6 @@ const CONTENT_FILTER_PATTERN = /content[_ ](filter|policy)|invalid_prompt/i;
 
 export function createContentBlockedError(): ApiError {
   return new ApiError('content_blocked', 'The model provider blocked the prompt or its answer');
-}
-
-/** Retry-After holds a number of seconds or a date. */
-function parseRetryAfterMs(header = ''): number {
-  const delayMs = /^[\d.]+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
-  return Number.isFinite(delayMs) ? delayMs : DEFAULT_RETRY_AFTER_MS;
 }
 
 function getLogEvent(statusCode: number | undefined): LogEvent {
@@ -36,7 +31,7 @@ export function mapProviderError(error: unknown, logger: Logger): ApiError {
     case 529:
       return new RateLimitError(
         'The model provider is busy',
-        parseRetryAfterMs(response.responseHeaders?.['retry-after']),
+        parseRetryAfterMs(response.responseHeaders?.['retry-after']) ?? DEFAULT_RETRY_AFTER_MS,
       );
     case 408:
     case 504:

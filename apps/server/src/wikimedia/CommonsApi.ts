@@ -2,7 +2,7 @@ import { MAX_PHOTO_BYTES, type PhotoCredit } from '@tour-guide/contracts';
 import { z } from 'zod';
 import { buildPhotoCredit, imageMetadataSchema } from './buildPhotoCredit';
 import { acceptEmptyArray, callActionApi } from './callActionApi';
-import { RequestCache } from './RequestCache';
+import { createCachedLoader } from './createCachedLoader';
 import type { Download, WikimediaClient } from './WikimediaClient';
 import { hasErrorCode, WikimediaError } from './WikimediaError';
 
@@ -30,8 +30,8 @@ const responseSchema = z.object({
 
 /** Reads files of Wikimedia Commons through a Wikipedia's API, which serves them like its own. */
 export class CommonsApi {
-  private readonly thumbnails = new RequestCache<Thumbnail | null>(THUMBNAIL_CACHE_BYTES);
-  private readonly images = new RequestCache<Download | null>(IMAGE_CACHE_BYTES);
+  private readonly loadThumbnail = createCachedLoader<Thumbnail | null>(THUMBNAIL_CACHE_BYTES);
+  private readonly loadImage = createCachedLoader<Download | null>(IMAGE_CACHE_BYTES);
   private readonly client: WikimediaClient;
   private readonly endpoint: string;
 
@@ -48,7 +48,7 @@ export class CommonsApi {
 
   /** Returns the widest thumbnail within MAX_PHOTO_BYTES, or null when there is none or it has no credit. */
   findImage(fileName: string): Promise<Download | null> {
-    return this.images.loadValue(fileName, async () => {
+    return this.loadImage(fileName, async () => {
       for (const width of THUMBNAIL_WIDTHS) {
         const thumbnail = await this.findThumbnail(fileName, width);
         if (!thumbnail) return null;
@@ -63,7 +63,7 @@ export class CommonsApi {
   }
 
   private findThumbnail(fileName: string, width: number): Promise<Thumbnail | null> {
-    return this.thumbnails.loadValue(`${width}:${fileName}`, () => this.requestThumbnail(fileName, width));
+    return this.loadThumbnail(`${width}:${fileName}`, () => this.requestThumbnail(fileName, width));
   }
 
   private async requestThumbnail(fileName: string, width: number): Promise<Thumbnail | null> {

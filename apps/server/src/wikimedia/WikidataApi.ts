@@ -1,9 +1,11 @@
 import { LANGUAGES } from '@tour-guide/contracts';
+import DataLoader from 'dataloader';
+import { zip } from 'es-toolkit';
 import { z } from 'zod';
 import { callActionApi } from './callActionApi';
 import type { Entity } from './Entity';
 import { entitySchema } from './entitySchema';
-import { RequestCache } from './RequestCache';
+import { type CachedLoader, createCachedLoader } from './createCachedLoader';
 import type { WikimediaClient } from './WikimediaClient';
 import { hasErrorCode } from './WikimediaError';
 
@@ -21,8 +23,8 @@ export type EntitiesById = Map<string, Entity | null>;
 const responseSchema = z.object({ entities: z.record(z.string(), entitySchema) });
 
 export class WikidataApi {
-  private readonly entities = new RequestCache<Entity | null>(ENTITY_CACHE_BYTES);
-  private readonly labels = new RequestCache<Entity | null>(LABEL_CACHE_BYTES);
+  private readonly loadEntity = createCachedLoader<Entity | null>(ENTITY_CACHE_BYTES);
+  private readonly loadLabels = createCachedLoader<Entity | null>(LABEL_CACHE_BYTES);
   private readonly client: WikimediaClient;
   private readonly endpoint: string;
 
@@ -37,20 +39,29 @@ export class WikidataApi {
   }
 
   findEntities(ids: string[]): Promise<EntitiesById> {
-    // Sorted, because ids in order of distance would reveal the client's point.
-    return this.entities.loadValues(ids.toSorted(), ENTITY_BATCH_SIZE, (batchIds) =>
-      this.requestEntities(batchIds, 'labels|claims|sitelinks'),
-    );
+    return this.loadInBatches(this.loadEntity, ids, 'labels|claims|sitelinks');
   }
 
   /** Returns entities that have only labels, which is a small fraction of the size of whole ones. */
   findLabels(ids: string[]): Promise<EntitiesById> {
-    return this.labels.loadValues(ids.toSorted(), ENTITY_BATCH_SIZE, (batchIds) =>
-      this.requestEntities(batchIds, 'labels'),
-    );
+    return this.loadInBatches(this.loadLabels, ids, 'labels');
   }
 
-  private async requestEntities(ids: string[], props: string): Promise<(Entity | null)[]> {
+  private async loadInBatches(
+    loadValue: CachedLoader<Entity | null>,
+    ids: string[],
+    props: string,
+  ): Promise<EntitiesById> {
+    const batcher = new DataLoader((batchIds: readonly string[]) => this.requestEntities(batchIds, props), {
+      maxBatchSize: ENTITY_BATCH_SIZE,
+    });
+    // Ids in order of distance would reveal the client's point.
+    const sortedIds = ids.toSorted();
+    const entities = await Promise.all(sortedIds.map((id) => loadValue(id, () => batcher.load(id))));
+    return new Map(zip(sortedIds, entities));
+  }
+
+  private async requestEntities(ids: readonly string[], props: string): Promise<(Entity | null)[]> {
     try {
       const { entities } = await callActionApi(this.client, {
         endpoint: this.endpoint,

@@ -1,5 +1,5 @@
-import { clamp } from 'es-toolkit';
 import PQueue from 'p-queue';
+import { parseRetryAfterMs } from '../http/parseRetryAfterMs';
 import { WikimediaError } from './WikimediaError';
 
 const MAX_CONCURRENT_REQUESTS = 3;
@@ -21,12 +21,6 @@ interface DownloadRequest {
 export interface Download {
   contentType: string;
   body: Buffer;
-}
-
-/** Retry-After holds seconds or an HTTP date. */
-function parseRetryAfterMs(header: string): number {
-  const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
-  return Number.isNaN(delayMs) ? DEFAULT_RETRY_AFTER_MS : clamp(delayMs, 0, MAX_RETRY_AFTER_MS);
 }
 
 async function readBody(stream: AsyncIterable<Uint8Array> | null, maxBytes: number): Promise<Buffer> {
@@ -81,7 +75,8 @@ export class WikimediaClient {
 
     const isRateLimited = status === 429 || headers.has('retry-after');
     if (isRateLimited) {
-      const retryTime = Date.now() + parseRetryAfterMs(headers.get('retry-after') ?? '');
+      const retryAfterMs = parseRetryAfterMs(headers.get('retry-after')) ?? DEFAULT_RETRY_AFTER_MS;
+      const retryTime = Date.now() + Math.min(retryAfterMs, MAX_RETRY_AFTER_MS);
       this.retryTimes[quota] = Math.max(this.retryTimes[quota], retryTime);
     }
     await body?.cancel();

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { ArticleReference } from '../catalog/catalogTypes';
 import { callActionApi } from './callActionApi';
 import { buildEditionEndpoint, isEditionCode } from './editions';
-import { RequestCache } from './RequestCache';
+import { createCachedLoader } from './createCachedLoader';
 import type { WikimediaClient } from './WikimediaClient';
 
 export const MAX_GEOSEARCH_RESULTS = 500;
@@ -76,8 +76,8 @@ function removeSearchSyntax(query: string): string {
 }
 
 export class WikipediaApi {
-  private readonly articles = new RequestCache<Article | null>(ARTICLE_CACHE_BYTES);
-  private readonly pageLists = new RequestCache<Page[]>(PAGE_LIST_CACHE_BYTES);
+  private readonly loadArticle = createCachedLoader<Article | null>(ARTICLE_CACHE_BYTES);
+  private readonly loadPageList = createCachedLoader<Page[]>(PAGE_LIST_CACHE_BYTES);
   private readonly client: WikimediaClient;
   private readonly urlTemplate: string;
 
@@ -89,7 +89,7 @@ export class WikipediaApi {
   /** Returns null for a missing page, a disambiguation page, and a section of another article. */
   async findArticle({ language, title }: ArticleReference): Promise<Article | null> {
     if (!isEditionCode(language) || !TITLE_PATTERN.test(title)) return null;
-    return this.articles.loadValue(`${language}:${title}`, () => this.requestArticle(language, title));
+    return this.loadArticle(`${language}:${title}`, () => this.requestArticle(language, title));
   }
 
   /** Returns the MAX_GEOSEARCH_RESULTS pages nearest to `center`, in no order. */
@@ -138,7 +138,7 @@ export class WikipediaApi {
   }
 
   private listPages(language: string, generator: Record<string, string>, priority?: number): Promise<Page[]> {
-    return this.pageLists.loadValue(JSON.stringify([language, generator]), async () => {
+    return this.loadPageList(JSON.stringify([language, generator]), async () => {
       const parameters = { ...generator, prop: 'coordinates|pageprops|info', colimit: 'max' };
       const { pages } = await this.runQuery(language, parameters, priority);
       return sortBy(pages, ['index']).map((page) => convertPage(page, language));

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
-import { RequestCache } from '../../src/wikimedia/RequestCache';
+import { createCachedLoader } from '../../src/wikimedia/createCachedLoader';
 import { WikimediaClient } from '../../src/wikimedia/WikimediaClient';
 import { createTestWikimedia } from '../support/wikimedia/createTestWikimedia';
 
@@ -23,9 +23,11 @@ test('starts at most 3 requests at a time', async () => {
   const fetchSpy = vi.spyOn(globalThis, 'fetch');
   onTestFinished(() => fetchSpy.mockRestore());
 
-  const entities = Promise.all(range(1, 11).map((index) => wikimedia.wikidata.findEntity(`Q${index}`)));
+  const articles = Promise.all(
+    range(10).map((index) => wikimedia.wikipedia.findArticle({ language: 'en', title: `Tower ${index}` })),
+  );
   const initialRequestCount = fetchSpy.mock.calls.length;
-  await entities;
+  await articles;
 
   expect([initialRequestCount, fetchSpy.mock.calls.length]).toEqual([3, 10]);
 });
@@ -69,11 +71,11 @@ test('requests only the entities that are not cached', async () => {
 });
 
 test('evicts the least recently used value when the cache is full', async () => {
-  const cache = new RequestCache<string>(25_000);
-  for (const key of ['first', 'second', 'third']) await cache.loadValue(key, async () => 'x'.repeat(10_000));
+  const loadValue = createCachedLoader<string>(25_000);
+  for (const key of ['first', 'second', 'third']) await loadValue(key, async () => 'x'.repeat(10_000));
 
-  expect(await cache.loadValue('third', async () => 'reloaded')).toHaveLength(10_000);
-  expect(await cache.loadValue('first', async () => 'reloaded')).toBe('reloaded');
+  expect(await loadValue('third', async () => 'reloaded')).toHaveLength(10_000);
+  expect(await loadValue('first', async () => 'reloaded')).toBe('reloaded');
 });
 
 test.each([
