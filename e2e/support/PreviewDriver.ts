@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Locator, Page } from 'playwright-core';
 import type { FakeServices } from '../../apps/mobile/dev/fakes/createFakeServices';
 import { createI18n } from '../../apps/mobile/src/i18n/createI18n';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../apps/mobile/src/ui/acceptTap';
 
 /** Operates the preview through the labels that a user of `language` sees. */
 export class PreviewDriver {
@@ -22,6 +23,8 @@ export class PreviewDriver {
   }
 
   async pressControl(name: string | RegExp): Promise<void> {
+    // The app ignores a press that closely follows another one at the same position.
+    await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
     await this.getControl(name).click();
   }
 

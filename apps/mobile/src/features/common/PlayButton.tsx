@@ -19,6 +19,7 @@ export function PlayButton({ isPlaying, size, onPlay }: Props): ReactElement {
       variant="primary"
       size={size}
       isIconFilled
+      isRepeatable
       icon={isPlaying ? Pause : Play}
       label={t(isPlaying ? 'player.pause' : 'player.play')}
       onPress={isPlaying ? () => narrationPlayer.pausePlayback() : onPlay}

@@ -4,6 +4,7 @@ import { type AccessibilityActionEvent, type LayoutRectangle, Text } from 'react
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { Paragraph } from '../../domain/splitParagraphs';
 import type { Tour } from '../../domain/tour';
+import { acceptTap } from '../../ui/acceptTap';
 import { AppText } from '../../ui/AppText';
 import { useColors } from '../../ui/theme';
 import { useTourSharing } from './useTourSharing';
@@ -62,7 +63,9 @@ export function NarrationParagraph({
         <Text
           key={startIndex}
           role="none"
-          onPress={() => narrationPlayer.playFromPosition(tour.id, startIndex)}
+          onPress={(event) => {
+            if (acceptTap(event)) narrationPlayer.playFromPosition(tour.id, startIndex);
+          }}
           onLongPress={() => shareText(paragraph.text)}
           style={startIndex === highlightStartIndex && { backgroundColor: colors.accentFill }}
         >

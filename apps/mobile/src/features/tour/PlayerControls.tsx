@@ -40,6 +40,7 @@ export function PlayerControls({ tour }: { tour: Tour }): ReactElement {
       />
       <View style={styles.controls}>
         <Touchable
+          isRepeatable
           aria-label={t('player.skipBack')}
           onPress={() => narrationPlayer.skipBack(tour.id)}
           style={styles.skipButton}
