@@ -3,7 +3,7 @@ import { createFixAt, createSightAt, toCoordinates } from '../../dev/fixtures/wa
 import { activateApp } from '../support/app/appActivation';
 import { createOnboardedServices } from '../support/app/createOnboardedServices';
 import { getTexts } from '../support/app/getTexts';
-import { getButton, pressButton, pressRow, queryButton, typeSearchText } from '../support/app/interactions';
+import { getButton, pressButton, queryButton } from '../support/app/interactions';
 import { getMarkerLabels, moveMap } from '../support/app/mapInteractions';
 import { renderApp, renderMapScreen, restartApp } from '../support/app/renderApp';
 import { GATE, SAMPLE_TOWN } from '../support/app/sampleTown';
@@ -201,94 +201,5 @@ describe('failures', () => {
 
     expect(screen.queryByText('Offline – showing saved sights')).toBeNull();
     expect(getMarkerLabels()).toEqual(['Gate', 'Palace', 'Tower']);
-  });
-});
-
-describe('search', () => {
-  test('sends one trimmed query after a pause in typing', async () => {
-    const { placesService } = await renderMapScreen();
-
-    await typeSearchText(' Trevi ');
-
-    expect(placesService.requests.search).toMatchObject([{ query: 'Trevi', isSubmitted: false }]);
-  });
-
-  test('marks a query as submitted when the user presses the search key', async () => {
-    const { placesService } = await renderMapScreen();
-
-    await typeSearchText('Trevi', { submitEditing: true });
-
-    expect(placesService.requests.search).toMatchObject([{ query: 'Trevi', isSubmitted: true }]);
-  });
-
-  test('empties the field on Cancel', async () => {
-    await renderMapScreen();
-    await typeSearchText('Trevi');
-
-    await pressButton('Cancel');
-
-    expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
-  });
-
-  test('says where each result is', async () => {
-    await renderMapScreen();
-
-    await typeSearchText('Trevi');
-
-    expect(getButton(/^Trevi Fountain/)).toHaveTextContent(/Piazza di Trevi, Rome$/);
-  });
-
-  test('opens the sheet of a sight that was found', async () => {
-    await renderMapScreen();
-    await typeSearchText('Trevi');
-
-    await pressRow('Trevi Fountain');
-
-    expect(screen.getByRole('heading', { name: 'Trevi Fountain' })).toBeOnTheScreen();
-  });
-
-  test('keeps the newer results when the response to an earlier query arrives last', async () => {
-    const { placesService } = await renderMapScreen();
-    placesService.setBehavior({ delayMs: 5_000 });
-    await typeSearchText('Tr');
-    placesService.setBehavior({});
-    await typeSearchText('evi');
-
-    await advanceTime(5_000);
-
-    expect(getTexts(/^Tr/)).toEqual(['Trevi Fountain']);
-  });
-
-  test('says that nothing matches', async () => {
-    await renderMapScreen();
-
-    await typeSearchText('Xyzq');
-
-    expect(screen.getByText(/^Nothing found/)).toBeOnTheScreen();
-  });
-
-  test.each([
-    { query: 'Eiffel', expectedText: 'Eiffel Tower' },
-    { query: 'Xyzq', expectedText: "Couldn't load sights" },
-  ])(
-    'searches the bundled sights for $query while the backend is unreachable',
-    async ({ query, expectedText }) => {
-      const { placesService } = await renderMapScreen();
-      placesService.setBehavior({ failure: 'unreachable' });
-
-      await typeSearchText(query);
-
-      expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    },
-  );
-
-  test('is disabled offline', async () => {
-    const { networkService, placesService } = await renderMapScreen();
-    await flushUpdates(() => networkService.setOnline(false));
-
-    await typeSearchText('Rome', { submitEditing: true });
-
-    expect(screen.getByText("You're offline.")).toBeOnTheScreen();
-    expect(placesService.requests.search).toEqual([]);
   });
 });

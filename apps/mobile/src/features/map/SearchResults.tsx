@@ -3,7 +3,7 @@ import type { Place } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsOnline, useSettings } from '../../contexts/stateHooks';
 import { getSearchQueryOptions } from '../../state/places/getSearchQueryOptions';
@@ -33,26 +33,22 @@ export function SearchResults({ searchField, locationBias, onSelect }: Props): R
   const { search, submitSearch } = searchField;
   const hasQuery = search.query !== '';
 
-  const { data, isError, isFetching, refetch } = useQuery({
+  const { data, isError, isFetching, isPlaceholderData, refetch } = useQuery({
     ...getSearchQueryOptions(placesService, { ...search, language, locationBias }),
     enabled: isOnline && hasQuery,
     placeholderData: keepPreviousData,
   });
   const places = hasQuery ? (data?.places ?? []) : cities;
+  const areRowsOutdated = hasQuery && isPlaceholderData;
+  const canSearchEverywhere = isOnline && hasQuery && !search.isSubmitted;
 
-  function renderStatus(): ReactElement | undefined {
+  function renderStatus(): ReactElement | null {
     if (!isOnline) return <Notice tone="offline" message={t('common.offline')} />;
     if (!hasQuery) return <Section title={t('search.popularCities')} />;
-    if (places.length > 0) return undefined;
     if (isFetching) return <LoadingLabel label={t('search.searching')} />;
     if (isError) return <Notice tone="error" message={t('map.loadFailed')} onRetry={() => void refetch()} />;
-    return (
-      <Notice message={t('search.noResults')}>
-        {!search.isSubmitted && (
-          <Button variant="plain" label={t('search.searchEverywhere')} onPress={submitSearch} />
-        )}
-      </Notice>
-    );
+    if (data?.isPartial) return <Notice message={t('search.partial')} onRetry={() => void refetch()} />;
+    return places.length === 0 ? <Notice message={t('search.noResults')} /> : null;
   }
 
   return (
@@ -61,10 +57,16 @@ export function SearchResults({ searchField, locationBias, onSelect }: Props): R
       keyExtractor={({ id }) => id}
       windowSize={LIST_WINDOW_SIZE}
       renderItem={({ item }) => (
-        <PlaceRow place={item} locationText={item.address} onPress={() => onSelect(item)} />
+        <View style={areRowsOutdated && styles.outdatedRow}>
+          <PlaceRow place={item} locationText={item.address} onPress={() => onSelect(item)} />
+        </View>
       )}
-      ListHeaderComponent={renderStatus()}
-      ListHeaderComponentStyle={styles.status}
+      ListHeaderComponent={<View style={styles.status}>{renderStatus()}</View>}
+      ListFooterComponent={
+        canSearchEverywhere ? (
+          <Button variant="plain" label={t('search.searchEverywhere')} onPress={submitSearch} />
+        ) : undefined
+      }
       ItemSeparatorComponent={Separator}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -72,4 +74,8 @@ export function SearchResults({ searchField, locationBias, onSelect }: Props): R
   );
 }
 
-const styles = StyleSheet.create({ status: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  // minHeight reserves the loading label's line, so that rows do not move under a finger.
+  status: { minHeight: 36, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  outdatedRow: { opacity: 0.4 },
+});

@@ -20,7 +20,7 @@ export const settingsTexts = {
   about: {
     title: 'Über die App',
     privacy:
-      'Um Sehenswertes zu finden, sendet die App die ungefähre Kartenmitte und deine Suchbegriffe an unseren Server. Eine Suche ohne Treffer wird an Wikipedia weitergegeben. Unser Server speichert nichts über dich. Die Karte stammt von Apple oder Google; dafür gilt deren Datenschutz.',
+      'Um Sehenswertes zu finden, sendet die App die ungefähre Kartenmitte und deine Suchbegriffe an unseren Server. Eine abgeschickte Suche wird an Wikipedia weitergegeben, außer unser Server kennt eine Stadt oder ein Wahrzeichen mit genau diesem Namen. Unser Server speichert nichts über dich. Die Karte stammt von Apple oder Google; dafür gilt deren Datenschutz.',
     credits: 'Datenquellen',
     openStreetMap: 'Orte und Adressen © OpenStreetMap-Mitwirkende, ODbL',
     wikipedia: 'Artikel von Wikipedia-Mitwirkenden, CC BY-SA 4.0',

@@ -18,7 +18,7 @@ export const settingsTexts = {
   about: {
     title: 'About',
     privacy:
-      "To find sights, the app sends our server the map's approximate centre and what you search for. A search that finds nothing there is passed on to Wikipedia. Our server keeps no record of you. The map comes from Apple or Google, under their privacy terms.",
+      "To find sights, the app sends our server the map's approximate centre and what you search for. A search that you submit is passed on to Wikipedia, unless our server knows a city or landmark of exactly that name. Our server keeps no record of you. The map comes from Apple or Google, under their privacy terms.",
     credits: 'Data credits',
     openStreetMap: 'Sights and addresses © OpenStreetMap contributors, ODbL',
     wikipedia: 'Articles by Wikipedia contributors, CC BY-SA 4.0',

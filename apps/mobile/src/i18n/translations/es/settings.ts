@@ -18,7 +18,7 @@ export const settingsTexts = {
   about: {
     title: 'Acerca de',
     privacy:
-      'Para encontrar lugares, la app envía a nuestro servidor el centro aproximado del mapa y lo que buscas. Una búsqueda sin resultados se reenvía a Wikipedia. Nuestro servidor no guarda nada sobre ti. El mapa es de Apple o Google y se rige por sus condiciones de privacidad.',
+      'Para encontrar lugares, la app envía a nuestro servidor el centro aproximado del mapa y lo que buscas. Las búsquedas que confirmas se reenvían a Wikipedia, salvo que nuestro servidor conozca una ciudad o un lugar emblemático con ese nombre exacto. Nuestro servidor no guarda nada sobre ti. El mapa es de Apple o Google y se rige por sus condiciones de privacidad.',
     credits: 'Créditos de los datos',
     openStreetMap: 'Lugares y direcciones © colaboradores de OpenStreetMap, ODbL',
     wikipedia: 'Artículos de los colaboradores de Wikipedia, CC BY-SA 4.0',

@@ -18,7 +18,7 @@ export const settingsTexts = {
   about: {
     title: 'À propos',
     privacy:
-      'Pour trouver des lieux, l’application envoie à notre serveur le centre approximatif de la carte et vos recherches. Une recherche sans résultat est transmise à Wikipédia. Notre serveur ne conserve rien sur vous. La carte est fournie par Apple ou Google, selon leurs règles de confidentialité.',
+      'Pour trouver des lieux, l’application envoie à notre serveur le centre approximatif de la carte et vos recherches. Une recherche que vous validez est transmise à Wikipédia, sauf si notre serveur connaît une ville ou un site majeur portant exactement ce nom. Notre serveur ne conserve rien sur vous. La carte est fournie par Apple ou Google, selon leurs règles de confidentialité.',
     credits: 'Crédits des données',
     openStreetMap: 'Lieux et adresses © contributeurs d’OpenStreetMap, ODbL',
     wikipedia: 'Articles des contributeurs de Wikipédia, CC BY-SA 4.0',

@@ -19,7 +19,7 @@ export const settingsTexts = {
   about: {
     title: 'Informazioni',
     privacy:
-      'Per trovare i luoghi, l’app invia al nostro server il centro approssimativo della mappa e ciò che cerchi. Una ricerca senza risultati viene inoltrata a Wikipedia. Il nostro server non conserva nulla su di te. La mappa è fornita da Apple o Google, secondo le loro norme sulla privacy.',
+      'Per trovare i luoghi, l’app invia al nostro server il centro approssimativo della mappa e ciò che cerchi. Le ricerche che confermi vengono inoltrate a Wikipedia, a meno che il nostro server conosca una città o un luogo celebre con quel nome esatto. Il nostro server non conserva nulla su di te. La mappa è fornita da Apple o Google, secondo le loro norme sulla privacy.',
     credits: 'Crediti dei dati',
     openStreetMap: 'Luoghi e indirizzi © contributori di OpenStreetMap, ODbL',
     wikipedia: 'Articoli dei contributori di Wikipedia, CC BY-SA 4.0',

@@ -20,7 +20,7 @@ export const settingsTexts = {
   about: {
     title: 'Over de app',
     privacy:
-      'Om plekken te vinden stuurt de app het afgeronde midden van de kaart en je zoekopdrachten naar onze server. Een zoekopdracht zonder resultaat gaat door naar Wikipedia. Onze server bewaart niets over jou. De kaart komt van Apple of Google en valt onder hun privacyvoorwaarden.',
+      'Om plekken te vinden stuurt de app het afgeronde midden van de kaart en je zoekopdrachten naar onze server. Een zoekopdracht die je bevestigt gaat door naar Wikipedia, tenzij onze server een stad of bekende plek met precies die naam kent. Onze server bewaart niets over jou. De kaart komt van Apple of Google en valt onder hun privacyvoorwaarden.',
     credits: 'Bronvermelding',
     openStreetMap: 'Plekken en adressen © OpenStreetMap-bijdragers, ODbL',
     wikipedia: 'Artikelen van Wikipedia-bijdragers, CC BY-SA 4.0',

@@ -18,7 +18,7 @@ export const settingsTexts = {
   about: {
     title: 'Sobre',
     privacy:
-      'Para encontrar lugares, o app envia ao nosso servidor o centro aproximado do mapa e o que você pesquisa. Uma pesquisa sem resultados é encaminhada à Wikipédia. O nosso servidor não guarda nada sobre você. O mapa é da Apple ou do Google e segue os termos de privacidade dessas empresas.',
+      'Para encontrar lugares, o app envia ao nosso servidor o centro aproximado do mapa e o que você pesquisa. As pesquisas que você confirma são encaminhadas à Wikipédia, a menos que o nosso servidor conheça uma cidade ou um lugar famoso com esse nome exato. O nosso servidor não guarda nada sobre você. O mapa é da Apple ou do Google e segue os termos de privacidade dessas empresas.',
     credits: 'Créditos dos dados',
     openStreetMap: 'Lugares e endereços © colaboradores do OpenStreetMap, ODbL',
     wikipedia: 'Artigos dos colaboradores da Wikipédia, CC BY-SA 4.0',

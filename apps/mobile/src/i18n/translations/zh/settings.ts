@@ -18,7 +18,7 @@ export const settingsTexts = {
   about: {
     title: '关于',
     privacy:
-      '为了查找景点，应用会将地图的大致中心和你的搜索内容发送到我们的服务器。没有结果的搜索会转交给维基百科。我们的服务器不保留任何关于你的记录。地图由 Apple 或 Google 提供，适用其隐私条款。',
+      '为了查找景点，应用会将地图的大致中心和你的搜索内容发送到我们的服务器。你提交的搜索会转交给维基百科，除非我们的服务器上有名称完全一致的城市或地标。我们的服务器不保留任何关于你的记录。地图由 Apple 或 Google 提供，适用其隐私条款。',
     credits: '数据来源',
     openStreetMap: '景点和地址 © OpenStreetMap 贡献者，ODbL',
     wikipedia: '条目由维基百科贡献者撰写，CC BY-SA 4.0',
