@@ -9,13 +9,10 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   'kdbush',
   'lucide-react-native',
+  'marked',
   'p-throttle',
   'standard-navigation',
   'supercluster',
-  'franc-min',
-  'trigram-utils',
-  'n-gram',
-  'collapse-white-space',
 ];
 
 function createProject(displayName, preset, testDirectories) {

@@ -1,6 +1,6 @@
 import type { Language } from '@tour-guide/contracts';
 import { findUnsupportedYears, type YearEvidence } from './checks/findUnsupportedYears';
-import { convertToPlainText } from './convertToPlainText';
+import { convertToPlainText } from './plain-text/convertToPlainText';
 import { splitSentences } from './sentences';
 
 interface NarrationContext extends YearEvidence {

@@ -1,6 +1,6 @@
 export { findUnsupportedYears } from './checks/findUnsupportedYears';
 export { cleanNarration } from './cleanNarration';
-export { convertToPlainText } from './convertToPlainText';
+export { convertToPlainText } from './plain-text/convertToPlainText';
 export { buildFollowUpPrompt } from './prompts/buildFollowUpPrompt';
 export { buildNarrationPrompt, getTargetWordCount } from './prompts/buildNarrationPrompt';
 export type { ReferenceMaterial } from './prompts/promptData';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { convertToPlainText } from '../src/convertToPlainText';
+import { convertToPlainText } from '../src/plain-text/convertToPlainText';
 
 test.each([
   ['emphasis', 'The **dome** is *very* _old_.', 'The dome is very old.'],
@@ -28,6 +28,39 @@ test.each([
   ['HTML', '<p class="a">Arts &amp; <b>crafts</b>.</p><p>Old.<br>Big.</p>', 'Arts & crafts.\n\nOld.\n\nBig.'],
   ['an echoed prompt tag', '<narration>\nIt is old.\n</narration>', 'It is old.'],
   ['extra line breaks', ' One.\r\n\r\n\r\n  Two. \rThree.\n', 'One.\n\nTwo.\n\nThree.'],
+  ['entities', 'It is 26&nbsp;m tall &mdash; caf&#233;.', 'It is 26\u00A0m tall — café.'],
+  ['a citation range', 'It opened in 1791.[1-3] It is old.', 'It opened in 1791. It is old.'],
+  [
+    'citations in lenticular brackets',
+    '古い寺です【1】。大きいです【4:0†source】。',
+    '古い寺です。大きいです。',
+  ],
+  ['a linked citation', 'It is old [1](https://example.org).', 'It is old.'],
+  ['a formula', 'It spans $43.3\\,\\text{m}$ inside.', 'It spans 43.3 m inside.'],
+  [
+    'a formula with symbols',
+    'It is \\(20 \\times 30\\) m and leans $4^\\circ$.',
+    'It is 20 × 30 m and leans 4°.',
+  ],
+  ['an emoji in text style', '🏛 Look up.', 'Look up.'],
+  ['a bare URL', 'It is old. https://example.org/Pantheon_(Rome) It is big.', 'It is old. It is big.'],
+  ['a URL in parentheses', 'It is old (https://example.org/a?b=1).', 'It is old.'],
+  ['a URL before Japanese', '古い寺ですhttps://example.org。大きいです。', '古い寺です。大きいです。'],
+  [
+    'an HTML table',
+    '<table>\n  <tr>\n    <th>Year</th>\n    <th>Event</th>\n  </tr>\n  <tr><td>1731</td><td>Fire</td></tr>\n</table>',
+    'Year, Event\n\n1731, Fire',
+  ],
+  ['Markdown inside HTML', '<div>\nThe **dome**.\n</div>', 'The dome.'],
+  [
+    'hard wrapping',
+    'The dome was\nbuilt by Rome.\nIt is  \nold.\n\nLook up.',
+    'The dome was built by Rome. It is old.\n\nLook up.',
+  ],
+  ['hard wrapping after an abbreviation', 'It faces St.\nPeter.', 'It faces St. Peter.'],
+  ['hard wrapping in Japanese', 'この寺は、\nとても古\nいです。', 'この寺は、とても古いです。'],
+  ['a bold title', '**The dome**\nIt is old.', 'The dome\n\nIt is old.'],
+  ['the numbers of a list', '1. Look up.\n2. Walk on.\n   - Slowly.', 'Look up.\n\nWalk on.\n\nSlowly.'],
 ])('removes %s', (_name, markup, expected) => {
   expect(convertToPlainText(markup)).toBe(expected);
 });
@@ -48,6 +81,12 @@ test.each([
   'It is < 5 m wide and > 40 m tall.',
   'Karl Schinkel (* 1781) und Ludwig Persius (* 1803) bauten es.',
   'It reads "M AGRIPPA L F CO[N]S[UL]".',
+  'She left the 5* hotel for a 3* inn.',
+  'It is listed at Grade II*.',
+  'It reads <<pax>>.',
+  '그림 <Mona Lisa>를 보세요.',
+  'It costs $5, or US$10 with the tower.',
+  '【1603年】江戸幕府が開かれました。',
 ])('keeps prose that resembles markup: %s', (text) => {
   expect(convertToPlainText(text)).toBe(text);
 });
@@ -62,5 +101,37 @@ test('keeps every word, whatever emphasis surrounds it', () => {
       expect(convertToPlainText(markup)).toBe(pairs.map(([text]) => text).join(' '));
     }),
     { seed: 1 },
+  );
+});
+
+test('restores a sentence that is wrapped at any of its spaces', () => {
+  const words = 'In 1791 the King of Prussia opened the gate, which is 26 m tall.'.split(' ');
+  const separators = fc.array(fc.constantFrom(' ', '\n', ' \r\n'), { minLength: words.length });
+
+  fc.assert(
+    fc.property(separators, (spaces) => {
+      const wrappedText = words.map((word, index) => word + spaces[index]).join('');
+      expect(convertToPlainText(wrappedText)).toBe(words.join(' '));
+    }),
+    { seed: 1 },
+  );
+});
+
+test('returns trimmed paragraphs for any mix of markup', () => {
+  const fragment = fc.constantFrom(
+    ...'*_`~[]()<>|#$\\&-\t\n ',
+    '```',
+    '<td>',
+    '</td>',
+    '1. ',
+    'dome',
+    '寺。',
+  );
+
+  fc.assert(
+    fc.property(fc.string({ unit: fragment, size: 'medium' }), (markup) => {
+      expect(convertToPlainText(markup)).not.toMatch(/^\s|\s$|\t| \n|\n |\n{3}|[^\n]\n[^\n]/);
+    }),
+    { seed: 1, numRuns: 500 },
   );
 });

@@ -1,26 +1,20 @@
-import { summarizeResults } from '../../../eval/summarizeResults';
+import { expect, test } from 'vitest';
+import { summarizeResults } from '../../eval/summarizeResults';
 
 const FAILED_RESULT = { failure: 'timeout', measurement: null };
 
 function createResult(overrides = {}) {
-  const measurement = {
-    latencyMs: 1_000,
-    isRightLanguage: true,
-    lengthRatio: 1,
-    hasMarkup: false,
-    unsupportedYears: [],
-  };
+  const measurement = { latencyMs: 1_000, lengthRatio: 1, failedChecks: [] };
   return { failure: null, measurement: { ...measurement, ...overrides } };
 }
 
 test.each([
-  ['right language', '1/2', { isRightLanguage: false }],
-  ['right length', '1/2', { lengthRatio: 0.69 }],
-  ['right length', '1/2', { lengthRatio: 1.31 }],
+  ['right language', '1/2', { failedChecks: ['language'] }],
+  ['right length', '1/2', { failedChecks: ['length'] }],
   ['length ratio', 1.25, { lengthRatio: 1.5 }],
-  ['no markup', '1/2', { hasMarkup: true }],
-  ['years supported', '1/2', { unsupportedYears: [1620] }],
-  ['years supported', '1/1', { unsupportedYears: null }],
+  ['no markup', '1/2', { failedChecks: ['markup'] }],
+  ['no loop', '1/2', { failedChecks: ['repetition'] }],
+  ['years supported', '1/2', { failedChecks: ['years'] }],
   ['median ms', 3_000, { latencyMs: 5_000 }],
   ['max ms', 5_000, { latencyMs: 5_000 }],
 ])('"%s" is %s for a good narration and one with %j', (column, expectedValue, overrides) => {

@@ -1,4 +1,5 @@
-import { parseEvaluationOptions } from '../../../eval/parseEvaluationOptions';
+import { expect, test } from 'vitest';
+import { parseEvaluationOptions } from '../../eval/parseEvaluationOptions';
 
 test('defaults to all languages on the development server', () => {
   expect(parseEvaluationOptions([])).toEqual({

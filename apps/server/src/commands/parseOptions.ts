@@ -1,0 +1,23 @@
+import { parseArgs, type ParseArgsConfig } from 'node:util';
+import { languageSchema } from '@tour-guide/contracts';
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+import { StartupError } from '../StartupError';
+
+/** Codes separated by commas, such as "en, DE". */
+export const languageListSchema = z
+  .string()
+  .transform((list) => uniq(list.toLowerCase().match(/[^\s,]+/g) ?? []))
+  .pipe(z.array(languageSchema).min(1));
+
+/** Parses a command's options. Throws a StartupError that names the invalid option and its value. */
+export function parseOptions<Options>(config: ParseArgsConfig, schema: z.ZodType<Options>): Options {
+  try {
+    return schema.parse(parseArgs(config).values, { reportInput: true });
+  } catch (error) {
+    if (error instanceof TypeError) throw new StartupError(error.message);
+    if (!(error instanceof z.ZodError)) throw error;
+    const [{ path, message, input }] = error.issues;
+    throw new StartupError(`--${String(path[0])}: ${message}, received ${JSON.stringify(input)}`);
+  }
+}
