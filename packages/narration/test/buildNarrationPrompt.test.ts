@@ -2,7 +2,12 @@ import { expect, test } from 'vitest';
 import { buildNarrationPrompt } from '../src/prompts/buildNarrationPrompt';
 import { createSampleSight, createSampleSource } from './promptFixtures';
 
-const LESSER_KNOWN_SIGHT = createSampleSight({ name: 'Old Well', category: 'monument', prominence: 0.1 });
+const LESSER_KNOWN_SIGHT = createSampleSight({
+  id: 'osm:n1',
+  name: 'Old Well',
+  category: 'monument',
+  prominence: 0.1,
+});
 
 function buildPrompt(overrides: Partial<Parameters<typeof buildNarrationPrompt>[0]> = {}) {
   const sight = createSampleSight();
@@ -25,7 +30,8 @@ test("includes the sight's name, category, coordinates and address", () => {
 test.each([
   'State uncertainty rather than invent facts',
   'Write plain text',
-  'Open with what to look at',
+  'Name the sight within the first two sentences',
+  'half of the text to one episode',
   'Call a legend a legend',
 ])('instructs the model: %s', (rule) => {
   expect(buildPrompt().system).toContain(rule);
@@ -38,7 +44,7 @@ test.each([
   ['ja', 'standard', 'about 710 characters'],
   ['ko', 'standard', 'about 810 characters'],
   ['ja', 'short', 'about 360 characters'],
-] as const)('a landmark without sources, in %s at %s length, gets %s', (language, length, expected) => {
+] as const)('a bundled sight without sources, in %s at %s length, gets %s', (language, length, expected) => {
   expect(buildPrompt({ language, length }).system).toContain(expected);
 });
 
@@ -47,6 +53,23 @@ test('nothing is known but a name and a category: asks for a short, honest text'
 
   expect(system).toContain('about 50 words');
   expect(system).toContain('a few honest sentences');
+});
+
+test("a small town's landmark without sources gets a short, honest text", () => {
+  const sight = createSampleSight({ id: 'osm:n2', name: 'Postmuseum', prominence: 0.6 });
+
+  const { system } = buildPrompt({ sight });
+
+  expect(system).toContain('about 50 words');
+  expect(system).toContain('a few honest sentences');
+});
+
+test('15 sights get 15 combinations of opening and ending', () => {
+  const ids = [...'abcdefghijklmno'].map((letter) => `bundled:sight-${letter}`);
+
+  const instructions = ids.map((id) => buildPrompt({ sight: createSampleSight({ id }) }).system);
+
+  expect(new Set(instructions).size).toBe(15);
 });
 
 test.each([

@@ -1,13 +1,8 @@
-import {
-  type GenerateRequest,
-  isLandmark,
-  type Language,
-  type NarrationLength,
-  type Place,
-} from '@tour-guide/contracts';
+import type { GenerateRequest, Language, NarrationLength, Place } from '@tour-guide/contracts';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { DATA_RULE, type ReferenceMaterial, FORMAT_RULE, formatSightElements } from './promptData';
 import { estimateWordCount, formatLanguageRule, formatLength } from './promptLanguage';
+import { getStorytellingRules } from './storytellingRules';
 
 interface NarrationPromptInput extends ReferenceMaterial {
   sight: Place;
@@ -20,12 +15,14 @@ const FULL_WORD_COUNTS: Record<NarrationLength, number> = { short: 150, standard
 /** What can be said truthfully from a name and a category. */
 const MIN_WORD_COUNT = 50;
 
-const STRUCTURE_RULE =
-  'Open with what to look at, then tell the story of the sight, and end with one detail that the visitor would otherwise miss. Leave out a part that you have no material for. Do not greet or say goodbye.';
+/** Prominence cannot decide this: it is relative, so that every small town has a landmark. */
+function isGeneralKnowledge({ id }: Place): boolean {
+  return id.startsWith('bundled:');
+}
 
 /** In English words. A model that is asked for more than the material supports invents the difference. */
 export function getTargetWordCount({ sight, length, facts, sources }: NarrationPromptInput): number {
-  if (isLandmark(sight)) return FULL_WORD_COUNTS[length];
+  if (isGeneralKnowledge(sight)) return FULL_WORD_COUNTS[length];
   const materialWordCount =
     sumBy(facts, (fact) => estimateWordCount(fact.value)) +
     sumBy(sources, (source) => estimateWordCount(source.text, source.language));
@@ -34,12 +31,15 @@ export function getTargetWordCount({ sight, length, facts, sources }: NarrationP
 
 function getContentRules({ sight, sources }: NarrationPromptInput): string[] {
   if (sources.length > 0) {
-    return [STRUCTURE_RULE, 'Take every date, name and number from the facts and sources.'];
-  }
-  if (isLandmark(sight)) {
     return [
-      STRUCTURE_RULE,
-      'No article is available, but this sight is well known. Use the facts given and widely established knowledge about the sight at these coordinates, not about a namesake.',
+      ...getStorytellingRules(sight.id),
+      'Take every date, name, number, event and visible detail from the facts and sources. Add no motive, feeling, quotation or scenery of your own. Do not mention the sources.',
+    ];
+  }
+  if (isGeneralKnowledge(sight)) {
+    return [
+      ...getStorytellingRules(sight.id),
+      'No article is available, but this sight is well known. Use the facts given and widely established knowledge about the sight at these coordinates, not about another of the same name.',
     ];
   }
   return [
