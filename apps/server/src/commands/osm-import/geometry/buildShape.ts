@@ -41,7 +41,7 @@ function findPositions(path: number[], source: PositionSource, referenceLng?: nu
   for (const nodeId of path) {
     const position = source.findPosition(nodeId);
     if (!position) continue;
-    position[0] = unwrapLongitude(position[0], (referenceLng ??= position[0]));
+    position[0] = unwrapLongitude(position[0], referenceLng ?? (positions.at(0) ?? position)[0]);
     positions.push(position);
   }
   return positions;

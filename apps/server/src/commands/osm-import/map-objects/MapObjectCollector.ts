@@ -99,10 +99,11 @@ export class MapObjectCollector implements ElementVisitor {
   }
 
   private getNodePositions(): NodePositions {
-    return (this.nodePositions ??= new NodePositions([
+    this.nodePositions ??= new NodePositions([
       ...this.wayNodeIdLists,
       ...this.relationMembers.getNodeIdLists(),
-    ]));
+    ]);
+    return this.nodePositions;
   }
 }
 

@@ -101,6 +101,7 @@ async function* readGroupsInReverse(
   let readBlockCount = 0;
   for await (const block of file.readBlocksInReverse()) {
     yield* readElementGroups(block, 'name').toReversed();
-    onProgress?.(++readBlockCount / file.blockCount);
+    readBlockCount += 1;
+    onProgress?.(readBlockCount / file.blockCount);
   }
 }

@@ -43,7 +43,10 @@ export class PackedField {
     const { reader, start, end } = this;
     const values: number[] = [];
     let value = 0;
-    for (reader.pos = start; reader.pos < end;) values.push((value += reader.readSVarint()));
+    for (reader.pos = start; reader.pos < end;) {
+      value += reader.readSVarint();
+      values.push(value);
+    }
     return values;
   }
 
@@ -54,7 +57,10 @@ export class PackedField {
     const values = new Float64Array(end - start);
     let valueCount = 0;
     let value = 0;
-    for (reader.pos = start; reader.pos < end;) values[valueCount++] = value += reader.readSVarint();
+    for (reader.pos = start; reader.pos < end; valueCount++) {
+      value += reader.readSVarint();
+      values[valueCount] = value;
+    }
     return values.subarray(0, valueCount);
   }
 }

@@ -72,7 +72,7 @@ export class PbfFile {
 
     const reader = new PbfReader(await this.readBytes(offset + LENGTH_PREFIX_BYTES, headerSize));
     const blob = { type: '', offset: offset + LENGTH_PREFIX_BYTES + headerSize, byteCount: 0 };
-    for (let field; (field = reader.nextField());) {
+    for (let field = reader.nextField(); field; field = reader.nextField()) {
       if (field === BLOB_HEADER_FIELDS.type) blob.type = new TextDecoder().decode(reader.readBytes());
       if (field === BLOB_HEADER_FIELDS.dataSize) blob.byteCount = reader.readVarint();
     }

@@ -28,6 +28,7 @@ export class StringTable {
     if (!(index < this.starts.length)) {
       throw new PbfFormatError(`string index must be less than ${this.starts.length}, received ${index}`);
     }
-    return (this.decodedStrings[index] ??= this.block.toString('utf8', this.starts[index], this.ends[index]));
+    this.decodedStrings[index] ??= this.block.toString('utf8', this.starts[index], this.ends[index]);
+    return this.decodedStrings[index];
   }
 }

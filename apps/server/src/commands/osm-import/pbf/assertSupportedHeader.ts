@@ -7,7 +7,7 @@ const SUPPORTED_FEATURES = ['OsmSchema-V0.6', 'DenseNodes'];
 /** Refuses the variants of the format that would decode to wrong data, such as history files. */
 export function assertSupportedHeader(headerBlock: Buffer): void {
   const reader = new PbfReader(headerBlock);
-  for (let field; (field = reader.nextField());) {
+  for (let field = reader.nextField(); field; field = reader.nextField()) {
     if (field !== HEADER_FIELDS.requiredFeature && field !== HEADER_FIELDS.optionalFeature) continue;
 
     const feature = new TextDecoder().decode(reader.readBytes());

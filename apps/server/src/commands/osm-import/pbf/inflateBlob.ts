@@ -14,7 +14,7 @@ export async function inflateBlob(blob: Buffer): Promise<Buffer> {
   const reader = new PbfReader(blob);
   let declaredSize = 0;
   let compressedBytes: Uint8Array | undefined;
-  for (let field; (field = reader.nextField());) {
+  for (let field = reader.nextField(); field; field = reader.nextField()) {
     if (field === BLOB_FIELDS.raw) return Buffer.from(reader.readBytes());
     if (field === BLOB_FIELDS.rawSize) declaredSize = reader.readVarint();
     if (field === BLOB_FIELDS.zlibData) compressedBytes = reader.readBytes();

@@ -31,7 +31,7 @@ export function readElementGroups(bytes: Buffer, requiredKey: string): ElementGr
     lngOffset: 0,
   };
   const groups: (ElementGroup | null)[] = [];
-  for (let field; (field = reader.nextField());) {
+  for (let field = reader.nextField(); field; field = reader.nextField()) {
     if (field === BLOCK_FIELDS.stringTable) readStringTable(block);
     else if (field === BLOCK_FIELDS.group) groups.push(readGroup(block));
     else if (field === BLOCK_FIELDS.granularity) block.granularity = reader.readVarint();
@@ -60,7 +60,7 @@ function readGroup(block: Block): ElementGroup | null {
 
   function visitElements(visitor: ElementVisitor): void {
     reader.pos = start;
-    for (let field; (field = reader.nextField(end));) {
+    for (let field = reader.nextField(end); field; field = reader.nextField(end)) {
       if (field === GROUP_FIELDS.node) visitor.visitNodes(readNode(block));
       else if (field === GROUP_FIELDS.denseNodes) visitor.visitNodes(readDenseNodes(block));
       else if (field === GROUP_FIELDS.way) visitor.visitWay(readWay(block));

@@ -32,7 +32,7 @@ export function readNode(block: Block): NodeBatch {
   const { reader, strings } = block;
   const end = readFieldEnd(reader);
   const node = { id: 0, lat: 0, lng: 0, keys: EMPTY, values: EMPTY };
-  for (let field; (field = reader.nextField(end));) {
+  for (let field = reader.nextField(end); field; field = reader.nextField(end)) {
     if (field === ELEMENT_FIELDS.id) node.id = reader.readSVarint();
     else if (field === ELEMENT_FIELDS.keys) node.keys = PackedField.readField(block);
     else if (field === ELEMENT_FIELDS.values) node.values = PackedField.readField(block);
@@ -53,7 +53,7 @@ export function readDenseNodes(block: Block): NodeBatch {
   const end = readFieldEnd(reader);
   const columns = { ids: EMPTY, lats: EMPTY, lngs: EMPTY };
   let taggedNodes: NodeBatch['taggedNodes'] = [];
-  for (let field; (field = reader.nextField(end));) {
+  for (let field = reader.nextField(end); field; field = reader.nextField(end)) {
     if (field === ELEMENT_FIELDS.id) columns.ids = PackedField.readField(block);
     else if (field === NODE_FIELDS.lat) columns.lats = PackedField.readField(block);
     else if (field === NODE_FIELDS.lng) columns.lngs = PackedField.readField(block);
@@ -77,7 +77,7 @@ export function readWay(block: Block): OsmWay {
   const { reader, strings } = block;
   const end = readFieldEnd(reader);
   const way = { id: 0, keys: EMPTY, values: EMPTY, nodeIds: EMPTY };
-  for (let field; (field = reader.nextField(end));) {
+  for (let field = reader.nextField(end); field; field = reader.nextField(end)) {
     if (field === ELEMENT_FIELDS.id) way.id = reader.readVarint(true);
     else if (field === ELEMENT_FIELDS.keys) way.keys = PackedField.readField(block);
     else if (field === ELEMENT_FIELDS.values) way.values = PackedField.readField(block);
@@ -90,7 +90,7 @@ export function readRelation(block: Block): OsmRelation {
   const { reader, strings } = block;
   const end = readFieldEnd(reader);
   const relation = { id: 0, keys: EMPTY, values: EMPTY, ids: EMPTY, types: EMPTY, roles: EMPTY };
-  for (let field; (field = reader.nextField(end));) {
+  for (let field = reader.nextField(end); field; field = reader.nextField(end)) {
     if (field === ELEMENT_FIELDS.id) relation.id = reader.readVarint(true);
     else if (field === ELEMENT_FIELDS.keys) relation.keys = PackedField.readField(block);
     else if (field === ELEMENT_FIELDS.values) relation.values = PackedField.readField(block);
@@ -114,7 +114,7 @@ function readDenseTags({ reader, strings }: Block): NodeBatch['taggedNodes'] {
   for (let index = 0; reader.pos < end; index++) {
     const start = reader.pos;
     let hasRequiredKey = false;
-    for (let keyIndex; (keyIndex = reader.readVarint());) {
+    for (let keyIndex = reader.readVarint(); keyIndex; keyIndex = reader.readVarint()) {
       hasRequiredKey ||= strings.requiredKeyFlags[keyIndex];
       reader.readVarint();
     }
@@ -123,7 +123,7 @@ function readDenseTags({ reader, strings }: Block): NodeBatch['taggedNodes'] {
     const keyIndexes: number[] = [];
     const valueIndexes: number[] = [];
     reader.pos = start;
-    for (let keyIndex; (keyIndex = reader.readVarint());) {
+    for (let keyIndex = reader.readVarint(); keyIndex; keyIndex = reader.readVarint()) {
       keyIndexes.push(keyIndex);
       valueIndexes.push(reader.readVarint());
     }

@@ -2,6 +2,7 @@ import type { Category } from '@tour-guide/contracts';
 import { type BoundingBox, normalizeName } from '@tour-guide/geo';
 import { compact, uniq } from 'es-toolkit';
 import { appendValue } from '../../../catalog/appendValue';
+import { findConnectedComponents } from '../../../catalog/findConnectedComponents';
 import { getBoundingBox, padBoundingBox } from '../geometry/measurements';
 import { SpatialIndex } from '../geometry/SpatialIndex';
 import { getFirstValue, getValues } from '../tags/tags';
@@ -92,21 +93,4 @@ function getIdentifiers({ tags, rule: { category }, links: { wikidataId, article
     })),
     ...linkKeys.map((key) => ({ key, maxGapMeters: SAME_LINK_GAP_METERS })),
   ];
-}
-
-/** Uses a breadth-first search. */
-function findConnectedComponents<Item>(items: Item[], findNeighbors: (item: Item) => Item[]): Item[][] {
-  const unvisitedItems = new Set(items);
-  const components: Item[][] = [];
-  for (const start of items) {
-    if (!unvisitedItems.delete(start)) continue;
-    const component = [start];
-    for (const item of component) {
-      for (const neighbor of findNeighbors(item)) {
-        if (unvisitedItems.delete(neighbor)) component.push(neighbor);
-      }
-    }
-    components.push(component);
-  }
-  return components;
 }
