@@ -5,3 +5,4 @@ export * from './generation';
 export * from './language';
 export * from './places';
 export * from './walks';
+export * from './visitorInformation';

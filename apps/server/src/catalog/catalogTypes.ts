@@ -1,5 +1,5 @@
 import type { Names } from '@tour-guide/bundled-sights';
-import type { Category, Fact, Outline } from '@tour-guide/contracts';
+import type { Category, Fact, Outline, VisitorInformation } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 
 export type { Names };
@@ -42,6 +42,17 @@ export interface PlaceRecord extends Coordinates, WikimediaReference, Locality {
   articleTitles?: Partial<Record<string, string>>;
 }
 
+/** What the map says about visiting a sight. A field is absent when it says nothing. */
+export interface VisitorTags {
+  /** In the syntax of OpenStreetMap's tag opening_hours. */
+  openingHours?: string;
+  /** The local name of the state whose holidays `openingHours` refers to. */
+  stateName?: string;
+  hasFee?: boolean;
+  wheelchairAccess?: NonNullable<VisitorInformation['wheelchairAccess']>;
+  website?: string;
+}
+
 /** All that is known about a place: what the import writes, and what a request for one sight reads. */
 export interface CatalogPlace extends PlaceRecord {
   /** The ids of the other map objects that were merged into this place. */
@@ -50,6 +61,7 @@ export interface CatalogPlace extends PlaceRecord {
   outline: Outline | null;
   /** What a memorial or artwork commemorates. */
   subject: WikimediaReference | null;
+  visitorTags?: VisitorTags;
 }
 
 export interface CatalogStreet extends Locality {

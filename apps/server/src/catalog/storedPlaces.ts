@@ -14,6 +14,11 @@ export function buildPlaceSummary(place: CatalogPlace): PlaceColumns['summary'] 
   return { id, lat, lng, category, prominence, isMinorPlaque, names, aliases, street, wikidataId, article };
 }
 
-export function buildStoredDetails({ facts, outline, subject }: CatalogPlace): PlaceColumns['details'] {
-  return { facts, outline, subject };
+export function buildStoredDetails({
+  facts,
+  outline,
+  subject,
+  visitorTags,
+}: CatalogPlace): PlaceColumns['details'] {
+  return { facts, outline, subject, visitorTags };
 }

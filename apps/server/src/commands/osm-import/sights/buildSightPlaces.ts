@@ -11,6 +11,7 @@ import { formatStreetAddress } from '../streets/formatStreetAddress';
 import { isWorldHeritage } from '../tags/heritage';
 import { readAliases, readLocalName, readNames } from '../tags/names';
 import { readFacts } from '../tags/readFacts';
+import { readVisitorTags } from '../tags/readVisitorTags';
 import { matchesPattern } from '../tags/tags';
 import { createSight, type Sight } from './createSight';
 import { groupDuplicates } from './groupDuplicates';
@@ -82,6 +83,7 @@ function buildPlace(sight: Sight, duplicates: Sight[], localities: LocalityIndex
     isMinorPlaque: rule.category === 'plaque' && prominence <= MAX_MINOR_PLAQUE_PROMINENCE,
     street: formatStreetAddress(tags, countryCode),
     facts: readFacts(tags),
+    visitorTags: readVisitorTags(tags, localities.findStateNames(marker)?.local),
     outline: buildOutline(shape)?.map(normalizePosition) ?? null,
     lat: marker.lat,
     lng: marker.lng,
