@@ -35,6 +35,8 @@ export interface Config {
   /** Null when MODEL_PROVIDER is unset. */
   model: ModelConfig | null;
   wikimedia: WikimediaConfig;
+  /** A Valhalla server, without a trailing slash. Null when ROUTING_URL is unset. */
+  routingUrl: string | null;
   limits: Limits;
   trustedProxies: string[];
 }
@@ -98,6 +100,7 @@ const variablesSchema = databaseVariablesSchema.extend({
   WIKIMEDIA_CONTACT: headerValueSchema.optional(),
   WIKIPEDIA_API_URL: httpUrlSchema.default('https://{language}.wikipedia.org/w/api.php'),
   WIKIDATA_API_URL: httpUrlSchema.default('https://www.wikidata.org/w/api.php'),
+  ROUTING_URL: httpUrlSchema.optional(),
   RATE_LIMIT_PLACES_PER_MINUTE: createIntegerSchema(1, MAX_LIMIT).default(600),
   RATE_LIMIT_GENERATE_PER_MINUTE: createIntegerSchema(1, MAX_LIMIT).default(30),
   RATE_LIMIT_GENERATE_PER_DAY: createIntegerSchema(1, MAX_LIMIT).default(500),
@@ -152,6 +155,7 @@ export function loadConfig(environment = readEnvironment()): Config {
       wikipediaApiUrl: variables.WIKIPEDIA_API_URL,
       wikidataApiUrl: variables.WIKIDATA_API_URL,
     },
+    routingUrl: variables.ROUTING_URL?.replace(/\/+$/, '') ?? null,
     limits: {
       placesPerMinute: variables.RATE_LIMIT_PLACES_PER_MINUTE,
       generationsPerClientPerMinute: variables.RATE_LIMIT_GENERATE_PER_MINUTE,

@@ -51,5 +51,10 @@ export async function startServer(dependencies: AppDependencies): Promise<void> 
   process.on('SIGINT', handleShutdown).on('SIGTERM', handleShutdown);
 
   logger.logStartup(`Model: ${model.description}`);
+  logger.logStartup(
+    config.routingUrl
+      ? `Walks: routed by Valhalla at ${new URL(config.routingUrl).origin}`
+      : 'Walks: estimated on straight lines, because ROUTING_URL is unset',
+  );
   logger.logStartup(`API listening on ${url}`);
 }

@@ -1,6 +1,7 @@
 const EVENT_MESSAGES = {
   database_failed: 'A database call failed',
   wikimedia_failed: 'A Wikimedia request failed',
+  routing_failed: 'A routing request failed, so a walk was estimated; check ROUTING_URL',
   model_failed: 'A model call failed',
   model_timed_out: 'A model call timed out',
   model_key_rejected: 'The model provider rejected the API key; check MODEL_API_KEY',
