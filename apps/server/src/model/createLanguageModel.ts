@@ -1,7 +1,7 @@
 import { createAnthropic } from '@ai-sdk/anthropic';
 import { createOpenAI } from '@ai-sdk/openai';
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible';
-import { extractReasoningMiddleware, type LanguageModel, wrapLanguageModel } from 'ai';
+import type { LanguageModel } from 'ai';
 import type { ModelConfig } from '../config';
 
 // Explicit, because the clients would otherwise send the key to ANTHROPIC_BASE_URL or OPENAI_BASE_URL.
@@ -11,7 +11,12 @@ const OPENAI_API_URL = 'https://api.openai.com/v1';
 /** Excludes a plain model id, which the `ai` package routes through a third party's gateway. */
 type ProviderLanguageModel = Exclude<LanguageModel, string>;
 
-function createProviderClient({ provider, modelId, apiKey, baseUrl }: ModelConfig): ProviderLanguageModel {
+export function createLanguageModel({
+  provider,
+  modelId,
+  apiKey,
+  baseUrl,
+}: ModelConfig): ProviderLanguageModel {
   switch (provider) {
     case 'anthropic':
       return createAnthropic({ apiKey, baseURL: baseUrl ?? ANTHROPIC_API_URL })(modelId);
@@ -20,16 +25,4 @@ function createProviderClient({ provider, modelId, apiKey, baseUrl }: ModelConfi
     case 'openai-compatible':
       return createOpenAICompatible({ name: 'compatible', apiKey, baseURL: baseUrl })(modelId);
   }
-}
-
-/** Returns the provider's model, with `<think>` sections removed from its answers. */
-export function createLanguageModel(config: ModelConfig): ProviderLanguageModel {
-  return wrapLanguageModel({
-    model: createProviderClient(config),
-    middleware: [
-      // Runs last. Some chat templates put the opening tag in the prompt, so only `</think>` is returned.
-      extractReasoningMiddleware({ tagName: 'think', startWithReasoning: true }),
-      extractReasoningMiddleware({ tagName: 'think' }),
-    ],
-  });
 }

@@ -108,6 +108,30 @@ test.each([
   expect(modelServer.calls[0].body.reasoning?.effort).toBe(expectedEffort);
 });
 
+test.each(['gpt-5-mini', 'o4-mini'])('asks %s for no reasoning summary', async (modelId) => {
+  const options = { provider: 'openai', environment: { MODEL_ID: modelId } };
+  const { postPrompt, modelServer } = await createModelTestApp(database.url, options);
+
+  await postPrompt();
+
+  expect(modelServer.calls[0].body).not.toHaveProperty('reasoning.summary');
+});
+
+test.each([
+  ['eos', 200],
+  ['end', 200],
+  [null, 200],
+  ['model_length', 502],
+  ['max_tokens', 502],
+  ['abort', 502],
+])('answers the finish_reason %s with %i', async (finishReason, expectedStatus) => {
+  const choice = { message: { role: 'assistant', content: 'Look up.' }, finish_reason: finishReason };
+  const rawResponse = { statusCode: 200, body: JSON.stringify({ choices: [choice] }) };
+  const { postPrompt } = await createModelTestApp(database.url, { behavior: { rawResponse } });
+
+  expect((await postPrompt()).statusCode).toBe(expectedStatus);
+});
+
 test('calls a compatible server without a key', async () => {
   const { postPrompt, modelServer } = await createModelTestApp(database.url, {
     environment: { MODEL_API_KEY: '' },
@@ -133,13 +157,15 @@ test.each([
   ['<think>The user wants\na story.</think>\n\nLook up.', 'Look up.'],
   ['The user wants a story.</think>Look up.', 'Look up.'],
   ['Look up.<think>Add a detail.</think>See the dome.', 'Look up.\nSee the dome.'],
+  ['<thinking>Plan it.</thinking>\nLook up.', 'Look up.'],
+  ['[THINK]Plan it.[/THINK]Look up.', 'Look up.'],
 ])('removes the reasoning from %j', async (text, expectedText) => {
   const { postPrompt } = await createModelTestApp(database.url, { behavior: { text } });
 
   expect((await postPrompt()).json()).toEqual({ text: expectedText });
 });
 
-test.each(['<think>No answer follows.</think>', '<think>Never closed.', 'Look up. <think>Never closed.'])(
+test.each(['<think>No answer follows.</think>', '[THINK]Never closed.', 'Look up. <think>Never closed.'])(
   'answers 502 to %j',
   async (text) => {
     const { postPrompt } = await createModelTestApp(database.url, { behavior: { text } });
