@@ -5,7 +5,9 @@ import { execa } from 'execa';
 import { findLanAddress } from '../apps/server/dev/findLanAddress';
 import { loadConfig } from '../apps/server/src/config';
 import { readEnvironment } from '../apps/server/src/readEnvironment';
+import { selectExpoOfflineValue } from './selectExpoOfflineValue';
 
+const MOBILE_DIRECTORY = new URL('../apps/mobile', import.meta.url);
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 
 const stopController = new AbortController();
@@ -38,13 +40,15 @@ function getPhoneApiUrl(listenUrl: URL): string {
 
 async function runExpo(apiUrl: string): Promise<void> {
   console.log(`The app on your phone uses the API at ${apiUrl} (set EXPO_PUBLIC_API_URL to change it).`);
+  console.log(
+    'An iPhone needs internet access and `npx expo login` first, with the same account as in Expo Go.',
+  );
   console.log('`npm run preview` needs no phone: it shows the app in a browser.\n');
 
-  // Unless it is offline, Expo exits when it cannot reach its own servers.
-  const { EXPO_OFFLINE = '1' } = readEnvironment();
+  const { EXPO_OFFLINE = await selectExpoOfflineValue(MOBILE_DIRECTORY) } = readEnvironment();
   const { exitCode } = await execa('expo', ['start', ...process.argv.slice(2)], {
     ...subprocessOptions,
-    cwd: new URL('../apps/mobile', import.meta.url),
+    cwd: MOBILE_DIRECTORY,
     env: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_OFFLINE, EXPO_NO_TELEMETRY: '1' },
     preferLocal: true,
     stdio: 'inherit',
