@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { createDeviceServices } from './src/adapters/device/createDeviceServices';
-import { isMapAvailable } from './src/adapters/device/isMapAvailable';
+import { isMapAvailable, isMapUnreliable } from './src/adapters/device/mapAvailability';
 import { NativeSightMap } from './src/adapters/device/NativeSightMap';
 import { createHttpServices } from './src/adapters/http/createHttpServices';
 import { App } from './src/app/App';
@@ -16,7 +16,13 @@ const runtime = createRuntime({ ...createHttpServices(apiUrl), ...createDeviceSe
 void runtime.initialization.then(() => SplashScreen.hide());
 
 function Root(): ReactElement {
-  return <App runtime={runtime} SightMap={isMapAvailable() ? NativeSightMap : null} />;
+  return (
+    <App
+      runtime={runtime}
+      SightMap={isMapAvailable() ? NativeSightMap : null}
+      isListDefault={isMapUnreliable()}
+    />
+  );
 }
 
 registerRootComponent(Root);

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ListByDefaultContext } from '../contexts/ListByDefaultContext';
 import { RuntimeContext } from '../contexts/RuntimeContext';
 import { SightMapContext } from '../contexts/SightMapContext';
 import { useAppActivation } from '../features/common/useAppActivation';
@@ -14,9 +15,11 @@ interface Props {
   runtime: Runtime;
   /** Null where no map can be shown; the app then lists the sights. */
   SightMap: SightMapComponent | null;
+  /** Opens on the list, with the map one press away. */
+  isListDefault?: boolean;
 }
 
-export function App({ runtime, SightMap }: Props): ReactElement | null {
+export function App({ runtime, SightMap, isListDefault = false }: Props): ReactElement | null {
   const { initialization, locationStore, narrationPlayer, walkTracker } = runtime;
   const [isInitialized, setIsInitialized] = useState(false);
 
@@ -43,7 +46,9 @@ export function App({ runtime, SightMap }: Props): ReactElement | null {
           <I18nextProvider i18n={runtime.i18n}>
             <GestureHandlerRootView onMagicTap={togglePlayback}>
               <SafeAreaProvider>
-                <Navigation />
+                <ListByDefaultContext value={isListDefault}>
+                  <Navigation />
+                </ListByDefaultContext>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </I18nextProvider>

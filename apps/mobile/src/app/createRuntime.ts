@@ -4,6 +4,8 @@ import type { Services } from '../services/Services';
 import { createTourRuntime } from '../state/createTourRuntime';
 import { LocationStore } from '../state/LocationStore';
 import { AddressLoader } from '../state/places/AddressLoader';
+import { findLatestSavedArea } from '../state/places/findLatestSavedArea';
+import { MapViewStore } from '../state/places/MapViewStore';
 import { NearbyCache } from '../state/places/NearbyCache';
 import type { Runtime } from '../state/Runtime';
 import { createWalkRuntime } from '../state/walk/createWalkRuntime';
@@ -22,6 +24,7 @@ export function createRuntime(services: Services): Runtime {
     services.storageService,
     tourRuntime.writeQueue,
   );
+  const mapViewStore = new MapViewStore(tourRuntime.recordStorage, locationStore);
   const questionDrafts = new Map<string, string>();
 
   const { settingsStore } = tourRuntime;
@@ -40,12 +43,14 @@ export function createRuntime(services: Services): Runtime {
       nearbyCache.loadAreas(),
       locationStore.loadPermission(),
     ]);
+    await mapViewStore.restoreView(findLatestSavedArea(nearbyCache, tourRuntime.tourStore));
   }
 
   async function deleteAllData(): Promise<void> {
     walkRuntime.walkStore.deleteAllWalks();
     await nearbyCache.deleteAreas();
     await tourRuntime.deleteAllData();
+    mapViewStore.resetView();
     queryClient.clear();
     questionDrafts.clear();
   }
@@ -57,6 +62,7 @@ export function createRuntime(services: Services): Runtime {
     addressLoader: new AddressLoader(services.addressService),
     i18n,
     locationStore,
+    mapViewStore,
     nearbyCache,
     queryClient,
     questionDrafts,

@@ -1,13 +1,20 @@
-import { type Language, MAX_RADIUS_METERS, type NearbyRequest } from '@tour-guide/contracts';
+import {
+  coordinatesSchema,
+  type Language,
+  MAX_RADIUS_METERS,
+  type NearbyRequest,
+} from '@tour-guide/contracts';
 import {
   type Coordinates,
   EARTH_RADIUS_METERS,
   filterByRadius,
+  getDistanceMeters,
   roundCoordinates,
   sortByDistance,
   toRadians,
 } from '@tour-guide/geo';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { z } from 'zod';
 import type { MapRegion } from './mapRegion';
 import type { Sight } from './sight';
 
@@ -18,9 +25,22 @@ const DEFAULT_NEARBY_LIMIT = 40;
 const CENTER_DECIMAL_COUNT = 3;
 
 /** The circle in which the map looks for sights. */
-export interface Area {
-  center: Coordinates;
-  radiusMeters: number;
+export const areaSchema = z.object({
+  center: coordinatesSchema,
+  radiusMeters: z.number().min(1).max(MAX_RADIUS_METERS),
+});
+export type Area = z.infer<typeof areaSchema>;
+
+export function createArea({ lat, lng }: Coordinates, radiusMeters = DEFAULT_RADIUS_METERS): Area {
+  return { center: { lat, lng }, radiusMeters };
+}
+
+export function roundArea({ center, radiusMeters }: Area): Area {
+  return createArea(roundCoordinates(center, CENTER_DECIMAL_COUNT), radiusMeters);
+}
+
+export function isInArea(point: Coordinates, { center, radiusMeters }: Area): boolean {
+  return getDistanceMeters(center, point) <= radiusMeters;
 }
 
 export function createNearbyRequest(
@@ -29,7 +49,7 @@ export function createNearbyRequest(
   limit = DEFAULT_NEARBY_LIMIT,
 ): NearbyRequest {
   return {
-    ...roundCoordinates(area.center, CENTER_DECIMAL_COUNT),
+    ...roundArea(area).center,
     radius: area.radiusMeters,
     limit,
     language,

@@ -36,6 +36,17 @@ export function createEnclosingRegion(points: readonly Coordinates[]): MapRegion
   return createRegion(center, Math.max(MIN_ENCLOSING_RADIUS_METERS, radiusMeters * ENCLOSING_MARGIN_FACTOR));
 }
 
+export function scaleRegion(region: MapRegion, scale: number): MapRegion {
+  return { ...region, latDelta: region.latDelta * scale, lngDelta: region.lngDelta * scale };
+}
+
+export function isInRegion({ lat, lng }: Coordinates, region: MapRegion): boolean {
+  return (
+    Math.abs(lat - region.lat) <= region.latDelta / 2 &&
+    Math.abs(wrapLongitude(lng - region.lng)) <= region.lngDelta / 2
+  );
+}
+
 function getMidrange(values: number[]): number {
   return (Math.min(...values) + Math.max(...values)) / 2;
 }

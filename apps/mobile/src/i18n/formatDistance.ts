@@ -2,7 +2,7 @@ import type { Language } from '@tour-guide/contracts';
 import { memoize } from 'es-toolkit/function/memoize';
 import { round } from 'es-toolkit/math/round';
 import type { i18n } from 'i18next';
-import { type DisplayDistance, toDisplayDistance } from '../domain/displayDistance';
+import { type DisplayDistance, toDisplayDistance, toDisplayUpperBound } from '../domain/displayDistance';
 import type { Settings } from '../domain/settings';
 
 const SPOKEN_ROUNDING_STEP = 10;
@@ -22,6 +22,17 @@ export function formatDistance(
 ): string {
   const distance = toDisplayDistance(distanceMeters, unitSystem);
   return i18n.t(`units.${distance.unit}`, { lng: language, value: formatValue(distance, language) });
+}
+
+/** Words a distance of which only an upper bound is known: "within 3 km". */
+export function formatMaxDistance(
+  i18n: i18n,
+  maxDistanceMeters: number,
+  { language, unitSystem }: DistanceFormat,
+): string {
+  const bound = toDisplayUpperBound(maxDistanceMeters, unitSystem);
+  const distance = i18n.t(`units.${bound.unit}`, { lng: language, value: formatValue(bound, language) });
+  return i18n.t('map.withinDistance', { lng: language, distance });
 }
 
 /** Spells the unit out, because voices misread abbreviations. */

@@ -4,6 +4,8 @@ import { isPermissionGranted, type LocationFix, type LocationPermission } from '
 import type { LocationService } from '../services/LocationService';
 
 const LOCATION_TIMEOUT_MS = 10_000;
+/** With approximate permission the system displaces a position by about this much or more. */
+const MIN_APPROXIMATE_ACCURACY_METERS = 2_000;
 
 export interface LocationState {
   permission: LocationPermission;
@@ -37,7 +39,7 @@ export class LocationStore {
     }
 
     const lastKnownFix = await this.locationService.getLastKnownFix();
-    this.store.setState({ fix: lastKnownFix, status: 'locating' });
+    this.store.setState({ fix: lastKnownFix && this.limitAccuracy(lastKnownFix), status: 'locating' });
     if (lastKnownFix) onFix(lastKnownFix);
 
     const currentFix = await Promise.race([this.locationService.getCurrentFix(), delay(LOCATION_TIMEOUT_MS)]);
@@ -62,7 +64,12 @@ export class LocationStore {
   }
 
   private setFix(fix: LocationFix): void {
-    this.store.setState({ fix, status: 'idle' });
+    this.store.setState({ fix: this.limitAccuracy(fix), status: 'idle' });
+  }
+
+  private limitAccuracy(fix: LocationFix): LocationFix {
+    if (this.store.getState().permission !== 'approximate') return fix;
+    return { ...fix, accuracyMeters: Math.max(fix.accuracyMeters ?? 0, MIN_APPROXIMATE_ACCURACY_METERS) };
   }
 
   private setPermission(permission: LocationPermission): void {

@@ -4,6 +4,7 @@ import type { Services } from '../services/Services';
 import type { TourRuntime } from './createTourRuntime';
 import type { LocationStore } from './LocationStore';
 import type { AddressLoader } from './places/AddressLoader';
+import type { MapViewStore } from './places/MapViewStore';
 import type { NearbyCache } from './places/NearbyCache';
 import type { WalkRuntime } from './walk/createWalkRuntime';
 
@@ -12,6 +13,7 @@ export interface Runtime extends Services, TourRuntime, WalkRuntime {
   addressLoader: AddressLoader;
   i18n: i18n;
   locationStore: LocationStore;
+  mapViewStore: MapViewStore;
   nearbyCache: NearbyCache;
   queryClient: QueryClient;
   /** Unsent questions by tour id, so that leaving a tour loses no typed text. */

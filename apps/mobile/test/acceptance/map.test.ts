@@ -105,6 +105,15 @@ describe('list', () => {
     expect(queryButton('Map')).toBeNull();
   });
 
+  test('opens first where the map is unreliable, which stays one press away', async () => {
+    await renderApp(await createOnboardedServices(SAMPLE_TOWN), { isListDefault: true });
+    expect(screen.getByText('Nearby sights')).toBeOnTheScreen();
+
+    await pressButton('Map');
+
+    expect(getMarker('Gate')).toBeOnTheScreen();
+  });
+
   test('filters by category, until "All" is selected', async () => {
     await renderMapScreen(SAMPLE_TOWN);
     await pressButton('List');

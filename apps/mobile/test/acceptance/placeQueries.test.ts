@@ -4,7 +4,7 @@ import { activateApp } from '../support/app/appActivation';
 import { createOnboardedServices } from '../support/app/createOnboardedServices';
 import { getTexts } from '../support/app/getTexts';
 import { getButton, pressButton, queryButton } from '../support/app/interactions';
-import { getMarkerLabels, moveMap } from '../support/app/mapInteractions';
+import { getMarkerLabels, moveMap, searchArea } from '../support/app/mapInteractions';
 import { renderApp, renderMapScreen, restartApp } from '../support/app/renderApp';
 import { GATE, SAMPLE_TOWN } from '../support/app/sampleTown';
 import { advanceTime, flushUpdates } from '../support/app/timers';
@@ -12,11 +12,6 @@ import { advanceTime, flushUpdates } from '../support/app/timers';
 const HOUR_MS = 60 * 60 * 1_000;
 const ABBEY = createSightAt('Abbey', [0, 5_000]);
 const MILL = createSightAt('Mill', [5_000, 0]);
-
-async function searchArea({ lat, lng }) {
-  await moveMap({ lat, lng });
-  await pressButton('Search this area');
-}
 
 describe('areas', () => {
   test('requests at most 40 sights within 1,500 m of the user', async () => {

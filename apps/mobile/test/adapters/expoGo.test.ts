@@ -1,7 +1,8 @@
 import '../support/native/installExpoGoMock';
 import '../support/native/installNativeMocks';
+import { Platform } from 'react-native';
 import { createLocationService } from '../../src/adapters/device/createLocationService';
-import { isMapAvailable } from '../../src/adapters/device/isMapAvailable';
+import { isMapAvailable, isMapUnreliable } from '../../src/adapters/device/mapAvailability';
 import { nativeKeepAwake } from '../support/native/nativeKeepAwake';
 import { nativeLocation } from '../support/native/nativeLocation';
 import { flushNativeEvents } from '../support/native/NativeModuleMock';
@@ -40,4 +41,8 @@ test('releases the location updates and the screen when tracking stops', async (
 
 test('has a map without a Google Maps key', () => {
   expect(isMapAvailable()).toBe(true);
+});
+
+test('treats the map as unreliable only on Android', () => {
+  expect(isMapUnreliable()).toBe(Platform.select({ ios: false, android: true }));
 });

@@ -1,7 +1,7 @@
 import '../support/native/installNativeMocks';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, View } from 'react-native';
-import { isMapAvailable } from '../../src/adapters/device/isMapAvailable';
+import { isMapAvailable } from '../../src/adapters/device/mapAvailability';
 import { NativeSightMap } from '../../src/adapters/device/NativeSightMap';
 import { nativeMap } from '../support/native/nativeMap';
 

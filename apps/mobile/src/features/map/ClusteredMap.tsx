@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsLocationGranted } from '../../contexts/stateHooks';
 import { createEnclosingRegion } from '../../domain/mapRegion';
 import type { Sight } from '../../domain/sight';
@@ -8,27 +9,27 @@ import { canSeparateByZooming, type SightCluster, SightClusterIndex } from '../.
 import type { MapMarker } from '../../services/SightMap';
 import { SightMap } from '../common/SightMap';
 import { MarkerIcon } from './MarkerIcon';
-import type { MapCamera } from './useMapCamera';
+import { useMapView } from './useMapView';
 
 const MAX_Z_INDEX = 100;
 
 interface Props {
-  camera: MapCamera;
   sights: Sight[];
   selectedSight?: Sight;
-  onSelect: (sights: Sight[]) => void;
 }
 
-export function ClusteredMap({ camera, sights, selectedSight, onSelect }: Props): ReactElement {
+export function ClusteredMap({ sights, selectedSight }: Props): ReactElement {
   const { t } = useTranslation();
+  const { mapViewStore } = useRuntime();
+  const { region, targetRegion } = useMapView();
   const { width } = useWindowDimensions();
   const colorScheme = useColorScheme();
   const isLocationGranted = useIsLocationGranted();
   const clusterIndex = useMemo(() => new SightClusterIndex(sights), [sights]);
 
   function openCluster(cluster: SightCluster): void {
-    if (canSeparateByZooming(cluster)) camera.moveToRegion(createEnclosingRegion(cluster));
-    else onSelect(cluster);
+    if (canSeparateByZooming(cluster)) mapViewStore.moveToRegion(createEnclosingRegion(cluster));
+    else mapViewStore.selectSights(cluster);
   }
 
   function createMarker(cluster: SightCluster, isSelected: boolean): MapMarker {
@@ -46,18 +47,18 @@ export function ClusteredMap({ camera, sights, selectedSight, onSelect }: Props)
   }
 
   const markers = clusterIndex
-    .getClusters(camera.region, width)
+    .getClusters(region, width)
     .map((cluster) => cluster.filter(({ id }) => id !== selectedSight?.id))
     .filter((cluster) => cluster.length > 0)
     .map((cluster) => createMarker(cluster, false));
 
   return (
     <SightMap
-      targetRegion={camera.targetRegion}
+      targetRegion={targetRegion}
       markers={selectedSight ? [...markers, createMarker([selectedSight], true)] : markers}
       showsUserLocation={isLocationGranted}
-      onRegionChange={camera.setRegion}
-      onBackgroundPress={() => onSelect([])}
+      onRegionChange={(visibleRegion) => mapViewStore.setRegion(visibleRegion)}
+      onBackgroundPress={() => mapViewStore.selectSights([])}
     />
   );
 }

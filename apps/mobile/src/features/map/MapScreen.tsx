@@ -4,9 +4,12 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { ListByDefaultContext } from '../../contexts/ListByDefaultContext';
+import { useRuntime } from '../../contexts/RuntimeContext';
 import { SightMapContext } from '../../contexts/SightMapContext';
 import { useIsScreenReaderEnabled } from '../../contexts/stateHooks';
-import { createSight, type Sight } from '../../domain/sight';
+import { canSearchRegion } from '../../domain/mapView';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { SPACING, useColors } from '../../ui/theme';
@@ -18,7 +21,7 @@ import { PlaceSearch } from './PlaceSearch';
 import { SightList } from './SightList';
 import { SightSheet } from './SightSheet';
 import { useHardwareBack } from './useHardwareBack';
-import { useMapCamera } from './useMapCamera';
+import { useMapView } from './useMapView';
 import { useNearbySights } from './useNearbySights';
 import { useUserLocation } from './useUserLocation';
 
@@ -26,20 +29,22 @@ export function MapScreen(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const hasMap = use(SightMapContext) !== null;
+  const isListDefault = use(ListByDefaultContext);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const camera = useMapCamera();
-  const nearby = useNearbySights(camera.area);
-  const userLocation = useUserLocation(camera.showArea);
+  const { mapViewStore } = useRuntime();
+  const view = useMapView();
+  const selectedSights = useStore(mapViewStore.store, (state) => state.selectedSights);
+  const nearby = useNearbySights(view);
+  const userLocation = useUserLocation();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const [selectedSights, setSelectedSights] = useState<Sight[]>([]);
   const [prefersList, setPrefersList] = useState<boolean | null>(null);
 
   const isSheetOpen = selectedSights.length > 0;
-  const isListVisible = !hasMap || (prefersList ?? isScreenReaderEnabled);
+  const isListVisible = !hasMap || (prefersList ?? (isListDefault || isScreenReaderEnabled));
   const isMapCovered = isListVisible || isSearchOpen;
 
   useHardwareBack(() => {
-    if (isSheetOpen) setSelectedSights([]);
+    if (isSheetOpen) mapViewStore.selectSights([]);
     else if (isSearchOpen) closeSearch();
     else if (prefersList) setPrefersList(null);
     else return false;
@@ -47,7 +52,7 @@ export function MapScreen(): ReactElement {
   });
 
   function openSearch(): void {
-    setSelectedSights([]);
+    mapViewStore.selectSights([]);
     setIsSearchOpen(true);
   }
 
@@ -56,31 +61,21 @@ export function MapScreen(): ReactElement {
     setIsSearchOpen(false);
   }
 
-  function selectSights(sights: Sight[]): void {
-    if (sights.length > 0) userLocation.cancelLocating();
-    setSelectedSights(sights);
-  }
-
   function showSearchResult(place: Place): void {
-    userLocation.cancelLocating();
     closeSearch();
-    camera.showSearchResult(place);
-    if (place.category !== 'settlement') setSelectedSights([createSight(place)]);
+    mapViewStore.showSearchResult(place);
   }
 
   function searchRegion(): void {
-    userLocation.cancelLocating();
-    nearby.refreshArea(camera.searchRegion());
+    mapViewStore.searchRegion();
+    nearby.refreshArea();
   }
 
   const footer = (
     <MapFooter
-      camera={camera}
       sights={nearby.sights}
       isListVisible={isListVisible}
       onToggleList={hasMap ? () => setPrefersList(!isListVisible) : undefined}
-      onSelectSight={(sight) => selectSights([sight])}
-      onSelectCity={showSearchResult}
     />
   );
 
@@ -90,28 +85,21 @@ export function MapScreen(): ReactElement {
       <View collapsable={false} style={styles.fill} aria-hidden={isSheetOpen && isScreenReaderEnabled}>
         <Screen background="surface" footer={!isSearchOpen && footer}>
           <View collapsable={false} style={StyleSheet.absoluteFill} aria-hidden={isMapCovered}>
-            <ClusteredMap
-              camera={camera}
-              sights={nearby.sights}
-              selectedSight={selectedSights.at(0)}
-              onSelect={selectSights}
-            />
+            <ClusteredMap sights={nearby.markerSights} selectedSight={selectedSights.at(0)} />
           </View>
           <View style={[styles.fill, isMapCovered ? { backgroundColor: colors.surface } : styles.overlay]}>
             <PlaceSearch
               isOpen={isSearchOpen}
-              locationBias={camera.area ? camera.region : undefined}
+              locationBias={view.area ? view.region : undefined}
               onOpen={openSearch}
               onClose={closeSearch}
               onSelect={showSearchResult}
             />
             {!isSearchOpen && (
               <>
-                <MapNotices camera={camera} nearby={nearby} userLocation={userLocation} />
-                {isListVisible && camera.area && (
-                  <SightList area={camera.area} nearby={nearby} onSelect={(sight) => selectSights([sight])} />
-                )}
-                {!isListVisible && camera.canSearchRegion && nearby.status !== 'offline' && (
+                <MapNotices nearby={nearby} userLocation={userLocation} />
+                {isListVisible && view.area && <SightList nearby={nearby} />}
+                {!isListVisible && canSearchRegion(view) && nearby.status !== 'offline' && (
                   <Button
                     variant="floating"
                     icon={Search}
@@ -134,11 +122,7 @@ export function MapScreen(): ReactElement {
         </Screen>
       </View>
       {isSheetOpen && (
-        <SightSheet
-          sights={selectedSights}
-          center={camera.area?.center ?? camera.region}
-          onSelect={selectSights}
-        />
+        <SightSheet sights={selectedSights} onSelect={(sights) => mapViewStore.selectSights(sights)} />
       )}
     </View>
   );

@@ -4,9 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useLocationFix } from '../../contexts/stateHooks';
-import type { Area } from '../../domain/area';
-import type { Sight } from '../../domain/sight';
+import { useRuntime } from '../../contexts/RuntimeContext';
 import { AppText } from '../../ui/AppText';
 import { CATEGORY_ICONS } from '../../ui/categoryIcons';
 import { Chip } from '../../ui/Chip';
@@ -17,21 +15,15 @@ import { Separator } from '../../ui/Separator';
 import { SPACING } from '../../ui/theme';
 import { PlaceRow } from './PlaceRow';
 import type { NearbySights } from './useNearbySights';
-import { useSightDistanceFormatter } from './useSightDistanceFormatter';
+import { useSightDistances } from './useSightDistances';
 
 /** Lets the last row scroll clear of the floating location button. */
 const BOTTOM_PADDING = 96;
 
-interface Props {
-  area: Area;
-  nearby: NearbySights;
-  onSelect: (sight: Sight) => void;
-}
-
-export function SightList({ area, nearby, onSelect }: Props): ReactElement {
+export function SightList({ nearby }: { nearby: NearbySights }): ReactElement {
   const { t } = useTranslation();
-  const fix = useLocationFix();
-  const formatSightDistance = useSightDistanceFormatter(area.center);
+  const { mapViewStore } = useRuntime();
+  const { origin, isFromUser, formatSightDistance } = useSightDistances();
   const [selectedCategory, setSelectedCategory] = useState<Category | null>(null);
 
   const categories = CATEGORIES.filter((category) =>
@@ -42,17 +34,29 @@ export function SightList({ area, nearby, onSelect }: Props): ReactElement {
     ({ category }) => !activeCategory || category === activeCategory,
   );
 
+  function refreshList(): void {
+    nearby.refreshArea();
+    mapViewStore.followUser();
+  }
+
   const header = (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="title" style={styles.title}>
-          {t('map.nearbySights')}
-        </AppText>
+        <View style={styles.title}>
+          <AppText role="heading" variant="title">
+            {t('map.nearbySights')}
+          </AppText>
+          {!isFromUser && matchingSights.length > 0 && (
+            <AppText variant="caption" color="secondaryText">
+              {t('map.distancesFromCenter')}
+            </AppText>
+          )}
+        </View>
         <IconButton
           icon={RefreshCw}
           label={t('map.refresh')}
           disabled={nearby.status === 'offline'}
-          onPress={() => nearby.refreshArea(area)}
+          onPress={refreshList}
         />
       </View>
       {categories.length > 1 && (
@@ -80,11 +84,15 @@ export function SightList({ area, nearby, onSelect }: Props): ReactElement {
 
   return (
     <FlatList
-      data={fix ? sortByDistance(matchingSights, fix) : matchingSights}
+      data={sortByDistance(matchingSights, origin)}
       keyExtractor={({ id }) => id}
       windowSize={LIST_WINDOW_SIZE}
       renderItem={({ item }) => (
-        <PlaceRow place={item} locationText={formatSightDistance(item)} onPress={() => onSelect(item)} />
+        <PlaceRow
+          place={item}
+          locationText={formatSightDistance(item)}
+          onPress={() => mapViewStore.selectSights([item])}
+        />
       )}
       ListHeaderComponent={header}
       ItemSeparatorComponent={Separator}

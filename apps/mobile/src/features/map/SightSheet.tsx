@@ -1,5 +1,4 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { Coordinates } from '@tour-guide/geo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,20 +8,19 @@ import { Button } from '../../ui/Button';
 import { FLOATING_SHADOW, SPACING, useColors } from '../../ui/theme';
 import { PlaceRow } from './PlaceRow';
 import { SightDetails } from './SightDetails';
-import { useSightDistanceFormatter } from './useSightDistanceFormatter';
+import { useSightDistances } from './useSightDistances';
 
 interface Props {
   /** One sight shows its details. Several, which share a position, show as a list to choose from. */
   sights: Sight[];
-  center: Coordinates;
   onSelect: (sights: Sight[]) => void;
 }
 
-export function SightSheet({ sights, center, onSelect }: Props): ReactElement {
+export function SightSheet({ sights, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const formatSightDistance = useSightDistanceFormatter(center);
+  const { formatSightDistance } = useSightDistances();
   const [firstSight] = sights;
 
   function closeSheet(): void {

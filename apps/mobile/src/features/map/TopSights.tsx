@@ -1,29 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { type Area, selectSightsInArea } from '../../domain/area';
 import { type Sight, sortByProminence } from '../../domain/sight';
 import { AppText } from '../../ui/AppText';
 import { HorizontalList } from '../../ui/HorizontalList';
 import { CORNER_RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { formatPlaceSummary } from './formatPlaceSummary';
-import { useSightDistanceFormatter } from './useSightDistanceFormatter';
+import { useSightDistances } from './useSightDistances';
 
 const TOP_SIGHT_COUNT = 6;
 
 interface Props {
-  area: Area;
   sights: Sight[];
   onSelect: (sight: Sight) => void;
 }
 
 /** Names the most prominent sights, since markers show only icons. */
-export function TopSights({ area, sights, onSelect }: Props): ReactElement | null {
+export function TopSights({ sights, onSelect }: Props): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
-  const formatSightDistance = useSightDistanceFormatter(area.center);
-  const topSights = sortByProminence(selectSightsInArea(sights, area)).slice(0, TOP_SIGHT_COUNT);
+  const { formatSightDistance } = useSightDistances();
+  const candidates = sights.filter(({ category }) => category !== 'settlement');
+  const topSights = sortByProminence(candidates).slice(0, TOP_SIGHT_COUNT);
   if (topSights.length === 0) return null;
 
   return (

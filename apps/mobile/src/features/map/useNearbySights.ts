@@ -1,12 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { findBundledPlacesNearby } from '@tour-guide/bundled-sights';
-import { sortByDistance } from '@tour-guide/geo';
+import { MAX_RADIUS_METERS } from '@tour-guide/contracts';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsOnline, useSettings } from '../../contexts/stateHooks';
-import { type Area, createNearbyRequest, selectSightsInArea } from '../../domain/area';
+import { createArea, createNearbyRequest, isInArea, selectSightsInArea } from '../../domain/area';
+import { isInRegion } from '../../domain/mapRegion';
+import type { MapView } from '../../domain/mapView';
 import { createSight, type Sight } from '../../domain/sight';
 import type { SavedArea } from '../../state/places/NearbyCache';
 import { useAppActivation } from '../common/useAppActivation';
@@ -15,18 +18,20 @@ import { useSavedSights } from '../common/useSavedSights';
 type NearbyStatus = 'idle' | 'offline' | 'loading' | 'failed' | 'partial' | 'empty' | 'loaded';
 
 export interface NearbySights {
-  /** Nearest to the area's center first. */
+  /** The sights of the list and the cards. */
   sights: Sight[];
+  /** Without a complete response this also holds the saved sights of other areas, so that no marker disappears. */
+  markerSights: Sight[];
   status: NearbyStatus;
-  /** Fetches an area again, however recently it was cached. */
-  refreshArea: (area: Area) => void;
+  /** Fetches the current area again, however recently it was cached. */
+  refreshArea: () => void;
 }
 
-export function useNearbySights(area: Area | null): NearbySights {
-  const { nearbyCache, queryClient } = useRuntime();
+export function useNearbySights({ area, region }: MapView): NearbySights {
+  const { mapViewStore, nearbyCache, queryClient } = useRuntime();
   const { language } = useSettings();
   const isOnline = useIsOnline();
-  const savedSights = useSavedSights();
+  const savedSights = useSavedSights().inAnyLanguage;
 
   // An unfocused map sends no request, which would refill the cache during "Delete all data".
   const canFetch = useIsFocused() && isOnline;
@@ -44,14 +49,21 @@ export function useNearbySights(area: Area | null): NearbySights {
   useEffect(() => handleAreaChange(), [area]);
   useAppActivation(refreshIfStale);
 
-  const sights = useMemo(() => {
-    if (!area) return [];
-    if (!isOnline) return sortByDistance(savedSights.inAnyLanguage, area.center);
+  const completeSights = isOnline && data?.isPartial === false ? data.sights : null;
+  const usesBundledSights = isOnline && isError;
 
-    const knownSights = data ? [...data.sights, ...savedSights.inCurrentLanguage] : savedSights.inAnyLanguage;
-    const bundledPlaces = isError ? findBundledPlacesNearby(createNearbyRequest(area, language)) : [];
-    return selectSightsInArea([...knownSights, ...bundledPlaces.map(createSight)], area);
-  }, [area, isOnline, savedSights, data, isError, language]);
+  const markerSights = useMemo(() => {
+    if (!area) return [];
+    if (completeSights) return selectSightsInArea(completeSights, area);
+    if (!usesBundledSights) return savedSights;
+    const request = createNearbyRequest(createArea(area.center, MAX_RADIUS_METERS), language);
+    return uniqBy([...savedSights, ...findBundledPlacesNearby(request).map(createSight)], ({ id }) => id);
+  }, [area, completeSights, usesBundledSights, savedSights, language]);
+
+  const sights = useMemo(
+    () => markerSights.filter((sight) => isInRegion(sight, region) || (area && isInArea(sight, area))),
+    [markerSights, region, area],
+  );
 
   function getStatus(): NearbyStatus {
     if (!isOnline) return 'offline';
@@ -62,10 +74,11 @@ export function useNearbySights(area: Area | null): NearbySights {
     return sights.length === 0 ? 'empty' : 'loaded';
   }
 
-  function refreshArea(refreshedArea: Area): void {
-    const { queryKey } = nearbyCache.getQueryOptions(createNearbyRequest(refreshedArea, language));
-    void queryClient.invalidateQueries({ queryKey });
+  function refreshArea(): void {
+    // "Search this area" calls this before its new area has rendered.
+    const currentArea = mapViewStore.getView().area;
+    if (currentArea) nearbyCache.invalidateArea(createNearbyRequest(currentArea, language));
   }
 
-  return { sights, status: getStatus(), refreshArea };
+  return { sights, markerSights, status: getStatus(), refreshArea };
 }

@@ -1,11 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { dehydrate, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import { type NearbyRequest, nearbyRequestSchema } from '@tour-guide/contracts';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { orderBy } from 'es-toolkit/array/orderBy';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { createSight, sightSchema } from '../../domain/sight';
+import { createSight, type Sight, sightSchema } from '../../domain/sight';
 import type { PlacesService } from '../../services/PlacesService';
 import type { StorageService } from '../../services/StorageService';
 import type { WriteQueue } from '../storage/WriteQueue';
@@ -79,20 +79,39 @@ export class NearbyCache {
       staleTime: (query) => (query.state.data?.isPartial ? 0 : REFRESH_AGE_MS),
       queryFn: async ({ signal }) => {
         const { places, isPartial } = await this.placesService.nearby(request, signal);
-        // A partial response lacks sights that still exist, so it adds to the saved ones.
-        const keptSights = isPartial
-          ? (this.queryClient.getQueryData<SavedArea>(queryKey)?.sights ?? [])
-          : [];
-        const sights = uniqBy([...places.map(createSight), ...keptSights], (sight) => sight.id);
+        const sights = places.map(createSight);
+        const previousSights = this.queryClient.getQueryData<SavedArea>(queryKey)?.sights ?? [];
+        const missingSights = differenceBy(previousSights, sights, ({ id }) => id);
+        // A partial response lacks sights that still exist.
+        if (isPartial) return { request, sights: [...sights, ...missingSights], isPartial };
+
+        this.removeSights(missingSights);
         return { request, sights, isPartial };
       },
     };
+  }
+
+  /** Fetches an area again when it is next shown, or at once if it is shown now. */
+  invalidateArea(request: NearbyRequest): void {
+    void this.queryClient.invalidateQueries({ queryKey: this.getQueryOptions(request).queryKey });
   }
 
   async deleteAreas(): Promise<void> {
     this.queryClient.removeQueries({ predicate: isNearbyQuery });
     this.updateSavedAreas();
     await this.persister.removeClient();
+  }
+
+  /** Overlapping areas hold copies of a sight, which would bring it back offline and in walks. */
+  private removeSights(removedSights: Sight[]): void {
+    if (removedSights.length === 0) return;
+    for (const savedArea of this.store.getState().savedAreas) {
+      const { queryKey } = this.getQueryOptions(savedArea.request);
+      const sights = differenceBy(savedArea.sights, removedSights, ({ id }) => id);
+      if (sights.length === savedArea.sights.length) continue;
+      const updatedAt = this.queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+      this.queryClient.setQueryData(queryKey, { ...savedArea, sights }, { updatedAt });
+    }
   }
 
   private updateSavedAreas(): void {

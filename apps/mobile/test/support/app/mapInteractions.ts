@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { MapRegion } from '../../../src/domain/mapRegion';
+import { pressButton, pressRow, typeSearchText } from './interactions';
 import { flushUpdates } from './timers';
 
 export function getMapProps() {
@@ -27,4 +28,14 @@ export async function pressMarker(label: string) {
 export function moveMap(changes: Partial<MapRegion>) {
   const { targetRegion, onRegionChange } = getMapProps();
   return flushUpdates(() => onRegionChange({ ...targetRegion, ...changes }));
+}
+
+export async function searchArea({ lat, lng }) {
+  await moveMap({ lat, lng });
+  await pressButton('Search this area');
+}
+
+export async function showSearchResult(name: string) {
+  await typeSearchText(name);
+  await pressRow(name);
 }

@@ -29,8 +29,14 @@ afterEach(() => {
   expect(console.warn).not.toHaveBeenCalled();
 });
 
-export async function renderApp(services: FakeServices, { hasMap = true } = {}) {
-  await render(<App runtime={createRuntime(services)} SightMap={hasMap ? TestSightMap : null} />);
+export async function renderApp(services: FakeServices, { hasMap = true, isListDefault = false } = {}) {
+  await render(
+    <App
+      runtime={createRuntime(services)}
+      SightMap={hasMap ? TestSightMap : null}
+      isListDefault={isListDefault}
+    />,
+  );
   await flushUpdates();
   return services;
 }

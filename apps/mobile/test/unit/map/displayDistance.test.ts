@@ -1,4 +1,4 @@
-import { toDisplayDistance } from '../../../src/domain/displayDistance';
+import { toDisplayDistance, toDisplayUpperBound } from '../../../src/domain/displayDistance';
 
 test.each([
   [0, 'metric', 0, 'meters'],
@@ -24,3 +24,16 @@ test.each([
     unit: expectedUnit,
   });
 });
+
+test.each([
+  [301, 'metric', 400, 'meters'],
+  [901, 'metric', 1, 'kilometers'],
+  [2_079, 'metric', 3, 'kilometers'],
+  [200, 'imperial', 700, 'feet'],
+  [2_079, 'imperial', 2, 'miles'],
+] as const)(
+  'rounds an upper bound of %d m in %s units up to %d %s',
+  (distanceMeters, unitSystem, value, unit) => {
+    expect(toDisplayUpperBound(distanceMeters, unitSystem)).toEqual({ value, unit, decimalCount: 0 });
+  },
+);

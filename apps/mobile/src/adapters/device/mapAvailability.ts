@@ -8,3 +8,8 @@ export function isMapAvailable(): boolean {
     Platform.OS === 'ios' || isRunningInExpoGo() || Constants.expoConfig?.extra?.hasGoogleMapsKey === true
   );
 }
+
+/** Google is reported to reject Expo Go's key, which leaves the map black (react-native-maps issue 5888). */
+export function isMapUnreliable(): boolean {
+  return Platform.OS === 'android' && isRunningInExpoGo();
+}
