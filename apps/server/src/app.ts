@@ -7,7 +7,9 @@ import { registerDetailsRoutes } from './features/details/registerDetailsRoutes'
 import { GenerationLimiter } from './features/generation/GenerationLimiter';
 import { registerGenerationRoutes } from './features/generation/registerGenerationRoutes';
 import { registerHealthRoutes } from './features/health/registerHealthRoutes';
+import { findNearbyPlaces } from './features/places/findNearbyPlaces';
 import { registerPlaceRoutes } from './features/places/registerPlaceRoutes';
+import { registerWalkRoutes } from './features/walks/registerWalkRoutes';
 import { getClientKey } from './http/getClientKey';
 import { createHttpServer, type HttpServer } from './http/HttpServer';
 import type { Logger } from './http/Logger';
@@ -30,7 +32,7 @@ export interface AppDependencies {
   registerPlugins?: (server: HttpServer) => PromiseLike<unknown>;
 }
 
-/** Adds the place and address routes, which share one per-client limit. */
+/** Adds the place, address and walk routes, which share one per-client limit. */
 function registerSightRoutes(scope: HttpServer, pool: Pool, { config, logger }: AppDependencies): void {
   const rateLimit = createRateLimit(config.limits.placesPerMinute, 'minute');
   scope.addHook('onRequest', (request) => rateLimit.chargeClient(getClientKey(request)));
@@ -41,6 +43,13 @@ function registerSightRoutes(scope: HttpServer, pool: Pool, { config, logger }: 
   registerPlaceRoutes(scope, { pool, logger, fallbackProvider });
   registerDetailsRoutes(scope, { wikimedia, findSightRecord, logger });
   registerAddressRoutes(scope, { pool, logger });
+  registerWalkRoutes(scope, {
+    pool,
+    logger,
+    findNearbyPlaces: (request) => findNearbyPlaces({ pool, logger, fallbackProvider }, request),
+    findSightRecord,
+    routingUrl: config.routingUrl,
+  });
 }
 
 /** Wires every route to its dependencies. Closing the app closes its database connections. */

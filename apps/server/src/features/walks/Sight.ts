@@ -1,0 +1,28 @@
+import type { Outline, Place } from '@tour-guide/contracts';
+import { type Coordinates, getDistanceMeters, getOutlineDistanceMeters } from '@tour-guide/geo';
+
+export interface Sight {
+  place: Place;
+  /** Empty for a sight that is mapped as a point or a line. */
+  outline: Outline;
+  /** The distance from the sight's point to the farthest position of `outline`. */
+  radiusMeters: number;
+}
+
+export function createSight(place: Place, outline: Outline): Sight {
+  const radiusMeters = Math.max(0, ...outline.map(([lng, lat]) => getDistanceMeters(place, { lat, lng })));
+  return { place, outline, radiusMeters };
+}
+
+/** Returns the distance to the sight's point or outline, whichever is nearer, and 0 inside the outline. */
+export function getSightDistanceMeters({ place, outline }: Sight, point: Coordinates): number {
+  return Math.min(getDistanceMeters(place, point), getOutlineDistanceMeters(outline, point));
+}
+
+export function isNearSight(sight: Sight, point: Coordinates, maxDistanceMeters: number): boolean {
+  // The first test rules out most sights at a small part of the cost of the second.
+  return (
+    getDistanceMeters(sight.place, point) <= sight.radiusMeters + maxDistanceMeters &&
+    getSightDistanceMeters(sight, point) <= maxDistanceMeters
+  );
+}

@@ -1,0 +1,69 @@
+import type { Coordinates } from '@tour-guide/geo';
+import { chunk } from 'es-toolkit';
+import { z } from 'zod';
+import { callValhalla, MAX_LOCATION_COUNT, type RoutingContext } from './callValhalla';
+
+/** A stock server's limit. */
+const MAX_RADIUS_METERS = 200;
+/** Without it, a point snaps to a way up to 35 km away. */
+const SEARCH_CUTOFF_METERS = 300;
+/** A way from which fewer nodes can be reached is cut off from the network, as by a locked gate. */
+const MIN_REACHABLE_NODE_COUNT = 50;
+const EXCLUDED_USES = new Set(['elevator', 'escalator', 'platform', 'drive_through', 'ferry']);
+
+export interface SearchCircle {
+  center: Coordinates;
+  /** The nearest way is found even when it lies outside. The time and the response grow with the area. */
+  radiusMeters: number;
+}
+
+const edgeSchema = z.object({
+  correlated_lat: z.number(),
+  correlated_lon: z.number(),
+  outbound_reach: z.number(),
+  edge_info: z.object({
+    names: z.array(z.string()),
+    levels: z.array(z.union([z.number(), z.array(z.number())])).default([]),
+  }),
+  edge: z.object({
+    destination_only: z.boolean(),
+    tunnel: z.boolean(),
+    classification: z.object({ use: z.string() }),
+  }),
+});
+
+const responseSchema = z.array(z.object({ edges: z.array(edgeSchema).nullable() }));
+
+function isPublicOutdoorEdge({ edge, edge_info, outbound_reach }: z.infer<typeof edgeSchema>): boolean {
+  // destination_only marks private ways, but also the named streets of an old town that are closed to cars.
+  const isPrivate = edge.destination_only && edge_info.names.length === 0;
+  const isUnderground = edge.tunnel || edge_info.levels.flat().some((level) => level < 0);
+  const isConnected = outbound_reach >= MIN_REACHABLE_NODE_COUNT;
+  return isConnected && !isPrivate && !isUnderground && !EXCLUDED_USES.has(edge.classification.use);
+}
+
+async function locateBatch(context: RoutingContext, circles: SearchCircle[]): Promise<Coordinates[][]> {
+  const locations = circles.map(({ center, radiusMeters }) => ({
+    lat: center.lat,
+    lon: center.lng,
+    radius: Math.min(Math.ceil(radiusMeters), MAX_RADIUS_METERS),
+    search_cutoff: SEARCH_CUTOFF_METERS,
+    minimum_reachability: MIN_REACHABLE_NODE_COUNT,
+  }));
+  const schema = responseSchema.length(locations.length);
+  const results = await callValhalla(context, 'locate', { locations, verbose: true }, schema);
+  return results.map(({ edges }) =>
+    (edges ?? [])
+      .filter(isPublicOutdoorEdge)
+      .map((edge) => ({ lat: edge.correlated_lat, lng: edge.correlated_lon })),
+  );
+}
+
+/** Returns, for each circle, the point nearest to its center on each public outdoor way in it. */
+export async function locatePublicPoints(
+  context: RoutingContext,
+  circles: SearchCircle[],
+): Promise<Coordinates[][]> {
+  const batches = chunk(circles, MAX_LOCATION_COUNT);
+  return (await Promise.all(batches.map((batch) => locateBatch(context, batch)))).flat();
+}
