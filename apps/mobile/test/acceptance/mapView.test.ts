@@ -13,7 +13,7 @@ import {
 } from '../support/app/mapInteractions';
 import { renderMapScreen, renderWalkScreen, restartApp } from '../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN } from '../support/app/sampleTown';
-import { advanceTime, flushUpdates } from '../support/app/timers';
+import { flushUpdates } from '../support/app/timers';
 
 const ABBEY = createSightAt('Abbey', [0, 5_200]);
 const BARCELONA = createSightAt('Barcelona', [-850_000, 0], { category: 'settlement' });

@@ -5,7 +5,6 @@ import { pressButton } from '../support/app/interactions';
 import { getMarkerLabels, moveMap, searchArea } from '../support/app/mapInteractions';
 import { renderMapScreen, restartApp } from '../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN } from '../support/app/sampleTown';
-import { flushUpdates } from '../support/app/timers';
 
 const SIGHT_NAME_PATTERN = /^(Gate|Tower|Palace)$/;
 

@@ -34,12 +34,12 @@ describe('in a searched city far from the user', () => {
     expect(screen.getByText('Distances from the centre of this area')).toBeOnTheScreen();
   });
 
-  test('gives the distance from the user for the sight that is the center', async () => {
+  test('gives the distance from the user only on the sheet of the sight that is the center', async () => {
     await renderMapScreen(DISTANT_CITY);
 
     await showSearchResult('Wall');
 
-    expect(getTexts(/ k?m$/).at(-1)).toMatch(/ 999\.1 km$/);
+    expect(getTexts(/ 999\.1 km$/)).toHaveLength(1);
   });
 });
 

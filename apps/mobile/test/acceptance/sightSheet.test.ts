@@ -9,6 +9,7 @@ import {
   pressElement,
   pressLink,
   pressRow,
+  selectOption,
   typeSearchText,
 } from '../support/app/interactions';
 import { pressMarker } from '../support/app/mapInteractions';
@@ -24,6 +25,19 @@ test('shows the name, local name, category, distance from the user and address',
 
   expect(screen.getByRole('heading', { name: 'Gate' })).toBeOnTheScreen();
   expect(getTexts(/Porta|Monument|Via Alta/).slice(-3)).toEqual(['Porta', 'Monument · 200 m', 'Via Alta 1']);
+});
+
+test('shows the name in the new language when that changes while the sheet is open', async () => {
+  const { placesService } = await renderMapScreen(SAMPLE_TOWN);
+  await pressMarker('Gate');
+  placesService.setDetails(GATE.id, { place: { ...GATE, name: 'Tor' } });
+
+  await pressButton('Settings');
+  await pressButton(/English/);
+  await selectOption('Deutsch');
+  await goBack();
+
+  expect(screen.getByRole('heading', { name: 'Tor' })).toBeOnTheScreen();
 });
 
 test("shows the photo with its credit, which links to the photo's page", async () => {

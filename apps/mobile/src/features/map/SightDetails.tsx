@@ -17,7 +17,7 @@ import { useAppNavigation } from '../common/routes';
 import { SightPhoto } from '../common/SightPhoto';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { formatPlaceSummary } from './formatPlaceSummary';
-import { useSightPhoto, useSightWithAddress, useTourPrefetch } from './sightHooks';
+import { useLocalizedSight, useSightPhoto, useSightWithAddress, useTourPrefetch } from './sightHooks';
 
 interface Props {
   sight: Sight;
@@ -32,7 +32,7 @@ export function SightDetails({ sight: selectedSight, distanceText, onClose }: Pr
   const isOnline = useIsOnline();
   const isTextLarge = useIsTextLarge();
   const [wasRefusedOffline, setWasRefusedOffline] = useState(false);
-  const sight = useSightWithAddress(selectedSight);
+  const sight = useSightWithAddress(useLocalizedSight(selectedSight));
   const photo = useSightPhoto(sight.id);
   useTourPrefetch(sight);
   useAnnouncement(sight.name);

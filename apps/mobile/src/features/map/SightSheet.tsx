@@ -20,7 +20,7 @@ export function SightSheet({ sights, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { formatSightDistance } = useSightDistances();
+  const { formatSightDistance, formatDistanceFromUser } = useSightDistances();
   const [firstSight] = sights;
 
   function closeSheet(): void {
@@ -48,7 +48,7 @@ export function SightSheet({ sights, onSelect }: Props): ReactElement {
           <SightDetails
             key={firstSight.id}
             sight={firstSight}
-            distanceText={formatSightDistance(firstSight)}
+            distanceText={formatSightDistance(firstSight) ?? formatDistanceFromUser(firstSight)}
             onClose={closeSheet}
           />
         ) : (

@@ -6,6 +6,19 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsOnline, useSettings, useTours } from '../../contexts/stateHooks';
 import type { Sight } from '../../domain/sight';
 
+/** Takes the names from the sight's details, since it may have been selected or saved in another language. */
+export function useLocalizedSight(sight: Sight): Sight {
+  const { detailsLoader } = useRuntime();
+  const { language } = useSettings();
+  const isOnline = useIsOnline();
+  const { data: details } = useQuery({
+    ...detailsLoader.getDetailsQuery(sight.id, language),
+    enabled: isOnline,
+  });
+  const { name, localName } = details?.place ?? sight;
+  return useMemo(() => ({ ...sight, name, localName }), [sight, name, localName]);
+}
+
 export function useSightWithAddress(sight: Sight): Sight {
   const { addressLoader } = useRuntime();
   const { language } = useSettings();

@@ -1,7 +1,6 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useLocationFix, useSettings } from '../../contexts/stateHooks';
-import type { LocationFix } from '../../domain/location';
 import { selectOriginFix } from '../../domain/mapView';
 import { formatDistance, formatMaxDistance } from '../../i18n/formatDistance';
 import { useMapView } from './useMapView';
@@ -13,7 +12,10 @@ interface SightDistances {
   /** The user's position, or the center of an area that the user is not in. */
   origin: Coordinates;
   isFromUser: boolean;
+  /** From `origin`. Null for a sight that is the area's center. */
   formatSightDistance: (sight: Coordinates) => string | null;
+  /** Null without a position. */
+  formatDistanceFromUser: (sight: Coordinates) => string | null;
 }
 
 export function useSightDistances(): SightDistances {
@@ -24,21 +26,25 @@ export function useSightDistances(): SightDistances {
   const originFix = selectOriginFix(view, fix);
   const origin = originFix ?? view.area?.center ?? view.region;
 
-  function formatDistanceFromUser(userFix: LocationFix, sight: Coordinates): string {
-    const distanceMeters = getDistanceMeters(userFix, sight);
-    const accuracyMeters = userFix.accuracyMeters ?? 0;
+  function formatDistanceFromUser(sight: Coordinates): string | null {
+    if (!fix) return null;
+    const distanceMeters = getDistanceMeters(fix, sight);
+    const accuracyMeters = fix.accuracyMeters ?? 0;
     return accuracyMeters > MAX_PRECISE_ACCURACY_METERS
       ? formatMaxDistance(i18n, distanceMeters + accuracyMeters, settings)
       : formatDistance(i18n, distanceMeters, settings);
   }
 
-  function formatSightDistance(sight: Coordinates): string | null {
-    if (originFix) return formatDistanceFromUser(originFix, sight);
+  function formatDistanceFromCenter(sight: Coordinates): string | null {
     const distanceMeters = getDistanceMeters(origin, sight);
-    if (distanceMeters > 0) return formatDistance(i18n, distanceMeters, settings);
     // A search result is the center of its own area, and "0 m" would imply that the user is there.
-    return fix && formatDistanceFromUser(fix, sight);
+    return distanceMeters === 0 ? null : formatDistance(i18n, distanceMeters, settings);
   }
 
-  return { origin, isFromUser: originFix !== null, formatSightDistance };
+  return {
+    origin,
+    isFromUser: originFix !== null,
+    formatSightDistance: originFix ? formatDistanceFromUser : formatDistanceFromCenter,
+    formatDistanceFromUser,
+  };
 }
