@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import { createSightRecordFinder } from './catalog/createSightRecordFinder';
+import { createNarrationReader } from './catalog/narrations/NarrationReader';
 import type { Config } from './config';
 import { createPool } from './database/createPool';
 import { registerAddressRoutes } from './features/addresses/registerAddressRoutes';
@@ -41,7 +42,12 @@ function registerSightRoutes(scope: HttpServer, pool: Pool, { config, logger }: 
   const fallbackProvider = wikimedia && createWikipediaPlaceProvider(wikimedia);
   const findSightRecord = createSightRecordFinder({ pool, logger });
   registerPlaceRoutes(scope, { pool, logger, fallbackProvider });
-  registerDetailsRoutes(scope, { wikimedia, findSightRecord, logger });
+  registerDetailsRoutes(scope, {
+    wikimedia,
+    findSightRecord,
+    narrationReader: createNarrationReader(pool),
+    logger,
+  });
   registerAddressRoutes(scope, { pool, logger });
   registerWalkRoutes(scope, {
     pool,

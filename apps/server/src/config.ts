@@ -171,3 +171,17 @@ export function loadConfig(environment = readEnvironment()): Config {
 export function loadDatabaseUrl(environment = readEnvironment()): string {
   return parseVariables(databaseVariablesSchema, environment).DATABASE_URL;
 }
+
+export function requireModelConfig({ model }: Config): ModelConfig {
+  if (model) return model;
+  throw new StartupError(
+    'No model is configured. Set MODEL_PROVIDER (anthropic, openai or openai-compatible), MODEL_ID, and MODEL_API_KEY or MODEL_BASE_URL.',
+  );
+}
+
+export function assertWikimediaContact({ wikimedia }: Config): void {
+  if (!wikimedia.isEnabled || wikimedia.contact) return;
+  throw new StartupError(
+    'Set WIKIMEDIA_CONTACT to an email address or URL at which Wikimedia can reach you. The server also runs with WIKIMEDIA_ENABLED=false.',
+  );
+}

@@ -4,9 +4,8 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { StartupError } from '../StartupError';
 
-/** Codes separated by commas, such as "en, DE". */
 export const languageListSchema = z
-  .string()
+  .string('must list language codes, such as en,de')
   .transform((list) => uniq(list.toLowerCase().match(/[^\s,]+/g) ?? []))
   .pipe(z.array(languageSchema).min(1));
 

@@ -1,4 +1,8 @@
 import type { GenerateRequest } from '@tour-guide/contracts';
+import { ApiError } from '../http/ApiError';
+
+/** The provider works, but this answer is blocked, truncated, blank or otherwise of no use. */
+export class UnusableAnswerError extends ApiError {}
 
 export interface TextModel {
   /** Names the model in the start-up output. */

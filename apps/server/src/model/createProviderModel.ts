@@ -1,11 +1,10 @@
 import { type FinishReason, generateText } from 'ai';
 import type { ModelConfig } from '../config';
-import { ApiError } from '../http/ApiError';
 import type { Logger } from '../http/Logger';
 import { createLanguageModel } from './createLanguageModel';
 import { createContentBlockedError, mapProviderError } from './mapProviderError';
 import { removeReasoning } from './removeReasoning';
-import type { TextModel } from './TextModel';
+import { type TextModel, UnusableAnswerError } from './TextModel';
 
 /** About three times a standard narration in Japanese, which leaves room for a model's reasoning. */
 const MAX_OUTPUT_TOKENS = 2_000;
@@ -56,7 +55,7 @@ export function createProviderModel(config: ModelConfig, logger: Logger): TextMo
       const text = removeReasoning(result.text);
       if (!text || !isAnswerComplete(result.finishReason, result.rawFinishReason)) {
         logger.logError('model_output_unusable');
-        throw new ApiError('generation_failed', 'The model returned a truncated or empty answer');
+        throw new UnusableAnswerError('generation_failed', 'The model returned a truncated or empty answer');
       }
       return text;
     },

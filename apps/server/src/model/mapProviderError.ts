@@ -1,6 +1,7 @@
 import { APICallError } from 'ai';
 import { ApiError, RateLimitError } from '../http/ApiError';
 import type { LogEvent, Logger } from '../http/Logger';
+import { UnusableAnswerError } from './TextModel';
 import { parseRetryAfterMs } from '../http/parseRetryAfterMs';
 
 const DEFAULT_RETRY_AFTER_MS = 10_000;
@@ -9,7 +10,7 @@ const DEFAULT_RETRY_AFTER_MS = 10_000;
 const CONTENT_FILTER_PATTERN = /content[_ ](filter|policy)|invalid_prompt/i;
 
 export function createContentBlockedError(): ApiError {
-  return new ApiError('content_blocked', 'The model provider blocked the prompt or its answer');
+  return new UnusableAnswerError('content_blocked', 'The model provider blocked the prompt or its answer');
 }
 
 function getLogEvent(statusCode: number | undefined): LogEvent {

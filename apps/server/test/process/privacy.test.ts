@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { noop } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
+import { saveNarration } from '../../src/catalog/narrations/saveNarration';
+import { createTestDatabase } from '../support/createTestDatabase';
 import { startColosseumWikimedia } from '../support/startColosseumWikimedia';
 import { startDatabaseProxy } from '../support/startDatabaseProxy';
 import { startModelServer } from '../support/startModelServer';
@@ -27,12 +29,12 @@ const BODIES = {
 
 const database = await useTestDatabase();
 
-async function startSystem() {
+async function startSystem(databaseUrl = database.url) {
   const modelServer = await startModelServer({ text: `An answer about ${TEXT}.` });
   onTestFinished(modelServer.close);
   const wikimedia = await startColosseumWikimedia();
   onTestFinished(wikimedia.close);
-  const proxy = await startDatabaseProxy(database.url);
+  const proxy = await startDatabaseProxy(databaseUrl);
   const environment = {
     ...modelServer.getEnvironment(),
     ...wikimedia.environment,
@@ -64,14 +66,18 @@ async function sendRawRequest(server, request) {
   await once(socket.end(request).resume(), 'close');
 }
 
+async function dumpDatabase(pool) {
+  const { rows } = await pool.query(`SELECT database_to_xml(true, false, '')::text AS dump`);
+  expect(rows[0].dump).toContain('generation_usage');
+  // The time at which a migration ran can resemble a coordinate.
+  return rows[0].dump.replaceAll(/<run_on>.+<\/run_on>/g, '');
+}
+
 /** Stops the server, and returns the markers in its output after start-up and in a dump of every table. */
 async function findLeakedMarkers(server) {
   await server.stop();
   const [, output] = server.getOutput().split(/API listening on .+\n/);
-  const { rows } = await database.pool.query(`SELECT database_to_xml(true, false, '')::text AS dump`);
-  expect(rows[0].dump).toContain('generation_usage');
-  // The time at which a migration ran can resemble a coordinate.
-  const dump = rows[0].dump.replaceAll(/<run_on>.+<\/run_on>/g, '');
+  const dump = await dumpDatabase(database.pool);
   return `${output}${dump}`.match(MARKER_PATTERN) ?? [];
 }
 
@@ -82,6 +88,25 @@ test('successful requests are neither logged nor stored', async () => {
   await waitUntilEveryRouteSucceeds(server);
 
   expect(await findLeakedMarkers(server)).toEqual([]);
+});
+
+test('no request changes the database, apart from the daily count', async () => {
+  const { url, pool, drop } = await createTestDatabase();
+  onTestFinished(drop);
+  const narration = { language: 'de', length: 'standard', text: 'Schau hinauf.', facts: [], sources: [] };
+  await saveNarration(pool, { id: 'bundled:rome-pantheon', wikidataId: null, photo: null }, narration);
+  const { server } = await startSystem(url);
+  const dumpOtherTables = async () =>
+    (await dumpDatabase(pool)).replace(/<generation_usage>.*<\/generation_usage>/s, '');
+  const expectedDump = await dumpOtherTables();
+
+  await waitUntilEveryRouteSucceeds(server);
+  for (const language of ['de', 'en'])
+    await server.postJson('/places/details', { id: 'bundled:rome-pantheon', language });
+  await server.stop();
+
+  expect(expectedDump).toContain('Schau hinauf.');
+  expect(await dumpOtherTables()).toBe(expectedDump);
 });
 
 test('bad input is neither logged nor stored', async () => {

@@ -3,7 +3,7 @@ import rootManifest from '../../../../package.json';
 import { VARIABLE_NAMES } from '../../src/config';
 import type { Environment } from '../../src/readEnvironment';
 
-const ROOT_DIRECTORY = new URL('../../../..', import.meta.url);
+export const ROOT_DIRECTORY = new URL('../../../..', import.meta.url);
 
 /** Each script begins with `exec`, so the shell's process id and signals are the server's. */
 const ENTRY_POINT_COMMANDS = {
@@ -12,7 +12,7 @@ const ENTRY_POINT_COMMANDS = {
 };
 
 // An empty variable hides the value that the developer's shell or .env gives it.
-const DEFAULT_ENVIRONMENT = {
+export const DEFAULT_ENVIRONMENT = {
   ...Object.fromEntries(VARIABLE_NAMES.map((name) => [name, ''])),
   HOST: '127.0.0.1',
   PORT: '0',

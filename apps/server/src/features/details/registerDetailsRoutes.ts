@@ -1,15 +1,15 @@
 import { detailsRequestSchema, photoRequestSchema, placeDetailsSchema } from '@tour-guide/contracts';
 import type { HttpServer } from '../../http/HttpServer';
-import type { DetailsDependencies } from '../../wikimedia/details/DetailsDependencies';
-import { loadDetails } from '../../wikimedia/details/loadDetails';
-import { loadPhoto } from '../../wikimedia/details/loadPhoto';
+import type { DetailsDependencies } from './DetailsDependencies';
+import { loadDetails } from './loadDetails';
+import { loadPhoto } from './loadPhoto';
 
 export function registerDetailsRoutes(server: HttpServer, dependencies: DetailsDependencies): void {
   server.post(
     '/places/details',
     {
       schema: {
-        summary: "Get a sight's facts, source texts, photo credit and outline",
+        summary: 'Get a sight with its facts, source texts, photo credit, outline and stored narration',
         body: detailsRequestSchema,
         response: { 200: placeDetailsSchema },
       },

@@ -16,6 +16,12 @@ const UNREACHED_TIMEOUT_MS = 60_000;
 const SIGHT_ID = 'osm:w1';
 export const ROME = { lat: 41.8986, lng: 12.4769 };
 
+export const EMPTY_NARRATION_READER = {
+  findSightId: async () => null,
+  findDetails: async () => null,
+  findPhoto: async () => null,
+};
+
 interface DetailsTestOptions extends Partial<WikimediaFixtures> {
   timeoutMs?: number;
   /** The map data of SIGHT_ID, which defaults to a church in Rome that has only a name. */
@@ -58,6 +64,7 @@ export async function createDetailsApp({
   registerDetailsRoutes(app, {
     wikimedia,
     logger,
+    narrationReader: EMPTY_NARRATION_READER,
     detailsTimeoutMs: timeoutMs,
     findSightRecord: async (id) => ({
       record: id === SIGHT_ID ? createSightRecord(record) : null,

@@ -1,11 +1,13 @@
+import type { NarrationReader } from '../../catalog/narrations/NarrationReader';
 import type { FindSightRecord } from '../../catalog/PlaceProvider';
 import type { Logger } from '../../http/Logger';
-import type { Wikimedia } from '../Wikimedia';
+import type { Wikimedia } from '../../wikimedia/Wikimedia';
 
 export interface DetailsDependencies {
   /** Null when Wikimedia is disabled. */
   wikimedia: Wikimedia | null;
   findSightRecord: FindSightRecord;
+  narrationReader: NarrationReader;
   logger: Logger;
   detailsTimeoutMs?: number;
 }

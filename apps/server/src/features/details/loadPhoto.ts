@@ -1,20 +1,23 @@
 import { withTimeout } from 'es-toolkit';
+import { ProviderCalls } from '../../catalog/ProviderCalls';
 import { ApiError } from '../../http/ApiError';
-import type { Download } from '../WikimediaClient';
-import { isWikimediaFailure } from '../WikimediaError';
+import type { Download } from '../../wikimedia/WikimediaClient';
+import { isWikimediaFailure } from '../../wikimedia/WikimediaError';
 import type { DetailsDependencies } from './DetailsDependencies';
-import { findPhotoFileName } from './findPhotoFileName';
+import { findPhotoFileName } from '../../wikimedia/details/findPhotoFileName';
 import { findMapData, findTopics } from './sightLookup';
 
 /** No narration waits for a photo, so it may take nearly all of the app's 8 s request timeout. */
 const PHOTO_TIMEOUT_MS = 7_000;
 
-async function findPhoto(
-  { wikimedia, findSightRecord }: DetailsDependencies,
-  id: string,
-): Promise<Download | null> {
+async function findPhoto(dependencies: DetailsDependencies, id: string): Promise<Download | null> {
+  const { wikimedia, narrationReader, logger } = dependencies;
+  const calls = new ProviderCalls(logger);
+  const record = await findMapData(dependencies, calls, id);
+  const stored = record && (await calls.callCatalog(() => narrationReader.findPhoto(record)));
+  if (stored) return stored.image;
   if (!wikimedia) return null;
-  const { record } = await findMapData(findSightRecord, id);
+
   const fileName = await findPhotoFileName(wikimedia.wikipedia, await findTopics(wikimedia, id, record));
   return fileName === null ? null : wikimedia.commons.findImage(fileName);
 }

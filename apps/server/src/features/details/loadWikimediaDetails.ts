@@ -1,19 +1,24 @@
-import type { DetailsRequest, Fact, PlaceDetails, Source } from '@tour-guide/contracts';
+import type { DetailsRequest, PlaceDetails, Source } from '@tour-guide/contracts';
 import { withTimeout } from 'es-toolkit';
-import { isWikimediaFailure } from '../WikimediaError';
+import type { CatalogPlace, PlaceRecord } from '../../catalog/catalogTypes';
+import { loadEntityRecord } from '../../wikimedia/fallback/loadEntityRecord';
+import { isWikimediaFailure } from '../../wikimedia/WikimediaError';
 import type { DetailsDependencies } from './DetailsDependencies';
-import { findPhotoFileName } from './findPhotoFileName';
-import { loadEntityFacts } from './loadEntityFacts';
-import { loadSources } from './loadSources';
-import { createNotFoundError, findMapData, findTopics } from './sightLookup';
-import { findTopicsWithoutWikidata } from './topics';
+import { findPhotoFileName } from '../../wikimedia/details/findPhotoFileName';
+import { loadEntityFacts } from '../../wikimedia/details/loadEntityFacts';
+import { loadSources } from '../../wikimedia/details/loadSources';
+import { findTopics } from './sightLookup';
+import { findTopicsWithoutWikidata } from '../../wikimedia/details/topics';
 
-/** Leaves time to build the response within 3 s. */
-const DETAILS_TIMEOUT_MS = 2_500;
+interface WikimediaDetailsRequest extends Pick<DetailsRequest, 'id' | 'language'> {
+  record: CatalogPlace | null;
+  /** On the clock of `performance.now()`. */
+  deadline: number;
+}
 
-function mergeFacts(mapFacts: Fact[], entityFacts: Fact[]): Fact[] {
-  const mapFactNames = new Set(mapFacts.map(({ name }) => name));
-  return [...mapFacts, ...entityFacts.filter(({ name }) => !mapFactNames.has(name))];
+interface WikimediaDetails extends Pick<PlaceDetails, 'facts' | 'sources' | 'photo' | 'isPartial'> {
+  /** The place as Wikidata knows it, for a sight without map data. */
+  entityRecord: PlaceRecord | null;
 }
 
 async function isFulfilledWithin(promise: Promise<unknown>, timeoutMs: number): Promise<boolean> {
@@ -21,19 +26,13 @@ async function isFulfilledWithin(promise: Promise<unknown>, timeoutMs: number): 
   return status === 'fulfilled';
 }
 
-/** Returns the map data, with every part from Wikimedia that arrives within the timeout. */
-export async function loadDetails(
-  { wikimedia, findSightRecord, logger, detailsTimeoutMs = DETAILS_TIMEOUT_MS }: DetailsDependencies,
-  { id, language }: DetailsRequest,
-): Promise<PlaceDetails> {
-  const deadline = performance.now() + detailsTimeoutMs;
+/** Returns every part that arrives before the deadline, or null when Wikimedia is disabled. */
+export async function loadWikimediaDetails(
+  { wikimedia, logger }: DetailsDependencies,
+  { id, record, language, deadline }: WikimediaDetailsRequest,
+): Promise<WikimediaDetails | null> {
+  if (!wikimedia) return null;
   const getRemainingMs = (): number => Math.max(0, deadline - performance.now());
-  const { record, isPartial } = await findMapData(findSightRecord, id);
-  const { facts = [], outline = null } = record ?? {};
-  if (!wikimedia) {
-    if (!record) throw createNotFoundError(id);
-    return { facts, sources: [], photo: null, outline, isPartial };
-  }
 
   /** Resolves to undefined when Wikimedia fails or the deadline passes. */
   async function waitForPart<Part>(pendingPart: Promise<Part>): Promise<Part | undefined> {
@@ -56,7 +55,7 @@ export async function loadDetails(
     return waitForPart(fallbackTopics.then((topics) => loadSources(wikipedia, topics, language)));
   }
 
-  const [sources, entityFacts, photo, fallbackSources] = await Promise.all([
+  const [sources, entityFacts, photo, entityRecord, fallbackSources] = await Promise.all([
     waitForPart(pendingTopics.then((topics) => loadSources(wikipedia, topics, language))),
     waitForPart(
       pendingTopics.then(({ sight }) =>
@@ -68,13 +67,18 @@ export async function loadDetails(
         .then((topics) => findPhotoFileName(wikipedia, topics))
         .then((fileName) => (fileName === null ? null : commons.findCredit(fileName))),
     ),
+    waitForPart(
+      pendingTopics.then(({ sight }) =>
+        !record && sight?.entity ? loadEntityRecord(wikidata, sight.entity) : null,
+      ),
+    ),
     loadFallbackSources(),
   ]);
   return {
-    facts: mergeFacts(facts, entityFacts ?? []),
+    facts: entityFacts ?? [],
     sources: sources ?? fallbackSources ?? [],
     photo: photo ?? null,
-    outline,
-    isPartial: isPartial || [sources, entityFacts, photo].includes(undefined),
+    entityRecord: entityRecord ?? null,
+    isPartial: [sources, entityFacts, photo, entityRecord].includes(undefined),
   };
 }

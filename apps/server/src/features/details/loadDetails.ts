@@ -1,0 +1,41 @@
+import type { DetailsRequest, PlaceDetails } from '@tour-guide/contracts';
+import { localizePlace } from '../../catalog/localizePlace';
+import { ProviderCalls } from '../../catalog/ProviderCalls';
+import { mergeFacts } from '../../wikimedia/details/mergeFacts';
+import type { DetailsDependencies } from './DetailsDependencies';
+import { loadWikimediaDetails } from './loadWikimediaDetails';
+import { findMapData } from './sightLookup';
+
+/** Leaves time to build the response within 3 s. */
+const DETAILS_TIMEOUT_MS = 2_500;
+
+/** Returns the current map data, with what was stored beside a narration or else with what Wikimedia has. */
+export async function loadDetails(
+  dependencies: DetailsDependencies,
+  { id, language, narrationLength = 'standard' }: DetailsRequest,
+): Promise<PlaceDetails> {
+  const { narrationReader, logger, detailsTimeoutMs = DETAILS_TIMEOUT_MS } = dependencies;
+  const deadline = performance.now() + detailsTimeoutMs;
+  const calls = new ProviderCalls(logger);
+
+  const record = await findMapData(dependencies, calls, id);
+  const stored =
+    record && (await calls.callCatalog(() => narrationReader.findDetails(record, language, narrationLength)));
+  const live = stored?.material
+    ? null
+    : await loadWikimediaDetails(dependencies, { id, record, language, deadline });
+
+  const { facts = [], sources = [] } = stored?.material ?? live ?? {};
+  const placeRecord = record ?? live?.entityRecord;
+  return {
+    // The phone finds its tours by the id that it asked for.
+    place: placeRecord ? { ...localizePlace(placeRecord, language), id } : null,
+    narration: stored?.narration ?? null,
+    facts: mergeFacts(record?.facts ?? [], facts),
+    sources,
+    // /places/photo has no language, so a stored photo is credited in every language.
+    photo: (stored ?? live)?.photo ?? null,
+    outline: record?.outline ?? null,
+    isPartial: calls.isPartial || (live?.isPartial ?? false),
+  };
+}
