@@ -49,7 +49,7 @@ async function visitTour(driver: PreviewDriver, captureState: CaptureState): Pro
   await driver.waitForText(t('tour.aiNotice'));
   await captureState('tour-first');
   await driver.pressControl(t('player.pause'));
-  await driver.pressControl(t('tour.gotIt'));
+  await driver.pressControl(t('common.gotIt'));
   await driver.pressControl(t('player.skipBack'));
   await driver.page.getByRole('heading').filter({ visible: true }).first().scrollIntoViewIfNeeded();
   await captureState('tour');
@@ -79,8 +79,8 @@ async function visitTourFailures(driver: PreviewDriver, captureState: CaptureSta
     fakes.speechService.setVoiceLanguages(['en', 'es', 'fr', 'de', 'it', 'pt', 'nl', 'zh', 'ja', 'ko']);
     fakes.storageService.setFull(false);
   });
-  await driver.pressControl(t('common.retry'));
-  await driver.getControl(t('tour.tellAgain')).scrollIntoViewIfNeeded();
+  await driver.getControl(t('common.retry')).waitFor({ state: 'hidden' });
+  await driver.getControl(t('tour.rewrite')).scrollIntoViewIfNeeded();
   await captureState('tour-sources');
   await driver.goBack();
 }

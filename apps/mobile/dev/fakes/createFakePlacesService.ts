@@ -61,7 +61,7 @@ export function createFakePlacesService(options: FakeEndpointOptions = {}): Fake
       requests.details.push(request);
       await waitForResponse(signal, PLACES_TIMEOUT_MS);
       const place = getPlaces(request.language).find(({ id }) => id === request.id);
-      return { ...createPlaceDetails(place, request.language), ...detailsOverrides.get(request.id) };
+      return { place, ...createPlaceDetails(place, request.language), ...detailsOverrides.get(request.id) };
     },
     async getPhoto(sightId, signal) {
       requests.photo.push(sightId);

@@ -3,6 +3,8 @@ import type { EncodedImage } from '../../src/services/PlacesService';
 
 /** Less prominent sights have only a name, as many real ones do. */
 const MIN_DOCUMENTED_PROMINENCE = 0.3;
+/** Enough material for a narration of standard length. */
+const SOURCE_SENTENCE_COUNT = 40;
 const OUTLINE_HALF_SIZE_DEGREES = 0.0002;
 
 const COLUMNS = [190, 236, 282, 328, 374, 420]
@@ -35,7 +37,7 @@ export function createPlaceDetails(place: Place | undefined, language: Language)
         url: 'https://example.org/sample-source',
         language,
         license: 'CC BY-SA 4.0',
-        text: `This is sample source text about ${place.name}.`,
+        text: `This is sample source text about ${place.name}. `.repeat(SOURCE_SENTENCE_COUNT),
       },
     ],
     photo: { author: 'Sample drawing', license: 'CC0', pageUrl: 'https://example.org/sample-photo' },

@@ -1,7 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
+import type { QuestionDraft } from '../domain/followUp';
 import { createI18n } from '../i18n/createI18n';
 import type { Services } from '../services/Services';
 import { createTourRuntime } from '../state/createTourRuntime';
+import { DataDeleter } from '../state/DataDeleter';
 import { LocationStore } from '../state/LocationStore';
 import { AddressLoader } from '../state/places/AddressLoader';
 import { findLatestSavedArea } from '../state/places/findLatestSavedArea';
@@ -25,7 +27,7 @@ export function createRuntime(services: Services): Runtime {
     tourRuntime.writeQueue,
   );
   const mapViewStore = new MapViewStore(tourRuntime.recordStorage, locationStore);
-  const questionDrafts = new Map<string, string>();
+  const questionDrafts = new Map<string, QuestionDraft>();
 
   const { settingsStore } = tourRuntime;
   const i18n = createI18n(settingsStore.getSettings().language);
@@ -46,10 +48,8 @@ export function createRuntime(services: Services): Runtime {
     await mapViewStore.restoreView(findLatestSavedArea(nearbyCache, tourRuntime.tourStore));
   }
 
-  async function deleteAllData(): Promise<void> {
-    walkRuntime.walkStore.deleteAllWalks();
-    await nearbyCache.deleteAreas();
-    await tourRuntime.deleteAllData();
+  function clearCaches(): void {
+    nearbyCache.clearAreas();
     mapViewStore.resetView();
     queryClient.clear();
     questionDrafts.clear();
@@ -60,6 +60,7 @@ export function createRuntime(services: Services): Runtime {
     ...tourRuntime,
     ...walkRuntime,
     addressLoader: new AddressLoader(services.addressService),
+    dataDeleter: new DataDeleter({ ...services, ...tourRuntime, ...walkRuntime, clearCaches }),
     i18n,
     locationStore,
     mapViewStore,
@@ -67,6 +68,5 @@ export function createRuntime(services: Services): Runtime {
     queryClient,
     questionDrafts,
     initialization: loadState(),
-    deleteAllData,
   };
 }

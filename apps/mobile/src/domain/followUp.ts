@@ -7,7 +7,7 @@ export const followUpSchema = z.object({
   id: z.string(),
   tourId: z.string(),
   question: z.string(),
-  /** The narration sentence at the time of the question, which "that part" refers to. */
+  /** What "that part" refers to: the sentence being spoken or, in reading mode, the sentences in view. */
   currentSentence: z.string().nullable(),
   answer: z.string().nullable(),
   status: z.enum(['pending', 'answered', 'failed']),
@@ -15,6 +15,9 @@ export const followUpSchema = z.object({
   createdAt: z.iso.datetime(),
 });
 export type FollowUp = z.infer<typeof followUpSchema>;
+
+/** An unsent question. `currentSentence` is set when its first character is typed. */
+export type QuestionDraft = Pick<FollowUp, 'question' | 'currentSentence'>;
 
 /** Returns the trimmed question, or null when it has no visible character or exceeds MAX_QUESTION_LENGTH. */
 export function parseQuestion(input: string): string | null {

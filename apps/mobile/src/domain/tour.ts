@@ -1,12 +1,13 @@
 import {
   factSchema,
   languageSchema,
+  NARRATION_LENGTHS,
   type Outline,
   photoCreditSchema,
   type PlaceDetails,
   sourceSchema,
 } from '@tour-guide/contracts';
-import { NARRATION_LENGTHS } from '@tour-guide/contracts';
+import { compact } from 'es-toolkit/array/compact';
 import { z } from 'zod';
 import { failFollowUp, followUpSchema } from './followUp';
 import { type GenerationFailure, generationFailureSchema } from './generationFailure';
@@ -37,7 +38,10 @@ export const tourSchema = z.object({
   photoCredit: photoCreditSchema.nullable(),
   /** Null until the photo is saved, which happens after the tour is ready. */
   photoFileName: z.string().nullable(),
-  followUps: z.array(followUpSchema),
+  /** An invalid follow-up is left out, so that it does not hide its tour. */
+  followUps: z.array(followUpSchema.nullable().catch(null)).transform(compact),
+  /** False while a walk's download has been neither opened nor played, and History does not list it. */
+  wasOpened: z.boolean().default(true),
   createdAt: z.iso.datetime(),
 });
 export type Tour = z.infer<typeof tourSchema>;
@@ -60,6 +64,18 @@ export function isSameRequest(first: TourRequest, second: TourRequest): boolean 
   );
 }
 
+/** Two requests have the same key exactly when `isSameRequest` holds. */
+export function getRequestKey({ sight, language, length }: TourRequest): string {
+  return `${language}:${length}:${sight.id}`;
+}
+
+/** `sight` can come from another language, whereas `details.place` is in the language of the request. */
+export function localizeSight(sight: Sight, details: PlaceDetails | null): Sight {
+  if (!details?.place) return sight;
+  const { name, localName, address } = details.place;
+  return { ...sight, name, localName, address: address ?? sight.address };
+}
+
 export function createTour(id: string, { sight, language, length }: TourRequest): Tour {
   return {
     id,
@@ -76,6 +92,7 @@ export function createTour(id: string, { sight, language, length }: TourRequest)
     photoCredit: null,
     photoFileName: null,
     followUps: [],
+    wasOpened: true,
     createdAt: new Date().toISOString(),
   };
 }
@@ -87,6 +104,7 @@ export function completeTour(tour: Tour, { narration, details }: TourContent): T
     ...tour,
     status: 'ready',
     narration,
+    sight: localizeSight(tour.sight, details),
     detailsStatus: details.isPartial ? 'partial' : 'complete',
     facts: details.facts,
     sources: details.sources,
@@ -100,7 +118,8 @@ export function failTour(tour: Tour, failure: GenerationFailure): Tour {
 }
 
 export function restartTour(tour: Tour): Tour {
-  return tour.status === 'failed' ? { ...tour, status: 'generating', failure: null } : tour;
+  if (tour.status !== 'failed') return tour;
+  return { ...tour, status: 'generating', failure: null, createdAt: new Date().toISOString() };
 }
 
 /** For a stored tour: its requests ended with the process that made them. */
@@ -129,4 +148,18 @@ export function findTour(
 /** Returns the tour that makes a new request unnecessary: a ready one, or else one that is generating. */
 export function findReusableTour(tours: readonly Tour[], request: TourRequest): Tour | undefined {
   return findTour(tours, request, 'ready') ?? findTour(tours, request, 'generating');
+}
+
+export function findUnfinishedTour(tours: readonly Tour[], request: TourRequest): Tour | undefined {
+  return findTour(tours, request, 'generating') ?? findTour(tours, request, 'failed');
+}
+
+/** Returns a ready tour of either length. */
+export function findSavedTour(
+  tours: readonly Tour[],
+  { sight, language }: Omit<TourRequest, 'length'>,
+): Tour | undefined {
+  return tours.find(
+    (tour) => tour.status === 'ready' && tour.sight.id === sight.id && tour.language === language,
+  );
 }

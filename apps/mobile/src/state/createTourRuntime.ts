@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import type { Services } from '../services/Services';
 import { DetailsLoader } from './generation/DetailsLoader';
 import { FollowUpGenerator } from './generation/FollowUpGenerator';
+import { GenerationRegistry } from './generation/GenerationRegistry';
 import { NarrationClient } from './generation/NarrationClient';
 import { TourDownloader } from './generation/TourDownloader';
 import { TourGenerator } from './generation/TourGenerator';
@@ -29,11 +30,6 @@ export interface TourRuntime {
   writeQueue: WriteQueue;
   /** Await it once before using the other members. Never rejects. */
   loadStoredData: () => Promise<void>;
-  /**
-   * Cancels all requests, and removes every storage key and photo. When removal fails it rejects and keeps
-   * the settings, so that the user stays on the Settings screen and can try again.
-   */
-  deleteAllData: () => Promise<void>;
 }
 
 /** Connects the objects that store, generate and play tours. Screens share requests through `queryClient`. */
@@ -41,7 +37,7 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
   const writeQueue = new WriteQueue();
   const recordStorage = new RecordStorage(services.storageService, writeQueue);
   const settingsStore = new SettingsStore(recordStorage, services.systemService.getLanguageTags());
-  const progressStore = new ProgressStore(recordStorage);
+  const progressStore = new ProgressStore(recordStorage, (tourId): void => tourStore.markOpened(tourId));
   const tourStore = new TourStore({ ...services, progressStore, recordStorage, writeQueue });
   const voiceStore = new VoiceStore(services.speechService);
   const stores = { progressStore, settingsStore, tourStore, voiceStore };
@@ -49,24 +45,18 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
   const narrationPlayer = new NarrationPlayer({ ...services, ...stores });
   const detailsLoader = new DetailsLoader(services.placesService, queryClient);
   const narrationClient = new NarrationClient({ ...services, detailsLoader });
-  const dependencies = { ...services, ...stores, detailsLoader, narrationClient, narrationPlayer };
-  const tourDownloader = new TourDownloader(dependencies);
-  const tourPrefetcher = new TourPrefetcher({ ...dependencies, tourDownloader });
+  const generationRegistry = new GenerationRegistry(narrationClient);
+  const dependencies = {
+    ...services,
+    ...stores,
+    detailsLoader,
+    generationRegistry,
+    narrationClient,
+    narrationPlayer,
+  };
 
   async function loadStoredData(): Promise<void> {
     await Promise.all([settingsStore.loadSettings(), progressStore.loadProgress(), tourStore.loadTours()]);
-  }
-
-  async function deleteAllData(): Promise<void> {
-    tourPrefetcher.cancelPrefetch();
-    tourDownloader.cancelAllDownloads();
-    tourStore.deleteAllTours();
-    narrationPlayer.stopPlayback();
-    detailsLoader.clearCache();
-    // This also waits for a photo write in progress, so it precedes deleteAllPhotos.
-    await recordStorage.deleteAllRecords();
-    await services.photoFileService.deleteAllPhotos();
-    settingsStore.resetSettings();
   }
 
   return {
@@ -75,11 +65,10 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
     followUpGenerator: new FollowUpGenerator(dependencies),
     narrationPlayer,
     recordStorage,
-    tourDownloader,
-    tourGenerator: new TourGenerator({ ...dependencies, tourDownloader, tourPrefetcher }),
-    tourPrefetcher,
+    tourDownloader: new TourDownloader(dependencies),
+    tourGenerator: new TourGenerator(dependencies),
+    tourPrefetcher: new TourPrefetcher(dependencies),
     writeQueue,
     loadStoredData,
-    deleteAllData,
   };
 }

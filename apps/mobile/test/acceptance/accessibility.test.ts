@@ -35,7 +35,7 @@ describe('each control has a role, a name and a 44-point target, and text can gr
     { view: 'the list', buttonNames: ['List'] },
     { view: 'the sight sheet', buttonNames: ['List', /^Gate/] },
     { view: 'History', buttonNames: ['History'] },
-    { view: 'Tour', buttonNames: ['History', /^Gate/, 'Tell it again', 'Tell it for a child'] },
+    { view: 'Tour', buttonNames: ['History', /^Gate/, 'Write a new story', 'Tell it for a child'] },
     { view: 'Settings', buttonNames: ['Settings'] },
     { view: 'the language setting', buttonNames: ['Settings', /English/] },
     { view: 'About', buttonNames: ['Settings', 'About'] },

@@ -47,8 +47,10 @@ describe('History', () => {
     await renderHistoryScreen({ tours });
 
     const [firstRow, secondRow] = screen.getAllByRole('button', { name: /question/ });
-    expect(firstRow).toHaveAccessibleName('Tower January 4, 2027 English · 1 question');
-    expect(secondRow).toHaveAccessibleName('Gate December 24, 2026 Deutsch · 0 questions');
+    expect(firstRow).toHaveAccessibleName('Tower January 4, 2027 12:30 AM English · Standard · 1 question');
+    expect(secondRow).toHaveAccessibleName(
+      'Gate December 24, 2026 11:30 PM Deutsch · Standard · 0 questions',
+    );
   });
 
   test('opens a tour from its stored text, with no generation', async () => {
@@ -209,5 +211,19 @@ describe('first launch', () => {
     await renderApp(createFakeServices({ languageTags: [languageTag] }));
 
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(expectedName);
+  });
+
+  test('lists the preselected language first, where it needs no scrolling', async () => {
+    await renderApp(createFakeServices({ languageTags: ['ko-KR'] }));
+
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('한국어');
+  });
+
+  test('moves no row when another language is selected', async () => {
+    await renderApp(createFakeServices({ languageTags: ['ko-KR'] }));
+
+    await selectOption('Deutsch');
+
+    expect(screen.getAllByRole('radio')[0]).toHaveAccessibleName('한국어');
   });
 });

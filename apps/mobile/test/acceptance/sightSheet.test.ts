@@ -151,7 +151,7 @@ describe('"Listen"', () => {
     await pressButton('History');
 
     expect(narrationService.requests).toHaveLength(1);
-    expect(getTexts(/questions$/)).toEqual(['English · 0 questions']);
+    expect(getTexts(/questions$/)).toEqual(['English · Standard · 0 questions']);
   });
 });
 
@@ -160,7 +160,9 @@ describe('prefetch', () => {
     const { narrationService, placesService } = await renderMapScreen(SAMPLE_TOWN);
 
     await pressMarker('Gate');
-    expect(placesService.requests.details).toEqual([{ id: 'bundled:gate', language: 'en' }]);
+    expect(placesService.requests.details).toEqual([
+      { id: 'bundled:gate', language: 'en', narrationLength: 'standard' },
+    ]);
 
     await advanceTime(900);
     expect(narrationService.requests).toEqual([]);

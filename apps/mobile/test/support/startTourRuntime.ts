@@ -1,9 +1,8 @@
-import { QueryClient } from '@tanstack/react-query';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createFakeStorageService } from '../../dev/fakes/createFakeStorageService';
 import { createSampleDetails, createSampleSight } from '../../dev/fixtures/sights';
+import { createRuntime } from '../../src/app/createRuntime';
 import type { Tour } from '../../src/domain/tour';
-import { createTourRuntime } from '../../src/state/createTourRuntime';
 
 /** Runs pending promise callbacks. Requires Jest's fake timers. */
 export function flushPromises() {
@@ -11,7 +10,7 @@ export function flushPromises() {
 }
 
 /**
- * Returns the tour objects and the fake services behind them. To restart the app, pass the `storageService`
+ * Returns the runtime and the fake services behind them. To restart the app, pass the `storageService`
  * of an earlier runtime.
  */
 export async function startTourRuntime({
@@ -21,11 +20,10 @@ export async function startTourRuntime({
 } = {}) {
   const services = { ...createFakeServices({ languageTags }), storageService };
   services.placesService.setDetails(createSampleSight().id, createSampleDetails());
-  const queryClient = new QueryClient();
-  const runtime = createTourRuntime(services, queryClient);
   await flushPromises();
-  await runtime.loadStoredData();
+  const runtime = createRuntime(services);
+  await runtime.initialization;
   for (const tour of tours) runtime.tourStore.addTour(tour);
   await runtime.writeQueue.waitForWrites();
-  return { ...services, ...runtime, queryClient };
+  return { ...services, ...runtime };
 }

@@ -25,7 +25,7 @@ export interface DownloadProgress extends Pick<WalkDownload, 'isActive' | 'failu
   stopStatuses: StopDownloadStatus[];
   /** The stops that are `ready` or `incomplete`. */
   playableCount: number;
-  /** True when every stop is `ready`, so that another download would request nothing. */
+  /** True when every stop is `ready`, and the download's writes have ended. */
   isComplete: boolean;
 }
 
@@ -37,9 +37,10 @@ export function getDownloadProgress(
   const stopStatuses = plan.stops.map(({ sight }) =>
     getStopStatus(findStopTour(tours, plan, sight), download?.requestStatuses[sight.id]),
   );
-  const isComplete = stopStatuses.every((status) => status === 'ready');
+  const isActive = download?.isActive ?? false;
+  const isComplete = !isActive && stopStatuses.every((status) => status === 'ready');
   return {
-    isActive: download?.isActive ?? false,
+    isActive,
     failure: isComplete ? null : (download?.failure ?? null),
     stopStatuses,
     playableCount: stopStatuses.filter((status) => status === 'ready' || status === 'incomplete').length,

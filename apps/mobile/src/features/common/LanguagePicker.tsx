@@ -1,6 +1,7 @@
 import { type Language, LANGUAGES } from '@tour-guide/contracts';
+import { union } from 'es-toolkit/array/union';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../contexts/stateHooks';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
@@ -10,9 +11,11 @@ import { RowGroup } from '../../ui/RowGroup';
 export function LanguagePicker({ onSelect }: { onSelect: (language: Language) => void }): ReactElement {
   const { t } = useTranslation();
   const selectedLanguage = useSettings().language;
+  // The initial selection comes first, where it is visible on any screen. Later selections move no row.
+  const [languages] = useState(() => union([selectedLanguage], LANGUAGES));
   return (
     <RowGroup role="radiogroup" aria-label={t('language.title')}>
-      {LANGUAGES.map((language) => (
+      {languages.map((language) => (
         <Row
           key={language}
           role="radio"

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { Button } from '../../ui/Button';
 
-export function ClearHistoryButton(): ReactElement {
+export function ClearHistoryButton({ onConfirm }: { onConfirm: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { systemService, tourStore, walkStore } = useRuntime();
+  const { systemService } = useRuntime();
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await systemService.confirmAction({
@@ -15,9 +15,7 @@ export function ClearHistoryButton(): ReactElement {
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    walkStore.deleteAllWalks();
-    tourStore.deleteAllTours();
+    if (isConfirmed) onConfirm();
   }
 
   return (

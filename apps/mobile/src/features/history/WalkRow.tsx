@@ -2,13 +2,16 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useSettings } from '../../contexts/stateHooks';
+import { useSettings, useTours } from '../../contexts/stateHooks';
 import { sortByProminence } from '../../domain/sight';
+import { getDownloadProgress } from '../../domain/walk/downloadProgress';
 import type { Walk } from '../../domain/walk/walk';
-import { formatDate } from '../../i18n/formatDate';
+import { formatDateTime } from '../../i18n/formatDateTime';
+import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { Disc } from '../../ui/Disc';
 import { MIN_TOUCH_SIZE, useColors } from '../../ui/theme';
 import { useAppNavigation } from '../common/routes';
+import { useIsWalkSaved } from '../common/useIsWalkSaved';
 import { DeletableRow } from './DeletableRow';
 
 export const WalkRow = memo(function WalkRow({ walk }: { walk: Walk }): ReactElement {
@@ -19,13 +22,19 @@ export const WalkRow = memo(function WalkRow({ walk }: { walk: Walk }): ReactEle
   const { language } = useSettings();
   const [mainSight] = sortByProminence(walk.stops.map(({ sight }) => sight));
   const completedCount = walk.stops.filter(({ status }) => status !== 'pending').length;
+  const { playableCount } = getDownloadProgress(walk, useTours());
+  const isSaved = useIsWalkSaved(walk);
 
   return (
     <DeletableRow
       title={t('walk.name', { name: mainSight.name })}
       isEmphasized
       details={[
-        formatDate(walk.createdAt, language),
+        formatDateTime(walk.createdAt, language),
+        `${LANGUAGE_NAMES[walk.language]} · ${t(`settings.lengths.${walk.narrationLength}`)}`,
+        isSaved
+          ? t('download.progress', { done: playableCount, total: walk.stops.length })
+          : t('download.unsaved'),
         t('walk.progress', { done: completedCount, total: walk.stops.length }),
       ]}
       leading={

@@ -9,10 +9,10 @@ import type { Sight } from '../../domain/sight';
 /** Takes the names from the sight's details, since it may have been selected or saved in another language. */
 export function useLocalizedSight(sight: Sight): Sight {
   const { detailsLoader } = useRuntime();
-  const { language } = useSettings();
+  const { language, narrationLength } = useSettings();
   const isOnline = useIsOnline();
   const { data: details } = useQuery({
-    ...detailsLoader.getDetailsQuery(sight.id, language),
+    ...detailsLoader.getDetailsQuery(sight.id, language, narrationLength),
     enabled: isOnline,
   });
   const { name, localName } = details?.place ?? sight;
@@ -33,13 +33,13 @@ export function useSightWithAddress(sight: Sight): Sight {
 /** Prefers the photo that a tour saved, which also shows offline. */
 export function useSightPhoto(sightId: string): { uri: string; credit: PhotoCredit } | null {
   const { detailsLoader, photoFileService } = useRuntime();
-  const { language } = useSettings();
+  const { language, narrationLength } = useSettings();
   const isOnline = useIsOnline();
   const tour = useTours().find(({ sight, photoFileName }) => sight.id === sightId && photoFileName !== null);
   const shouldFetch = isOnline && !tour;
 
   const { data: details } = useQuery({
-    ...detailsLoader.getDetailsQuery(sightId, language),
+    ...detailsLoader.getDetailsQuery(sightId, language, narrationLength),
     enabled: shouldFetch,
   });
   const { data: image } = useQuery({

@@ -8,7 +8,7 @@ import { Notice } from '../common/Notice';
 
 export function PrivacySection(): ReactElement {
   const { t } = useTranslation();
-  const { deleteAllData, systemService } = useRuntime();
+  const { dataDeleter, systemService } = useRuntime();
   const [hasDeletionFailed, setHasDeletionFailed] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
@@ -19,7 +19,7 @@ export function PrivacySection(): ReactElement {
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed) await deleteAllData().catch(() => setHasDeletionFailed(true));
+    if (isConfirmed) await dataDeleter.deleteAllData().catch(() => setHasDeletionFailed(true));
   }
 
   return (

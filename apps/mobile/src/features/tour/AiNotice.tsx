@@ -14,7 +14,7 @@ export function AiNotice(): ReactElement | null {
     <Notice message={t('tour.aiNotice')}>
       <Button
         variant="plain"
-        label={t('tour.gotIt')}
+        label={t('common.gotIt')}
         onPress={() => settingsStore.updateSettings({ hasDismissedAiNotice: true })}
       />
     </Notice>

@@ -40,7 +40,13 @@ export function FollowUpItem({ tour, followUp, isReadingMode }: Props): ReactEle
           failure={failure}
           defaultMessage={t('question.failed')}
           onRetry={hasPendingFollowUp(tour) ? undefined : () => followUpGenerator.retryFollowUp(tour.id, id)}
-        />
+        >
+          <Button
+            variant="destructive"
+            label={t('common.delete')}
+            onPress={() => followUpGenerator.deleteFollowUp(followUp)}
+          />
+        </FailureNotice>
       )}
       {status === 'answered' && (
         <AppText

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FollowUp } from '../../domain/followUp';
@@ -11,23 +11,24 @@ import { FollowUpItem } from './FollowUpItem';
 interface Props {
   tour: Tour;
   isReadingMode: boolean;
+  lastSentFollowUp?: FollowUp;
   /** Receives the vertical offset, in the parent view, of a question that was just sent or answered. */
   onActivity: (offset: number) => void;
 }
 
-export function FollowUpThread({ tour, isReadingMode, onActivity }: Props): ReactElement | null {
+export function FollowUpThread({
+  tour,
+  isReadingMode,
+  lastSentFollowUp,
+  onActivity,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
-  const pendingId = tour.followUps.find(({ status }) => status === 'pending')?.id;
-  const [lastSentId, setLastSentId] = useState(pendingId);
-  if (pendingId !== undefined && pendingId !== lastSentId) setLastSentId(pendingId);
-
-  const lastAnswer = tour.followUps.find(({ id }) => id === lastSentId)?.answer ?? null;
-  useAnnouncement(isReadingMode ? lastAnswer : null);
+  useAnnouncement(isReadingMode ? (lastSentFollowUp?.answer ?? null) : null);
 
   // A layout event also fires when content above the thread changes height, which is no activity.
   const reportedFollowUp = useRef<FollowUp | null>(null);
   function reportActivity(followUp: FollowUp, offset: number): void {
-    if (followUp.id !== lastSentId || followUp === reportedFollowUp.current) return;
+    if (followUp !== lastSentFollowUp || followUp === reportedFollowUp.current) return;
     reportedFollowUp.current = followUp;
     onActivity(offset);
   }

@@ -1,7 +1,8 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AccessibilityActionEvent, type LayoutRectangle, Text } from 'react-native';
+import { type AccessibilityActionEvent, Text } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { estimateOffset, type VerticalRange } from '../../domain/paragraphLayout';
 import type { Paragraph } from '../../domain/splitParagraphs';
 import type { Tour } from '../../domain/tour';
 import { acceptTap } from '../../ui/acceptTap';
@@ -15,6 +16,7 @@ interface Props {
   /** The `startIndex` of the highlighted sentence, if this paragraph holds it. */
   highlightStartIndex?: number;
   onHighlightMove: (offset: number) => void;
+  onLayout: (layout: VerticalRange) => void;
 }
 
 export function NarrationParagraph({
@@ -22,23 +24,21 @@ export function NarrationParagraph({
   paragraph,
   highlightStartIndex,
   onHighlightMove,
+  onLayout,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { narrationPlayer } = useRuntime();
   const shareText = useTourSharing(tour);
-  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const [layout, setLayout] = useState<VerticalRange | null>(null);
   const hasLayout = layout !== null;
 
   const reportHighlight = useEffectEvent((startIndex: number) => {
-    if (!layout) return;
-    // Nested text has no layout of its own, so its offset is estimated from its character index.
-    const fraction = (startIndex - paragraph.startIndex) / paragraph.text.length;
-    onHighlightMove(layout.y + layout.height * fraction);
+    if (layout) onHighlightMove(estimateOffset(paragraph, layout, startIndex));
   });
 
   useEffect(() => {
-    // Index 0 is left out, so that the title and the photo stay in view during the first sentence.
+    // Index 0 is left out, so that the title stays in view during the first sentence.
     if (hasLayout && highlightStartIndex) reportHighlight(highlightStartIndex);
   }, [hasLayout, highlightStartIndex]);
 
@@ -57,7 +57,10 @@ export function NarrationParagraph({
         { name: 'share', label: t('tour.share') },
       ]}
       onAccessibilityAction={handleAccessibilityAction}
-      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => {
+        setLayout(nativeEvent.layout);
+        onLayout(nativeEvent.layout);
+      }}
     >
       {paragraph.sentences.map(({ text, startIndex }) => (
         <Text

@@ -1,18 +1,28 @@
-import { type ReactElement, useMemo } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { splitParagraphs } from '../../domain/splitParagraphs';
+import type { VerticalRange } from '../../domain/paragraphLayout';
+import { type Paragraph, splitParagraphs } from '../../domain/splitParagraphs';
 import type { Tour } from '../../domain/tour';
 import { NarrationParagraph } from './NarrationParagraph';
 
 interface Props {
   tour: Tour;
   isReadingMode: boolean;
+  /** Follows the first paragraph, so that the narration starts on the first screen. */
+  photo: ReactNode;
   /** Receives the vertical offset of the highlighted sentence in the parent view. */
   onHighlightMove: (offset: number) => void;
+  onParagraphLayout: (paragraph: Paragraph, layout: VerticalRange) => void;
 }
 
-export function NarrationText({ tour, isReadingMode, onHighlightMove }: Props): ReactElement[] {
+export function NarrationText({
+  tour,
+  isReadingMode,
+  photo,
+  onHighlightMove,
+  onParagraphLayout,
+}: Props): ReactElement[] {
   const { progressStore } = useRuntime();
   const positionChar = useStore(
     progressStore.getStore(tour.id),
@@ -23,18 +33,21 @@ export function NarrationText({ tour, isReadingMode, onHighlightMove }: Props): 
     [tour.narration, tour.language],
   );
 
-  return paragraphs.map((paragraph) => {
+  return paragraphs.map((paragraph, index) => {
     const currentSentence = paragraph.sentences.find(
       ({ startIndex, endIndex }) => startIndex <= positionChar && positionChar < endIndex,
     );
     return (
-      <NarrationParagraph
-        key={paragraph.startIndex}
-        tour={tour}
-        paragraph={paragraph}
-        highlightStartIndex={isReadingMode ? undefined : currentSentence?.startIndex}
-        onHighlightMove={onHighlightMove}
-      />
+      <Fragment key={paragraph.startIndex}>
+        <NarrationParagraph
+          tour={tour}
+          paragraph={paragraph}
+          highlightStartIndex={isReadingMode ? undefined : currentSentence?.startIndex}
+          onHighlightMove={onHighlightMove}
+          onLayout={(layout) => onParagraphLayout(paragraph, layout)}
+        />
+        {index === 0 && photo}
+      </Fragment>
     );
   });
 }

@@ -17,21 +17,33 @@ import { Notice } from '../common/Notice';
 const SUGGESTION_KEYS = ['question.simpler', 'question.child', 'question.lookFor', 'question.again'] as const;
 const LENGTH_COUNTER_THRESHOLD = MAX_QUESTION_LENGTH - 50;
 
-export function QuestionForm({ tour }: { tour: Tour }): ReactElement {
+interface Props {
+  tour: Tour;
+  /** Returns what the user is hearing or reading now, which their question can refer to. */
+  getCurrentSentence: () => string | null;
+}
+
+export function QuestionForm({ tour, getCurrentSentence }: Props): ReactElement {
   const { t } = useTranslation();
   const { followUpGenerator, questionDrafts } = useRuntime();
   const isOnline = useIsOnline();
-  const [draft, setDraft] = useState(questionDrafts.get(tour.id) ?? '');
+  const [draft, setDraft] = useState(questionDrafts.get(tour.id)?.question ?? '');
   const canAsk = isOnline && !hasPendingFollowUp(tour);
   const suggestions = SUGGESTION_KEYS.map((key) => t(key, { lng: tour.language }));
 
+  function getDraftSentence(): string | null {
+    return questionDrafts.get(tour.id)?.currentSentence ?? null;
+  }
+
   function updateDraft(text: string): void {
-    questionDrafts.set(tour.id, text);
+    // The narration moves on while the user types.
+    const currentSentence = draft.trim() === '' ? getCurrentSentence() : getDraftSentence();
+    questionDrafts.set(tour.id, { question: text, currentSentence });
     setDraft(text);
   }
 
   function sendDraft(): void {
-    if (followUpGenerator.askQuestion(tour.id, draft) !== 'sent') return;
+    if (followUpGenerator.askQuestion(tour.id, draft, getDraftSentence()) !== 'sent') return;
     updateDraft('');
     Keyboard.dismiss();
   }
@@ -47,7 +59,7 @@ export function QuestionForm({ tour }: { tour: Tour }): ReactElement {
               label={suggestion}
               accessibilityLanguage={tour.language}
               disabled={!canAsk}
-              onPress={() => followUpGenerator.askQuestion(tour.id, suggestion)}
+              onPress={() => followUpGenerator.askQuestion(tour.id, suggestion, getCurrentSentence())}
             />
           ))}
         </HorizontalList>

@@ -1,8 +1,9 @@
 import ShareIos from 'lucide-react-native/icons/share';
 import ShareAndroid from 'lucide-react-native/icons/share-2';
-import { type ReactElement, useLayoutEffect } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useRuntime } from '../../contexts/RuntimeContext';
 import { useTour } from '../../contexts/stateHooks';
 import type { Tour } from '../../domain/tour';
 import { IconButton } from '../../ui/IconButton';
@@ -12,7 +13,11 @@ import { UnfinishedTour } from './UnfinishedTour';
 import { useTourSharing } from './useTourSharing';
 
 export function TourScreen({ navigation, route }: ScreenProps<'Tour'>): ReactElement | null {
-  const tour = useTour(route.params.tourId);
+  const { tourStore } = useRuntime();
+  const { tourId } = route.params;
+  const tour = useTour(tourId);
+
+  useEffect(() => tourStore.markOpened(tourId), [tourStore, tourId]);
 
   useLayoutEffect(() => {
     navigation.setOptions({

@@ -24,6 +24,7 @@ export function UnfinishedTour({ tour }: { tour: Tour }): ReactElement {
   return (
     <Screen
       background="surface"
+      tourId={tour.id}
       footer={
         hasFailed && (
           <Button

@@ -2,6 +2,7 @@ import { type ComponentProps, type ComponentRef, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useIsScreenReaderEnabled } from '../../contexts/stateHooks';
+import type { VerticalRange } from '../../domain/paragraphLayout';
 
 /** How long the text stays where the user dragged it. */
 const MANUAL_SCROLL_PAUSE_MS = 6_000;
@@ -14,12 +15,13 @@ interface AutoScroll {
   scrollToOffset: (offset: number) => void;
   /** Scrolls only when `offset` is out of view and the user has not scrolled recently. */
   followOffset: (offset: number) => void;
+  getViewport: () => VerticalRange;
 }
 
 /** Offsets are vertical positions in the scroll view's content. */
 export function useAutoScroll(): AutoScroll {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const viewport = useRef({ top: 0, height: 0, lastDragTimeMs: 0 });
+  const viewport = useRef({ y: 0, height: 0, lastDragTimeMs: 0 });
   const isMotionReduced = useReducedMotion();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
 
@@ -31,8 +33,8 @@ export function useAutoScroll(): AutoScroll {
   }
 
   function followOffset(offset: number): void {
-    const { top, height, lastDragTimeMs } = viewport.current;
-    const isInView = offset >= top && offset <= top + height * MAX_POSITION;
+    const { y, height, lastDragTimeMs } = viewport.current;
+    const isInView = offset >= y && offset <= y + height * MAX_POSITION;
     if (!isInView && Date.now() - lastDragTimeMs > MANUAL_SCROLL_PAUSE_MS) scrollToOffset(offset);
   }
 
@@ -43,13 +45,14 @@ export function useAutoScroll(): AutoScroll {
   return {
     scrollToOffset,
     followOffset,
+    getViewport: () => viewport.current,
     scrollViewProps: {
       ref: scrollViewRef,
       scrollEventThrottle: 100,
       onScrollBeginDrag: recordDrag,
       onScrollEndDrag: recordDrag,
       onScroll: ({ nativeEvent }) => {
-        viewport.current.top = nativeEvent.contentOffset.y;
+        viewport.current.y = nativeEvent.contentOffset.y;
       },
       onLayout: ({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;

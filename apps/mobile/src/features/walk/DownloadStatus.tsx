@@ -9,6 +9,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Section } from '../../ui/Section';
 import { FailureNotice } from '../common/FailureNotice';
 import { Notice } from '../common/Notice';
+import { useIsWalkSaved } from '../common/useIsWalkSaved';
 import { useVoiceConfirmation } from './useVoiceConfirmation';
 
 interface Props {
@@ -21,7 +22,8 @@ export function DownloadStatus({ walk, progress }: Props): ReactElement {
   const { walkDownloader } = useRuntime();
   const confirmVoice = useVoiceConfirmation();
   const { isActive, isComplete, playableCount, failure, stopStatuses } = progress;
-  if (isComplete) return <Notice message={t('download.complete')} />;
+  const isSaved = useIsWalkSaved(walk);
+  if (isComplete) return <Notice message={t(isSaved ? 'download.complete' : 'download.unsaved')} />;
 
   async function downloadWalk(): Promise<void> {
     if (await confirmVoice(walk.language)) await walkDownloader.downloadWalk(walk.id);

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { Language, PlaceDetails } from '@tour-guide/contracts';
+import type { Language, NarrationLength, PlaceDetails } from '@tour-guide/contracts';
+import type { TourRequest } from '../../domain/tour';
 import type { EncodedImage, PlacesService } from '../../services/PlacesService';
 
 const DETAILS_CACHE_TIME_MS = 10 * 60_000;
@@ -26,11 +27,15 @@ export class DetailsLoader {
     private readonly queryClient: QueryClient,
   ) {}
 
-  getDetailsQuery(sightId: string, language: Language): SightQuery<PlaceDetails> {
+  getDetailsQuery(
+    sightId: string,
+    language: Language,
+    narrationLength: NarrationLength,
+  ): SightQuery<PlaceDetails> {
     return {
       ...SINGLE_ATTEMPT,
-      queryKey: ['sight', sightId, 'details', language],
-      queryFn: () => this.placesService.getDetails({ id: sightId, language }),
+      queryKey: ['sight', sightId, 'details', language, narrationLength],
+      queryFn: () => this.placesService.getDetails({ id: sightId, language, narrationLength }),
       staleTime: ({ state }) => (state.data?.isPartial ? 0 : DETAILS_CACHE_TIME_MS),
       gcTime: DETAILS_CACHE_TIME_MS,
     };
@@ -46,9 +51,13 @@ export class DetailsLoader {
     };
   }
 
+  fetchDetails({ sight, language, length }: TourRequest): Promise<PlaceDetails> {
+    return this.queryClient.query(this.getDetailsQuery(sight.id, language, length));
+  }
+
   /** Resolves to null when the request fails, because a tour can be generated without details. */
-  loadDetails(sightId: string, language: Language): Promise<PlaceDetails | null> {
-    return this.queryClient.query(this.getDetailsQuery(sightId, language)).catch(() => null);
+  loadDetails(request: TourRequest): Promise<PlaceDetails | null> {
+    return this.fetchDetails(request).catch(() => null);
   }
 
   /** Resolves to null when the request fails, because a tour is usable without its photo. */

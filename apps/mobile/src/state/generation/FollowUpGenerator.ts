@@ -32,16 +32,19 @@ interface Dependencies {
 export class FollowUpGenerator {
   constructor(private readonly dependencies: Dependencies) {}
 
-  askQuestion(tourId: string, input: string): AskResult {
+  /** A failed question with the same text is replaced, so that asking again leaves no copy. */
+  askQuestion(tourId: string, input: string, currentSentence = this.getCurrentSentence(tourId)): AskResult {
     const { networkService, systemService, tourStore } = this.dependencies;
     const tour = tourStore.getTour(tourId);
     const question = parseQuestion(input);
     if (question === null || tour?.status !== 'ready' || hasPendingFollowUp(tour)) return 'rejected';
     if (!networkService.isOnline()) return 'offline';
 
-    const currentSentence = this.getCurrentSentence(tour);
     const followUp = createFollowUp({ id: systemService.createUuid(), tourId, question, currentSentence });
-    tourStore.updateTour(tourId, () => ({ ...tour, followUps: [...tour.followUps, followUp] }));
+    const keptFollowUps = tour.followUps.filter(
+      (other) => other.status !== 'failed' || other.question !== question,
+    );
+    tourStore.updateTour(tourId, () => ({ ...tour, followUps: [...keptFollowUps, followUp] }));
     void this.generateAnswer(tour, followUp);
     return 'sent';
   }
@@ -58,8 +61,20 @@ export class FollowUpGenerator {
     return 'sent';
   }
 
-  private getCurrentSentence({ id, narration, language }: Tour): string | null {
-    const { lastPlayedPositionChar } = this.dependencies.progressStore.getProgress(id);
+  deleteFollowUp({ id, tourId }: FollowUp): void {
+    this.dependencies.tourStore.updateTour(tourId, (tour) => ({
+      ...tour,
+      followUps: tour.followUps.filter((followUp) => followUp.id !== id),
+    }));
+  }
+
+  /** Returns the sentence at the playback position. */
+  getCurrentSentence(tourId: string): string | null {
+    const { progressStore, tourStore } = this.dependencies;
+    const tour = tourStore.getTour(tourId);
+    if (!tour) return null;
+    const { narration, language } = tour;
+    const { lastPlayedPositionChar } = progressStore.getProgress(tourId);
     // Once the narration has ended, "that part" is its last sentence.
     const positionChar = Math.min(lastPlayedPositionChar, narration.length - 1);
     return getRemainingSentences(narration, language, positionChar).at(0)?.text ?? null;

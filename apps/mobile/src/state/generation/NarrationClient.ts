@@ -1,12 +1,24 @@
-import type { GenerateRequest } from '@tour-guide/contracts';
-import { convertToPlainText, buildFollowUpPrompt, buildNarrationPrompt } from '@tour-guide/narration';
+import {
+  buildFollowUpPrompt,
+  buildNarrationPrompt,
+  cleanNarration,
+  convertToPlainText,
+} from '@tour-guide/narration';
 import type { FollowUp } from '../../domain/followUp';
 import type { GenerationFailure } from '../../domain/generationFailure';
-import type { Tour, TourContent, TourRequest } from '../../domain/tour';
-import type { GenerateOptions, NarrationService } from '../../services/NarrationService';
+import { localizeSight, type Tour, type TourContent, type TourRequest } from '../../domain/tour';
+import type { NarrationService } from '../../services/NarrationService';
 import type { NetworkService } from '../../services/NetworkService';
 import { ServiceError } from '../../services/ServiceError';
 import type { DetailsLoader } from './DetailsLoader';
+
+/**
+ * - `listen`: the user waits, so the narration is written even without details.
+ * - `rewrite`: as `listen`, but the model writes it although the backend has a stored one.
+ * - `prefetch`: as `listen`, but the backend may refuse it under load.
+ * - `download`: fails without details, because a retry would pay for a second narration.
+ */
+export type GenerationPurpose = 'listen' | 'rewrite' | 'prefetch' | 'download';
 
 interface Dependencies {
   detailsLoader: DetailsLoader;
@@ -18,16 +30,33 @@ interface Dependencies {
 export class NarrationClient {
   constructor(private readonly dependencies: Dependencies) {}
 
-  async fetchTourContent(request: TourRequest, options: GenerateOptions): Promise<TourContent> {
-    const details = await this.dependencies.detailsLoader.loadDetails(request.sight.id, request.language);
-    options.signal?.throwIfAborted();
-    const material = { facts: details?.facts ?? [], sources: details?.sources ?? [] };
-    const narration = await this.fetchText(buildNarrationPrompt({ ...request, ...material }), options);
-    return { narration, details };
+  async fetchTourContent(
+    request: TourRequest,
+    purpose: GenerationPurpose,
+    signal: AbortSignal,
+  ): Promise<TourContent> {
+    const { detailsLoader, narrationService } = this.dependencies;
+    const details = await (purpose === 'download'
+      ? detailsLoader.fetchDetails(request)
+      : detailsLoader.loadDetails(request));
+    if (details?.narration && purpose !== 'rewrite') return { narration: details.narration, details };
+
+    signal.throwIfAborted();
+    const input = {
+      ...request,
+      sight: localizeSight(request.sight, details),
+      facts: details?.facts ?? [],
+      sources: details?.sources ?? [],
+    };
+    const options = { signal, isPrefetch: purpose === 'prefetch' };
+    const { text } = await narrationService.generate(buildNarrationPrompt(input), options);
+    return { narration: requireText(cleanNarration(text, input)), details };
   }
 
-  fetchAnswer(tour: Tour, followUp: FollowUp, signal: AbortSignal): Promise<string> {
-    return this.fetchText(buildFollowUpPrompt(tour, followUp), { signal });
+  async fetchAnswer(tour: Tour, followUp: FollowUp, signal: AbortSignal): Promise<string> {
+    const { narrationService } = this.dependencies;
+    const { text } = await narrationService.generate(buildFollowUpPrompt(tour, followUp), { signal });
+    return requireText(convertToPlainText(text));
   }
 
   classifyFailure(error: unknown): GenerationFailure {
@@ -35,11 +64,9 @@ export class NarrationClient {
     if (error instanceof ServiceError && ['busy', 'content-blocked'].includes(error.failure)) return 'busy';
     return this.dependencies.networkService.isOnline() ? 'other' : 'offline';
   }
+}
 
-  private async fetchText(prompt: GenerateRequest, options: GenerateOptions): Promise<string> {
-    const response = await this.dependencies.narrationService.generate(prompt, options);
-    const text = convertToPlainText(response.text);
-    if (text === '') throw new ServiceError('failed');
-    return text;
-  }
+function requireText(text: string): string {
+  if (text === '') throw new ServiceError('failed');
+  return text;
 }

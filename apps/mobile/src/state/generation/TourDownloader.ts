@@ -3,8 +3,9 @@ import {
   completeTour,
   createTour,
   findTour,
+  findUnfinishedTour,
   isMissingSources,
-  isSameRequest,
+  restartTour,
   type Tour,
   type TourContent,
   type TourRequest,
@@ -15,6 +16,7 @@ import type { SystemService } from '../../services/SystemService';
 import type { TourStore } from '../tours/TourStore';
 import type { DetailsLoader } from './DetailsLoader';
 import { downloadPhoto } from './downloadPhoto';
+import type { GenerationRegistry } from './GenerationRegistry';
 import type { NarrationClient } from './NarrationClient';
 import { runWithDeadline } from './runWithDeadline';
 
@@ -25,31 +27,23 @@ type DownloadResult =
 
 interface Dependencies {
   detailsLoader: DetailsLoader;
+  generationRegistry: GenerationRegistry;
   narrationClient: NarrationClient;
   networkService: NetworkService;
   systemService: SystemService;
   tourStore: TourStore;
 }
 
-interface Generation {
-  request: TourRequest;
-  content: Promise<TourContent>;
-}
-
 /** Prepares tours for later. It plays nothing, and stores a tour only once it is ready. */
 export class TourDownloader {
-  private readonly pendingGenerations = new Set<Generation>();
-  private cancelAllController = new AbortController();
-
   constructor(private readonly dependencies: Dependencies) {}
 
   /**
    * Resolves once the photo is saved or has failed, and never rejects. An existing tour is reused, unless it
    * is missing sources that are available now.
    */
-  async downloadTour(request: TourRequest, callerSignal: AbortSignal): Promise<DownloadResult> {
+  async downloadTour(request: TourRequest, cancelSignal: AbortSignal): Promise<DownloadResult> {
     const { narrationClient, networkService } = this.dependencies;
-    const cancelSignal = AbortSignal.any([callerSignal, this.cancelAllController.signal]);
     try {
       const { id } = await runWithDeadline(
         (signal) => this.findOrGenerateTour(request, signal),
@@ -66,55 +60,43 @@ export class TourDownloader {
     }
   }
 
-  /** Returns the content that a download is generating for `request`, if any. A failure resolves to null. */
-  findPendingContent(request: TourRequest): Promise<TourContent | null> | undefined {
-    const generation = [...this.pendingGenerations].find((pending) =>
-      isSameRequest(pending.request, request),
-    );
-    return generation?.content.catch(() => null);
-  }
-
-  cancelAllDownloads(): void {
-    this.cancelAllController.abort();
-    this.cancelAllController = new AbortController();
-  }
-
   private async findOrGenerateTour(request: TourRequest, signal: AbortSignal): Promise<Tour> {
-    const { networkService, systemService, tourStore } = this.dependencies;
-    const existingTour = await this.findReadyTour(request);
-    if (existingTour && !(await this.canImproveTour(existingTour))) return existingTour;
-    signal.throwIfAborted();
+    const { generationRegistry, networkService, tourStore } = this.dependencies;
+    const previousTour = findTour(tourStore.getTours(), request, 'ready');
+    if (previousTour && !(await this.canImproveTour(previousTour))) return previousTour;
     if (!networkService.isOnline()) throw new ServiceError('unreachable');
 
-    const content = await this.generateContent(request, signal);
-    // A "Listen" that joined the request stores the tour itself.
-    const latestTour = await this.findReadyTour(request);
+    const content = await generationRegistry.joinGeneration(request, 'download', signal);
     signal.throwIfAborted();
-    if (latestTour && latestTour.id !== existingTour?.id) return latestTour;
+    // Another member of the generation can have stored it.
+    const latestTour = findTour(tourStore.getTours(), request, 'ready');
+    if (latestTour && latestTour.id !== previousTour?.id) return latestTour;
 
-    const tour = completeTour(createTour(systemService.createUuid(), request), content);
-    tourStore.addTour(tour);
+    const tour = this.storeTour(request, content);
+    if (latestTour && !latestTour.wasOpened) tourStore.deleteTour(latestTour.id);
     return tour;
   }
 
-  private generateContent(request: TourRequest, signal: AbortSignal): Promise<TourContent> {
-    const content = this.dependencies.narrationClient.fetchTourContent(request, { signal });
-    const generation = { request, content };
-    this.pendingGenerations.add(generation);
-    return content.finally(() => this.pendingGenerations.delete(generation));
+  /** Completes the tour of a "Listen" that is waiting or has failed, or else adds an unopened one. */
+  private storeTour(request: TourRequest, content: TourContent): Tour {
+    const { systemService, tourStore } = this.dependencies;
+    const unfinishedTour = findUnfinishedTour(tourStore.getTours(), request);
+    if (unfinishedTour) {
+      tourStore.updateTour(unfinishedTour.id, (tour) => completeTour(restartTour(tour), content));
+      return unfinishedTour;
+    }
+    const tour = {
+      ...completeTour(createTour(systemService.createUuid(), request), content),
+      wasOpened: false,
+    };
+    tourStore.addTour(tour);
+    return tour;
   }
 
   private async canImproveTour(tour: Tour): Promise<boolean> {
     const { detailsLoader, networkService } = this.dependencies;
     if (!isMissingSources(tour) || !networkService.isOnline()) return false;
-    const details = await detailsLoader.loadDetails(tour.sight.id, tour.language);
+    const details = await detailsLoader.loadDetails(tour);
     return details !== null && (!details.isPartial || details.sources.length > 0);
-  }
-
-  /** Lets a "Listen" for the same tour finish first, so that the two share one request. */
-  private async findReadyTour(request: TourRequest): Promise<Tour | undefined> {
-    const { tourStore } = this.dependencies;
-    while (findTour(tourStore.getTours(), request, 'generating')) await tourStore.waitForChange();
-    return findTour(tourStore.getTours(), request, 'ready');
   }
 }

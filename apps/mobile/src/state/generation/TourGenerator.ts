@@ -1,4 +1,3 @@
-import type { Language } from '@tour-guide/contracts';
 import type { Sight } from '../../domain/sight';
 import {
   completeTour,
@@ -6,10 +5,12 @@ import {
   createTourRequest,
   failTour,
   findReusableTour,
-  isSameRequest,
+  findSavedTour,
+  findTour,
+  findUnfinishedTour,
+  localizeSight,
   restartTour,
   type Tour,
-  type TourContent,
   type TourRequest,
 } from '../../domain/tour';
 import type { NetworkService } from '../../services/NetworkService';
@@ -19,22 +20,20 @@ import type { SettingsStore } from '../SettingsStore';
 import type { TourStore } from '../tours/TourStore';
 import type { DetailsLoader } from './DetailsLoader';
 import { downloadPhoto } from './downloadPhoto';
-import type { NarrationClient } from './NarrationClient';
+import type { GenerationRegistry } from './GenerationRegistry';
+import type { GenerationPurpose, NarrationClient } from './NarrationClient';
 import { runWithDeadline } from './runWithDeadline';
-import type { TourDownloader } from './TourDownloader';
-import type { TourPrefetcher } from './TourPrefetcher';
 
 export type ListenResult = { status: 'opened'; tourId: string } | { status: 'offline' };
 
 interface Dependencies {
   detailsLoader: DetailsLoader;
+  generationRegistry: GenerationRegistry;
   narrationClient: NarrationClient;
   narrationPlayer: NarrationPlayer;
   networkService: NetworkService;
   settingsStore: SettingsStore;
   systemService: SystemService;
-  tourDownloader: TourDownloader;
-  tourPrefetcher: TourPrefetcher;
   tourStore: TourStore;
 }
 
@@ -42,28 +41,30 @@ interface Dependencies {
 export class TourGenerator {
   constructor(private readonly dependencies: Dependencies) {}
 
-  /** "Listen", in the language and length of Settings. */
+  /** "Listen" and "Retell in <language>", in the language and length of Settings. Offline, either length serves. */
   listenToSight(sight: Sight): ListenResult {
-    return this.requestTour(createTourRequest(sight, this.dependencies.settingsStore.getSettings()));
+    const { networkService, settingsStore, tourStore } = this.dependencies;
+    const request = createTourRequest(sight, settingsStore.getSettings());
+    const reusableTour = findReusableTour(tourStore.getTours(), request);
+    if (reusableTour) return this.openTour(reusableTour.id);
+    if (networkService.isOnline()) return this.openTour(this.startTour(request, 'listen'));
+
+    const savedTour = findSavedTour(tourStore.getTours(), request);
+    return savedTour ? this.openTour(savedTour.id) : { status: 'offline' };
   }
 
-  /** "Retell in <language>". The given tour is kept. */
-  retellInLanguage(tour: Tour, language: Language): ListenResult {
-    const settings = this.dependencies.settingsStore.getSettings();
-    return this.requestTour({ ...createTourRequest(tour.sight, settings), language });
-  }
-
-  /** "Tell it again": generates a narration although a ready tour exists, and keeps that tour. */
-  generateNewTour(request: TourRequest): ListenResult {
-    const { networkService, systemService, tourStore } = this.dependencies;
-    const latestTour = tourStore.getTours().find((tour) => isSameRequest(tour, request));
-    if (latestTour && latestTour.status !== 'ready') return this.retryTour(latestTour.id);
+  /** "Write a new story", in the length of Settings. The new tour continues the thread of `tour`, which is kept. */
+  rewriteTour({ sight, language, followUps }: Tour): ListenResult {
+    const { networkService, settingsStore, systemService, tourStore } = this.dependencies;
     if (!networkService.isOnline()) return { status: 'offline' };
 
-    const tour = createTour(systemService.createUuid(), request);
-    tourStore.addTour(tour);
-    void this.generateNarration(tour);
-    return this.openTour(tour.id);
+    const length = settingsStore.getSettings().narrationLength;
+    const tourId = this.startTour({ sight, language, length }, 'rewrite');
+    tourStore.updateTour(tourId, (tour) => ({
+      ...tour,
+      followUps: followUps.map((followUp) => ({ ...followUp, id: systemService.createUuid(), tourId })),
+    }));
+    return this.openTour(tourId);
   }
 
   /** "Retry". Makes a request only when the tour is failed. */
@@ -72,16 +73,22 @@ export class TourGenerator {
     const tour = tourStore.getTour(tourId);
     if (tour?.status === 'failed') {
       if (!networkService.isOnline()) return { status: 'offline' };
-      tourStore.updateTour(tourId, restartTour);
-      void this.generateNarration(tour);
+      // Beside a ready tour, the backend's stored narration would be a copy of it.
+      void this.generateNarration(tour, findTour(tourStore.getTours(), tour, 'ready') ? 'rewrite' : 'listen');
     }
     return this.openTour(tourId);
   }
 
-  /** Reuses a ready or generating tour, and otherwise generates one. */
-  private requestTour(request: TourRequest): ListenResult {
-    const reusableTour = findReusableTour(this.dependencies.tourStore.getTours(), request);
-    return reusableTour ? this.openTour(reusableTour.id) : this.generateNewTour(request);
+  /** Returns the id of a generating tour. An unfinished one is reused, so that History gets no second row. */
+  private startTour(request: TourRequest, purpose: GenerationPurpose): string {
+    const { systemService, tourStore } = this.dependencies;
+    const unfinishedTour = findUnfinishedTour(tourStore.getTours(), request);
+    if (unfinishedTour?.status === 'generating') return unfinishedTour.id;
+
+    const tour = unfinishedTour ?? createTour(systemService.createUuid(), request);
+    if (!unfinishedTour) tourStore.addTour(tour);
+    void this.generateNarration(tour, purpose);
+    return tour.id;
   }
 
   private openTour(tourId: string): ListenResult {
@@ -89,28 +96,27 @@ export class TourGenerator {
     return { status: 'opened', tourId };
   }
 
-  private async generateNarration({ id, ...request }: TourRequest & { id: string }): Promise<void> {
-    const { narrationClient, tourStore } = this.dependencies;
+  private async generateNarration(tour: Tour, purpose: GenerationPurpose): Promise<void> {
+    const { generationRegistry, narrationClient, tourStore } = this.dependencies;
+    if (tour.status === 'failed') tourStore.updateTour(tour.id, restartTour);
+    void this.localizeTitle(tour);
     try {
       const content = await runWithDeadline(
-        (signal) => this.fetchContent(request, signal),
-        tourStore.getDeletionSignal(id),
+        (signal) => generationRegistry.joinGeneration(tour, purpose, signal),
+        tourStore.getDeletionSignal(tour.id),
       );
-      tourStore.updateTour(id, (tour) => completeTour(tour, content));
+      tourStore.updateTour(tour.id, (current) => completeTour(current, content));
     } catch (error) {
-      tourStore.updateTour(id, (tour) => failTour(tour, narrationClient.classifyFailure(error)));
+      tourStore.updateTour(tour.id, (current) => failTour(current, narrationClient.classifyFailure(error)));
       return;
     }
-    await downloadPhoto(id, this.dependencies);
+    await downloadPhoto(tour.id, this.dependencies);
   }
 
-  /** Joins a prefetch or a walk's download of the same tour, and makes its own request when neither succeeds. */
-  private async fetchContent(request: TourRequest, signal: AbortSignal): Promise<TourContent> {
-    const { narrationClient, tourDownloader, tourPrefetcher } = this.dependencies;
-    const sharedContent =
-      (await tourPrefetcher.claimContent(request, signal)) ??
-      (await tourDownloader.findPendingContent(request));
-    signal.throwIfAborted();
-    return sharedContent ?? narrationClient.fetchTourContent(request, { signal });
+  /** The title also shows while the model writes, and after it has failed. */
+  private async localizeTitle(tour: Tour): Promise<void> {
+    const { detailsLoader, tourStore } = this.dependencies;
+    const sight = localizeSight(tour.sight, await detailsLoader.loadDetails(tour));
+    if (sight.name !== tour.sight.name) tourStore.updateTour(tour.id, (current) => ({ ...current, sight }));
   }
 }

@@ -1,27 +1,19 @@
+import { noop } from 'es-toolkit/function/noop';
 import type { Sight } from '../../domain/sight';
-import {
-  createTourRequest,
-  findReusableTour,
-  isSameRequest,
-  type TourContent,
-  type TourRequest,
-} from '../../domain/tour';
+import { createTourRequest, findReusableTour, isSameRequest, type TourRequest } from '../../domain/tour';
 import type { NetworkService } from '../../services/NetworkService';
 import type { SettingsStore } from '../SettingsStore';
 import type { TourStore } from '../tours/TourStore';
 import type { DetailsLoader } from './DetailsLoader';
-import type { NarrationClient } from './NarrationClient';
-import { runWithDeadline } from './runWithDeadline';
-import type { TourDownloader } from './TourDownloader';
+import type { GenerationRegistry } from './GenerationRegistry';
 
 export const PREFETCH_DELAY_MS = 1_000;
 
 interface Dependencies {
   detailsLoader: DetailsLoader;
-  narrationClient: NarrationClient;
+  generationRegistry: GenerationRegistry;
   networkService: NetworkService;
   settingsStore: SettingsStore;
-  tourDownloader: TourDownloader;
   tourStore: TourStore;
 }
 
@@ -29,11 +21,9 @@ interface Prefetch {
   request: TourRequest;
   timer: ReturnType<typeof setTimeout>;
   controller: AbortController;
-  /** Undefined until generation starts. Resolves to null when it fails. */
-  content?: Promise<TourContent | null>;
 }
 
-/** Generates the narration of the sight whose sheet is open. The result stays in memory until it is claimed. */
+/** Is a member of a sight's generation while its sheet is open, so that "Listen" finds it running or finished. */
 export class TourPrefetcher {
   private prefetch: Prefetch | null = null;
 
@@ -50,16 +40,16 @@ export class TourPrefetcher {
 
     this.cancelPrefetch();
     if (!this.shouldPrefetch(request)) return;
-    void detailsLoader.loadDetails(sight.id, request.language);
+    void detailsLoader.loadDetails(request);
     const prefetch: Prefetch = {
       request,
       controller: new AbortController(),
-      timer: setTimeout(() => this.startGeneration(prefetch), PREFETCH_DELAY_MS),
+      timer: setTimeout(() => this.joinGeneration(prefetch), PREFETCH_DELAY_MS),
     };
     this.prefetch = prefetch;
   }
 
-  /** Call when the sheet closes. A claimed prefetch continues. */
+  /** Call when the sheet closes. The generation continues if it has another member. */
   cancelPrefetch(): void {
     if (!this.prefetch) return;
     clearTimeout(this.prefetch.timer);
@@ -67,35 +57,14 @@ export class TourPrefetcher {
     this.prefetch = null;
   }
 
-  /**
-   * Transfers the prefetch of `request` to the caller, after which only `signal` cancels it. Resolves to null
-   * when there is none, it has not started, or it fails.
-   */
-  async claimContent(request: TourRequest, signal: AbortSignal): Promise<TourContent | null> {
-    if (!this.prefetch || !isSameRequest(this.prefetch.request, request)) return null;
-    const { timer, controller, content } = this.prefetch;
-    this.prefetch = null;
-    clearTimeout(timer);
-    signal.addEventListener('abort', () => controller.abort());
-    return (await content) ?? null;
-  }
-
   private shouldPrefetch(request: TourRequest): boolean {
-    const { networkService, tourDownloader, tourStore } = this.dependencies;
-    return (
-      networkService.isOnline() &&
-      !findReusableTour(tourStore.getTours(), request) &&
-      !tourDownloader.findPendingContent(request)
-    );
+    const { networkService, tourStore } = this.dependencies;
+    return networkService.isOnline() && !findReusableTour(tourStore.getTours(), request);
   }
 
-  private startGeneration(prefetch: Prefetch): void {
-    if (!this.shouldPrefetch(prefetch.request)) return;
-    const { narrationClient } = this.dependencies;
+  private joinGeneration({ request, controller }: Prefetch): void {
+    if (!this.shouldPrefetch(request)) return;
     // The user has not asked for this narration, so a failure is not shown.
-    prefetch.content = runWithDeadline(
-      (signal) => narrationClient.fetchTourContent(prefetch.request, { signal, isPrefetch: true }),
-      prefetch.controller.signal,
-    ).catch(() => null);
+    this.dependencies.generationRegistry.joinGeneration(request, 'prefetch', controller.signal).catch(noop);
   }
 }

@@ -4,7 +4,8 @@ const GENERATION_TIMEOUT_MS = 30_000;
 
 /**
  * Runs `task` until `cancelSignal` aborts, or until GENERATION_TIMEOUT_MS have passed, which is a `timeout`
- * ServiceError. At that moment it aborts the task's signal and rejects, also when the task ignores the signal.
+ * ServiceError. At that moment it rejects, also when the task ignores its signal. That signal aborts however the
+ * run ends.
  */
 export async function runWithDeadline<Result>(
   task: (signal: AbortSignal) => Promise<Result>,
@@ -25,6 +26,7 @@ export async function runWithDeadline<Result>(
   try {
     return await Promise.race([abortPromise, task(controller.signal)]);
   } finally {
+    abortTask();
     clearTimeout(timer);
     cancelSignal?.removeEventListener('abort', abortTask);
   }

@@ -43,7 +43,7 @@ export class NearbyCache {
   ) {
     this.persister = createAsyncStoragePersister({
       key: STORAGE_KEY,
-      // A throttled write could run after deleteAreas() and bring deleted data back.
+      // A throttled write could run after "Delete all data" and bring deleted data back.
       throttleTime: 0,
       // The persister ignores a failed write, whereas the queue reports it.
       storage: {
@@ -96,10 +96,10 @@ export class NearbyCache {
     void this.queryClient.invalidateQueries({ queryKey: this.getQueryOptions(request).queryKey });
   }
 
-  async deleteAreas(): Promise<void> {
+  /** Empties the memory, and writes nothing. */
+  clearAreas(): void {
     this.queryClient.removeQueries({ predicate: isNearbyQuery });
     this.updateSavedAreas();
-    await this.persister.removeClient();
   }
 
   /** Overlapping areas hold copies of a sight, which would bring it back offline and in walks. */

@@ -1,5 +1,7 @@
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 import { attempt } from 'es-toolkit/util/attempt';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { StorageService } from '../../services/StorageService';
 import type { WriteQueue } from './WriteQueue';
@@ -14,6 +16,14 @@ export interface RecordFormat<T> {
   schema: z.ZodType<T>;
 }
 
+/** The keys of the unreadable records that the user has been told about. */
+const DISMISSED_FORMAT: RecordFormat<string[]> = {
+  name: 'unreadable',
+  version: 1,
+  schema: z.array(z.string()),
+};
+const DISMISSED_ID = 'dismissed';
+
 function formatKey({ name, version }: RecordFormat<unknown>, id: string): string {
   return `${name}:v${version}:${id}`;
 }
@@ -26,20 +36,41 @@ function parseRecord<T>(format: RecordFormat<T>, value: string | null): T | null
 
 /** Versioned, validated records. Writes return at once; `WriteQueue` reports and retries their failures. */
 export class RecordStorage {
-  /** `hasFailedReads` means that storage rejected a read, so some intact records may be absent until the next launch. */
-  readonly store = createStore(() => ({ hasFailedReads: false }));
+  /** The records that could not be opened, apart from those whose notice the user has dismissed. */
+  readonly store = createStore<{ unreadableKeys: readonly string[] }>(() => ({ unreadableKeys: [] }));
 
   constructor(
     private readonly storageService: StorageService,
     private readonly writeQueue: WriteQueue,
   ) {}
 
-  /** Never rejects. A record that is unreadable, invalid or of another version is skipped and left in storage. */
+  /** Never rejects. A record that is unreadable or invalid is reported in `store`, and left in storage. */
   async readRecords<T>(format: RecordFormat<T>): Promise<T[]> {
-    const allKeys = (await this.attemptRead(this.storageService.getAllKeys())) ?? [];
     const keyPrefix = formatKey(format, '');
-    const values = await this.readValues(allKeys.filter((key) => key.startsWith(keyPrefix)));
-    return values.map((value) => parseRecord(format, value)).filter((record) => record !== null);
+    // When the keys cannot be listed, their prefix is reported in their place.
+    const allKeys = await this.storageService.getAllKeys().catch(() => [keyPrefix]);
+    const entries = await this.readEntries(allKeys.filter((key) => key.startsWith(keyPrefix)));
+
+    const records: T[] = [];
+    const unreadableKeys: string[] = [];
+    for (const [key, value] of entries) {
+      const record = parseRecord(format, value);
+      if (record === null) unreadableKeys.push(key);
+      else records.push(record);
+    }
+    if (unreadableKeys.length > 0) await this.reportUnreadableKeys(unreadableKeys);
+    return records;
+  }
+
+  /** Stops reporting the current `unreadableKeys`, also at later launches. */
+  dismissUnreadableKeys(): void {
+    const { unreadableKeys } = this.store.getState();
+    this.mergeRecord(DISMISSED_FORMAT, DISMISSED_ID, (storedKeys) => union(storedKeys ?? [], unreadableKeys));
+    this.store.setState({ unreadableKeys: [] });
+  }
+
+  hasFailedWrite(format: RecordFormat<unknown>, id: string): boolean {
+    return this.writeQueue.store.getState().failedKeys.includes(formatKey(format, id));
   }
 
   writeRecord<T>(format: RecordFormat<T>, id: string, record: T): void {
@@ -65,33 +96,34 @@ export class RecordStorage {
     this.writeQueue.enqueueWrite(key, () => this.storageService.removeItem(key));
   }
 
-  /** Discards pending writes and removes every key, whatever its format. Rejects when storage does. */
-  deleteAllRecords(): Promise<void> {
-    return this.writeQueue.replaceAllWrites(async () => {
-      const keys = await this.storageService.getAllKeys();
-      if (keys.length > 0) await this.storageService.multiRemove(keys);
-      this.store.setState({ hasFailedReads: false });
-    });
+  /** Removes the keys in one batch, readable or not. Call it in a task of `WriteQueue`. Rejects when storage does. */
+  async removeKeys(matchesKey: (key: string) => boolean): Promise<void> {
+    const keys = (await this.storageService.getAllKeys()).filter(matchesKey);
+    if (keys.length > 0) await this.storageService.multiRemove(keys);
+    this.store.setState(({ unreadableKeys }) => ({
+      unreadableKeys: unreadableKeys.filter((key) => !matchesKey(key)),
+    }));
   }
 
-  private async readValues(keys: readonly string[]): Promise<(string | null)[]> {
+  private async readEntries(keys: readonly string[]): ReturnType<StorageService['multiGet']> {
     if (keys.length === 0) return [];
     try {
-      const entries = await this.storageService.multiGet(keys);
-      return entries.map(([, value]) => value);
+      return await this.storageService.multiGet(keys);
     } catch {
       // One unreadable row rejects the whole multiGet.
-      return Promise.all(keys.map((key) => this.attemptRead(this.storageService.getItem(key))));
+      return Promise.all(keys.map(async (key) => [key, await this.readValue(key)] as const));
     }
   }
 
-  private async attemptRead<T>(read: Promise<T>): Promise<T | null> {
-    try {
-      return await read;
-    } catch {
-      this.store.setState({ hasFailedReads: true });
-      return null;
-    }
+  /** Resolves to null when storage rejects the read. */
+  private readValue(key: string): Promise<string | null> {
+    return this.storageService.getItem(key).catch(() => null);
+  }
+
+  private async reportUnreadableKeys(keys: string[]): Promise<void> {
+    const dismissedValue = await this.readValue(formatKey(DISMISSED_FORMAT, DISMISSED_ID));
+    const newKeys = difference(keys, parseRecord(DISMISSED_FORMAT, dismissedValue) ?? []);
+    this.store.setState(({ unreadableKeys }) => ({ unreadableKeys: union(unreadableKeys, newKeys) }));
   }
 
   private async writeValue(key: string, record: unknown): Promise<void> {

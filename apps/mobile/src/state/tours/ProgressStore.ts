@@ -21,7 +21,10 @@ const PROGRESS_FORMAT: RecordFormat<Progress> = { name: 'progress', version: 1, 
 export class ProgressStore {
   private readonly storesByTourId = new Map<string, StoreApi<Progress>>();
 
-  constructor(private readonly recordStorage: RecordStorage) {}
+  constructor(
+    private readonly recordStorage: RecordStorage,
+    private readonly onProgress: (tourId: string) => void,
+  ) {}
 
   async loadProgress(): Promise<void> {
     for (const progress of await this.recordStorage.readRecords(PROGRESS_FORMAT)) {
@@ -46,6 +49,12 @@ export class ProgressStore {
     const progress = { ...this.getProgress(tourId), ...changes };
     this.recordStorage.writeRecord(PROGRESS_FORMAT, tourId, progress);
     this.getStore(tourId).setState(progress);
+    this.onProgress(tourId);
+  }
+
+  /** Empties the memory, and writes nothing. */
+  clearProgress(): void {
+    this.storesByTourId.clear();
   }
 
   deleteProgress(tourId: string): void {

@@ -20,6 +20,10 @@ function getPhotoFileName(tourId: string): string {
   return `${tourId}.jpg`;
 }
 
+function getPhotoWriteKey(tourId: string): string {
+  return `photo:${tourId}`;
+}
+
 function compareNewestFirst(first: Tour, second: Tour): number {
   if (first.createdAt === second.createdAt) return 0;
   return first.createdAt > second.createdAt ? -1 : 1;
@@ -46,16 +50,12 @@ export class TourStore {
     return this.getTours().find((tour) => tour.id === tourId);
   }
 
-  waitForChange(): Promise<void> {
-    return new Promise((resolve) => {
-      const unsubscribe = this.store.subscribe(() => {
-        unsubscribe();
-        resolve();
-      });
-    });
+  /** False while the latest write of the tour's record has failed. */
+  isTourSaved(tourId: string): boolean {
+    return !this.dependencies.recordStorage.hasFailedWrite(TOUR_FORMAT, tourId);
   }
 
-  /** Returns a signal that aborts when the tour is deleted. */
+  /** Returns a signal that aborts when the tour is deleted or reset. */
   getDeletionSignal(tourId: string): AbortSignal {
     const controller = this.deletionControllers.get(tourId) ?? new AbortController();
     this.deletionControllers.set(tourId, controller);
@@ -73,7 +73,20 @@ export class TourStore {
     if (!currentTour) return;
     const updatedTour = update(currentTour);
     this.dependencies.recordStorage.writeRecord(TOUR_FORMAT, tourId, updatedTour);
-    this.store.setState({ tours: this.getTours().map((tour) => (tour.id === tourId ? updatedTour : tour)) });
+    const tours = this.getTours().map((tour) => (tour.id === tourId ? updatedTour : tour));
+    this.store.setState({ tours: tours.sort(compareNewestFirst) });
+  }
+
+  markOpened(tourId: string): void {
+    if (this.getTour(tourId)?.wasOpened === false)
+      this.updateTour(tourId, (tour) => ({ ...tour, wasOpened: true }));
+  }
+
+  /** Returns the tour to its state after a download: unopened, with no questions and no progress. */
+  resetTour(tourId: string): void {
+    this.abortDeletionSignal(tourId);
+    this.dependencies.progressStore.deleteProgress(tourId);
+    this.updateTour(tourId, (tour) => ({ ...tour, wasOpened: false, followUps: [] }));
   }
 
   /** Does nothing for a deleted tour. Resolves when the write has succeeded or failed. */
@@ -81,7 +94,7 @@ export class TourStore {
     if (!this.getTour(tourId)) return;
     const { photoFileService, writeQueue } = this.dependencies;
     const photoFileName = getPhotoFileName(tourId);
-    writeQueue.enqueueWrite(photoFileName, async () => {
+    writeQueue.enqueueWrite(getPhotoWriteKey(tourId), async () => {
       await photoFileService.writePhoto(photoFileName, image);
       this.updateTour(tourId, (tour) => ({ ...tour, photoFileName }));
     });
@@ -89,25 +102,27 @@ export class TourStore {
   }
 
   deleteTour(tourId: string): void {
-    this.store.setState({ tours: this.getTours().filter((tour) => tour.id !== tourId) });
-    this.releaseResources(tourId);
-  }
-
-  deleteAllTours(): void {
-    const tours = this.getTours();
-    this.store.setState({ tours: [] });
-    for (const tour of tours) this.releaseResources(tour.id);
-  }
-
-  private releaseResources(tourId: string): void {
     const { photoFileService, progressStore, recordStorage, writeQueue } = this.dependencies;
-    this.deletionControllers.get(tourId)?.abort();
-    this.deletionControllers.delete(tourId);
+    this.store.setState({ tours: this.getTours().filter((tour) => tour.id !== tourId) });
+    this.abortDeletionSignal(tourId);
 
     // The tour's record goes last, so a process that dies in between leaves no orphaned photo or progress.
-    const photoFileName = getPhotoFileName(tourId);
-    writeQueue.enqueueWrite(photoFileName, () => photoFileService.deletePhoto(photoFileName));
+    writeQueue.enqueueWrite(getPhotoWriteKey(tourId), () =>
+      photoFileService.deletePhoto(getPhotoFileName(tourId)),
+    );
     progressStore.deleteProgress(tourId);
     recordStorage.deleteRecord(TOUR_FORMAT, tourId);
+  }
+
+  /** Empties the memory and cancels the tours' requests. It writes nothing: `DataDeleter` removes the records. */
+  clearTours(): void {
+    this.store.setState({ tours: [] });
+    for (const tourId of this.deletionControllers.keys()) this.abortDeletionSignal(tourId);
+    this.dependencies.progressStore.clearProgress();
+  }
+
+  private abortDeletionSignal(tourId: string): void {
+    this.deletionControllers.get(tourId)?.abort();
+    this.deletionControllers.delete(tourId);
   }
 }

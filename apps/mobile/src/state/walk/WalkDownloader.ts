@@ -7,6 +7,7 @@ import { getStoredStatus, type RequestStatus, type WalkDownload } from '../../do
 import { createStopRequest, findStopTour } from '../../domain/walk/stopTour';
 import { findStop, type Walk } from '../../domain/walk/walk';
 import type { TourDownloader } from '../generation/TourDownloader';
+import type { WriteQueue } from '../storage/WriteQueue';
 import type { TourStore } from '../tours/TourStore';
 import type { WalkStore } from './WalkStore';
 
@@ -19,6 +20,7 @@ interface Dependencies {
   tourDownloader: TourDownloader;
   tourStore: TourStore;
   walkStore: WalkStore;
+  writeQueue: WriteQueue;
 }
 
 /** What the requests of one download share. */
@@ -50,6 +52,7 @@ export class WalkDownloader {
     this.store.setState({ [walkId]: { isActive: true, requestStatuses: {}, failure: null } });
     const context = { walk, signal: controller.signal, retryTimeMs: 0 };
     await Promise.all(this.getSightsToDownload(walk).map((sight) => this.downloadStop(context, sight)));
+    await this.dependencies.writeQueue.waitForWrites();
     if (controller.signal.aborted) return;
 
     this.controllersByWalkId.delete(walkId);

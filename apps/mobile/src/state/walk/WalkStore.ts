@@ -30,6 +30,11 @@ export class WalkStore {
     return this.getWalks().find((walk) => walk.id === walkId);
   }
 
+  /** False while the latest write of the walk's record has failed. */
+  isWalkSaved(walkId: string): boolean {
+    return !this.dependencies.recordStorage.hasFailedWrite(WALK_FORMAT, walkId);
+  }
+
   createWalk(plan: WalkPlan): Walk {
     const { recordStorage, systemService } = this.dependencies;
     const walk = { ...plan, id: systemService.createUuid(), createdAt: new Date().toISOString() };
@@ -47,14 +52,13 @@ export class WalkStore {
     this.store.setState({ walks: this.getWalks().map((walk) => (walk.id === walkId ? updatedWalk : walk)) });
   }
 
-  /** Keeps the stops' tours, which History lists and other walks can share. */
   deleteWalk(walkId: string): void {
     this.dependencies.recordStorage.deleteRecord(WALK_FORMAT, walkId);
     this.store.setState({ walks: this.getWalks().filter((walk) => walk.id !== walkId) });
   }
 
-  deleteAllWalks(): void {
-    for (const walk of this.getWalks()) this.dependencies.recordStorage.deleteRecord(WALK_FORMAT, walk.id);
+  /** Empties the memory. It writes nothing: `DataDeleter` removes the records. */
+  clearWalks(): void {
     this.store.setState({ walks: [] });
   }
 }

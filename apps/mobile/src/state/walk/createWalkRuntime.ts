@@ -20,7 +20,7 @@ export interface WalkRuntime {
 interface Dependencies
   extends
     Pick<Services, 'locationService' | 'systemService'>,
-    Pick<TourRuntime, 'narrationPlayer' | 'recordStorage' | 'tourDownloader' | 'tourStore'> {
+    Pick<TourRuntime, 'narrationPlayer' | 'recordStorage' | 'tourDownloader' | 'tourStore' | 'writeQueue'> {
   locationStore: LocationStore;
   walkTexts: WalkTexts;
 }

@@ -149,12 +149,12 @@ describe('failures', () => {
 describe('retelling', () => {
   const oldTour = createReadyTour({ createdAt: '2020-01-01T00:00:00.000Z' });
 
-  test('"Tell it again", even tapped twice, adds one tour and keeps the old one', async () => {
+  test('"Write a new story", even tapped twice, adds one tour and keeps the old one', async () => {
     const { narrationService, tourGenerator, tourStore } = await startTourRuntime({ tours: [oldTour] });
     narrationService.setText('A new narration.');
 
-    tourGenerator.generateNewTour(oldTour);
-    tourGenerator.generateNewTour(oldTour);
+    tourGenerator.rewriteTour(oldTour);
+    tourGenerator.rewriteTour(oldTour);
     await flushPromises();
 
     expect(tourStore.getTours()).toMatchObject([{ narration: 'A new narration.' }, oldTour]);
@@ -167,9 +167,12 @@ describe('retelling', () => {
   });
 
   test('"Retell in Japanese" adds a Japanese tour and keeps the old one', async () => {
-    const { narrationService, tourGenerator, tourStore } = await startTourRuntime({ tours: [oldTour] });
+    const { narrationService, settingsStore, tourGenerator, tourStore } = await startTourRuntime({
+      tours: [oldTour],
+    });
+    settingsStore.updateSettings({ language: 'ja' });
 
-    tourGenerator.retellInLanguage(oldTour, 'ja');
+    tourGenerator.listenToSight(oldTour.sight);
     await flushPromises();
 
     expect(narrationService.requests[0].system).toContain('Write in Japanese');

@@ -55,11 +55,11 @@ describe('Wikipedia was down when a story was generated', () => {
     expect(isMissingSources(tour)).toBe(true);
   });
 
-  test('"Tell it again" requests the sources again', async () => {
+  test('"Write a new story" requests the sources again', async () => {
     const { placesService, tour, tourGenerator, tourStore } = await generateTourWithoutWikipedia();
     placesService.setDetails(SIGHT.id, createSampleDetails());
 
-    tourGenerator.generateNewTour(tour);
+    tourGenerator.rewriteTour(tour);
     await flushPromises();
 
     expect(tourStore.getTours()[0]).toMatchObject({
@@ -114,7 +114,9 @@ test('a photo that never arrives does not delay speech', async () => {
 test('the sheet, the prefetch and the tour share one details request and one photo request', async () => {
   const { detailsLoader, placesService, queryClient, tourGenerator, tourPrefetcher } =
     await startTourRuntime();
-  new QueryObserver(queryClient, detailsLoader.getDetailsQuery(SIGHT.id, 'en')).subscribe(jest.fn());
+  new QueryObserver(queryClient, detailsLoader.getDetailsQuery(SIGHT.id, 'en', 'standard')).subscribe(
+    jest.fn(),
+  );
   new QueryObserver(queryClient, detailsLoader.getPhotoQuery(SIGHT.id)).subscribe(jest.fn());
   tourPrefetcher.schedulePrefetch(SIGHT);
   await jest.advanceTimersByTimeAsync(4_000);
@@ -129,7 +131,7 @@ test('the sheet, the prefetch and the tour share one details request and one pho
 test('closing the sheet does not cancel the details that a tour awaits', async () => {
   const { detailsLoader, placesService, queryClient, tourGenerator, tourStore } = await startTourRuntime();
   placesService.setBehavior({ delayMs: 1_000 });
-  const observer = new QueryObserver(queryClient, detailsLoader.getDetailsQuery(SIGHT.id, 'en'));
+  const observer = new QueryObserver(queryClient, detailsLoader.getDetailsQuery(SIGHT.id, 'en', 'standard'));
   const closeSheet = observer.subscribe(jest.fn());
   tourGenerator.listenToSight(SIGHT);
   await flushPromises();

@@ -1,5 +1,5 @@
 import { createI18n } from '../../../src/i18n/createI18n';
-import { formatDate } from '../../../src/i18n/formatDate';
+import { formatDateTime } from '../../../src/i18n/formatDateTime';
 import { formatDistance, formatSpokenDistance } from '../../../src/i18n/formatDistance';
 
 const i18n = createI18n('en');
@@ -27,18 +27,18 @@ test.each([
 });
 
 test.each([
-  ['en', 'March 5, 2027'],
-  ['es', '5 de marzo de 2027'],
-  ['fr', '5 mars 2027'],
-  ['de', '5. März 2027'],
-  ['it', '5 marzo 2027'],
-  ['pt', '5 de março de 2027'],
-  ['nl', '5 maart 2027'],
-  ['zh', '2027年3月5日'],
-  ['ja', '2027年3月5日'],
-  ['ko', '2027년 3월 5일'],
-] as const)('writes the local date in %s as "%s"', (language, expectedText) => {
-  expect(formatDate(new Date('2027-03-05T23:30:00').toISOString(), language)).toBe(expectedText);
+  ['en', 'March 5, 2027 11:30 PM'],
+  ['es', '5 de marzo de 2027 23:30'],
+  ['fr', '5 mars 2027 23:30'],
+  ['de', '5. März 2027 23:30'],
+  ['it', '5 marzo 2027 23:30'],
+  ['pt', '5 de março de 2027 às 23:30'],
+  ['nl', '5 maart 2027 23:30'],
+  ['zh', '2027年3月5日晚上11点30分'],
+  ['ja', '2027年3月5日 23:30'],
+  ['ko', '2027년 3월 5일 오후 11:30'],
+] as const)('writes the local date and time in %s as "%s"', (language, expectedText) => {
+  expect(formatDateTime(new Date('2027-03-05T23:30:00').toISOString(), language)).toBe(expectedText);
 });
 
 test('writes a speech rate with the decimal separator of the language', () => {

@@ -17,6 +17,8 @@ describe.each([
     ['en', 1_000, '1,000 questions'],
     ['fr', 0, '0 question'],
     ['fr', 2, '2 questions'],
+    ['pt', 0, '0 perguntas'],
+    ['pt', 1, '1 pergunta'],
     ['de', 1, '1 Frage'],
     ['de', 1_000, '1.000 Fragen'],
     ['ja', 1, '質問1件'],

@@ -121,13 +121,14 @@ test('restores the other areas when one is invalid', async () => {
   expect((await startCache(services)).getSavedNames()).toEqual([['Gate']]);
 });
 
-test('stores nothing from a response that arrives after deleteAreas', async () => {
+test('stores nothing from a response that arrives after clearAreas', async () => {
   const { fetchArea, getSavedNames, nearbyCache, placesService, storageService } = await startCache();
   await fetchArea();
   placesService.setBehavior({ delayMs: 1_000 });
   await fetchArea({ lat: 41.901 });
 
-  await nearbyCache.deleteAreas();
+  storageService.items.clear();
+  nearbyCache.clearAreas();
   await jest.advanceTimersByTimeAsync(5_000);
 
   expect(getSavedNames()).toEqual([]);

@@ -74,7 +74,7 @@ test('storage is full: the failure is reported, and the tour still plays', async
   tourGenerator.listenToSight(createSampleSight());
   await flushPromises();
 
-  expect(writeQueue.store.getState().hasFailedWrites).toBe(true);
+  expect(writeQueue.store.getState().failedKeys).toContainEqual(expect.stringMatching(/^tour:/));
   expect(speechService.getCurrentText()).toBe('This is a sample story.');
 });
 

@@ -2,7 +2,8 @@ import { delay } from 'es-toolkit';
 import { SAMPLE_PHOTO } from '../../../dev/fakes/sampleDetails';
 import { createSampleSight } from '../../../dev/fixtures/sights';
 import { createReadyTour } from '../../../dev/fixtures/tours';
-import type { TourRuntime } from '../../../src/state/createTourRuntime';
+import { createSamplePlan } from '../../../dev/fixtures/walks';
+import type { Runtime } from '../../../src/state/Runtime';
 import { flushPromises, startTourRuntime } from '../../support/startTourRuntime';
 
 jest.useFakeTimers();
@@ -54,7 +55,7 @@ describe('deleting a tour', () => {
     tourGenerator.listenToSight(createSampleSight());
     await jest.advanceTimersByTimeAsync(1_500);
 
-    tourStore.deleteAllTours();
+    tourStore.clearTours();
     await jest.advanceTimersByTimeAsync(1_000);
 
     expect(placesService.requests.photo).toHaveLength(1);
@@ -64,12 +65,15 @@ describe('deleting a tour', () => {
 
 describe('"Delete all data"', () => {
   const request = createReadyTour({ sight: createSampleSight({ id: 'osm:n2' }) });
-  const { signal } = new AbortController();
+  const plan = createSamplePlan([createSampleSight(), request.sight]);
 
-  test.each<[string, (runtime: TourRuntime) => unknown]>([
+  test.each<[string, (runtime: Runtime) => unknown]>([
     ['a narration', ({ tourGenerator }) => tourGenerator.listenToSight(request.sight)],
     ['an answer', ({ followUpGenerator }) => followUpGenerator.askQuestion('tour-1', 'Why?')],
-    ['a download', ({ tourDownloader }) => tourDownloader.downloadTour(request, signal)],
+    [
+      'a download',
+      ({ walkDownloader, walkStore }) => walkDownloader.downloadWalk(walkStore.createWalk(plan).id),
+    ],
   ])(
     'while %s is pending: storage is empty, and stays empty after the response',
     async (_name, startRequest) => {
@@ -81,7 +85,7 @@ describe('"Delete all data"', () => {
       startRequest(runtime);
       await flushPromises();
 
-      await runtime.deleteAllData();
+      await runtime.dataDeleter.deleteAllData();
       await jest.advanceTimersByTimeAsync(60_000);
 
       expect(runtime.tourStore.getTours()).toEqual([]);
@@ -91,42 +95,42 @@ describe('"Delete all data"', () => {
   );
 
   test('during playback leaves no position in storage', async () => {
-    const { deleteAllData, narrationPlayer, storageService } = await startTourRuntime({
+    const { dataDeleter, narrationPlayer, storageService } = await startTourRuntime({
       tours: [createReadyTour()],
     });
     narrationPlayer.playTour('tour-1');
     await flushPromises();
 
-    await deleteAllData();
+    await dataDeleter.deleteAllData();
     await flushPromises();
 
     expect(storageService.items.size).toBe(0);
   });
 
   test('removes unreadable records and photos without a tour', async () => {
-    const { deleteAllData, photoFileService, storageService } = await startTourRuntime();
+    const { dataDeleter, photoFileService, storageService } = await startTourRuntime();
     storageService.items.set('tour:v1:corrupt', '{');
     photoFileService.files.set('corrupt.jpg', SAMPLE_PHOTO);
 
-    await deleteAllData();
+    await dataDeleter.deleteAllData();
 
     expect(storageService.items.size).toBe(0);
     expect(photoFileService.files.size).toBe(0);
   });
 
   test('restores the settings of a first launch', async () => {
-    const { deleteAllData, settingsStore } = await startTourRuntime({ languageTags: ['fr-FR'] });
+    const { dataDeleter, settingsStore } = await startTourRuntime({ languageTags: ['fr-FR'] });
     settingsStore.updateSettings({ language: 'ja', onboarded: true });
 
-    await deleteAllData();
+    await dataDeleter.deleteAllData();
 
     expect(settingsStore.getSettings()).toMatchObject({ language: 'fr', onboarded: false });
   });
 
   test('rejects when storage cannot remove the records', async () => {
-    const { deleteAllData, storageService } = await startTourRuntime({ tours: [createReadyTour()] });
+    const { dataDeleter, storageService } = await startTourRuntime({ tours: [createReadyTour()] });
     jest.spyOn(storageService, 'multiRemove').mockRejectedValue(new Error('I/O error'));
 
-    await expect(deleteAllData()).rejects.toThrow('I/O error');
+    await expect(dataDeleter.deleteAllData()).rejects.toThrow('I/O error');
   });
 });

@@ -50,12 +50,12 @@ test("deletes a walk's record and keeps its tours", async () => {
   expect([...storageService.items.keys()]).toEqual(['tour:v1:tour-Gate']);
 });
 
-test('writes nothing for an update after all walks were deleted', async () => {
+test('writes nothing for an update after the walk was deleted', async () => {
   const { storageService, walkStore, writeQueue } = await launchWalkRuntime();
   const { id } = walkStore.createWalk(PLAN);
   await writeQueue.waitForWrites();
 
-  walkStore.deleteAllWalks();
+  walkStore.deleteWalk(id);
   walkStore.updateWalk(id, resetProgress);
   await writeQueue.waitForWrites();
 

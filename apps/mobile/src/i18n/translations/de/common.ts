@@ -5,6 +5,7 @@ export const commonTexts = {
     close: 'Schließen',
     continue: 'Weiter',
     delete: 'Löschen',
+    gotIt: 'Verstanden',
     retry: 'Erneut versuchen',
     offline: 'Du bist offline.',
     busy: 'Dienst ausgelastet, bitte erneut versuchen',

@@ -9,6 +9,8 @@ export const historyTexts = {
     clearAll: 'Alle löschen',
     clearTitle: 'Verlauf löschen?',
     clearMessage: 'Alle Führungen, Fragen und Spaziergänge werden von diesem Handy gelöscht.',
+    earlierVersion: 'Frühere Fassung',
+    questionCount_zero: '{{count, number}} Fragen',
     questionCount_one: '{{count, number}} Frage',
     questionCount_other: '{{count, number}} Fragen',
   },

@@ -1,6 +1,6 @@
 export const planTexts = {
   plan: {
-    title: 'Route planen',
+    title: 'Spaziergang planen',
     introduction:
       'Jede Geschichte beginnt, sobald du ankommst – das Handy bleibt in der Tasche. Der Spaziergang startet in der Kartenmitte.',
     duration: 'Dauer',
@@ -10,7 +10,7 @@ export const planTexts = {
     roundTrip: 'Rundweg',
     oneWay: 'Nur Hinweg',
     interests: 'Interessen (optional)',
-    submit: 'Spaziergang planen',
+    submit: 'Meinen Spaziergang planen',
     planning: 'Wird geplant …',
     failures: {
       'too-few-sights':
@@ -26,6 +26,7 @@ export const planTexts = {
     cancel: 'Download abbrechen',
     progress: 'Geladen: {{done, number}} von {{total, number}}',
     complete: 'Geladen. Dieser Spaziergang funktioniert offline.',
+    unsaved: 'Noch nicht auf diesem Handy gespeichert.',
     failed: 'Einige Geschichten konnten nicht geladen werden.',
     noVoiceTitle: 'Keine Offline-Stimme für diese Sprache',
     noVoiceMessage: 'Du kannst die Geschichten lesen, sie werden aber nicht vorgelesen.',

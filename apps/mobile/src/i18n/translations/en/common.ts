@@ -5,6 +5,7 @@ export const commonTexts = {
     close: 'Close',
     continue: 'Continue',
     delete: 'Delete',
+    gotIt: 'Got it',
     retry: 'Retry',
     offline: "You're offline.",
     busy: 'Service busy, try again',

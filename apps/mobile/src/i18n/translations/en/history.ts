@@ -8,6 +8,8 @@ export const historyTexts = {
     clearAll: 'Clear all',
     clearTitle: 'Clear your history?',
     clearMessage: 'All tours, questions and walks will be deleted from this phone.',
+    earlierVersion: 'Earlier version',
+    questionCount_zero: '{{count, number}} questions',
     questionCount_one: '{{count, number}} question',
     questionCount_other: '{{count, number}} questions',
   },

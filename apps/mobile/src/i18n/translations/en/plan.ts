@@ -23,6 +23,7 @@ export const planTexts = {
     cancel: 'Cancel download',
     progress: 'Downloaded: {{done, number}} of {{total, number}}',
     complete: 'Downloaded. This walk works offline.',
+    unsaved: 'Not saved on this phone yet.',
     failed: "Some stories couldn't be downloaded.",
     noVoiceTitle: 'No offline voice for this language',
     noVoiceMessage: "You can read the stories, but they won't be spoken.",

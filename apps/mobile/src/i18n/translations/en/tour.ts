@@ -7,17 +7,16 @@ export const tourTexts = {
     share: 'Share',
     shareSignature: 'Written by AI in Ai Tour Guide',
     playFromHere: 'Play from here',
-    tellAgain: 'Tell it again',
+    rewrite: 'Write a new story',
     // Shown in the language of Settings, which is also the language that it offers.
     retell: 'Retell in English',
     aiNotice:
       'Stories are written by AI and can contain mistakes. Your questions are sent to the AI provider, so leave out personal details.',
-    gotIt: 'Got it',
     sources: 'Sources',
     sourceCredit: 'Wikipedia contributors, {{license}}',
-    subjectSource: 'About what this memorial commemorates',
+    subjectSource: 'About a related subject, not this sight itself',
     factsCredit: 'Includes facts from OpenStreetMap or Wikidata.',
-    noSource: 'No article about this sight was found, so this story was written without one.',
+    noSource: 'This story was written without an article about this sight.',
     sourcesUnreachable: "Sources couldn't be reached, so this story was written without them.",
   },
   question: {

@@ -5,6 +5,7 @@ export const commonTexts = {
     close: 'Cerrar',
     continue: 'Continuar',
     delete: 'Eliminar',
+    gotIt: 'Entendido',
     retry: 'Reintentar',
     offline: 'No tienes conexión.',
     busy: 'Servicio ocupado, inténtalo de nuevo',

@@ -9,6 +9,8 @@ export const historyTexts = {
     clearAll: 'Borrar todo',
     clearTitle: '¿Borrar el historial?',
     clearMessage: 'Se eliminarán de este teléfono todas las visitas, las preguntas y los paseos.',
+    earlierVersion: 'Versión anterior',
+    questionCount_zero: '{{count, number}} preguntas',
     questionCount_one: '{{count, number}} pregunta',
     questionCount_other: '{{count, number}} preguntas',
   },

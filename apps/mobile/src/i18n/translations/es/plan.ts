@@ -23,6 +23,7 @@ export const planTexts = {
     cancel: 'Cancelar descarga',
     progress: 'Descargadas: {{done, number}} de {{total, number}}',
     complete: 'Descargado. Este paseo funciona sin conexión.',
+    unsaved: 'Aún no se ha guardado en este teléfono.',
     failed: 'No se pudieron descargar algunas historias.',
     noVoiceTitle: 'No hay voz sin conexión para este idioma',
     noVoiceMessage: 'Podrás leer las historias, pero no escucharlas.',

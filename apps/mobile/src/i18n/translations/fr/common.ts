@@ -5,6 +5,7 @@ export const commonTexts = {
     close: 'Fermer',
     continue: 'Continuer',
     delete: 'Supprimer',
+    gotIt: 'Compris',
     retry: 'Réessayer',
     offline: 'Vous êtes hors ligne.',
     busy: 'Service surchargé, réessayez',

@@ -9,6 +9,8 @@ export const historyTexts = {
     clearAll: 'Tout effacer',
     clearTitle: 'Effacer l’historique ?',
     clearMessage: 'Toutes les visites, questions et balades seront supprimées de ce téléphone.',
+    earlierVersion: 'Version précédente',
+    questionCount_zero: '{{count, number}} question',
     questionCount_one: '{{count, number}} question',
     questionCount_other: '{{count, number}} questions',
   },

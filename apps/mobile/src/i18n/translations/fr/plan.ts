@@ -26,6 +26,7 @@ export const planTexts = {
     cancel: 'Annuler le téléchargement',
     progress: 'Téléchargés : {{done, number}} sur {{total, number}}',
     complete: 'Téléchargée. Cette balade fonctionne hors ligne.',
+    unsaved: 'Pas encore enregistrée sur ce téléphone.',
     failed: 'Certains récits n’ont pas pu être téléchargés.',
     noVoiceTitle: 'Aucune voix hors ligne pour cette langue',
     noVoiceMessage: 'Vous pourrez lire les récits, mais pas les écouter.',

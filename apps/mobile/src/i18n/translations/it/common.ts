@@ -5,6 +5,7 @@ export const commonTexts = {
     close: 'Chiudi',
     continue: 'Continua',
     delete: 'Elimina',
+    gotIt: 'Ho capito',
     retry: 'Riprova',
     offline: 'Sei offline.',
     busy: 'Servizio occupato, riprova',

@@ -8,6 +8,8 @@ export const historyTexts = {
     clearAll: 'Svuota',
     clearTitle: 'Svuotare la cronologia?',
     clearMessage: 'Tutte le visite, le domande e i percorsi saranno eliminati da questo telefono.',
+    earlierVersion: 'Versione precedente',
+    questionCount_zero: '{{count, number}} domande',
     questionCount_one: '{{count, number}} domanda',
     questionCount_other: '{{count, number}} domande',
   },

@@ -24,6 +24,7 @@ export const planTexts = {
     cancel: 'Annulla il download',
     progress: 'Scaricate: {{done, number}} su {{total, number}}',
     complete: 'Scaricato. Questo percorso funziona offline.',
+    unsaved: 'Non ancora salvato su questo telefono.',
     failed: 'Impossibile scaricare alcune storie.',
     noVoiceTitle: 'Nessuna voce offline per questa lingua',
     noVoiceMessage: 'Potrai leggere le storie, ma non ascoltarle.',

@@ -5,6 +5,7 @@ export const commonTexts = {
     close: '閉じる',
     continue: '続ける',
     delete: '削除',
+    gotIt: 'わかりました',
     retry: '再試行',
     offline: 'オフラインです。',
     busy: '混み合っています。もう一度お試しください',

@@ -8,6 +8,8 @@ export const historyTexts = {
     clearAll: 'すべて消去',
     clearTitle: '履歴を消去しますか？',
     clearMessage: 'すべてのガイド、質問、散策がこの端末から削除されます。',
+    earlierVersion: '以前の解説',
+    questionCount_zero: '質問{{count, number}}件',
     questionCount_one: '質問{{count, number}}件',
     questionCount_other: '質問{{count, number}}件',
   },

@@ -23,6 +23,7 @@ export const planTexts = {
     cancel: 'ダウンロードを中止',
     progress: 'ダウンロード済み：{{done, number}} / {{total, number}}',
     complete: 'ダウンロードしました。このコースはオフラインで使えます。',
+    unsaved: 'この端末にはまだ保存されていません。',
     failed: '一部の解説をダウンロードできませんでした。',
     noVoiceTitle: 'この言語のオフライン音声がありません',
     noVoiceMessage: '解説は読めますが、読み上げられません。',

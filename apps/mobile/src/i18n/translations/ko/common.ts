@@ -5,6 +5,7 @@ export const commonTexts = {
     close: '닫기',
     continue: '계속',
     delete: '삭제',
+    gotIt: '확인',
     retry: '다시 시도',
     offline: '오프라인 상태입니다.',
     busy: '서비스가 혼잡합니다. 다시 시도해 주세요',

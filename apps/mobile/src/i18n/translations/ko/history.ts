@@ -8,6 +8,8 @@ export const historyTexts = {
     clearAll: '모두 지우기',
     clearTitle: '기록을 지울까요?',
     clearMessage: '모든 해설, 질문, 산책이 이 휴대폰에서 삭제됩니다.',
+    earlierVersion: '이전 버전',
+    questionCount_zero: '질문 {{count, number}}개',
     questionCount_one: '질문 {{count, number}}개',
     questionCount_other: '질문 {{count, number}}개',
   },

@@ -23,6 +23,7 @@ export const planTexts = {
     cancel: '다운로드 취소',
     progress: '다운로드됨: {{done, number}} / {{total, number}}',
     complete: '다운로드했습니다. 이 코스는 오프라인에서도 이용할 수 있습니다.',
+    unsaved: '아직 이 휴대전화에 저장되지 않았습니다.',
     failed: '일부 이야기를 다운로드하지 못했습니다.',
     noVoiceTitle: '이 언어의 오프라인 음성이 없습니다',
     noVoiceMessage: '이야기를 읽을 수는 있지만 들을 수는 없습니다.',

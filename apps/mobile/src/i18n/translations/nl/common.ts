@@ -5,6 +5,7 @@ export const commonTexts = {
     close: 'Sluiten',
     continue: 'Doorgaan',
     delete: 'Verwijderen',
+    gotIt: 'Begrepen',
     retry: 'Opnieuw proberen',
     offline: 'Je bent offline.',
     busy: 'Dienst is bezet, probeer het opnieuw',

@@ -8,6 +8,8 @@ export const historyTexts = {
     clearAll: 'Wis alles',
     clearTitle: 'Geschiedenis wissen?',
     clearMessage: 'Alle rondleidingen, vragen en wandelingen worden van deze telefoon verwijderd.',
+    earlierVersion: 'Eerdere versie',
+    questionCount_zero: '{{count, number}} vragen',
     questionCount_one: '{{count, number}} vraag',
     questionCount_other: '{{count, number}} vragen',
   },

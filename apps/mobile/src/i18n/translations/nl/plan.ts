@@ -23,6 +23,7 @@ export const planTexts = {
     cancel: 'Download annuleren',
     progress: 'Gedownload: {{done, number}} van {{total, number}}',
     complete: 'Gedownload. Deze wandeling werkt offline.',
+    unsaved: 'Nog niet op deze telefoon opgeslagen.',
     failed: 'Sommige verhalen konden niet worden gedownload.',
     noVoiceTitle: 'Geen offline stem voor deze taal',
     noVoiceMessage: 'Je kunt de verhalen lezen, maar ze worden niet voorgelezen.',

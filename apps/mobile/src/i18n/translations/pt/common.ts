@@ -5,6 +5,7 @@ export const commonTexts = {
     close: 'Fechar',
     continue: 'Continuar',
     delete: 'Apagar',
+    gotIt: 'Entendi',
     retry: 'Tentar de novo',
     offline: 'Você está offline.',
     busy: 'Serviço ocupado, tente de novo',

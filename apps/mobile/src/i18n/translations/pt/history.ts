@@ -8,6 +8,9 @@ export const historyTexts = {
     clearAll: 'Limpar tudo',
     clearTitle: 'Limpar o histórico?',
     clearMessage: 'Todas as visitas, perguntas e passeios serão apagados deste telefone.',
+    earlierVersion: 'Versão anterior',
+    // Intl.PluralRules selects the singular for 0, which speakers do not use.
+    questionCount_zero: '{{count, number}} perguntas',
     questionCount_one: '{{count, number}} pergunta',
     questionCount_other: '{{count, number}} perguntas',
   },

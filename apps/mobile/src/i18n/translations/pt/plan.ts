@@ -24,6 +24,7 @@ export const planTexts = {
     cancel: 'Cancelar download',
     progress: 'Baixadas: {{done, number}} de {{total, number}}',
     complete: 'Baixado. Este passeio funciona offline.',
+    unsaved: 'Ainda não foi salvo neste telefone.',
     failed: 'Não foi possível baixar algumas histórias.',
     noVoiceTitle: 'Nenhuma voz offline para este idioma',
     noVoiceMessage: 'Você poderá ler as histórias, mas não ouvi-las.',

@@ -5,6 +5,7 @@ export const commonTexts = {
     close: '关闭',
     continue: '继续',
     delete: '删除',
+    gotIt: '知道了',
     retry: '重试',
     offline: '当前没有网络连接。',
     busy: '服务繁忙，请重试',

@@ -8,6 +8,8 @@ export const historyTexts = {
     clearAll: '全部清除',
     clearTitle: '清除历史记录？',
     clearMessage: '所有讲解、问题和步行路线都将从这部手机中删除。',
+    earlierVersion: '较早版本',
+    questionCount_zero: '{{count, number}} 个问题',
     questionCount_one: '{{count, number}} 个问题',
     questionCount_other: '{{count, number}} 个问题',
   },

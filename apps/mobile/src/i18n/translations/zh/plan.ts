@@ -22,6 +22,7 @@ export const planTexts = {
     cancel: '取消下载',
     progress: '已下载：{{done, number}} / {{total, number}}',
     complete: '下载完成。这条路线可以离线使用。',
+    unsaved: '尚未保存到这部手机。',
     failed: '部分故事下载失败。',
     noVoiceTitle: '没有此语言的离线语音',
     noVoiceMessage: '你可以阅读故事，但无法收听。',

@@ -13,6 +13,6 @@ import localizedFormat from 'dayjs/plugin/localizedFormat';
 
 dayjs.extend(localizedFormat);
 
-export function formatDate(isoDateTime: string, language: Language): string {
-  return dayjs(isoDateTime).locale(language).format('LL');
+export function formatDateTime(isoDateTime: string, language: Language): string {
+  return dayjs(isoDateTime).locale(language).format('LLL');
 }
