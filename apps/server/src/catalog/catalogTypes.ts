@@ -1,6 +1,7 @@
 import type { Names } from '@tour-guide/bundled-sights';
 import type { Category, Fact, Outline, VisitorInformation } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
+import type { Boundary } from './boundaries';
 
 export type { Names };
 
@@ -18,6 +19,8 @@ export interface WikimediaReference {
 export interface Locality {
   district: Names | null;
   city: Names | null;
+  /** `city` is null because the map rules out the city nearby, not because the extract lacks it. */
+  isOutsideCity?: boolean;
   /** The state or province, which tells a settlement from others of the same name. Sights and streets omit it. */
   state?: Names;
   /** ISO 3166-1 alpha-2. */
@@ -75,4 +78,5 @@ export interface CatalogStreet extends Locality {
 export interface Extract {
   places: CatalogPlace[];
   streets: CatalogStreet[];
+  boundaries?: Boundary[];
 }

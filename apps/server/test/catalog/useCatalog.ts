@@ -4,7 +4,7 @@ import { writeCatalog } from '../../src/catalog/writer/writeCatalog';
 import { useTestDatabase } from '../support/useTestDatabase';
 import { createCatalogClient } from './createCatalogClient';
 
-const TABLES = ['regions', 'localities', 'places', 'search_keys', 'street_groups'];
+const TABLES = ['regions', 'localities', 'places', 'search_keys', 'street_groups', 'boundary_parts'];
 
 interface ImportOptions {
   region?: string;

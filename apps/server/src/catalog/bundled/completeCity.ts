@@ -20,8 +20,8 @@ export function findBundledCityAround(point: Coordinates, countryCode: string | 
 
 /** Returns the point's city. A bundled city supplies a name or translations that a small extract lacks. */
 export function completeCity(point: Coordinates & Locality): Names | null {
-  const { city, countryCode } = point;
-  if (city?.en) return city;
+  const { city, countryCode, isOutsideCity } = point;
+  if (city?.en || isOutsideCity) return city;
 
   const bundledCity = findBundledCityAround(point, countryCode);
   if (!city || !bundledCity) return city ?? bundledCity;

@@ -16,12 +16,18 @@ export class LocalityTable {
   });
 
   /** Returns the locality's index in `localities`, and adds it if it is new. */
-  internLocality({ district, city, state, countryCode }: Locality): number {
-    const key = `${this.getNamesId(district)} ${this.getNamesId(city)} ${this.getNamesId(state ?? null)} ${countryCode ?? ''}`;
+  internLocality({ district, city, isOutsideCity, state, countryCode }: Locality): number {
+    const key = [
+      this.getNamesId(district),
+      this.getNamesId(city),
+      this.getNamesId(state ?? null),
+      isOutsideCity,
+      countryCode,
+    ].join();
     const index = this.indexesByKey.get(key);
     if (index !== undefined) return index;
 
     this.indexesByKey.set(key, this.localities.length);
-    return this.localities.push({ district, city, state, countryCode }) - 1;
+    return this.localities.push({ district, city, isOutsideCity, state, countryCode }) - 1;
   }
 }

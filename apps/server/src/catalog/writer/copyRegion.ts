@@ -5,9 +5,11 @@ import type { CatalogPlace, CatalogStreet, Extract } from '../catalogTypes';
 import { getLatitudeBand, getSearchCell } from '../grids';
 import { buildSearchKeyTiers } from '../search-keys/searchKeys';
 import { buildPlaceSummary, buildStoredDetails } from '../storedPlaces';
+import { encodeLine } from '../storedStreets';
 import { copyRows, type Row } from './copyRows';
 import { groupStreets } from './groupStreets';
 import { LocalityTable } from './LocalityTable';
+import { subdivideBoundary } from './subdivideBoundary';
 
 function getCompleteness({ mergedIds, outline, district, city }: CatalogPlace): number {
   return mergedIds.length + compact([outline, district, city]).length;
@@ -61,6 +63,17 @@ function* generateStreetRows(
   }
 }
 
+const BOUNDARY_PARTS_TABLE = 'boundary_parts (region_id, bounds, boundary, rings)';
+
+function* generateBoundaryRows(regionId: number, { boundaries = [] }: Extract): Generator<Row> {
+  for (const { box, rings, ...boundary } of boundaries) {
+    for (const part of subdivideBoundary({ box, rings })) {
+      const { west, south, east, north } = part.box;
+      yield [regionId, `(${west},${south}),(${east},${north})`, boundary, part.rings.map(encodeLine)];
+    }
+  }
+}
+
 const LOCALITIES_TABLE = 'localities (region_id, locality_index, locality)';
 
 function* generateLocalityRows(regionId: number, { localities }: LocalityTable): Generator<Row> {
@@ -86,5 +99,6 @@ export async function copyRegion(client: ClientBase, regionId: number, extract: 
     checksum,
   );
   await copyRows(client, LOCALITIES_TABLE, generateLocalityRows(regionId, localities), checksum);
+  await copyRows(client, BOUNDARY_PARTS_TABLE, generateBoundaryRows(regionId, extract), checksum);
   return checksum.digest('hex');
 }

@@ -31,6 +31,7 @@ async function deleteRegionRows(client: ClientBase, { regionId, searchCells }: S
     [TIERS, searchCells, regionId],
   );
   await client.query('DELETE FROM street_groups WHERE region_id = $1', [regionId]);
+  await client.query('DELETE FROM boundary_parts WHERE region_id = $1', [regionId]);
   await client.query('DELETE FROM localities WHERE region_id = $1', [regionId]);
   await client.query('DELETE FROM regions WHERE region_id = $1', [regionId]);
 }

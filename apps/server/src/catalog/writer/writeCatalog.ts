@@ -43,7 +43,8 @@ async function writeRegion(
   const streets = extracts
     .map((extract) => extract.streets)
     .reduce((union, extractStreets) => unionBy(union, extractStreets, ({ id }) => id));
-  const result = await replaceRegion(client, region, { places, streets });
+  const boundaries = extracts.flatMap((extract) => extract.boundaries ?? []);
+  const result = await replaceRegion(client, region, { places, streets, boundaries });
   return {
     ...result,
     region,

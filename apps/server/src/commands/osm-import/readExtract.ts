@@ -18,5 +18,6 @@ export async function readExtract(path: string, onProgress?: ProgressListener): 
       ...settlements.map((settlement) => buildSettlementPlace(settlement, localities)),
     ],
     streets: compact(Array.from(objects.streets, (way) => buildStreet(way, localities))),
+    boundaries: localities.listBoundaries(),
   };
 }

@@ -81,7 +81,7 @@ export class TestMap {
     return id;
   }
 
-  private getCoordinates([east, north]: Point) {
+  getCoordinates([east, north]: Point) {
     return { lat: this.origin.lat + north / 1e5, lng: wrapLongitude(this.origin.lng + east / 1e5) };
   }
 }

@@ -1,16 +1,9 @@
-import {
-  containsPosition,
-  type Coordinates,
-  type Polygon,
-  type Position,
-  simplifyPath,
-  unwrapLongitude,
-} from '@tour-guide/geo';
+import type { Coordinates, Polygon } from '@tour-guide/geo';
+import { memoize } from 'es-toolkit';
 import { getBoundingBox, getRingAreaSquareMeters } from './measurements';
-import { MIN_RING_LENGTH, type Shape } from './shapeTypes';
+import { RingIndex } from './RingIndex';
+import type { Shape } from './shapeTypes';
 import { SpatialIndex } from './SpatialIndex';
-
-const TOLERANCE_METERS = 5;
 
 interface Entry<Item> {
   item: Item;
@@ -21,12 +14,13 @@ interface Entry<Item> {
 /** Finds the items whose polygons contain a point. */
 export class AreaIndex<Item extends { shape: Shape }> {
   private readonly index: SpatialIndex<Entry<Item>>;
+  private readonly getRingIndex = memoize((polygon: Polygon) => new RingIndex(polygon));
 
   constructor(items: readonly Item[]) {
     const entries = items.flatMap((item) =>
       item.shape.polygons.map((polygon) => ({
         item,
-        polygon: polygon.map(simplifyRing),
+        polygon,
         areaSquareMeters: getRingAreaSquareMeters(polygon[0]),
       })),
     );
@@ -39,15 +33,8 @@ export class AreaIndex<Item extends { shape: Shape }> {
   findContaining(point: Coordinates): Item[] {
     return this.index
       .findAtPoint(point)
-      .filter(({ polygon }) =>
-        containsPosition(polygon, [unwrapLongitude(point.lng, polygon[0][0][0]), point.lat]),
-      )
+      .filter(({ polygon }) => this.getRingIndex(polygon).containsPoint(point))
       .sort((first, second) => first.areaSquareMeters - second.areaSquareMeters)
       .map(({ item }) => item);
   }
-}
-
-function simplifyRing(ring: Position[]): Position[] {
-  const simplifiedRing = simplifyPath(ring, TOLERANCE_METERS);
-  return simplifiedRing.length >= MIN_RING_LENGTH ? simplifiedRing : ring;
 }

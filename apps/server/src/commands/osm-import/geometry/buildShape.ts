@@ -17,34 +17,39 @@ interface PositionSource {
   findPosition(nodeId: number): Position | null;
 }
 
-/** A ring with missing nodes becomes a line through the nodes present. Returns null when none is present. */
+/** A path with missing nodes becomes a line for each run of nodes present. Returns null when none is present. */
 export function buildShape(topology: Topology, source: PositionSource): Shape | null {
   const shape: Shape = { polygons: [], lines: [] };
   let referenceLng: number | undefined;
 
   for (const path of joinPaths(topology.outerPaths)) {
-    const positions = findPositions(path, source, referenceLng);
-    referenceLng ??= positions.at(0)?.[0];
-    if (topology.isArea && isCompleteRing(path, positions)) shape.polygons.push([positions]);
-    else if (positions.length > 0) shape.lines.push(positions);
+    for (const line of findLines(path, source, referenceLng)) {
+      referenceLng ??= line[0][0];
+      if (topology.isArea && isCompleteRing(path, line)) shape.polygons.push([line]);
+      else shape.lines.push(line);
+    }
   }
 
   for (const path of joinPaths(topology.innerPaths)) {
-    const hole = findPositions(path, source, referenceLng);
+    const hole = findLines(path, source, referenceLng).at(0) ?? [];
     if (isCompleteRing(path, hole)) findEnclosingPolygon(shape.polygons, hole)?.push(hole);
   }
   return shape.polygons.length + shape.lines.length > 0 ? shape : null;
 }
 
-function findPositions(path: number[], source: PositionSource, referenceLng?: number): Position[] {
-  const positions: Position[] = [];
+function findLines(path: number[], source: PositionSource, referenceLng?: number): Position[][] {
+  const lines: Position[][] = [[]];
   for (const nodeId of path) {
     const position = source.findPosition(nodeId);
-    if (!position) continue;
-    position[0] = unwrapLongitude(position[0], referenceLng ?? (positions.at(0) ?? position)[0]);
-    positions.push(position);
+    if (position) {
+      referenceLng ??= position[0];
+      position[0] = unwrapLongitude(position[0], referenceLng);
+      lines[lines.length - 1].push(position);
+    } else {
+      lines.push([]);
+    }
   }
-  return positions;
+  return lines.filter((line) => line.length > 0);
 }
 
 function findEnclosingPolygon(polygons: Polygon[], hole: Position[]): Polygon | undefined {

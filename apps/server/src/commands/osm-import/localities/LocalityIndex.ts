@@ -1,26 +1,17 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { memoize } from 'es-toolkit';
+import { appendValue } from '../../../catalog/appendValue';
+import type { Boundary } from '../../../catalog/boundaries';
 import type { Locality, Names } from '../../../catalog/catalogTypes';
-import { AreaIndex } from '../geometry/AreaIndex';
+import { buildCompleteGeometry } from '../geometry/buildBoundaryGeometry';
 import { getBoundingBox, padBoundingBox } from '../geometry/measurements';
 import { SpatialIndex } from '../geometry/SpatialIndex';
-import type { MapObject, MapObjects } from '../map-objects/mapObjectTypes';
+import type { MapObjects } from '../map-objects/mapObjectTypes';
 import { readLocalName, readNames } from '../tags/names';
 import type { Tags } from '../tags/tags';
-import { CountryIndex } from './CountryIndex';
 import type { Settlement } from './findSettlements';
-import { getAdminLevel, type SettlementLevel } from './settlementRules';
-
-const STATE_ADMIN_LEVEL = 4;
-const MUNICIPALITY_ADMIN_LEVEL = 8;
-
-/** What a point lies in, as far as the file holds the boundaries. */
-interface Jurisdiction {
-  countryCode: string | null;
-  state: MapObject | undefined;
-  city: Settlement | undefined;
-  district: Settlement | undefined;
-}
+import { type Jurisdiction, JurisdictionIndex } from './JurisdictionIndex';
+import { getAdminLevel, MUNICIPALITY_ADMIN_LEVEL, type SettlementLevel } from './settlementRules';
 
 /**
  * Finds the district and the city of a point. It tries the boundaries that contain the point, then the nearest
@@ -28,29 +19,24 @@ interface Jurisdiction {
  * the same `Names` object.
  */
 export class LocalityIndex {
-  private readonly countries = new CountryIndex();
-  private readonly states: AreaIndex<MapObject>;
-  private readonly boundedSettlements: AreaIndex<Settlement>;
-  private readonly unboundedSettlements: Record<SettlementLevel, SpatialIndex<Settlement>>;
+  private readonly jurisdictions: JurisdictionIndex;
+  private readonly cities: Settlement[];
+  private readonly settlementsInRange: Record<SettlementLevel, SpatialIndex<Settlement>>;
   private readonly settlementNames: Set<string>;
   private readonly territoryTagsByName: Map<string, Tags>;
   private readonly addressCounts: MapObjects['addressCounts'];
 
-  private readonly getCountryCode = memoize(({ center }: Settlement) =>
-    this.countries.findCountryCode(center),
-  );
-  private readonly getJurisdiction = memoize(({ center }: Settlement) => this.findJurisdiction(center));
   private readonly getNames = memoize((settlement: Settlement) =>
-    readNames(settlement.tags, this.getCountryCode(settlement)),
+    readNames(settlement.tags, this.jurisdictions.getSettlementJurisdiction(settlement).countryCode),
   );
   private readonly addressNamesByLocalName = new Map<string, Names>();
 
   constructor(settlements: Settlement[], { territories, addressCounts }: MapObjects) {
-    this.states = new AreaIndex(territories.filter(({ tags }) => getAdminLevel(tags) === STATE_ADMIN_LEVEL));
-    this.boundedSettlements = new AreaIndex(settlements);
-    this.unboundedSettlements = {
-      city: indexUnboundedSettlements(settlements, 'city'),
-      district: indexUnboundedSettlements(settlements, 'district'),
+    this.jurisdictions = new JurisdictionIndex(settlements, territories);
+    this.cities = settlements.filter(({ rule }) => rule.level === 'city');
+    this.settlementsInRange = {
+      city: indexSettlements(settlements, 'city'),
+      district: indexSettlements(settlements, 'district'),
     };
     this.settlementNames = new Set(settlements.map(({ tags }) => readLocalName(tags)));
     this.territoryTagsByName = new Map(territories.map(({ tags }) => [readLocalName(tags), tags]));
@@ -58,33 +44,39 @@ export class LocalityIndex {
   }
 
   findLocality(point: Coordinates): Locality {
-    const jurisdiction = this.findJurisdiction(point);
+    const jurisdiction = this.jurisdictions.findJurisdiction(point);
     const city = this.findNames('city', point, jurisdiction);
     const district = this.findNames('district', point, jurisdiction);
     return {
       district: district?.local === city?.local ? null : district,
       city,
+      isOutsideCity: !city && this.settlementsInRange.city.findAtPoint(point).some(isMajorCity),
       countryCode: jurisdiction.countryCode,
     };
   }
 
   findStateNames(point: Coordinates): Names | null {
-    const { state, countryCode } = this.findJurisdiction(point);
+    const { state, countryCode } = this.jurisdictions.findJurisdiction(point);
     return state ? readNames(state.tags, countryCode) : null;
   }
 
-  private findJurisdiction(point: Coordinates): Jurisdiction {
-    const settlements = this.boundedSettlements.findContaining(point);
-    const largestSettlement = settlements.at(-1);
-    return {
-      // A settlement's boundary follows a national border more exactly than the country outlines do.
-      countryCode: largestSettlement
-        ? this.getCountryCode(largestSettlement)
-        : this.countries.findCountryCode(point),
-      state: this.states.findContaining(point).at(0),
-      city: settlements.find(({ rule }) => rule.level === 'city'),
-      district: settlements.find(({ rule }) => rule.level === 'district'),
-    };
+  /** Returns the boundaries of the file's countries and cities. */
+  listBoundaries(): Boundary[] {
+    const villageNamesByCity = new Map<Settlement, string[]>();
+    for (const settlement of this.cities) {
+      const { city = settlement } = this.jurisdictions.getSettlementJurisdiction(settlement);
+      if (city !== settlement) appendValue(villageNamesByCity, city, readLocalName(settlement.tags));
+    }
+
+    const cityBoundaries = this.cities.flatMap((settlement): Boundary[] => {
+      const { shape, cutBoundary } = settlement;
+      const geometry = shape.polygons.length > 0 ? buildCompleteGeometry(shape) : cutBoundary;
+      const { countryCode } = this.jurisdictions.getSettlementJurisdiction(settlement);
+      const city = this.getNames(settlement);
+      const settlementNames = [city.local, ...(villageNamesByCity.get(settlement) ?? [])];
+      return geometry ? [{ ...geometry, kind: 'city', countryCode, city, settlementNames }] : [];
+    });
+    return [...this.jurisdictions.countryBoundaries, ...cityBoundaries];
   }
 
   private findNames(level: SettlementLevel, point: Coordinates, jurisdiction: Jurisdiction): Names | null {
@@ -116,23 +108,14 @@ export class LocalityIndex {
   ): Settlement | undefined {
     let nearestSettlement: Settlement | undefined;
     let minRelativeDistance = 1;
-    for (const settlement of this.unboundedSettlements[level].findAtPoint(point)) {
+    for (const settlement of this.settlementsInRange[level].findAtPoint(point)) {
       const relativeDistance = getRelativeDistance(settlement, point);
-      if (relativeDistance >= minRelativeDistance || !this.isInJurisdiction(settlement, jurisdiction))
-        continue;
+      if (relativeDistance >= minRelativeDistance || settlement.shape.polygons.length > 0) continue;
+      if (!this.jurisdictions.canBeInSettlement(point, jurisdiction, settlement)) continue;
       nearestSettlement = settlement;
       minRelativeDistance = relativeDistance;
     }
     return nearestSettlement;
-  }
-
-  private isInJurisdiction(settlement: Settlement, jurisdiction: Jurisdiction): boolean {
-    const { countryCode, state, city } = this.getJurisdiction(settlement);
-    return (
-      countryCode === jurisdiction.countryCode &&
-      state === jurisdiction.state &&
-      (!jurisdiction.city || city === jurisdiction.city)
-    );
   }
 
   private findAddressNames(
@@ -152,14 +135,15 @@ export class LocalityIndex {
   }
 }
 
-function indexUnboundedSettlements(
-  settlements: Settlement[],
-  level: SettlementLevel,
-): SpatialIndex<Settlement> {
+function indexSettlements(settlements: Settlement[], level: SettlementLevel): SpatialIndex<Settlement> {
   return new SpatialIndex(
-    settlements.filter(({ shape, rule }) => shape.polygons.length === 0 && rule.level === level),
+    settlements.filter(({ rule }) => rule.level === level),
     ({ shape, rule }) => padBoundingBox(getBoundingBox(shape), rule.radiusMeters),
   );
+}
+
+function isMajorCity({ tags }: Settlement): boolean {
+  return tags.get('place') === 'city';
 }
 
 /** Returns the distance from the settlement's center as a multiple of its assumed radius. */

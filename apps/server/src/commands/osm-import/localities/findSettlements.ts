@@ -1,12 +1,20 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
-import { sortBy } from 'es-toolkit';
+import { minBy, sortBy } from 'es-toolkit';
 import { appendValue } from '../../../catalog/appendValue';
+import type { BoundaryGeometry } from '../../../catalog/boundaries';
 import { AreaIndex } from '../geometry/AreaIndex';
+import { buildCutGeometry, isCompleteArea, isCutArea } from '../geometry/buildBoundaryGeometry';
 import { findMarker } from '../geometry/findMarker';
 import { getExtentMeters } from '../geometry/measurements';
 import { formatPlaceId, type MapObject } from '../map-objects/mapObjectTypes';
 import { readLocalName } from '../tags/names';
-import { findBoundaryRule, findSettlementRule, type SettlementRule } from './settlementRules';
+import {
+  findBoundaryRule,
+  findSettlementRule,
+  getAdminLevel,
+  MUNICIPALITY_ADMIN_LEVEL,
+  type SettlementRule,
+} from './settlementRules';
 
 /** A larger area with a settlement's name is the province around it. */
 const MAX_SAME_NAME_AREA_EXTENT_METERS = 80_000;
@@ -16,13 +24,19 @@ export interface Settlement extends MapObject {
   rule: SettlementRule;
   center: Coordinates;
   mergedIds: string[];
+  /** The part of the boundary that the file holds, when the extract's edge cuts it. */
+  cutBoundary: BoundaryGeometry | undefined;
 }
 
 /** Returns each settlement once, although most are mapped both as a node and as one or more boundaries. */
 export function findSettlements(territories: MapObject[]): Settlement[] {
-  const unusedAreas = new Set(territories.filter(isCompleteArea));
+  const unusedAreas = new Set(territories.filter(({ shape }) => isCompleteArea(shape)));
   const areaIndex = new AreaIndex([...unusedAreas]);
   const settlementsByName = new Map<string, Settlement[]>();
+  const cutAreasByName = new Map<string, MapObject[]>();
+  for (const area of territories.filter(({ type, shape }) => type === 'relation' && isCutArea(shape))) {
+    appendValue(cutAreasByName, readLocalName(area.tags), area);
+  }
 
   function addSettlement(object: MapObject, rule: SettlementRule | undefined): void {
     if (!rule) return;
@@ -41,6 +55,7 @@ export function findSettlements(territories: MapObject[]): Settlement[] {
     // A province can have the name of its capital, so the Wikidata id decides, and then the smaller area.
     const boundary = ownAreas.find((area) => hasSameWikidataId(object, area)) ?? ownAreas.at(0);
     for (const area of ownAreas) unusedAreas.delete(area);
+    const cutArea = boundary ? undefined : selectCutArea(object, cutAreasByName.get(name) ?? []);
     appendValue(settlementsByName, name, {
       type: object.type,
       id: object.id,
@@ -49,6 +64,7 @@ export function findSettlements(territories: MapObject[]): Settlement[] {
       rule,
       center,
       mergedIds: boundary && boundary !== object ? [formatPlaceId(boundary)] : [],
+      cutBoundary: cutArea && buildCutGeometry(cutArea.shape, center),
     });
   }
 
@@ -63,9 +79,12 @@ export function findSettlements(territories: MapObject[]): Settlement[] {
   return [...settlementsByName.values()].flat();
 }
 
-/** A boundary that the extract's edge cuts has lines, even when one of its islands is whole. */
-function isCompleteArea({ shape }: MapObject): boolean {
-  return shape.polygons.length > 0 && shape.lines.every((line) => line.length === 1);
+/** A province can have the name of its capital, and so can one of its districts. */
+function selectCutArea(object: MapObject, sameNameAreas: MapObject[]): MapObject | undefined {
+  return (
+    sameNameAreas.find((area) => hasSameWikidataId(object, area)) ??
+    minBy(sameNameAreas, ({ tags }) => Math.abs(getAdminLevel(tags) - MUNICIPALITY_ADMIN_LEVEL))
+  );
 }
 
 function isSameSettlement(object: MapObject, rule: SettlementRule, area: MapObject): boolean {

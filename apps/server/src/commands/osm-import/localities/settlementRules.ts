@@ -22,6 +22,8 @@ const RULE_BY_PLACE_TAG = new Map<string | undefined, SettlementRule>([
   ['hamlet', { level: 'district', radiusMeters: 500, prominence: [0.3, 0.5] }],
 ]);
 
+export const MUNICIPALITY_ADMIN_LEVEL = 8;
+
 export const TERRITORY_CANDIDATE_PATTERN: TagPattern = { place: '*', boundary: ['administrative'] };
 
 export function findSettlementRule(tags: Tags): SettlementRule | undefined {

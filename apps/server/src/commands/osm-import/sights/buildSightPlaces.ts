@@ -65,8 +65,8 @@ function buildPlace(sight: Sight, duplicates: Sight[], localities: LocalityIndex
   const { tags, shape, rule, links, prominence } = sight;
   const id = formatPlaceId(sight);
   const marker = findMarker(shape);
-  const { district, city, countryCode } = localities.findLocality(marker);
-  const names = readNames(tags, countryCode);
+  const locality = localities.findLocality(marker);
+  const names = readNames(tags, locality.countryCode);
   return {
     id,
     mergedIds: duplicates
@@ -81,17 +81,15 @@ function buildPlace(sight: Sight, duplicates: Sight[], localities: LocalityIndex
     category: rule.category,
     prominence,
     isMinorPlaque: rule.category === 'plaque' && prominence <= MAX_MINOR_PLAQUE_PROMINENCE,
-    street: formatStreetAddress(tags, countryCode),
+    street: formatStreetAddress(tags, locality.countryCode),
     facts: readFacts(tags),
     visitorTags: readVisitorTags(tags, localities.findStateNames(marker)?.local),
     outline: buildOutline(shape)?.map(normalizePosition) ?? null,
     lat: marker.lat,
     lng: marker.lng,
-    district,
-    city,
-    countryCode,
     wikidataId: links.wikidataId,
     article: links.article,
     subject: links.subject,
+    ...locality,
   };
 }
