@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties, withInfoPlist } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withGradleProperties, withInfoPlist } from 'expo/config-plugins';
 import permissionPrompts from './permissionPrompts.json';
 
 const APP_ID = 'app.aitourguide';
@@ -10,6 +10,8 @@ const ACCENT_COLOR = '#0B6E5F';
 const BUILD_VARIABLES = ['EXPO_PUBLIC_API_URL', 'GOOGLE_MAPS_ANDROID_API_KEY'];
 /** The default of 6 MB fills after a few hundred tours. */
 const ASYNC_STORAGE_SIZE_MB = 500;
+/** In addition to those of Expo's template and, for the language, of expo-localization. */
+const HANDLED_CONFIG_CHANGES = ['density', 'fontScale', 'fontWeightAdjustment', 'navigation'];
 
 // Expo's types declare the values of process.env as `any`.
 const environment: Partial<Record<string, string>> = process.env;
@@ -100,13 +102,13 @@ export default function createAppConfig({ projectRoot }: ConfigContext): ExpoCon
       ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
       ['expo-location', LOCATION_OPTIONS],
       // No language of the app is written right to left, so the layout must not mirror.
-      ['expo-localization', { supportsRTL: false }],
+      ['expo-localization', { supportsRTL: false, allowDynamicLocaleChangesAndroid: true }],
       ['expo-splash-screen', SPLASH_OPTIONS],
       ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     ],
     extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   };
-  return withoutBackgroundFetch(withAsyncStorageSize(config));
+  return withoutBackgroundFetch(withAsyncStorageSize(withoutActivityRestarts(config)));
 }
 
 /** Expo reads only a `.env` beside this file. The root one also holds server secrets, which are left out. */
@@ -141,6 +143,18 @@ function withAsyncStorageSize(config: ExpoConfig): ExpoConfig {
       String(ASYNC_STORAGE_SIZE_MB),
     );
     return gradleConfig;
+  });
+}
+
+/** Android restarts the activity for each other configuration change, and expo-speech does not survive that. */
+function withoutActivityRestarts(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const attributes = AndroidConfig.Manifest.getMainActivityOrThrow(manifestConfig.modResults).$;
+    const configChanges = attributes['android:configChanges']?.split('|') ?? [];
+    attributes['android:configChanges'] = [...new Set([...configChanges, ...HANDLED_CONFIG_CHANGES])].join(
+      '|',
+    );
+    return manifestConfig;
   });
 }
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { createDeviceServices } from './src/adapters/device/createDeviceServices';
 import { isMapAvailable, isMapUnreliable } from './src/adapters/device/mapAvailability';
 import { NativeSightMap } from './src/adapters/device/NativeSightMap';
+import { useActivityDestruction } from './src/adapters/device/useActivityDestruction';
 import { createHttpServices } from './src/adapters/http/createHttpServices';
 import { App } from './src/app/App';
 import { createRuntime } from './src/app/createRuntime';
@@ -15,7 +16,14 @@ void SplashScreen.preventAutoHideAsync();
 const runtime = createRuntime({ ...createHttpServices(apiUrl), ...createDeviceServices() });
 void runtime.initialization.then(() => SplashScreen.hide());
 
+/** Ends the foreground services, which would keep a process alive that can no longer speak. */
+function stopBackgroundWork(): void {
+  runtime.walkGuide.suspendWalk();
+  runtime.narrationPlayer.stopPlayback();
+}
+
 function Root(): ReactElement {
+  useActivityDestruction(stopBackgroundWork);
   return (
     <App
       runtime={runtime}

@@ -109,7 +109,7 @@ async function visitWalk(driver: PreviewDriver, captureState: CaptureState): Pro
   await driver.pressControl(t('walk.end'));
   await driver.controlFakes((fakes) => fakes.locationService.setState({ permission: 'approximate' }));
   await driver.pressControl(t('walk.start'));
-  await driver.pressControl(t('walk.playNow'));
+  await driver.pressControl(new RegExp(`^${t('walk.playNow', { name: '' }).replace(/\s/g, '\\s')}`));
   await captureState('walk-manual');
   await driver.goBack();
   await driver.pressControl(t('history.title'));

@@ -1,10 +1,10 @@
-import type { Place } from '@tour-guide/contracts';
+import type { Coordinates } from '@tour-guide/geo';
 import type { ConfirmationDialog, SystemService } from '../../src/services/SystemService';
 
 interface SystemCalls {
   shares: { title: string; message: string }[];
   openedUrls: string[];
-  directions: Place[];
+  directions: Coordinates[];
   confirmations: ConfirmationDialog[];
   appSettingsCount: number;
   vibrationCount: number;

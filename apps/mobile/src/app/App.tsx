@@ -20,23 +20,19 @@ interface Props {
 }
 
 export function App({ runtime, SightMap, isListDefault = false }: Props): ReactElement | null {
-  const { initialization, locationStore, narrationPlayer, walkTracker } = runtime;
+  const { initialization, locationStore, narrationPlayer, walkGuide, walkTracker } = runtime;
   const [isInitialized, setIsInitialized] = useState(false);
 
   useEffect(() => {
     void initialization.then(() => setIsInitialized(true));
   }, [initialization]);
 
-  // The user can change the location permission in system settings.
   useAppActivation(() => {
+    walkGuide.suspendAbandonedWalk();
+    // The user can change the location permission in system settings.
     void locationStore.loadPermission();
     void walkTracker.refreshTracking();
   });
-
-  function togglePlayback(): void {
-    if (narrationPlayer.isPlaying()) narrationPlayer.pausePlayback();
-    else narrationPlayer.resumePlayback();
-  }
 
   if (!isInitialized) return null;
   return (
@@ -44,7 +40,7 @@ export function App({ runtime, SightMap, isListDefault = false }: Props): ReactE
       <SightMapContext value={SightMap}>
         <QueryClientProvider client={runtime.queryClient}>
           <I18nextProvider i18n={runtime.i18n}>
-            <GestureHandlerRootView onMagicTap={togglePlayback}>
+            <GestureHandlerRootView onMagicTap={() => narrationPlayer.togglePlayback()}>
               <SafeAreaProvider>
                 <ListByDefaultContext value={isListDefault}>
                   <Navigation />

@@ -11,6 +11,7 @@ import { MapViewStore } from '../state/places/MapViewStore';
 import { NearbyCache } from '../state/places/NearbyCache';
 import type { Runtime } from '../state/Runtime';
 import { createWalkRuntime } from '../state/walk/createWalkRuntime';
+import { announceFailures } from './announceFailures';
 import { createWalkTexts } from './createWalkTexts';
 
 export function createRuntime(services: Services): Runtime {
@@ -34,6 +35,8 @@ export function createRuntime(services: Services): Runtime {
   settingsStore.store.subscribe(({ language }) => {
     if (language !== i18n.language) void i18n.changeLanguage(language);
   });
+
+  announceFailures(tourRuntime.speechQueue, i18n);
 
   const walkTexts = createWalkTexts(i18n, settingsStore);
   const walkRuntime = createWalkRuntime({ ...services, ...tourRuntime, locationStore, walkTexts });

@@ -4,6 +4,7 @@ import { isPermissionGranted, type LocationFix } from '../domain/location';
 import type { Settings } from '../domain/settings';
 import type { Tour } from '../domain/tour';
 import type { Walk } from '../domain/walk/walk';
+import { isSpeaking } from '../state/playback/queueState';
 import { useRuntime } from './RuntimeContext';
 
 export function useSettings(): Settings {
@@ -18,6 +19,10 @@ export function useIsOnline(): boolean {
 export function useIsScreenReaderEnabled(): boolean {
   const { screenReaderService } = useRuntime();
   return useSyncExternalStore(screenReaderService.subscribe, screenReaderService.isEnabled);
+}
+
+export function useIsSpeaking(): boolean {
+  return useStore(useRuntime().speechQueue.store, isSpeaking);
 }
 
 export function useIsLocationGranted(): boolean {

@@ -41,12 +41,12 @@ export function formatSpokenDistance(
   distanceMeters: number,
   { language, unitSystem }: DistanceFormat,
 ): string {
-  const distance = toDisplayDistance(
+  const { value, unit, decimalCount } = toDisplayDistance(
     Math.max(distanceMeters, SPOKEN_ROUNDING_STEP),
     unitSystem,
     SPOKEN_ROUNDING_STEP,
   );
-  return i18n.t(`spoken.units.${distance.unit}`, { lng: language, value: formatValue(distance, language) });
+  return i18n.t(`spoken.units.${unit}`, { lng: language, count: round(value, decimalCount) });
 }
 
 function formatValue({ value, decimalCount }: DisplayDistance, language: Language): string {

@@ -3,13 +3,16 @@ export interface AudioSessionOptions {
   title: string;
   /** The system paused playback: a call, unplugged headphones or the lock screen's pause button. */
   onPause: () => void;
-  /** The system resumed playback, as with the lock screen's play button. */
+  /** The system resumed playback, after a call or for the lock screen's play button. */
   onPlay: () => void;
 }
 
 /** Holds audio focus for speech, which by itself ignores calls, headphones and the lock screen. */
 export interface AudioSessionService {
-  /** Starts or resumes the session. Never rejects, because speech works without a session. */
+  /**
+   * Starts or resumes the session, and resolves once it has audio focus: during a call, only afterwards. It can stay
+   * pending when a later method call overtakes it. Never rejects, because speech works without a session.
+   */
   activateSession: (options: AudioSessionOptions) => Promise<void>;
   /** Keeps the lock screen controls, showing "paused". Does not call `onPause`. */
   pauseSession: () => void;

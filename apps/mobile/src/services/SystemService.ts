@@ -1,4 +1,4 @@
-import type { Place } from '@tour-guide/contracts';
+import type { Coordinates } from '@tour-guide/geo';
 
 export interface ConfirmationDialog {
   title: string;
@@ -18,7 +18,7 @@ export interface SystemService {
   openUrl: (url: string) => Promise<void>;
   openAppSettings: () => Promise<void>;
   /** Opens walking directions in the phone's maps app. */
-  openDirections: (destination: Place) => Promise<void>;
+  openDirections: (destination: Coordinates) => Promise<void>;
   vibrateDevice: () => void;
   /** Resolves to false when the user cancels or dismisses the dialog. */
   confirmAction: (dialog: ConfirmationDialog) => Promise<boolean>;

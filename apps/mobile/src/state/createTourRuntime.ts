@@ -8,6 +8,7 @@ import { TourDownloader } from './generation/TourDownloader';
 import { TourGenerator } from './generation/TourGenerator';
 import { TourPrefetcher } from './generation/TourPrefetcher';
 import { NarrationPlayer } from './playback/NarrationPlayer';
+import { SpeechQueue } from './playback/SpeechQueue';
 import { VoiceStore } from './playback/VoiceStore';
 import { SettingsStore } from './SettingsStore';
 import { RecordStorage } from './storage/RecordStorage';
@@ -22,6 +23,7 @@ export interface TourRuntime {
   progressStore: ProgressStore;
   recordStorage: RecordStorage;
   settingsStore: SettingsStore;
+  speechQueue: SpeechQueue;
   tourDownloader: TourDownloader;
   tourGenerator: TourGenerator;
   tourPrefetcher: TourPrefetcher;
@@ -42,7 +44,8 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
   const voiceStore = new VoiceStore(services.speechService);
   const stores = { progressStore, settingsStore, tourStore, voiceStore };
 
-  const narrationPlayer = new NarrationPlayer({ ...services, ...stores });
+  const speechQueue = new SpeechQueue({ ...services, ...stores });
+  const narrationPlayer = new NarrationPlayer({ ...stores, speechQueue });
   const detailsLoader = new DetailsLoader(services.placesService, queryClient);
   const narrationClient = new NarrationClient({ ...services, detailsLoader });
   const generationRegistry = new GenerationRegistry(narrationClient);
@@ -65,6 +68,7 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
     followUpGenerator: new FollowUpGenerator(dependencies),
     narrationPlayer,
     recordStorage,
+    speechQueue,
     tourDownloader: new TourDownloader(dependencies),
     tourGenerator: new TourGenerator(dependencies),
     tourPrefetcher: new TourPrefetcher(dependencies),

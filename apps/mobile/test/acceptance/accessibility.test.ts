@@ -16,6 +16,7 @@ import {
 import { renderApp, renderMapScreen, renderTourScreen } from '../support/app/renderApp';
 import { DOWNLOADED_WALK, SAMPLE_TOWN } from '../support/app/sampleTown';
 import { advanceTime, flushUpdates } from '../support/app/timers';
+import { finishAllSpeech } from '../support/app/walkInteractions';
 
 describe('each control has a role, a name and a 44-point target, and text can grow to 200%', () => {
   test.each([
@@ -41,7 +42,7 @@ describe('each control has a role, a name and a 44-point target, and text can gr
     { view: 'About', buttonNames: ['Settings', 'About'] },
     { view: 'the walk options', buttonNames: ['Plan a walk'] },
     { view: 'a stored walk', buttonNames: ['History', /^Walk: /] },
-    { view: 'a running walk', buttonNames: ['History', /^Walk: /, 'Start walk', 'Play now'] },
+    { view: 'a running walk', buttonNames: ['History', /^Walk: /, 'Start walk', 'Play now: Gate'] },
   ])('on $view', async ({ buttonNames }) => {
     await renderMapScreen({ ...DOWNLOADED_WALK, settings: { hasDismissedAiNotice: false } });
 
@@ -98,11 +99,12 @@ describe('with a screen reader', () => {
   });
 
   test('announces a generation and its failure', async () => {
-    const { narrationService, screenReaderService } = await renderWithScreenReader();
+    const { narrationService, screenReaderService, speechService } = await renderWithScreenReader();
     narrationService.setBehavior({ failure: 'failed', delayMs: 1_000 });
 
     await listenToSight('Gate');
     await advanceTime(1_000);
+    await finishAllSpeech({ speechService });
 
     expect(screenReaderService.announcements.slice(-2)).toEqual([
       'Preparing your story…',

@@ -47,7 +47,7 @@ describe('a double tap is one action', () => {
   test('"Start walk" skips no stop', async () => {
     await renderWalkScreen();
 
-    await doubleTapButton('Start walk', 'Skip');
+    await doubleTapButton('Start walk', 'Skip: Gate');
 
     expect(screen.queryByText('Skipped')).toBeNull();
   });
@@ -65,7 +65,7 @@ describe('a double tap is one action', () => {
     await renderWalkScreen();
     await pressButton('Start walk');
 
-    await doubleTapButton('Skip');
+    await doubleTapButton('Skip: Gate', 'Skip: Tower');
 
     expect(screen.getAllByText('Skipped')).toHaveLength(1);
   });
@@ -74,7 +74,7 @@ describe('a double tap is one action', () => {
     const { speechService } = await renderWalkScreen();
     await pressButton('Start walk');
 
-    await doubleTapButton('Play now');
+    await doubleTapButton('Play now: Gate', 'Play now: Tower');
 
     expect(speechService.utterances.filter(({ text }) => text.startsWith('About'))).toMatchObject([
       { text: 'About Gate.' },

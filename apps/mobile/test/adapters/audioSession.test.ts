@@ -5,15 +5,11 @@ import { setAppState } from '../support/native/appState';
 import { nativeAudio } from '../support/native/nativeAudio';
 import { flushNativeEvents } from '../support/native/NativeModuleMock';
 
-/** The callbacks respond as `NarrationPlayer` does. */
 function createSession() {
-  const session = new SilentAudioSession();
-  const options = {
-    title: 'Pantheon',
-    onPause: jest.fn(() => session.pauseSession()),
-    onPlay: jest.fn(() => session.activateSession(options)),
+  return {
+    session: new SilentAudioSession(),
+    options: { title: 'Pantheon', onPause: jest.fn(), onPlay: jest.fn() },
   };
-  return { session, options };
 }
 
 async function activateSession() {
@@ -62,6 +58,7 @@ test("keeps the controls after the lock screen's play button", async () => {
 
   player.setPaused(false);
   await flushNativeEvents();
+  await session.activateSession(options);
 
   expect(options.onPlay).toHaveBeenCalledTimes(1);
   expect(player.lockScreenTitle).toBe('Pantheon');
@@ -99,12 +96,24 @@ test('does not report buffering as a pause', async () => {
   expect(options.onPause).not.toHaveBeenCalled();
 });
 
-test('lets speech continue when audio focus is refused', async () => {
-  nativeAudio.isFocusAvailable = false;
+test('reports a pause when audio focus stays refused', async () => {
+  nativeAudio.startCall();
+  const { session, options } = createSession();
 
-  const { options } = await activateSession();
+  session.activateSession(options);
+  await jest.advanceTimersByTimeAsync(10_000);
 
-  expect(options.onPause).not.toHaveBeenCalled();
+  expect(options.onPause).toHaveBeenCalledTimes(1);
+});
+
+test('resolves when the silent file cannot be played', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  jest.spyOn(nativeAudio.AudioPlayer.prototype, 'play').mockImplementationOnce(function () {
+    this.sendEvent('playbackStatusUpdate', { error: 'Source error' });
+  });
+  const { session, options } = createSession();
+
+  await expect(session.activateSession(options)).resolves.toBeUndefined();
 });
 
 test('starts in the background, on iOS without lock screen controls', async () => {
@@ -140,9 +149,9 @@ test.each(['pauseSession', 'deactivateSession'])(
   async (methodName) => {
     const { session, options } = createSession();
 
-    const activation = session.activateSession(options);
+    session.activateSession(options);
     session[methodName]();
-    await activation;
+    await flushNativeEvents();
 
     expect(nativeAudio.players).toEqual([]);
   },

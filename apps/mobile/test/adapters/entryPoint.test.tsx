@@ -1,6 +1,6 @@
 import '../support/native/installNativeMocks';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 import { getSamplePlace } from '../../dev/fakes/samplePlaces';
 import { nativeAudio } from '../support/native/nativeAudio';
 import { nativeLocation } from '../support/native/nativeLocation';
@@ -34,6 +34,7 @@ async function launchEntryPoint() {
   const [, getRootComponent] = registerComponent.mock.calls.findLast(([appKey]) => appKey === 'main');
   const Root = getRootComponent();
   await render(<Root />);
+  return Root;
 }
 
 test('the production entry point leads from a marker to spoken narration', async () => {
@@ -58,4 +59,16 @@ test('the production entry point leads from a marker to spoken narration', async
 
   await act(() => nativeSpeech.finishUtterance());
   expect(nativeSpeech.queue).toMatchObject([{ text: 'It is open to the sky.' }]);
+});
+
+test('speech works again when Android has destroyed the activity and kept the process', async () => {
+  // A reload creates the native modules again.
+  globalThis.expo.reloadAppAsync = jest.fn(() => nativeSpeech.reset());
+  const Root = await launchEntryPoint();
+  await screen.unmount();
+  if (Platform.OS === 'android') nativeSpeech.destroyActivity();
+
+  await render(<Root />);
+
+  expect(nativeSpeech.isEngineWorking).toBe(true);
 });

@@ -1,14 +1,16 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { range } from 'es-toolkit';
+import { noop, range, sortBy } from 'es-toolkit';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { describe, expect, test } from 'vitest';
 import { createFixAt, createSamplePlan, createSightAt, createSquareOutline } from '../../dev/fixtures/walks';
-import { createStopTour, flushPromises, launchWalkRuntime } from '../support/launchWalkRuntime';
+import { flushPromises } from '../support/flushPromises';
+import { createStopTour, launchWalkRuntime } from '../support/launchWalkRuntime';
 
 const TRACE_DIRECTORY = join(process.env.DATA_DIRECTORY, 'traces');
-const UTTERANCE_SECONDS = 120;
+const NEAR_STOPS = { namePrefix: 'Near', minMeters: 0, maxMeters: 20 };
+const FAR_STOPS = { namePrefix: 'Far', minMeters: 45, maxMeters: 80 };
 
 function selectRandomItem(items, random) {
   return items[uniformInt(random, 0, items.length - 1)];
@@ -35,7 +37,15 @@ function createStops(trace, random, { namePrefix, minMeters, maxMeters }) {
     if (distanceMeters < minMeters || distanceMeters > maxMeters) continue;
 
     const outline = halfSizeMeters === 0 ? null : createSquareOutline(offset, halfSizeMeters);
-    stops.push({ sight: createSightAt(`${namePrefix} ${stops.length}`, offset), offset, outline });
+    const sampleIndex = trace.findIndex(
+      (sample) => getPathDistanceMeters([sample], offset, halfSizeMeters) <= maxMeters,
+    );
+    stops.push({
+      sight: createSightAt(`${namePrefix} ${stops.length}`, offset),
+      offset,
+      outline,
+      sampleIndex,
+    });
   }
   return stops;
 }
@@ -50,29 +60,46 @@ function filterByDistanceInterval(trace, intervalMeters) {
   return samples;
 }
 
-/** Returns the spoken narrations. One fix in 20 is followed by an inaccurate jump onto a stop. */
-async function replayTrace(samples, stops, random) {
-  const { locationService, speechService, tourStore, walkGuide, walkStore } = await launchWalkRuntime();
-  for (const { sight, outline } of stops) tourStore.addTour(createStopTour(sight, { outline }));
-  await walkGuide.startWalk(walkStore.createWalk(createSamplePlan(stops.map(({ sight }) => sight))).id);
+/** Monitors every stop at once, in no order. */
+function monitorStops({ arrivalMonitor, tourStore }) {
+  const heardSightIds = new Set();
+  arrivalMonitor.startMonitoring({
+    selectTargets: () =>
+      tourStore.getTours().map((tour) => ({
+        sight: tour.sight,
+        outline: tour.outline,
+        tour,
+        isReached: heardSightIds.has(tour.sight.id),
+      })),
+    handleArrival: noop,
+    handleNarrationEnd: ({ id }) => heardSightIds.add(id),
+    handleDeparture: noop,
+  });
+  return (fix) => arrivalMonitor.handleFix(fix);
+}
 
-  let utteranceEndSeconds = 0;
-  for (const [seconds, east, north] of samples) {
-    locationService.emitFix(createFixAt([east, north], uniformInt(random, 3, 50)));
+async function walkAlongStops({ locationService, walkGuide, walkStore }, stops) {
+  await walkGuide.startWalk(walkStore.createWalk(createSamplePlan(stops.map(({ sight }) => sight))).id);
+  return locationService.emitFix;
+}
+
+/** Returns the spoken narrations. One fix in 20 is followed by an inaccurate jump onto a stop. */
+async function replayTrace(samples, stops, random, startGuiding) {
+  const runtime = await launchWalkRuntime();
+  const { speechService, tourStore } = runtime;
+  for (const { sight, outline } of stops) tourStore.addTour(createStopTour(sight, { outline }));
+  const emitFix = await startGuiding(runtime, stops);
+
+  for (const [, east, north] of samples) {
+    emitFix(createFixAt([east, north], uniformInt(random, 3, 50)));
     if (uniformInt(random, 1, 20) === 1) {
-      locationService.emitFix(
-        createFixAt(selectRandomItem(stops, random).offset, uniformInt(random, 51, 300)),
-      );
+      emitFix(createFixAt(selectRandomItem(stops, random).offset, uniformInt(random, 51, 300)));
     }
-    if (seconds >= utteranceEndSeconds && speechService.getCurrentText()) {
+    await flushPromises();
+    while (speechService.getCurrentText()) {
       speechService.finishUtterance();
-      utteranceEndSeconds = seconds + UTTERANCE_SECONDS;
+      await flushPromises();
     }
-    await flushPromises();
-  }
-  while (speechService.getCurrentText()) {
-    speechService.finishUtterance();
-    await flushPromises();
   }
   return speechService.utterances.map(({ text }) => text).filter((text) => text.startsWith('About'));
 }
@@ -80,19 +107,39 @@ async function replayTrace(samples, stops, random) {
 describe.each(readdirSync(TRACE_DIRECTORY))('%s', (fileName) => {
   const trace = JSON.parse(readFileSync(join(TRACE_DIRECTORY, fileName), 'utf8'));
   const cases = range(1, 6).flatMap((seed) => [0, 10].map((intervalMeters) => ({ seed, intervalMeters })));
+  const expectedNarrations = range(6).map((index) => `About Near ${index}.`);
 
   test.each(cases)(
-    'plays each stop within 20 m once and none beyond 45 m (seed $seed, interval $intervalMeters m)',
+    'plays each target within 20 m once and none beyond 45 m (seed $seed, interval $intervalMeters m)',
     async ({ seed, intervalMeters }) => {
       const random = xoroshiro128plus(seed);
-      const stops = [
-        ...createStops(trace, random, { namePrefix: 'Far', minMeters: 45, maxMeters: 80 }),
-        ...createStops(trace, random, { namePrefix: 'Near', minMeters: 0, maxMeters: 20 }),
-      ];
+      const stops = [...createStops(trace, random, FAR_STOPS), ...createStops(trace, random, NEAR_STOPS)];
 
-      const narrations = await replayTrace(filterByDistanceInterval(trace, intervalMeters), stops, random);
+      const narrations = await replayTrace(
+        filterByDistanceInterval(trace, intervalMeters),
+        stops,
+        random,
+        monitorStops,
+      );
 
-      expect(narrations.sort()).toEqual(range(6).map((index) => `About Near ${index}.`));
+      expect(narrations.sort()).toEqual(expectedNarrations);
+    },
+  );
+
+  test.each(cases)(
+    'plays each stop once on a walk in the order of the trace (seed $seed, interval $intervalMeters m)',
+    async ({ seed, intervalMeters }) => {
+      const random = xoroshiro128plus(seed);
+      const stops = sortBy(createStops(trace, random, NEAR_STOPS), ['sampleIndex']);
+
+      const narrations = await replayTrace(
+        filterByDistanceInterval(trace, intervalMeters),
+        stops,
+        random,
+        walkAlongStops,
+      );
+
+      expect(narrations.sort()).toEqual(expectedNarrations);
     },
   );
 });

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { QueryClient } from '@tanstack/react-query';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createReadyTour } from '../../dev/fixtures/tours';
@@ -6,6 +5,7 @@ import { createTourRuntime } from '../../src/state/createTourRuntime';
 import { LocationStore } from '../../src/state/LocationStore';
 import { createWalkRuntime } from '../../src/state/walk/createWalkRuntime';
 import type { WalkTexts } from '../../src/state/walk/WalkTexts';
+import { flushPromises } from './flushPromises';
 
 const formatCourse = (course) =>
   course ? `, ${Math.round(course.distanceMeters)} meters ${course.direction}` : '';
@@ -16,11 +16,6 @@ const walkTexts: WalkTexts = {
   formatMissingTour: (_language, sightName) => `${sightName} is not downloaded.`,
   formatWalkEnd: (_language, courseToStart) => `The end${formatCourse(courseToStart)}.`,
 };
-
-/** Waits for pending promise callbacks. It also works under fake timers. */
-export function flushPromises() {
-  return setImmediate();
-}
 
 /** Passing the services of an earlier launch restarts the app on the same storage. */
 export async function launchWalkRuntime(services = createFakeServices()) {

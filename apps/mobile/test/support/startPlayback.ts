@@ -1,7 +1,8 @@
 import type { FakeSpeechService } from '../../dev/fakes/createFakeSpeechService';
 import { createReadyTour } from '../../dev/fixtures/tours';
 import type { Tour } from '../../src/domain/tour';
-import { flushPromises, startTourRuntime } from './startTourRuntime';
+import { flushPromises } from './flushPromises';
+import { startTourRuntime } from './startTourRuntime';
 
 /** Returns a runtime that is speaking the first sentence of `tour-1`. */
 export async function startPlayback(overrides: Partial<Tour> = {}) {

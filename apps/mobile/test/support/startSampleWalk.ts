@@ -1,6 +1,7 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createFixAt, createSamplePlan, createSightAt } from '../../dev/fixtures/walks';
-import { createStopTour, flushPromises, launchWalkRuntime } from './launchWalkRuntime';
+import { flushPromises } from './flushPromises';
+import { createStopTour, launchWalkRuntime } from './launchWalkRuntime';
 
 export const GATE = createSightAt('Gate', [0, 200]);
 export const TOWER = createSightAt('Tower', [300, 200]);

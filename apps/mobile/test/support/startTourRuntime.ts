@@ -3,11 +3,7 @@ import { createFakeStorageService } from '../../dev/fakes/createFakeStorageServi
 import { createSampleDetails, createSampleSight } from '../../dev/fixtures/sights';
 import { createRuntime } from '../../src/app/createRuntime';
 import type { Tour } from '../../src/domain/tour';
-
-/** Runs pending promise callbacks. Requires Jest's fake timers. */
-export function flushPromises() {
-  return jest.advanceTimersByTimeAsync(0);
-}
+import { flushPromises } from './flushPromises';
 
 /**
  * Returns the runtime and the fake services behind them. To restart the app, pass the `storageService`

@@ -65,6 +65,12 @@ describe('Android', () => {
     ]);
   });
 
+  test('keeps the activity, and with it the speech engine, when the font size or the language changes', () => {
+    expect(manifest.application[0].activity[0].$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['density', 'fontScale', 'locale', 'layoutDirection', 'uiMode']),
+    );
+  });
+
   test('keeps stored data out of cloud backups', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
   });

@@ -1,8 +1,6 @@
 import type { Outline } from '@tour-guide/contracts';
-import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
-import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
+import { type Coordinates, getDistanceMeters, getOutlineDistanceMeters } from '@tour-guide/geo';
 import { minBy } from 'es-toolkit/array/minBy';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { LocationFix } from '../location';
 import type { Sight } from '../sight';
 
@@ -10,9 +8,10 @@ const MAX_ACCURACY_METERS = 50;
 const ARRIVAL_RADIUS_METERS = 30;
 /** Fixes are 10 m apart, so a path that passes a stop at 20 m has one within this radius. */
 const NEIGHBOR_ARRIVAL_RADIUS_METERS = 22;
-const MIN_RING_LENGTH = 4;
+/** Wider than the arrival radius, so that a jittering position does not leave and arrive again. */
+const DEPARTURE_RADIUS_METERS = 60;
 
-interface ArrivalTarget {
+export interface ArrivalTarget {
   sight: Sight;
   outline: Outline | null;
   isReached: boolean;
@@ -31,7 +30,6 @@ export function detectArrival(fix: LocationFix, targets: readonly ArrivalTarget[
   if (!isAccurateFix(fix)) return null;
 
   const targetsInRange = targets
-    .filter((target) => isNearBoundingCircle(fix, target))
     .map((target) => ({ ...target, distanceMeters: getTargetDistanceMeters(fix, target) }))
     .filter(({ distanceMeters }) => distanceMeters <= ARRIVAL_RADIUS_METERS);
   const candidate = minBy(
@@ -44,26 +42,14 @@ export function detectArrival(fix: LocationFix, targets: readonly ArrivalTarget[
   return isNearest || candidate.distanceMeters <= NEIGHBOR_ARRIVAL_RADIUS_METERS ? candidate.sight : null;
 }
 
-/** Rules out distant targets at a small part of the cost of measuring to an outline. */
-function isNearBoundingCircle(position: Coordinates, { sight, outline }: ArrivalTarget): boolean {
-  const vertexDistances = (outline ?? []).map(([lng, lat]) => getDistanceMeters(sight, { lat, lng }));
-  return getDistanceMeters(position, sight) <= Math.max(0, ...vertexDistances) + ARRIVAL_RADIUS_METERS;
+export function hasLeftTarget(position: Coordinates, target: ArrivalTarget): boolean {
+  return getTargetDistanceMeters(position, target) > DEPARTURE_RADIUS_METERS;
 }
 
 /** Returns the distance to the sight's point or outline, whichever is nearer, and 0 inside the outline. */
-function getTargetDistanceMeters(position: Coordinates, { sight, outline }: ArrivalTarget): number {
+export function getTargetDistanceMeters(position: Coordinates, { sight, outline }: ArrivalTarget): number {
   const pointDistanceMeters = getDistanceMeters(position, sight);
-  if (!outline || !isClosedRing(outline)) return pointDistanceMeters;
-
-  const signedDistanceMeters = pointToPolygonDistance(
-    [position.lng, position.lat],
-    { type: 'Polygon', coordinates: [outline] },
-    { units: 'meters' },
-  );
-  return Math.min(pointDistanceMeters, Math.max(0, signedDistanceMeters));
-}
-
-/** Turf throws on any other ring. */
-function isClosedRing(outline: Outline): boolean {
-  return outline.length >= MIN_RING_LENGTH && isEqual(outline.at(0), outline.at(-1));
+  return outline
+    ? Math.min(pointDistanceMeters, getOutlineDistanceMeters(outline, position))
+    : pointDistanceMeters;
 }

@@ -1,6 +1,4 @@
 import { coordinatesSchema, languageSchema } from '@tour-guide/contracts';
-import { getDistanceMeters } from '@tour-guide/geo';
-import { minBy } from 'es-toolkit/array/minBy';
 import { z } from 'zod';
 import { settingsSchema } from '../settings';
 import { type Sight, sightSchema } from '../sight';
@@ -30,6 +28,8 @@ export type WalkParameters = Omit<WalkPlan, 'stops'>;
 export const walkSchema = walkPlanSchema.extend({
   id: z.string(),
   createdAt: z.iso.datetime(),
+  /** Started, and neither ended by the user nor completed. The app offers to continue such a walk. */
+  isInProgress: z.boolean().optional(),
 });
 export type Walk = z.infer<typeof walkSchema>;
 
@@ -49,22 +49,8 @@ export function findStop({ stops }: WalkPlan, sightId: string): WalkStop | undef
   return stops.find(({ sight }) => sight.id === sightId);
 }
 
-/**
- * Returns the first queued stop. Otherwise returns the first pending stop or the first one after `currentSight`,
- * whichever is nearer to `currentSight`, so that a missed stop does not keep sending the user back.
- */
-export function findNextStop(
-  plan: WalkPlan,
-  queuedSightIds: readonly string[],
-  currentSight: Sight | null = null,
-): WalkStop | undefined {
-  if (queuedSightIds.length > 0) return findStop(plan, queuedSightIds[0]);
-  const firstStop = plan.stops.find(isPending);
-  if (!firstStop || !currentSight) return firstStop;
-
-  const currentIndex = plan.stops.findIndex(({ sight }) => sight.id === currentSight.id);
-  const followingStop = plan.stops.slice(currentIndex + 1).find(isPending) ?? firstStop;
-  return minBy([followingStop, firstStop], ({ sight }) => getDistanceMeters(currentSight, sight));
+export function listPendingSights({ stops }: WalkPlan): Sight[] {
+  return stops.filter(isPending).map(({ sight }) => sight);
 }
 
 export function canRemoveStop({ stops }: WalkPlan): boolean {

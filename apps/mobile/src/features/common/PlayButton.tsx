@@ -7,17 +7,15 @@ import { IconButton } from '../../ui/IconButton';
 
 interface Props {
   isPlaying: boolean;
-  size?: number;
   onPlay: () => void;
 }
 
-export function PlayButton({ isPlaying, size, onPlay }: Props): ReactElement {
+export function PlayButton({ isPlaying, onPlay }: Props): ReactElement {
   const { t } = useTranslation();
   const { narrationPlayer } = useRuntime();
   return (
     <IconButton
       variant="primary"
-      size={size}
       isIconFilled
       isRepeatable
       icon={isPlaying ? Pause : Play}

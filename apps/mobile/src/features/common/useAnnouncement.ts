@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { useIsSpeaking } from '../../contexts/stateHooks';
 
 /** Has the screen reader say `text` once, as soon as that would not interrupt the app's own speech. */
 export function useAnnouncement(text: string | null): void {
-  const { narrationPlayer, screenReaderService } = useRuntime();
-  const isSpeaking = useStore(narrationPlayer.store, ({ status }) => status === 'playing');
+  const { screenReaderService } = useRuntime();
+  const isSpeaking = useIsSpeaking();
   const isFocused = useIsFocused();
   const announcedText = useRef<string | null>(null);
 

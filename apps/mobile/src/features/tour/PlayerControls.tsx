@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useSettings } from '../../contexts/stateHooks';
+import { useIsSpeaking, useSettings } from '../../contexts/stateHooks';
 import { SPEECH_RATES } from '../../domain/settings';
 import type { Tour } from '../../domain/tour';
+import { findControlledItem } from '../../state/playback/queueState';
 import { AppText } from '../../ui/AppText';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -18,22 +19,21 @@ import { PlayButton } from '../common/PlayButton';
 export function PlayerControls({ tour }: { tour: Tour }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { narrationPlayer, progressStore } = useRuntime();
+  const { narrationPlayer, progressStore, speechQueue } = useRuntime();
   const defaultRate = useSettings().speechRate;
-  const player = useStore(narrationPlayer.store);
+  const item = useStore(speechQueue.store, findControlledItem);
   const progress = useStore(progressStore.getStore(tour.id));
-  const status = player.tourId === tour.id ? player.status : 'idle';
+  const isLoaded = item?.tourId === tour.id;
+  const isPlaying = useIsSpeaking() && isLoaded && item.pauseReason === null;
 
   function startPlayback(): void {
-    if (status === 'paused') narrationPlayer.resumePlayback();
+    if (isLoaded) narrationPlayer.resumePlayback();
     else narrationPlayer.playTour(tour.id);
   }
 
   return (
     <>
-      {status === 'paused' && player.hasSpeechError && (
-        <Notice tone="error" message={t('player.speechFailed')} />
-      )}
+      {isLoaded && item.pauseReason === 'error' && <Notice tone="error" message={t('player.speechFailed')} />}
       <ProgressBar
         label={t('player.progress')}
         fraction={progress.lastPlayedPositionChar / tour.narration.length}
@@ -50,7 +50,7 @@ export function PlayerControls({ tour }: { tour: Tour }): ReactElement {
             15
           </AppText>
         </Touchable>
-        <PlayButton size={52} isPlaying={status === 'playing'} onPlay={startPlayback} />
+        <PlayButton isPlaying={isPlaying} onPlay={startPlayback} />
         <View style={styles.rates}>
           <SegmentedControl
             label={t('player.speed')}

@@ -1,19 +1,23 @@
+import type { Coordinates } from '@tour-guide/geo';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import type { Sight } from '../../domain/sight';
 import { IconButton } from '../../ui/IconButton';
 
-export function DirectionsButton({ sight }: { sight: Sight }): ReactElement {
+export function DirectionsButton({
+  destination,
+}: {
+  destination: Coordinates & { name: string };
+}): ReactElement {
   const { t } = useTranslation();
   const { systemService } = useRuntime();
   return (
     <IconButton
       role="link"
       icon={Navigation}
-      label={t('walk.directions', { name: sight.name })}
-      onPress={() => void systemService.openDirections(sight)}
+      label={t('walk.directions', { name: destination.name })}
+      onPress={() => void systemService.openDirections(destination)}
     />
   );
 }

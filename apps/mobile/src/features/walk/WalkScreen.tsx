@@ -1,5 +1,4 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -8,19 +7,21 @@ import { useTours, useWalk } from '../../contexts/stateHooks';
 import type { Sight } from '../../domain/sight';
 import { getDownloadProgress } from '../../domain/walk/downloadProgress';
 import { findStopTour } from '../../domain/walk/stopTour';
-import { findNextStop, findStop, getWalkStatus, removeStop } from '../../domain/walk/walk';
+import { findStop, getWalkStatus, removeStop } from '../../domain/walk/walk';
 import { Button } from '../../ui/Button';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { Notice } from '../common/Notice';
 import type { ScreenProps } from '../common/routes';
 import { Screen } from '../common/Screen';
 import { DownloadStatus } from './DownloadStatus';
 import { NextStopCard } from './NextStopCard';
+import { StartWalkButtons } from './StartWalkButtons';
 import { StopList } from './StopList';
 import { TrackingNotice } from './TrackingNotice';
+import { useNextStop } from './useNextStop';
 import { WalkControls } from './WalkControls';
 import { WalkOverview } from './WalkOverview';
-
-const START_LABEL_KEYS = { planned: 'walk.start', started: 'walk.resume', completed: 'walk.repeat' } as const;
+import { WalkSummary } from './WalkSummary';
 
 export function WalkScreen({ navigation, route }: ScreenProps<'Walk'>): ReactElement | null {
   const { t } = useTranslation();
@@ -29,12 +30,13 @@ export function WalkScreen({ navigation, route }: ScreenProps<'Walk'>): ReactEle
   const walk = useWalk(walkId);
   const tours = useTours();
   const download = useStore(walkDownloader.store, (downloads) => downloads[walkId]);
-  const { walkId: runningWalkId, currentSight, queuedSightIds } = useStore(walkGuide.store);
+  const { walkId: runningWalkId, currentSight } = useStore(walkGuide.store);
+  const nextStop = useNextStop(walk);
   if (!walk) return null;
 
   const isRunning = runningWalkId === walkId;
+  const isCompleted = getWalkStatus(walk) === 'completed';
   const downloadProgress = getDownloadProgress(walk, tours, download);
-  const nextSight = findNextStop(walk, queuedSightIds, currentSight)?.sight;
   const currentTour =
     currentSight && findStop(walk, currentSight.id) && findStopTour(tours, walk, currentSight);
 
@@ -43,21 +45,21 @@ export function WalkScreen({ navigation, route }: ScreenProps<'Walk'>): ReactEle
   }
 
   const footer = isRunning ? (
-    <WalkControls nextSight={nextSight} />
+    <WalkControls walkId={walkId} nextStop={nextStop} />
   ) : (
-    <Button
-      icon={Footprints}
-      label={t(START_LABEL_KEYS[getWalkStatus(walk)])}
-      disabled={downloadProgress.playableCount === 0}
-      onPress={() => void walkGuide.startWalk(walkId)}
-    />
+    <StartWalkButtons walk={walk} isPlayable={downloadProgress.playableCount > 0} />
   );
 
   return (
     <Screen walkId={walkId} footer={footer}>
-      <ScrollContent>
-        {isRunning && nextSight && <NextStopCard sight={nextSight} />}
+      {/* The key scrolls back to the top, where the summary appears. */}
+      <ScrollContent key={String(isCompleted)}>
+        {isRunning && nextStop && <NextStopCard sight={nextStop.sight} />}
         {isRunning && <TrackingNotice />}
+        {!isRunning && walk.isInProgress && (
+          <Notice message={t('walk.suspended')} hint={t('walk.suspendedHint')} />
+        )}
+        {isCompleted && <WalkSummary walk={walk} />}
         {currentTour && (
           <Button
             variant="secondary"
@@ -74,6 +76,7 @@ export function WalkScreen({ navigation, route }: ScreenProps<'Walk'>): ReactEle
           plan={walk}
           downloadStatuses={downloadProgress.stopStatuses}
           onRemove={isRunning ? undefined : removeWalkStop}
+          onRestore={(sight) => walkGuide.restoreStop(walkId, sight.id)}
         />
       </ScrollContent>
     </Screen>

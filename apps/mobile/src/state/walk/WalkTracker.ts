@@ -11,7 +11,8 @@ import type { LocationStore } from '../LocationStore';
  * Why arrivals are not detected, so that the user steps through the walk by hand.
  * `disabled`: location services are off. `unavailable`: the platform failed to start updates.
  */
-type ManualReason = 'denied' | 'approximate' | 'disabled' | 'unavailable';
+const MANUAL_REASONS = ['denied', 'approximate', 'disabled', 'unavailable'] as const;
+type ManualReason = (typeof MANUAL_REASONS)[number];
 
 type TrackerStatus = 'stopped' | 'starting' | TrackingMode | ManualReason;
 
@@ -50,6 +51,10 @@ export class WalkTracker {
     this.options = null;
     this.store.setState({ status: 'stopped', position: null });
     return this.refreshTracking();
+  }
+
+  isManual(): boolean {
+    return MANUAL_REASONS.some((reason) => reason === this.store.getState().status);
   }
 
   /** Applies changes made in system settings. Call it when the app returns to the foreground. */

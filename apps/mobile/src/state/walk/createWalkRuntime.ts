@@ -1,6 +1,7 @@
 import type { Services } from '../../services/Services';
 import type { TourRuntime } from '../createTourRuntime';
 import type { LocationStore } from '../LocationStore';
+import { ArrivalMonitor } from './ArrivalMonitor';
 import { WalkAnnouncer } from './WalkAnnouncer';
 import { WalkDownloader } from './WalkDownloader';
 import { WalkGuide } from './WalkGuide';
@@ -9,6 +10,7 @@ import type { WalkTexts } from './WalkTexts';
 import { WalkTracker } from './WalkTracker';
 
 export interface WalkRuntime {
+  arrivalMonitor: ArrivalMonitor;
   walkDownloader: WalkDownloader;
   walkGuide: WalkGuide;
   walkStore: WalkStore;
@@ -17,17 +19,15 @@ export interface WalkRuntime {
   restoreWalks: () => Promise<void>;
 }
 
-interface Dependencies
-  extends
-    Pick<Services, 'locationService' | 'systemService'>,
-    Pick<TourRuntime, 'narrationPlayer' | 'recordStorage' | 'tourDownloader' | 'tourStore' | 'writeQueue'> {
+interface Dependencies extends Pick<Services, 'locationService' | 'systemService'>, TourRuntime {
   locationStore: LocationStore;
   walkTexts: WalkTexts;
 }
 
 /** Connects the objects that store, download and run walks. */
 export function createWalkRuntime(dependencies: Dependencies): WalkRuntime {
-  const walkAnnouncer = new WalkAnnouncer(dependencies.narrationPlayer, dependencies.walkTexts);
+  const arrivalMonitor = new ArrivalMonitor(dependencies);
+  const walkAnnouncer = new WalkAnnouncer(dependencies.speechQueue, dependencies.walkTexts);
   const walkStore = new WalkStore(dependencies);
   const walkTracker = new WalkTracker(dependencies);
 
@@ -37,8 +37,9 @@ export function createWalkRuntime(dependencies: Dependencies): WalkRuntime {
   }
 
   return {
+    arrivalMonitor,
     walkDownloader: new WalkDownloader({ ...dependencies, walkStore }),
-    walkGuide: new WalkGuide({ ...dependencies, walkAnnouncer, walkStore, walkTracker }),
+    walkGuide: new WalkGuide({ ...dependencies, arrivalMonitor, walkAnnouncer, walkStore, walkTracker }),
     walkStore,
     walkTracker,
     restoreWalks,

@@ -1,4 +1,5 @@
 // Import this file first: each library looks up its native module when it is loaded.
+import { randomUUID } from 'node:crypto';
 import { NativeModules } from 'react-native';
 import { resetAppState } from './appState';
 import { nativeAudio } from './nativeAudio';
@@ -12,6 +13,7 @@ import { nativeStorage } from './nativeStorage';
 /** The other Expo modules, such as expo-file-system, ship mocks that jest-expo loads. */
 const EXPO_MODULES = {
   ExpoAudio: nativeAudio,
+  ExpoCrypto: { randomUUID },
   // jest-expo imitates Expo Go. Tests imitate a store build unless they import installExpoGoMock.
   ExpoGo: globalThis.expo.modules.ExpoGo,
   ExpoKeepAwake: nativeKeepAwake,

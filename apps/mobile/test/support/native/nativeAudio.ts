@@ -20,10 +20,16 @@ class NativeAudioPlayer extends NativeModuleMock {
     this.setPaused(true);
   }
 
+  get playing() {
+    return !this.paused;
+  }
+
   play() {
     const isExclusive = nativeAudio.mode.interruptionMode === 'doNotMix';
     const isRefusedByIos = Platform.OS === 'ios' && isExclusive && AppState.currentState === 'background';
-    if (nativeAudio.isFocusAvailable && !isRefusedByIos) this.setPaused(false);
+    // Android delays the focus request until the call ends. iOS only logs the failure.
+    if (nativeAudio.isInCall) this.resumesAfterCall ||= Platform.OS === 'android';
+    else if (!isRefusedByIos) this.setPaused(false);
   }
 
   pause() {
@@ -55,7 +61,9 @@ class NativeAudioPlayer extends NativeModuleMock {
   }
 
   endCall() {
-    if (this.resumesAfterCall) this.setPaused(false);
+    // With duckOthers, iOS restores the volume and leaves the player as the system paused it.
+    const isDucking = Platform.OS === 'ios' && nativeAudio.mode.interruptionMode === 'duckOthers';
+    if (this.resumesAfterCall && !isDucking) this.setPaused(false);
   }
 }
 
@@ -66,16 +74,26 @@ class NativeAudio extends NativeModuleMock {
   /** The players that have not been released. */
   players: NativeAudioPlayer[] = [];
   mode = DEFAULT_MODE;
-  isFocusAvailable = true;
+  isInCall = false;
   setAudioModeAsync = jest.fn();
 
   reset() {
     this.players = [];
     this.mode = DEFAULT_MODE;
-    this.isFocusAvailable = true;
+    this.isInCall = false;
     this.setAudioModeAsync.mockReset().mockImplementation(async (mode) => {
       this.mode = { ...DEFAULT_MODE, ...mode };
     });
+  }
+
+  startCall() {
+    this.isInCall = true;
+    for (const player of this.players) player.startCall();
+  }
+
+  endCall() {
+    this.isInCall = false;
+    for (const player of this.players) player.endCall();
   }
 }
 

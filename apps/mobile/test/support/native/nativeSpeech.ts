@@ -49,6 +49,11 @@ class NativeSpeech extends NativeModuleMock {
     if (this.queue.length > 0) this.sendEvent('Exponent.speakingStarted', { id: this.queue[0].id });
   }
 
+  /** SpeechModule.kt shuts its engine down, and never creates another. */
+  destroyActivity() {
+    this.isEngineWorking = false;
+  }
+
   /** The engine drops the utterance without a `stop` call. */
   cancelUtterance() {
     this.sendEvent('Exponent.speakingStopped', { id: this.queue.shift().id });

@@ -1,6 +1,7 @@
 import { createAnsweredFollowUp, createReadyTour } from '../../../dev/fixtures/tours';
 import type { Tour } from '../../../src/domain/tour';
-import { flushPromises, startTourRuntime } from '../../support/startTourRuntime';
+import { flushPromises } from '../../support/flushPromises';
+import { startTourRuntime } from '../../support/startTourRuntime';
 
 jest.useFakeTimers();
 

@@ -2,7 +2,8 @@ import { QueryObserver } from '@tanstack/react-query';
 import { SAMPLE_PHOTO } from '../../../dev/fakes/sampleDetails';
 import { createSampleDetails, createSampleSight, createSampleSource } from '../../../dev/fixtures/sights';
 import { isMissingSources } from '../../../src/domain/tour';
-import { flushPromises, startTourRuntime } from '../../support/startTourRuntime';
+import { flushPromises } from '../../support/flushPromises';
+import { startTourRuntime } from '../../support/startTourRuntime';
 
 jest.useFakeTimers();
 

@@ -22,6 +22,11 @@ test.each([
   [1_250, 'de', 'metric', '1,3 Kilometer'],
   [347, 'ja', 'metric', '350メートル'],
   [100, 'en', 'imperial', '330 feet'],
+  [1_100, 'fr', 'metric', '1,1 kilomètre'],
+  [2_000, 'fr', 'metric', '2 kilomètres'],
+  [1_100, 'es', 'metric', '1,1 kilómetros'],
+  [1_000, 'en', 'metric', '1 kilometre'],
+  [1_610, 'it', 'imperial', '1 miglio'],
 ] as const)('speaks %d m in %s, %s, as "%s"', (distanceMeters, language, unitSystem, expectedText) => {
   expect(formatSpokenDistance(i18n, distanceMeters, { language, unitSystem })).toBe(expectedText);
 });

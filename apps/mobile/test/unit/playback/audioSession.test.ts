@@ -1,7 +1,8 @@
 import { createSampleSight } from '../../../dev/fixtures/sights';
 import { createReadyTour } from '../../../dev/fixtures/tours';
 import { finishSpeech, startPlayback } from '../../support/startPlayback';
-import { flushPromises, startTourRuntime } from '../../support/startTourRuntime';
+import { flushPromises } from '../../support/flushPromises';
+import { startTourRuntime } from '../../support/startTourRuntime';
 
 jest.useFakeTimers();
 
@@ -28,12 +29,11 @@ test("the iPhone's silent switch is on: speech waits for the audio session that 
 });
 
 test('a call arrives, or the headphones are unplugged: it pauses and does not continue', async () => {
-  const { audioSessionService, narrationPlayer, speechService } = await startPlayback();
+  const { audioSessionService, speechService } = await startPlayback();
 
   audioSessionService.emitPause();
   await jest.advanceTimersByTimeAsync(60_000);
 
-  expect(narrationPlayer.store.getState().status).toBe('paused');
   expect(speechService.queue).toEqual([]);
 });
 
@@ -56,29 +56,18 @@ test('releases the session when the narration ends', async () => {
   expect(audioSessionService.getStatus()).toBe('inactive');
 });
 
-test('keeps the session when a subscriber starts an announcement as the narration ends', async () => {
-  const { audioSessionService, narrationPlayer, speechService } = await startPlayback();
+test('keeps the session when a listener adds an item as the narration ends', async () => {
+  const { audioSessionService, speechQueue, speechService } = await startPlayback();
   const deactivate = jest.spyOn(audioSessionService, 'deactivateSession');
-  narrationPlayer.store.subscribe(({ status }) => {
-    if (status === 'ended')
-      narrationPlayer.playAnnouncement({ title: 'Walk', text: 'Next stop.', language: 'en' });
-  });
+  speechQueue.subscribeToEnds(() =>
+    speechQueue.addItem({ kind: 'guidance', title: 'Walk', text: 'Next stop.', language: 'en' }),
+  );
 
   finishSpeech(speechService);
   await flushPromises();
 
   expect(speechService.getCurrentText()).toBe('Next stop.');
   expect(deactivate).not.toHaveBeenCalled();
-});
-
-test('is idle after an announcement', async () => {
-  const { narrationPlayer, speechService } = await startTourRuntime();
-  narrationPlayer.playAnnouncement({ title: 'Walk', text: 'Next stop.', language: 'en' });
-  await flushPromises();
-
-  speechService.finishUtterance();
-
-  expect(narrationPlayer.store.getState().status).toBe('idle');
 });
 
 describe('while a request takes 5 s', () => {
@@ -115,7 +104,7 @@ describe('while a request takes 5 s', () => {
   test('deleting the tour releases the session', async () => {
     const { audioSessionService, tourStore } = await requestNarration();
 
-    tourStore.deleteAllTours();
+    tourStore.clearTours();
 
     expect(audioSessionService.getStatus()).toBe('inactive');
   });

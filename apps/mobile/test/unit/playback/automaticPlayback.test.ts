@@ -2,7 +2,8 @@ import { createSampleSight } from '../../../dev/fixtures/sights';
 import { createAnsweredFollowUp, createReadyTour } from '../../../dev/fixtures/tours';
 import type { TourRuntime } from '../../../src/state/createTourRuntime';
 import { finishSpeech, startPlayback } from '../../support/startPlayback';
-import { flushPromises, startTourRuntime } from '../../support/startTourRuntime';
+import { flushPromises } from '../../support/flushPromises';
+import { startTourRuntime } from '../../support/startTourRuntime';
 
 jest.useFakeTimers();
 
@@ -37,13 +38,15 @@ describe('narrations', () => {
   );
 
   test('a tour that becomes ready does not interrupt one that the user played since', async () => {
-    const { narrationPlayer, tourGenerator } = await startTourRuntime({ tours: [createReadyTour()] });
+    const { narrationPlayer, speechService, tourGenerator } = await startTourRuntime({
+      tours: [createReadyTour()],
+    });
     tourGenerator.listenToSight(FOUNTAIN);
 
     narrationPlayer.playTour('tour-1');
     await flushPromises();
 
-    expect(narrationPlayer.store.getState()).toMatchObject({ status: 'playing', tourId: 'tour-1' });
+    expect(speechService.utterances).toMatchObject([{ text: 'This is sample text.' }]);
   });
 });
 
@@ -63,15 +66,11 @@ describe('an answer arrives while the story plays', () => {
   });
 
   test('the story stays paused after the answer', async () => {
-    const { narrationPlayer, speechService } = await receiveAnswerDuringSecondSentence();
+    const { audioSessionService, speechService } = await receiveAnswerDuringSecondSentence();
 
     finishSpeech(speechService);
 
-    expect(narrationPlayer.store.getState()).toMatchObject({
-      status: 'paused',
-      tourId: 'tour-1',
-      followUpId: null,
-    });
+    expect(audioSessionService.getStatus()).toBe('paused');
   });
 
   test('the story keeps its position', async () => {
@@ -133,12 +132,28 @@ test('an answer is read although the user replayed an earlier one while waiting'
 });
 
 test('the player is idle after an answer about a finished narration', async () => {
-  const { followUpGenerator, narrationPlayer, speechService } = await startPlayback();
+  const { audioSessionService, followUpGenerator, speechService } = await startPlayback();
   finishSpeech(speechService);
   followUpGenerator.askQuestion('tour-1', 'Why?');
   await flushPromises();
 
   finishSpeech(speechService);
 
-  expect(narrationPlayer.store.getState().status).toBe('idle');
+  expect(audioSessionService.getStatus()).toBe('inactive');
+});
+
+test('a turn is spoken between two sentences, and repeats neither', async () => {
+  const { speechQueue, speechService } = await startPlayback();
+
+  speechQueue.addItem({ kind: 'turn', title: 'Walk', text: 'Turn left.', language: 'en' });
+  speechService.finishUtterance();
+  await flushPromises();
+  speechService.finishUtterance();
+  await flushPromises();
+
+  expect(speechService.utterances.map(({ text }) => text)).toEqual([
+    'This is sample text.',
+    'Turn left.',
+    'Look up at the dome.',
+  ]);
 });

@@ -1,5 +1,5 @@
 import { finishSpeech, startPlayback } from '../../support/startPlayback';
-import { flushPromises } from '../../support/startTourRuntime';
+import { flushPromises } from '../../support/flushPromises';
 
 jest.useFakeTimers();
 
@@ -51,7 +51,8 @@ test('after the end, moves into the last 15 s without playing', async () => {
   finishSpeech(speechService);
 
   narrationPlayer.skipBack('tour-1');
+  await flushPromises();
 
   expect(progressStore.getProgress('tour-1').lastPlayedPositionChar).toBe(360);
-  expect(narrationPlayer.isPlaying()).toBe(false);
+  expect(speechService.queue).toEqual([]);
 });

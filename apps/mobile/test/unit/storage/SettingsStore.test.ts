@@ -1,4 +1,5 @@
-import { flushPromises, startTourRuntime } from '../../support/startTourRuntime';
+import { flushPromises } from '../../support/flushPromises';
+import { startTourRuntime } from '../../support/startTourRuntime';
 
 jest.useFakeTimers();
 

@@ -1,6 +1,7 @@
 import { createSampleSight } from '../../../dev/fixtures/sights';
 import { createReadyTour } from '../../../dev/fixtures/tours';
-import { flushPromises, startTourRuntime } from '../../support/startTourRuntime';
+import { flushPromises } from '../../support/flushPromises';
+import { startTourRuntime } from '../../support/startTourRuntime';
 
 jest.useFakeTimers();
 

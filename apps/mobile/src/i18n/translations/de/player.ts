@@ -9,6 +9,7 @@ export const playerTexts = {
     progress: 'Fortschritt der Geschichte',
     nowPlaying: 'Läuft gerade',
     paused: 'Pausiert',
+    guidePaused: 'Die Führung ist pausiert',
     speechFailed: 'Die Sprachausgabe ist ausgefallen. Tippe auf „Abspielen“, um es erneut zu versuchen.',
     noVoice: 'Für diese Sprache ist keine Stimme installiert; nur Lesemodus.',
     installVoiceIos:

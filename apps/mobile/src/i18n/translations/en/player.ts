@@ -9,6 +9,7 @@ export const playerTexts = {
     progress: 'Story progress',
     nowPlaying: 'Now playing',
     paused: 'Paused',
+    guidePaused: 'Your guide is paused',
     speechFailed: 'The voice stopped working. Press Play to try again.',
     noVoice: 'No voice installed for this language; reading mode only.',
     installVoiceIos:

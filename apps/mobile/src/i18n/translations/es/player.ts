@@ -9,6 +9,7 @@ export const playerTexts = {
     progress: 'Progreso de la historia',
     nowPlaying: 'Reproduciendo',
     paused: 'En pausa',
+    guidePaused: 'Tu guía está en pausa',
     speechFailed: 'La voz dejó de funcionar. Pulsa Reproducir para intentarlo de nuevo.',
     noVoice: 'No hay ninguna voz instalada para este idioma; solo modo lectura.',
     installVoiceIos:

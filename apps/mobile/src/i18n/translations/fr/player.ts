@@ -9,6 +9,7 @@ export const playerTexts = {
     progress: 'Progression du récit',
     nowPlaying: 'Lecture en cours',
     paused: 'En pause',
+    guidePaused: 'Votre guide est en pause',
     speechFailed: 'La voix s’est interrompue. Touchez Lecture pour réessayer.',
     noVoice: 'Aucune voix installée pour cette langue ; mode texte uniquement.',
     installVoiceIos:

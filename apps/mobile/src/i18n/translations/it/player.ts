@@ -9,6 +9,7 @@ export const playerTexts = {
     progress: 'Avanzamento della storia',
     nowPlaying: 'In riproduzione',
     paused: 'In pausa',
+    guidePaused: 'La guida è in pausa',
     speechFailed: 'La voce si è interrotta. Tocca Riproduci per riprovare.',
     noVoice: 'Nessuna voce installata per questa lingua; solo modalità lettura.',
     installVoiceIos:

@@ -9,6 +9,7 @@ export const playerTexts = {
     progress: '解説の進み具合',
     nowPlaying: '再生中',
     paused: '一時停止中',
+    guidePaused: 'ガイドは一時停止中',
     speechFailed: '音声が止まりました。「再生」を押してもう一度お試しください。',
     noVoice: 'この言語の音声がインストールされていないため、文章のみ表示します。',
     installVoiceIos:

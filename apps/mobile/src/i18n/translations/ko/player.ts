@@ -9,6 +9,7 @@ export const playerTexts = {
     progress: '이야기 진행률',
     nowPlaying: '재생 중',
     paused: '일시 정지됨',
+    guidePaused: '가이드 일시 정지됨',
     speechFailed: '음성이 중단되었습니다. 재생을 눌러 다시 시도하세요.',
     noVoice: '이 언어의 음성이 설치되어 있지 않아 읽기 모드만 제공됩니다.',
     installVoiceIos:

@@ -9,6 +9,7 @@ export const playerTexts = {
     progress: 'Voortgang van het verhaal',
     nowPlaying: 'Speelt nu',
     paused: 'Gepauzeerd',
+    guidePaused: 'Je gids is gepauzeerd',
     speechFailed: 'De stem is uitgevallen. Tik op Afspelen om het opnieuw te proberen.',
     noVoice: 'Geen stem geïnstalleerd voor deze taal; alleen leesmodus.',
     installVoiceIos:

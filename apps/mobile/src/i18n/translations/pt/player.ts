@@ -9,6 +9,7 @@ export const playerTexts = {
     progress: 'Progresso da história',
     nowPlaying: 'Reproduzindo',
     paused: 'Em pausa',
+    guidePaused: 'O seu guia está em pausa',
     speechFailed: 'A voz parou de funcionar. Toque em Reproduzir para tentar de novo.',
     noVoice: 'Nenhuma voz instalada para este idioma; apenas modo de leitura.',
     installVoiceIos:

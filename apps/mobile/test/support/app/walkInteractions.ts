@@ -1,0 +1,38 @@
+import { createFixAt } from '../../../dev/fixtures/walks';
+import { finishSentences, pressButton } from './interactions';
+import { renderWalkScreen } from './renderApp';
+import { flushUpdates } from './timers';
+
+/** Where the stops of DOWNLOADED_WALK are. */
+export const AT_GATE = [0, 200];
+export const AT_TOWER = [600, 200];
+export const AT_PALACE = [600, 1_000];
+
+/** Starts DOWNLOADED_WALK. Its first announcement is being spoken. */
+export async function startWalk(options?) {
+  const services = await renderWalkScreen(options);
+  await pressButton('Start walk');
+  return services;
+}
+
+/** Reports one fix at each offset. */
+export async function moveUser({ locationService }, ...offsets) {
+  for (const offset of offsets) await flushUpdates(() => locationService.emitFix(createFixAt(offset)));
+}
+
+/** Lets the app speak until it is silent, and returns the sentences. */
+export async function finishAllSpeech({ speechService }) {
+  const texts = [];
+  while (speechService.getCurrentText() !== null) {
+    texts.push(speechService.getCurrentText());
+    await finishSentences(speechService, 1);
+  }
+  return texts;
+}
+
+export async function visitStops(services, ...offsets) {
+  for (const offset of offsets) {
+    await moveUser(services, offset);
+    await finishAllSpeech(services);
+  }
+}
