@@ -1,8 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { findBundledPlacesNearby } from '@tour-guide/bundled-sights';
-import { MAX_RADIUS_METERS } from '@tour-guide/contracts';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
@@ -14,6 +12,9 @@ import { createSight, type Sight } from '../../domain/sight';
 import type { SavedArea } from '../../state/places/NearbyCache';
 import { useAppActivation } from '../common/useAppActivation';
 import { useSavedSights } from '../common/useSavedSights';
+
+/** Covers the markers that a pan leaves in view. Clustering every saved sight would delay each query. */
+const SURROUNDINGS_RADIUS_METERS = 50_000;
 
 type NearbyStatus = 'idle' | 'offline' | 'loading' | 'failed' | 'partial' | 'empty' | 'loaded';
 
@@ -49,16 +50,15 @@ export function useNearbySights({ area, region }: MapView): NearbySights {
   useEffect(() => handleAreaChange(), [area]);
   useAppActivation(refreshIfStale);
 
-  const completeSights = isOnline && data?.isPartial === false ? data.sights : null;
-  const usesBundledSights = isOnline && isError;
-
   const markerSights = useMemo(() => {
     if (!area) return [];
-    if (completeSights) return selectSightsInArea(completeSights, area);
-    if (!usesBundledSights) return savedSights;
-    const request = createNearbyRequest(createArea(area.center, MAX_RADIUS_METERS), language);
-    return uniqBy([...savedSights, ...findBundledPlacesNearby(request).map(createSight)], ({ id }) => id);
-  }, [area, completeSights, usesBundledSights, savedSights, language]);
+    if (!isOnline) return savedSights;
+    if (data && !data.isPartial) return selectSightsInArea(data.sights, area);
+
+    const surroundings = createArea(area.center, SURROUNDINGS_RADIUS_METERS);
+    const bundledPlaces = isError ? findBundledPlacesNearby(createNearbyRequest(surroundings, language)) : [];
+    return selectSightsInArea([...savedSights, ...bundledPlaces.map(createSight)], surroundings);
+  }, [area, isOnline, savedSights, data, isError, language]);
 
   const sights = useMemo(
     () => markerSights.filter((sight) => isInRegion(sight, region) || (area && isInArea(sight, area))),
