@@ -3,19 +3,11 @@ import { chunk } from 'es-toolkit';
 import { z } from 'zod';
 import { callValhalla, MAX_LOCATION_COUNT, type RoutingContext } from './callValhalla';
 
-/** A stock server's limit. */
-const MAX_RADIUS_METERS = 200;
 /** Without it, a point snaps to a way up to 35 km away. */
 const SEARCH_CUTOFF_METERS = 300;
 /** A way from which fewer nodes can be reached is cut off from the network, as by a locked gate. */
 const MIN_REACHABLE_NODE_COUNT = 50;
 const EXCLUDED_USES = new Set(['elevator', 'escalator', 'platform', 'drive_through', 'ferry']);
-
-export interface SearchCircle {
-  center: Coordinates;
-  /** The nearest way is found even when it lies outside. The time and the response grow with the area. */
-  radiusMeters: number;
-}
 
 const edgeSchema = z.object({
   correlated_lat: z.number(),
@@ -42,11 +34,15 @@ function isPublicOutdoorEdge({ edge, edge_info, outbound_reach }: z.infer<typeof
   return isConnected && !isPrivate && !isUnderground && !EXCLUDED_USES.has(edge.classification.use);
 }
 
-async function locateBatch(context: RoutingContext, circles: SearchCircle[]): Promise<Coordinates[][]> {
-  const locations = circles.map(({ center, radiusMeters }) => ({
+async function locateBatch(
+  context: RoutingContext,
+  centers: Coordinates[],
+  radiusMeters: number,
+): Promise<Coordinates[][]> {
+  const locations = centers.map((center) => ({
     lat: center.lat,
     lon: center.lng,
-    radius: Math.min(Math.ceil(radiusMeters), MAX_RADIUS_METERS),
+    radius: radiusMeters,
     search_cutoff: SEARCH_CUTOFF_METERS,
     minimum_reachability: MIN_REACHABLE_NODE_COUNT,
   }));
@@ -59,11 +55,15 @@ async function locateBatch(context: RoutingContext, circles: SearchCircle[]): Pr
   );
 }
 
-/** Returns, for each circle, the point nearest to its center on each public outdoor way in it. */
+/**
+ * Returns, for each center, its nearest point on each public outdoor way within `radiusMeters`, which a stock
+ * server limits to 200. The nearest way is considered even when it lies farther away.
+ */
 export async function locatePublicPoints(
   context: RoutingContext,
-  circles: SearchCircle[],
+  centers: Coordinates[],
+  radiusMeters: number,
 ): Promise<Coordinates[][]> {
-  const batches = chunk(circles, MAX_LOCATION_COUNT);
-  return (await Promise.all(batches.map((batch) => locateBatch(context, batch)))).flat();
+  const batches = chunk(centers, MAX_LOCATION_COUNT);
+  return (await Promise.all(batches.map((batch) => locateBatch(context, batch, radiusMeters)))).flat();
 }

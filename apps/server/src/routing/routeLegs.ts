@@ -1,5 +1,5 @@
 import polyline from '@googlemaps/polyline-codec';
-import { type Coordinates, getPathLengthMeters, type Position } from '@tour-guide/geo';
+import { type Coordinates, getPathLengthMeters, toPosition } from '@tour-guide/geo';
 import { takeWhile } from 'es-toolkit';
 import { z } from 'zod';
 import { callValhalla, type RoutingContext } from './callValhalla';
@@ -9,16 +9,16 @@ const POLYLINE_DECIMAL_COUNT = 6;
 /** Unconnected regions, no way near a location, and no path. */
 const NO_PATH_CODES = new Set(['VALHALLA_170', 'VALHALLA_171', 'VALHALLA_442']);
 
-/** A junction at which the path changes to another way. */
-export interface Maneuver {
-  pathIndex: number;
-  streetName: string | null;
+export interface LegPoint extends Coordinates {
+  /** The name of the way that leads on from here. */
+  wayName: string | null;
+  /** True where Valhalla has a maneuver: at both ends, and where the path changes to another way. */
+  isJunction: boolean;
 }
 
 export interface RoutedLeg {
-  path: Position[];
+  points: LegPoint[];
   distanceMeters: number;
-  maneuvers: Maneuver[];
 }
 
 const legSchema = z.object({
@@ -27,21 +27,23 @@ const legSchema = z.object({
   maneuvers: z.array(z.object({ begin_shape_index: z.int(), street_names: z.array(z.string()).default([]) })),
 });
 
+export function createLeg(points: LegPoint[]): RoutedLeg {
+  return { points, distanceMeters: getPathLengthMeters(points.map(toPosition)) };
+}
+
 function decodeLeg({ shape, maneuvers }: z.infer<typeof legSchema>): RoutedLeg {
-  const path = polyline.decode(shape, POLYLINE_DECIMAL_COUNT).map(([lat, lng]): Position => [lng, lat]);
-  return {
-    path,
-    distanceMeters: getPathLengthMeters(path),
-    maneuvers: maneuvers.map((maneuver) => ({
-      pathIndex: maneuver.begin_shape_index,
-      streetName: maneuver.street_names.at(0) ?? null,
-    })),
-  };
+  const points = polyline.decode(shape, POLYLINE_DECIMAL_COUNT).map(([lat, lng], index) => {
+    const maneuver = maneuvers.findLast(({ begin_shape_index }) => begin_shape_index <= index);
+    const wayName = maneuver?.street_names.at(0) ?? null;
+    return { lat, lng, wayName, isJunction: maneuver?.begin_shape_index === index };
+  });
+  return createLeg(points);
 }
 
 /** Resolves to null when any leg has no path. Valhalla does not say which. */
 async function requestLegs(context: RoutingContext, points: Coordinates[]): Promise<RoutedLeg[] | null> {
-  const locations = points.map(({ lat, lng }) => ({ lat, lon: lng }));
+  // The points come from locatePublicPoints, which has checked their reachability.
+  const locations = points.map(({ lat, lng }) => ({ lat, lon: lng, minimum_reachability: 0 }));
   const schema = z.object({ trip: z.object({ legs: z.array(legSchema).length(points.length - 1) }) });
   try {
     const { trip } = await callValhalla(

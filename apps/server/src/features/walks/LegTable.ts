@@ -1,33 +1,42 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
-import { windowed, zip } from 'es-toolkit';
+import { range, windowed, zip } from 'es-toolkit';
 import type { RoutedLeg } from '../../routing/routeLegs';
 import type { PathNetwork } from './networks/PathNetwork';
+import type { Candidate } from './selectCandidates';
+import { trimSpurs } from './trimSpurs';
+
+/** A node counts as close to one end of a leg within this share of the straight line to the other end. */
+const NEIGHBORHOOD_SHARE = 1 / 3;
 
 /**
- * The walking distances between the nodes of one walk. Routing all pairs would take seconds, so each distance
- * is an estimate until a route uses it.
+ * The walking distances between node 0, the start, and the nodes `index + 1` of `candidates`. Routing all pairs
+ * would take seconds, so each distance is an estimate until a route uses it.
  */
 export class LegTable {
   readonly distancesMeters: number[][];
   readonly unreachableNodes = new Set<number>();
+  private readonly points: Coordinates[];
   private readonly legs: (RoutedLeg | undefined)[][];
 
   constructor(
     private readonly network: PathNetwork,
-    private readonly points: Coordinates[],
+    private readonly candidates: Candidate[],
   ) {
-    this.legs = points.map(() => []);
-    this.distancesMeters = points.map((from) =>
-      points.map((to) => network.detourFactor * getDistanceMeters(from, to)),
+    this.points = [network.start, ...candidates.map(({ arrivalPoint }) => arrivalPoint)];
+    this.legs = this.points.map(() => []);
+    this.distancesMeters = this.points.map((from) =>
+      this.points.map((to) => network.detourFactor * getDistanceMeters(from, to)),
     );
   }
 
-  /** Returns the routed legs between consecutive nodes. */
+  /** Returns the legs between consecutive nodes, which `routeNodes` must have routed. */
   getLegs(nodes: readonly number[]): RoutedLeg[] {
-    return windowed(nodes, 2).flatMap(([from, to]) => this.legs[from][to] ?? []);
+    const legs = windowed(nodes, 2).flatMap(([from, to]) => this.legs[from][to] ?? []);
+    const stops = nodes.filter((node) => node > 0).map((node) => this.candidates[node - 1]);
+    return trimSpurs(legs, stops);
   }
 
-  /** Routes the legs between consecutive nodes. Resolves to false after adding one to `unreachableNodes`. */
+  /** Makes the distances between consecutive nodes exact, or adds one to `unreachableNodes` and resolves to false. */
   async routeNodes(nodes: readonly number[]): Promise<boolean> {
     const sections = this.findUnroutedSections(nodes);
     const legLists = await Promise.all(
@@ -41,6 +50,10 @@ export class LegTable {
       this.unreachableNodes.add(to === 0 ? from : to);
       return false;
     }
+
+    this.getLegs(nodes).forEach(({ distanceMeters }, index) => {
+      this.distancesMeters[nodes[index]][nodes[index + 1]] = distanceMeters;
+    });
     return true;
   }
 
@@ -56,22 +69,31 @@ export class LegTable {
     return sections;
   }
 
-  /**
-   * A long leg, as around a river or up a cliff, lengthens the other estimates across it: no detour through
-   * two other nodes can be shorter than the leg.
-   */
+  /** A long leg, as around a river or up a cliff, also raises the estimates between the neighbors of its ends. */
   private addLeg(from: number, to: number, leg: RoutedLeg): void {
-    const { legs, distancesMeters } = this;
-    legs[from][to] = leg;
-    distancesMeters[from][to] = leg.distanceMeters;
+    this.legs[from][to] = leg;
+    this.distancesMeters[from][to] = leg.distanceMeters;
 
-    distancesMeters.forEach((row, first) => {
-      row.forEach((distanceMeters, second) => {
-        const minMeters = leg.distanceMeters - distancesMeters[from][first] - distancesMeters[second][to];
-        if (first === second || minMeters < distanceMeters) return;
-        if (!legs[first][second]) distancesMeters[first][second] = minMeters;
-        if (!legs[second][first]) distancesMeters[second][first] = minMeters;
-      });
-    });
+    const radiusMeters = NEIGHBORHOOD_SHARE * getDistanceMeters(this.points[from], this.points[to]);
+    const destinations = this.findNodesAround(to, radiusMeters);
+    for (const origin of this.findNodesAround(from, radiusMeters)) {
+      for (const destination of destinations) {
+        const savedMeters = this.distancesMeters[from][origin] + this.distancesMeters[destination][to];
+        this.raiseEstimate(origin, destination, leg.distanceMeters - savedMeters);
+        this.raiseEstimate(destination, origin, leg.distanceMeters - savedMeters);
+      }
+    }
+  }
+
+  private findNodesAround(center: number, radiusMeters: number): number[] {
+    const { points } = this;
+    return range(points.length).filter(
+      (node) => getDistanceMeters(points[center], points[node]) <= radiusMeters,
+    );
+  }
+
+  private raiseEstimate(from: number, to: number, minMeters: number): void {
+    if (!this.legs[from][to])
+      this.distancesMeters[from][to] = Math.max(this.distancesMeters[from][to], minMeters);
   }
 }

@@ -1,5 +1,9 @@
 import type { Outline, Place } from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters, getOutlineDistanceMeters } from '@tour-guide/geo';
+import type { PlaceAreas } from '../../catalog/queries/queryPlaceAreas';
+
+export const MIN_STOP_SPACING_METERS = 20;
+const MAX_BUILDING_RADIUS_METERS = 150;
 
 export interface Sight {
   place: Place;
@@ -7,11 +11,18 @@ export interface Sight {
   outline: Outline;
   /** The distance from the sight's point to the farthest position of `outline`. */
   radiusMeters: number;
+  cityName: string | null;
 }
 
-export function createSight(place: Place, outline: Outline): Sight {
+export function createSight(place: Place, areas: PlaceAreas | null): Sight {
+  const outline = areas?.outline ?? [];
   const radiusMeters = Math.max(0, ...outline.map(([lng, lat]) => getDistanceMeters(place, { lat, lng })));
-  return { place, outline, radiusMeters };
+  return { place, outline, radiusMeters, cityName: areas?.city?.local ?? null };
+}
+
+/** True for an area that is larger than a building, such as a park or a palace's grounds. */
+export function isSite({ radiusMeters }: Sight): boolean {
+  return radiusMeters > MAX_BUILDING_RADIUS_METERS;
 }
 
 /** Returns the distance to the sight's point or outline, whichever is nearer, and 0 inside the outline. */

@@ -1,4 +1,3 @@
-import type { Coordinates } from '@tour-guide/geo';
 import { difference, isEqual, uniq } from 'es-toolkit';
 import type { RoutedLeg } from '../../routing/routeLegs';
 import { createProblem } from './createProblem';
@@ -8,6 +7,7 @@ import { removeExcessStops } from './orienteering/removeExcessStops';
 import {
   EMPTY_ROUTE,
   forceNodes,
+  getRouteCost,
   getStopNodes,
   isFeasible,
   type Problem,
@@ -19,15 +19,13 @@ import type { Candidate } from './selectCandidates';
 import type { WalkOptions } from './walkOptions';
 
 /** The first rounds solve from the beginning. The others adjust the last route, which needs few new legs. */
-const SOLVING_ROUND_COUNT = 3;
-const MAX_ROUND_COUNT = 10;
-
-export interface Stop extends Candidate {
-  arrivalPoint: Coordinates;
-}
+const SOLVING_ROUND_COUNT = 2;
+const MAX_ROUND_COUNT = 8;
+/** A route that uses this share of the duration needs no further round. */
+const SUFFICIENT_DURATION_SHARE = 0.92;
 
 export interface Itinerary {
-  stops: Stop[];
+  stops: Candidate[];
   legs: RoutedLeg[];
 }
 
@@ -48,7 +46,10 @@ async function searchRoute(getProblem: () => Problem, measureRoute: MeasureRoute
 
     route = await measureRoute(nextRoute);
     problem = getProblem();
-    if (isFeasible(problem, route)) bestRoute = selectBetterRoute(problem, bestRoute, route);
+    if (!isFeasible(problem, route)) continue;
+
+    bestRoute = selectBetterRoute(problem, bestRoute, route);
+    if (getRouteCost(problem, bestRoute) >= SUFFICIENT_DURATION_SHARE * problem.costLimit) break;
   }
 
   while (!isFeasible(problem, route)) {
@@ -61,10 +62,10 @@ async function searchRoute(getProblem: () => Problem, measureRoute: MeasureRoute
 /** Chooses and orders the stops. Only those that the user chose can take the walk beyond its duration. */
 export async function findItinerary(
   network: PathNetwork,
-  candidates: Stop[],
+  candidates: Candidate[],
   options: WalkOptions,
 ): Promise<Itinerary> {
-  const legTable = new LegTable(network, [network.start, ...candidates.map((stop) => stop.arrivalPoint)]);
+  const legTable = new LegTable(network, candidates);
   const getProblem = (): Problem => createProblem(candidates, legTable, options);
   const getWalkedNodes = (route: Route): Route => (options.isRoundTrip ? route : route.slice(0, -1));
   const nodesById = new Map(candidates.map(({ place }, index) => [place.id, index + 1]));

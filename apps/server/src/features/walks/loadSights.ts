@@ -4,7 +4,7 @@ import { clamp, compact, difference, unionBy } from 'es-toolkit';
 import { isSettlement } from '../../catalog/isSettlement';
 import { localizePlace } from '../../catalog/localizePlace';
 import { ProviderCalls } from '../../catalog/ProviderCalls';
-import { queryStoredDetails } from '../../catalog/queries/queryStoredDetails';
+import { queryPlaceAreas } from '../../catalog/queries/queryPlaceAreas';
 import { ApiError } from '../../http/ApiError';
 import { TYPICAL_DETOUR_FACTOR } from './networks/PathNetwork';
 import { createSight, type Sight } from './Sight';
@@ -41,20 +41,19 @@ async function loadPlacesById(
   return filterByRadius(records, start, MAX_RADIUS_METERS).map((record) => localizePlace(record, language));
 }
 
-async function loadOutlines(
+async function loadAreas(
   { pool, logger, findSightRecord }: WalkDependencies,
   places: Place[],
 ): Promise<Sight[]> {
   const ids = places.map(({ id }) => id);
-  const detailsById = await new ProviderCalls(logger).callCatalog(() => queryStoredDetails(pool, ids));
+  const areasById = await new ProviderCalls(logger).callCatalog(() => queryPlaceAreas(pool, ids));
   // The bundled sights alone would give a poor walk, and the user would not know why.
-  if (!detailsById) throw new ApiError('unavailable', 'The catalog does not answer');
+  if (!areasById) throw new ApiError('unavailable', 'The catalog does not answer');
 
   return Promise.all(
-    places.map(async (place) => {
-      const details = detailsById.get(place.id) ?? (await findSightRecord(place.id)).record;
-      return createSight(place, details?.outline ?? []);
-    }),
+    places.map(async (place) =>
+      createSight(place, areasById.get(place.id) ?? (await findSightRecord(place.id)).record),
+    ),
   );
 }
 
@@ -69,5 +68,5 @@ export async function loadSights(
   const allPlaces = [...places, ...(await loadPlacesById(dependencies, missingIds, options))];
   // A settlement's point marks nothing to arrive at.
   const sightPlaces = allPlaces.filter((place) => !isSettlement(place));
-  return { sights: await loadOutlines(dependencies, sightPlaces), isPartial };
+  return { sights: await loadAreas(dependencies, sightPlaces), isPartial };
 }

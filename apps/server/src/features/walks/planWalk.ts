@@ -1,14 +1,16 @@
 import { MIN_STOP_COUNT, type PlannedStop, type WalkPlanResponse } from '@tour-guide/contracts';
+import { toPosition } from '@tour-guide/geo';
 import { difference, sumBy } from 'es-toolkit';
 import { getVisitorInformation } from '../../catalog/visitor-information/getVisitorInformation';
 import { ApiError } from '../../http/ApiError';
+import type { RoutedLeg } from '../../routing/routeLegs';
 import { RoutingError } from '../../routing/RoutingError';
-import { findItinerary, type Stop } from './findItinerary';
+import { findItinerary } from './findItinerary';
 import { loadSights } from './loadSights';
 import { createEstimatedNetwork } from './networks/createEstimatedNetwork';
 import { createStreetNetwork } from './networks/createStreetNetwork';
 import type { PathNetwork } from './networks/PathNetwork';
-import { matchesInterests, selectCandidates } from './selectCandidates';
+import { type Candidate, matchesInterests, selectCandidates } from './selectCandidates';
 import type { Sight } from './Sight';
 import { suggestSights } from './suggestSights';
 import { findTurns } from './turns/findTurns';
@@ -18,29 +20,22 @@ import { getRequiredIds, getWalkingSeconds, type WalkOptions } from './walkOptio
 /** For all the routing requests of one plan together. */
 const ROUTING_TIMEOUT_MS = 5_000;
 
-async function findReachableCandidates(
-  network: PathNetwork,
-  sights: Sight[],
-  options: WalkOptions,
-): Promise<Stop[]> {
-  const candidates = selectCandidates(sights, options);
-  const arrivalPoints = await network.findArrivalPoints(candidates);
-  return candidates.flatMap((candidate) => {
-    const arrivalPoint = arrivalPoints.get(candidate);
-    return arrivalPoint ? { ...candidate, arrivalPoint } : [];
-  });
-}
-
 async function describeStop(
   { findSightRecord }: WalkDependencies,
-  { place, arrivalPoint }: Stop,
+  { place }: Candidate,
+  { points }: RoutedLeg,
 ): Promise<PlannedStop> {
   const { record } = await findSightRecord(place.id);
   const isClosedIndefinitely = record !== null && getVisitorInformation(record).isClosedIndefinitely === true;
-  return { place, arrivalPoint, isClosedIndefinitely };
+  const { lat, lng } = points[points.length - 1];
+  return { place, arrivalPoint: { lat, lng }, isClosedIndefinitely };
 }
 
-function getFailure(sights: Sight[], candidates: Stop[], options: WalkOptions): WalkPlanResponse['failure'] {
+function getFailure(
+  sights: Sight[],
+  candidates: Candidate[],
+  options: WalkOptions,
+): WalkPlanResponse['failure'] {
   if (candidates.length >= MIN_STOP_COUNT) return options.stopIds ? 'too-few-sights' : 'too-little-time';
   const otherSights = sights.filter((sight) => !matchesInterests(sight, options));
   return candidates.length + otherSights.length >= MIN_STOP_COUNT ? 'too-few-matches' : 'too-few-sights';
@@ -53,9 +48,11 @@ async function planOnNetwork(
   options: WalkOptions,
 ): Promise<WalkPlanResponse> {
   const { isRouted } = network;
-  const candidates = await findReachableCandidates(network, sights, options);
+  const candidates = await selectCandidates(network, sights, options);
   const itinerary = await findItinerary(network, candidates, options);
-  const stops = await Promise.all(itinerary.stops.map((stop) => describeStop(dependencies, stop)));
+  const stops = await Promise.all(
+    itinerary.stops.map((stop, index) => describeStop(dependencies, stop, itinerary.legs[index])),
+  );
   const stopIds = stops.map(({ place }) => place.id);
   const omittedPlaceIds = difference(getRequiredIds(options), stopIds);
   if (stops.length < MIN_STOP_COUNT) {
@@ -64,10 +61,10 @@ async function planOnNetwork(
   }
 
   const turnLists = isRouted ? await findTurns(dependencies, itinerary, sights, options.language) : [];
-  const legs = itinerary.legs.map(({ distanceMeters, path }, index) => ({
+  const legs = itinerary.legs.map(({ distanceMeters, points }, index) => ({
     distanceMeters: Math.round(distanceMeters),
     durationSeconds: Math.floor(getWalkingSeconds(distanceMeters, options)),
-    path,
+    path: points.map(toPosition),
     turns: turnLists.at(index) ?? [],
   }));
   const durationSeconds =

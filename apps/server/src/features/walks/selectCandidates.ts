@@ -1,89 +1,99 @@
-import type { Category } from '@tour-guide/contracts';
-import { getDistanceMeters } from '@tour-guide/geo';
-import { difference, groupBy, orderBy, partition, sortBy, union } from 'es-toolkit';
-import { isNearSight, type Sight } from './Sight';
+import { MIN_STOP_COUNT } from '@tour-guide/contracts';
+import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
+import { difference, groupBy, orderBy, partition, sortBy, union, uniqWith } from 'es-toolkit';
+import type { PathNetwork } from './networks/PathNetwork';
+import { removeDuplicateStops } from './removeDuplicateStops';
+import { MIN_STOP_SPACING_METERS, type Sight } from './Sight';
+import { findVillageSights } from './villages';
 import { getRequiredIds, type WalkOptions } from './walkOptions';
 
-const MAX_CANDIDATE_COUNT = 90;
+/** Each candidate costs a lookup of its arrival point, and a short walk needs fewer. */
+const MIN_CANDIDATE_COUNT = 25;
+const CANDIDATES_PER_HOUR = 20;
 /** These fill the time that the best sights, which can all be far away, leave over. */
-const NEAREST_CANDIDATE_COUNT = 20;
+const NEAREST_CANDIDATE_COUNT = 12;
 
 /** Makes a sight with no prominence worth a stop when time remains. */
 const BASE_SCORE = 0.01;
+/** More than any landmark of the next town. */
+const VILLAGE_SCORE = 1;
 /** More than all other stops together. */
 const REQUIRED_SCORE = 1_000;
 const CATEGORY_DECAY = 0.8;
 const MIN_CATEGORY_WEIGHT = 0.5;
 
-const MIN_STOP_SPACING_METERS = 25;
-const OPEN_AIR_CATEGORIES = new Set<Category>(['square', 'park', 'nature']);
-/** A larger outline is a site, such as a palace's grounds, in which each building is a stop of its own. */
-const MAX_BUILDING_RADIUS_METERS = 150;
-
-export interface Candidate extends Sight {
+interface ScoredSight extends Sight {
   score: number;
+}
+
+export interface Candidate extends ScoredSight {
+  arrivalPoint: Coordinates;
 }
 
 export function matchesInterests({ place }: Sight, { interests }: WalkOptions): boolean {
   return interests.length === 0 || interests.includes(place.category);
 }
 
-function isBuilding({ place, outline, radiusMeters }: Sight): boolean {
-  return (
-    outline.length > 0 &&
-    radiusMeters <= MAX_BUILDING_RADIUS_METERS &&
-    !OPEN_AIR_CATEGORIES.has(place.category)
-  );
-}
-
-/** Of sights that share a building or stand side by side, keeps the first. */
-function keepFirstPerBuilding(sights: Sight[], buildings: Sight[]): Sight[] {
-  const keptSights: Sight[] = [];
-  const usedBuildings: Sight[] = [];
-  for (const sight of sights) {
-    const ownBuildings = buildings.filter((building) => isNearSight(building, sight.place, 0));
-    if (ownBuildings.some((building) => usedBuildings.includes(building))) continue;
-    if (keptSights.some(({ place }) => getDistanceMeters(place, sight.place) < MIN_STOP_SPACING_METERS))
-      continue;
-    keptSights.push(sight);
-    usedBuildings.push(...ownBuildings);
-  }
-  return keptSights;
+function isEligible(sight: Sight, villageSights: Sight[], options: WalkOptions): boolean {
+  if (!matchesInterests(sight, options) || options.excludedPlaceIds.includes(sight.place.id)) return false;
+  // Heights are unknown, and the way back from the next town can be a climb of hundreds of meters.
+  const isVillageRoundTrip = options.isRoundTrip && villageSights.length >= MIN_STOP_COUNT;
+  return !isVillageRoundTrip || villageSights.some(({ cityName }) => cityName === sight.cityName);
 }
 
 /**
  * Prominence is squared, so that one landmark outweighs several minor sights. For variety, each further sight of
  * a category weighs less. `sights` must be sorted by prominence, highest first.
  */
-function scoreSights(sights: Sight[]): Candidate[] {
+function scoreSights(sights: Sight[], villageSights: Sight[]): ScoredSight[] {
   return Object.values(groupBy(sights, ({ place }) => place.category)).flatMap((categorySights) =>
     categorySights.map((sight, rank) => {
       const weight = Math.max(CATEGORY_DECAY ** rank, MIN_CATEGORY_WEIGHT);
-      return { ...sight, score: weight * (BASE_SCORE + sight.place.prominence ** 2) };
+      const score = weight * (BASE_SCORE + sight.place.prominence ** 2);
+      return { ...sight, score: villageSights.includes(sight) ? score + VILLAGE_SCORE : score };
     }),
   );
 }
 
-/** Returns the sights that the user chose, then the best and the nearest of the others. */
-export function selectCandidates(sights: Sight[], options: WalkOptions): Candidate[] {
+/** Returns the sights that the user chose, and the best and the nearest of the others, highest score first. */
+function selectSights(sights: Sight[], options: WalkOptions): ScoredSight[] {
   const requiredIds = getRequiredIds(options);
   const [requiredSights, otherSights] = partition(sights, ({ place }) => requiredIds.includes(place.id));
-  const matchingSights = orderBy(otherSights, [({ place }) => place.prominence], ['desc']).filter(
-    (sight) => matchesInterests(sight, options) && !options.excludedPlaceIds.includes(sight.place.id),
+  const villageSights = findVillageSights(sights, options.start);
+  const eligibleSights = orderBy(otherSights, [({ place }) => place.prominence], ['desc']).filter((sight) =>
+    isEligible(sight, villageSights, options),
   );
-  const separateSights = keepFirstPerBuilding(
-    [...requiredSights, ...matchingSights],
-    sights.filter(isBuilding),
-  );
-  const candidates = scoreSights(difference(separateSights, requiredSights));
+  const separateSights = removeDuplicateStops([...requiredSights, ...eligibleSights], sights);
+  const scoredSights = scoreSights(difference(separateSights, requiredSights), villageSights);
 
-  const nearestCandidates = sortBy(candidates, [({ place }) => getDistanceMeters(options.start, place)]);
-  const bestCandidates = orderBy(candidates, ['score'], ['desc']);
+  const byScore = orderBy(scoredSights, ['score'], ['desc']);
+  const byDistance = sortBy(scoredSights, [({ place }) => getDistanceMeters(options.start, place)]);
+  const count = MIN_CANDIDATE_COUNT + (CANDIDATES_PER_HOUR * options.durationMinutes) / 60;
+  const selection = union(byDistance.slice(0, NEAREST_CANDIDATE_COUNT), byScore).slice(0, count);
   return [
     ...requiredSights.map((sight) => ({ ...sight, score: REQUIRED_SCORE })),
-    ...union(nearestCandidates.slice(0, NEAREST_CANDIDATE_COUNT), bestCandidates).slice(
-      0,
-      MAX_CANDIDATE_COUNT,
-    ),
+    ...byScore.filter((sight) => selection.includes(sight)),
   ];
+}
+
+/** Returns the possible stops that can be reached, highest score first. */
+export async function selectCandidates(
+  network: PathNetwork,
+  sights: Sight[],
+  options: WalkOptions,
+): Promise<Candidate[]> {
+  const selectedSights = selectSights(sights, options);
+  const arrivalPoints = await network.findArrivalPoints(selectedSights);
+  const candidates = selectedSights.flatMap((sight) => {
+    const arrivalPoint = arrivalPoints.get(sight);
+    return arrivalPoint ? { ...sight, arrivalPoint } : [];
+  });
+  const separateCandidates = uniqWith(
+    candidates,
+    (first, second) => getDistanceMeters(first.arrivalPoint, second.arrivalPoint) < MIN_STOP_SPACING_METERS,
+  );
+  return union(
+    candidates.filter(({ score }) => score === REQUIRED_SCORE),
+    separateCandidates,
+  );
 }

@@ -1,14 +1,15 @@
 import type { Place } from '@tour-guide/contracts';
-import { findNearestPathPoint } from '@tour-guide/geo';
+import { findNearestPathPoint, toPosition } from '@tour-guide/geo';
 import { difference, orderBy } from 'es-toolkit';
-import type { Itinerary, Stop } from './findItinerary';
+import type { Itinerary } from './findItinerary';
+import type { Candidate } from './selectCandidates';
 
 const MAX_SUGGESTION_COUNT = 12;
 /** A sight this far from the path is worth half as much as one beside it. */
 const HALF_VALUE_DISTANCE_METERS = 150;
 
-export function suggestSights(candidates: Stop[], { stops, legs }: Itinerary): Place[] {
-  const path = legs.flatMap((leg) => leg.path);
+export function suggestSights(candidates: Candidate[], { stops, legs }: Itinerary): Place[] {
+  const path = legs.flatMap((leg) => leg.points).map(toPosition);
   const suggestions = difference(candidates, stops).map(({ place, score, arrivalPoint }) => {
     const { distanceMeters } = findNearestPathPoint(path, arrivalPoint);
     return { place, value: score / (1 + (distanceMeters / HALF_VALUE_DISTANCE_METERS) ** 2) };

@@ -1,5 +1,5 @@
 import type { Category } from '@tour-guide/contracts';
-import { type Coordinates, getDistanceMeters, toPosition } from '@tour-guide/geo';
+import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { windowed } from 'es-toolkit';
 import type { RoutedLeg } from '../../../routing/routeLegs';
 import type { Sight } from '../Sight';
@@ -17,7 +17,8 @@ function getArrivalPoints(sights: Sight[]): Map<Sight, Coordinates> {
 
 function estimateLeg([from, to]: Coordinates[]): RoutedLeg {
   const distanceMeters = DETOUR_FACTOR * getDistanceMeters(from, to);
-  return { path: [toPosition(from), toPosition(to)], distanceMeters, maneuvers: [] };
+  const points = [from, to].map((point) => ({ ...point, wayName: null, isJunction: false }));
+  return { points, distanceMeters };
 }
 
 export function createEstimatedNetwork(start: Coordinates): PathNetwork {

@@ -9,9 +9,8 @@ import { type PathNetwork, TYPICAL_DETOUR_FACTOR } from './PathNetwork';
 const VIEWING_DISTANCE_METERS = 30;
 /** A palace behind its fence is still worth a stop. */
 const LANDMARK_VIEWING_DISTANCE_METERS = 100;
-const START_RADIUS_METERS = 200;
 /** The nearest way is usually public, and costs far less to ask for than all the ways in a circle. */
-const RADIUS_FACTORS = [0, 0.5, 1];
+const SEARCH_RADII_METERS = [0, 40, 80, 140];
 
 function getViewingDistanceMeters({ place }: Sight): number {
   return isLandmark(place) ? LANDMARK_VIEWING_DISTANCE_METERS : VIEWING_DISTANCE_METERS;
@@ -19,28 +18,30 @@ function getViewingDistanceMeters({ place }: Sight): number {
 
 async function findArrivalPoints(context: RoutingContext, sights: Sight[]): Promise<Map<Sight, Coordinates>> {
   const arrivalPoints = new Map<Sight, Coordinates>();
-  for (const radiusFactor of RADIUS_FACTORS) {
-    const remainingSights = sights.filter((sight) => !arrivalPoints.has(sight));
-    const circles = remainingSights.map((sight) => ({
-      center: sight.place,
-      radiusMeters: radiusFactor * (sight.radiusMeters + getViewingDistanceMeters(sight)),
-    }));
-    const pointLists = await locatePublicPoints(context, circles);
+  let remainingSights = sights;
+  for (const radiusMeters of SEARCH_RADII_METERS) {
+    const pointLists = await locatePublicPoints(
+      context,
+      remainingSights.map(({ place }) => place),
+      radiusMeters,
+    );
     remainingSights.forEach((sight, index) => {
       const arrivalPoint = sortByDistance(pointLists[index], sight.place).find((point) =>
         isNearSight(sight, point, getViewingDistanceMeters(sight)),
       );
       if (arrivalPoint) arrivalPoints.set(sight, arrivalPoint);
     });
+    remainingSights = remainingSights.filter(
+      (sight) =>
+        !arrivalPoints.has(sight) && sight.radiusMeters + getViewingDistanceMeters(sight) > radiusMeters,
+    );
   }
   return arrivalPoints;
 }
 
 async function findStart(context: RoutingContext, center: Coordinates): Promise<Coordinates | null> {
-  for (const radiusFactor of RADIUS_FACTORS) {
-    const [points] = await locatePublicPoints(context, [
-      { center, radiusMeters: radiusFactor * START_RADIUS_METERS },
-    ]);
+  for (const radiusMeters of SEARCH_RADII_METERS) {
+    const [points] = await locatePublicPoints(context, [center], radiusMeters);
     if (points.length > 0) return sortByDistance(points, center)[0];
   }
   return null;

@@ -1,57 +1,74 @@
-import type { Language, Turn } from '@tour-guide/contracts';
+import { isLandmark, type Language, type Turn } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
-import { maxBy } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 import type { CatalogDependencies } from '../../../catalog/PlaceDependencies';
 import { ProviderCalls } from '../../../catalog/ProviderCalls';
 import { queryStreets } from '../../../catalog/queries/queryStreets';
 import type { Itinerary } from '../findItinerary';
-import { isNearSight, type Sight } from '../Sight';
-import { type Corner, findCorners } from './findCorners';
+import { isNearSight, isSite, type Sight } from '../Sight';
+import { type Corner, findCorners, type NamedStretch } from './findCorners';
 import { findStreetName, MAX_SIDEWALK_OFFSET_METERS } from './findStreetName';
+import { splitIntoStretches, type Stretch } from './splitIntoStretches';
 
 const MIN_REVERSAL_DEGREES = 150;
 const MAX_SIGHT_DISTANCE_METERS = 30;
-/** "At the Tiergarten" would not say where to turn. */
-const MAX_SIGHT_RADIUS_METERS = 150;
+const MAX_LANDMARK_DISTANCE_METERS = 60;
 
-function getTurnDirection({ angleDegrees, before, after }: Corner): Turn['turnDirection'] {
-  // Within a leg, even a hairpin leads onto another way.
-  if (before.leg !== after.leg && Math.abs(angleDegrees) >= MIN_REVERSAL_DEGREES) return 'back';
-  return angleDegrees > 0 ? 'right' : 'left';
+async function nameStretches(
+  { pool, logger }: CatalogDependencies,
+  stretches: Stretch[],
+  language: Language,
+): Promise<NamedStretch[]> {
+  const samplePoints = stretches.map(({ samplePoint }) => samplePoint);
+  const streets = await new ProviderCalls(logger).callCatalog(() =>
+    queryStreets(pool, samplePoints, MAX_SIDEWALK_OFFSET_METERS),
+  );
+  return stretches.map((stretch) => ({
+    ...stretch,
+    streetName: findStreetName(streets ?? [], stretch, language),
+  }));
 }
 
-function findSightName(sights: Sight[], point: Coordinates): string | null {
-  const cornerSights = sights.filter(
-    (sight) =>
-      sight.place.category !== 'plaque' &&
-      sight.radiusMeters <= MAX_SIGHT_RADIUS_METERS &&
-      isNearSight(sight, point, MAX_SIGHT_DISTANCE_METERS),
+function marksCorner(sight: Sight, corner: Coordinates): boolean {
+  // A plaque is too small to notice, and "at the Tiergarten" would not say where to turn.
+  if (sight.place.category === 'plaque' || isSite(sight)) return false;
+  return isNearSight(
+    sight,
+    corner,
+    isLandmark(sight.place) ? MAX_LANDMARK_DISTANCE_METERS : MAX_SIGHT_DISTANCE_METERS,
   );
-  return maxBy(cornerSights, ({ place }) => place.prominence)?.place.name ?? null;
+}
+
+function createTurn(corner: Corner, { stops, legs }: Itinerary, sights: Sight[]): Turn {
+  const { lat, lng, angleDegrees, before, after } = corner;
+  const isAtStop = before.leg !== after.leg;
+  const sight = isAtStop
+    ? stops[legs.indexOf(after.leg) - 1]
+    : maxBy(
+        sights.filter((candidate) => marksCorner(candidate, corner)),
+        ({ place }) => place.prominence,
+      );
+  // Within a leg, even a hairpin leads onto another way.
+  const isReversal = isAtStop && Math.abs(angleDegrees) >= MIN_REVERSAL_DEGREES;
+  const side = angleDegrees > 0 ? 'right' : 'left';
+  const turnDirection = isReversal ? 'back' : side;
+  return { lat, lng, turnDirection, streetName: after.streetName, sightName: sight?.place.name ?? null };
 }
 
 /** Returns the turns of each leg. A turn on leaving a stop belongs to the leg that starts there. */
 export async function findTurns(
-  { pool, logger }: CatalogDependencies,
-  { stops, legs }: Itinerary,
+  dependencies: CatalogDependencies,
+  itinerary: Itinerary,
   sights: Sight[],
   language: Language,
 ): Promise<Turn[][]> {
-  const corners = findCorners(legs);
-  const samplePoints = corners.map(({ after }) => after.samplePoint);
-  const streets = await new ProviderCalls(logger).callCatalog(() =>
-    queryStreets(pool, samplePoints, MAX_SIDEWALK_OFFSET_METERS),
+  const { legs } = itinerary;
+  const stretches = await nameStretches(dependencies, legs.flatMap(splitIntoStretches), language);
+  const corners = findCorners(
+    stretches,
+    sumBy(legs, (leg) => leg.distanceMeters),
   );
-
-  return legs.map((leg, legIndex) =>
-    corners
-      .filter(({ after }) => after.leg === leg)
-      .map((corner) => ({
-        ...corner.point,
-        turnDirection: getTurnDirection(corner),
-        streetName: findStreetName(streets ?? [], corner.after, language),
-        sightName:
-          corner.before.leg === leg ? findSightName(sights, corner.point) : stops[legIndex - 1].place.name,
-      })),
+  return legs.map((leg) =>
+    corners.filter(({ after }) => after.leg === leg).map((corner) => createTurn(corner, itinerary, sights)),
   );
 }

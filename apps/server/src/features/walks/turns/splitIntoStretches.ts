@@ -5,6 +5,7 @@ import {
   getDistanceMeters,
   simplifyPath,
   toCoordinates,
+  toPosition,
   wrapLongitude,
 } from '@tour-guide/geo';
 import { windowed } from 'es-toolkit';
@@ -38,17 +39,17 @@ export function getAngleDegrees(fromBearingDegrees: number, toBearingDegrees: nu
 function createStretch(leg: RoutedLeg, start: Coordinates, end: Coordinates): Stretch {
   const lengthMeters = getDistanceMeters(start, end);
   const fraction = Math.min(0.5, SAMPLE_DISTANCE_METERS / lengthMeters);
-  const { point: samplePoint, segmentIndex } = findNearestPathPoint(leg.path, {
+  const { point: samplePoint, segmentIndex } = findNearestPathPoint(leg.points.map(toPosition), {
     lat: start.lat + fraction * (end.lat - start.lat),
     lng: start.lng + fraction * wrapLongitude(end.lng - start.lng),
   });
-  const wayName = leg.maneuvers.findLast(({ pathIndex }) => pathIndex <= segmentIndex)?.streetName ?? null;
+  const { wayName } = leg.points[segmentIndex];
   const bearingDegrees = getBearingDegrees(start, end);
   return { leg, start, end, lengthMeters, bearingDegrees, samplePoint, wayName };
 }
 
 export function splitIntoStretches(leg: RoutedLeg): Stretch[] {
-  return windowed(simplifyPath(leg.path, TOLERANCE_METERS).map(toCoordinates), 2)
+  return windowed(simplifyPath(leg.points.map(toPosition), TOLERANCE_METERS).map(toCoordinates), 2)
     .filter(([start, end]) => getDistanceMeters(start, end) >= MIN_STRETCH_METERS)
     .map(([start, end]) => createStretch(leg, start, end));
 }

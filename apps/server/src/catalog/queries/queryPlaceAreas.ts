@@ -1,0 +1,20 @@
+import type { Pool } from 'pg';
+import type { CatalogPlace } from '../catalogTypes';
+
+/** The area that a place covers, and the one that it lies in. */
+export type PlaceAreas = Pick<CatalogPlace, 'id' | 'outline' | 'city'>;
+
+const SELECT_AREAS = `
+  SELECT id, place.* FROM unnest($1::text[]) AS id, LATERAL (
+    SELECT details -> 'outline' AS outline, locality -> 'city' AS city
+    FROM places JOIN localities USING (region_id, locality_index)
+    WHERE object_ids @> ARRAY[id]
+    ORDER BY is_duplicate
+    LIMIT 1
+  ) place`;
+
+/** An id that the catalog lacks is left out. */
+export async function queryPlaceAreas(pool: Pool, ids: string[]): Promise<Map<string, PlaceAreas>> {
+  const { rows } = await pool.query<PlaceAreas>(SELECT_AREAS, [ids]);
+  return new Map(rows.map((row) => [row.id, row]));
+}
