@@ -11,11 +11,12 @@ import { registerHealthRoutes } from './features/health/registerHealthRoutes';
 import { findNearbyPlaces } from './features/places/findNearbyPlaces';
 import { registerPlaceRoutes } from './features/places/registerPlaceRoutes';
 import { registerWalkRoutes } from './features/walks/registerWalkRoutes';
-import { getClientKey } from './http/getClientKey';
 import { createHttpServer, type HttpServer } from './http/HttpServer';
+import { identifyClient } from './http/identifyClient';
 import type { Logger } from './http/Logger';
 import { createRateLimit } from './http/RateLimit';
 import type { TextModel } from './model/TextModel';
+import { attributeRequest } from './wikimedia/attributeRequest';
 import { createWikipediaPlaceProvider } from './wikimedia/fallback/createWikipediaPlaceProvider';
 import { createWikimedia } from './wikimedia/Wikimedia';
 
@@ -36,7 +37,8 @@ export interface AppDependencies {
 /** Adds the place, address and walk routes, which share one per-client limit. */
 function registerSightRoutes(scope: HttpServer, pool: Pool, { config, logger }: AppDependencies): void {
   const rateLimit = createRateLimit(config.limits.placesPerMinute, 'minute');
-  scope.addHook('onRequest', (request) => rateLimit.chargeClient(getClientKey(request)));
+  scope.addHook('onRequest', (request) => rateLimit.chargeClient(identifyClient(request).subscriberKey));
+  scope.addHook('preHandler', attributeRequest);
 
   const wikimedia = createWikimedia(config.wikimedia);
   const fallbackProvider = wikimedia && createWikipediaPlaceProvider(wikimedia);

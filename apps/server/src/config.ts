@@ -16,6 +16,7 @@ export interface WikimediaConfig {
   /** `{language}` stands for the Wikipedia edition. */
   wikipediaApiUrl: string;
   wikidataApiUrl: string;
+  requestsPerMinute: number;
 }
 
 export interface Limits {
@@ -98,6 +99,7 @@ const variablesSchema = databaseVariablesSchema.extend({
     .stringbool({ error: ({ input }) => `must be true or false, received "${String(input)}"` })
     .default(true),
   WIKIMEDIA_CONTACT: headerValueSchema.optional(),
+  WIKIMEDIA_REQUESTS_PER_MINUTE: createIntegerSchema(1, 100_000).default(200),
   WIKIPEDIA_API_URL: httpUrlSchema.default('https://{language}.wikipedia.org/w/api.php'),
   WIKIDATA_API_URL: httpUrlSchema.default('https://www.wikidata.org/w/api.php'),
   ROUTING_URL: httpUrlSchema.optional(),
@@ -154,6 +156,7 @@ export function loadConfig(environment = readEnvironment()): Config {
       contact: variables.WIKIMEDIA_CONTACT ?? null,
       wikipediaApiUrl: variables.WIKIPEDIA_API_URL,
       wikidataApiUrl: variables.WIKIDATA_API_URL,
+      requestsPerMinute: variables.WIKIMEDIA_REQUESTS_PER_MINUTE,
     },
     routingUrl: variables.ROUTING_URL?.replace(/\/+$/, '') ?? null,
     limits: {

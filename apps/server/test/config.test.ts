@@ -27,6 +27,7 @@ test('has a default for every variable', () => {
       contact: null,
       wikipediaApiUrl: 'https://{language}.wikipedia.org/w/api.php',
       wikidataApiUrl: 'https://www.wikidata.org/w/api.php',
+      requestsPerMinute: 200,
     },
     limits: {
       placesPerMinute: 600,

@@ -54,4 +54,5 @@ export const placeDetailsSchema = z.object({
 });
 export type PlaceDetails = z.infer<typeof placeDetailsSchema>;
 
-export const photoRequestSchema = z.object({ id: placeIdSchema });
+export const photoRequestSchema = z.object({ id: placeIdSchema, size: z.enum(['thumbnail']).optional() });
+export type PhotoRequest = z.infer<typeof photoRequestSchema>;

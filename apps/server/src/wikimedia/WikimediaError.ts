@@ -3,7 +3,7 @@ import { TimeoutError } from 'es-toolkit';
 type WikimediaErrorCode =
   | 'REQUEST_FAILED'
   | 'RATE_LIMITED'
-  | 'QUEUE_FULL'
+  | 'QUOTA_EXCEEDED'
   | 'RESPONSE_TOO_LARGE'
   | 'INVALID_RESPONSE'
   | 'API_ERROR'
@@ -19,6 +19,20 @@ export class WikimediaError extends Error {
     super(message, options);
     this.code = code;
     this.statusCode = options?.statusCode;
+  }
+}
+
+/** A refusal by Wikimedia (RATE_LIMITED) or by our own count of its quota (QUOTA_EXCEEDED). */
+export class WikimediaLimitError extends WikimediaError {
+  readonly retryAfterMs: number;
+
+  constructor(
+    code: 'RATE_LIMITED' | 'QUOTA_EXCEEDED',
+    message: string,
+    options: { retryAfterMs: number; statusCode?: number },
+  ) {
+    super(code, message, options);
+    this.retryAfterMs = options.retryAfterMs;
   }
 }
 

@@ -11,8 +11,6 @@ export const MAX_GEOSEARCH_RESULTS = 500;
 const MAX_SEARCH_RESULTS = 20;
 const ARTICLE_CACHE_BYTES = 32_000_000;
 const PAGE_LIST_CACHE_BYTES = 16_000_000;
-/** A dense town queues many geosearch requests, which must not delay the article of an open sight. */
-const GEOSEARCH_PRIORITY = -1;
 /** In `titles`, `#` starts a section name, and `|` and U+001F separate several titles. */
 const TITLE_PATTERN = /^[^#|\p{Cc}]+$/u;
 
@@ -100,7 +98,7 @@ export class WikipediaApi {
       ggsradius: String(radiusMeters),
       ggslimit: String(MAX_GEOSEARCH_RESULTS),
     };
-    return this.listPages(language, parameters, GEOSEARCH_PRIORITY);
+    return this.listPages(language, parameters);
   }
 
   /** Returns the results of a full-text search, best first. */
@@ -137,10 +135,10 @@ export class WikipediaApi {
     };
   }
 
-  private listPages(language: string, generator: Record<string, string>, priority?: number): Promise<Page[]> {
+  private listPages(language: string, generator: Record<string, string>): Promise<Page[]> {
     return this.loadPageList(JSON.stringify([language, generator]), async () => {
       const parameters = { ...generator, prop: 'coordinates|pageprops|info', colimit: 'max' };
-      const { pages } = await this.runQuery(language, parameters, priority);
+      const { pages } = await this.runQuery(language, parameters);
       return sortBy(pages, ['index']).map((page) => convertPage(page, language));
     });
   }
@@ -148,13 +146,11 @@ export class WikipediaApi {
   private async runQuery(
     language: string,
     parameters: Record<string, string>,
-    priority?: number,
   ): Promise<z.infer<typeof responseSchema>['query']> {
     const { query } = await callActionApi(this.client, {
       endpoint: buildEditionEndpoint(this.urlTemplate, language),
       parameters: { action: 'query', ppprop: 'wikibase_item|disambiguation', ...parameters },
       schema: responseSchema,
-      priority,
     });
     return query;
   }

@@ -9,7 +9,6 @@ interface ActionApiRequest<Result> {
   parameters: Record<string, string>;
   schema: z.ZodType<Result>;
   maxBytes?: number;
-  priority?: number;
 }
 
 const envelopeSchema = z.object({
@@ -36,13 +35,13 @@ function assertSuccess(json: unknown): void {
 /** Calls a MediaWiki Action API and returns the response as `schema` parses it. */
 export async function callActionApi<Result>(
   client: WikimediaClient,
-  { endpoint, parameters, schema, maxBytes = DEFAULT_MAX_BYTES, priority }: ActionApiRequest<Result>,
+  { endpoint, parameters, schema, maxBytes = DEFAULT_MAX_BYTES }: ActionApiRequest<Result>,
 ): Promise<Result> {
   const url = new URL(endpoint);
   for (const [name, value] of Object.entries({ ...parameters, format: 'json', formatversion: '2' })) {
     url.searchParams.set(name, value);
   }
-  const { body } = await client.downloadResource({ url, quota: 'api', maxBytes, priority });
+  const { body } = await client.downloadResource({ url, quota: 'api', maxBytes });
 
   try {
     const json: unknown = JSON.parse(body.toString());

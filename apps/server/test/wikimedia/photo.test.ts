@@ -67,6 +67,7 @@ test.each([
   { license: 'CC BY-ND 4.0' },
   { license: '' },
   { fileName: 'Floor plan.svg' },
+  { width: 120 },
 ])('neither credits nor serves an image with %j', async (image) => {
   const { getDetails, postPhoto } = await createPhotoApp(image);
 
@@ -88,6 +89,22 @@ test("credits the local article's image in every language when the item has none
   const { photo } = await getDetails({ language: 'de' });
 
   expect(photo.pageUrl).toBe('https://commons.wikimedia.org/wiki/File:A.jpg');
+});
+
+test.each([
+  [961, undefined, '960'],
+  [960, undefined, '500'],
+  [394, undefined, '330'],
+  [121, undefined, '120'],
+  [4_000, 'thumbnail', '330'],
+  [300, 'thumbnail', '250'],
+] as const)('downloads a file of %i pixels with size %s at %s pixels', async (width, size, expectedWidth) => {
+  const { wikimedia, server } = await createPhotoApp({ width });
+
+  await wikimedia.commons.findImage('Front view.jpg', size);
+
+  const downloads = server.requests.filter(({ site }) => site === 'thumbnail');
+  expect(downloads.map(({ parameters }) => parameters.width)).toEqual([expectedWidth]);
 });
 
 test('serves the narrower thumbnail when the wider one exceeds 1 MB', async () => {

@@ -6,8 +6,8 @@ import {
 } from '@tour-guide/contracts';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../../http/ApiError';
-import { getClientKey } from '../../http/getClientKey';
 import type { HttpServer } from '../../http/HttpServer';
+import { identifyClient } from '../../http/identifyClient';
 import type { Logger } from '../../http/Logger';
 import type { TextModel } from '../../model/TextModel';
 import type { GenerationLimiter } from './GenerationLimiter';
@@ -56,7 +56,10 @@ export function registerGenerationRoutes(
 
   server.post('/generate', { schema, bodyLimit: BODY_LIMIT_BYTES }, async (request, reply) => {
     const signal = createAbortSignal(reply, logger);
-    const requester = { clientKey: getClientKey(request), isPrefetch: isPrefetchRequest(request) };
+    const requester = {
+      clientKey: identifyClient(request).subscriberKey,
+      isPrefetch: isPrefetchRequest(request),
+    };
     try {
       return { text: await limiter.runGeneration(requester, () => model.generateText(request.body, signal)) };
     } catch (error) {

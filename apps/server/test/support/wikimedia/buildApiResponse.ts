@@ -79,6 +79,7 @@ function buildImageResponse({ images }: WikimediaFixtures, parameters: QueryPara
   const image = images.find(({ fileName }) => `File:${fileName}` === title);
   const imageinfo = image && [
     {
+      ...(parameters.iiprop.split('|').includes('size') && { width: image.width ?? 4_000 }),
       thumburl:
         image.thumbnailUrl ??
         `${origin}/thumbnail?${new URLSearchParams({ file: image.fileName, width: parameters.iiurlwidth })}`,

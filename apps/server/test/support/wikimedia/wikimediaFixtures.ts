@@ -23,6 +23,8 @@ export interface EntityFixture {
 
 export interface ImageFixture {
   fileName: string;
+  /** Of the original, in pixels. */
+  width?: number;
   artistHtml?: string;
   license?: string;
   contentType?: string;
