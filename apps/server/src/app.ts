@@ -15,6 +15,7 @@ import { createHttpServer, type HttpServer } from './http/HttpServer';
 import { identifyClient } from './http/identifyClient';
 import type { Logger } from './http/Logger';
 import { createRateLimit } from './http/RateLimit';
+import { registerLoadShedding } from './http/registerLoadShedding';
 import type { TextModel } from './model/TextModel';
 import { attributeRequest } from './wikimedia/attributeRequest';
 import { createWikipediaPlaceProvider } from './wikimedia/fallback/createWikipediaPlaceProvider';
@@ -35,9 +36,14 @@ export interface AppDependencies {
 }
 
 /** Adds the place, address and walk routes, which share one per-client limit. */
-function registerSightRoutes(scope: HttpServer, pool: Pool, { config, logger }: AppDependencies): void {
+async function registerSightRoutes(
+  scope: HttpServer,
+  pool: Pool,
+  { config, logger }: AppDependencies,
+): Promise<void> {
+  await registerLoadShedding(scope, logger);
   const rateLimit = createRateLimit(config.limits.placesPerMinute, 'minute');
-  scope.addHook('onRequest', (request) => rateLimit.chargeClient(identifyClient(request).subscriberKey));
+  scope.addHook('onRequest', (request) => rateLimit.chargeRequest(identifyClient(request)));
   scope.addHook('preHandler', attributeRequest);
 
   const wikimedia = createWikimedia(config.wikimedia);
@@ -78,9 +84,6 @@ export async function createApp(dependencies: AppDependencies): Promise<HttpServ
   registerHealthRoutes(app, { pools, logger });
   registerGenerationRoutes(app, { model, limiter, logger });
   // A hook applies only to the routes of its own scope.
-  await app.register((scope: HttpServer, _options, done) => {
-    registerSightRoutes(scope, catalogPool, dependencies);
-    done();
-  });
+  await app.register((scope: HttpServer) => registerSightRoutes(scope, catalogPool, dependencies));
   return app;
 }

@@ -29,6 +29,7 @@ test('has a default for every variable', () => {
       wikidataApiUrl: 'https://www.wikidata.org/w/api.php',
       requestsPerMinute: 200,
     },
+    routingUrl: null,
     limits: {
       placesPerMinute: 600,
       generationsPerClientPerMinute: 30,

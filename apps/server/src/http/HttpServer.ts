@@ -7,6 +7,7 @@ import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-
 import { ApiError } from './ApiError';
 import { compileValidator } from './compileValidator';
 import { createErrorHandler, handleNotFound } from './errorHandlers';
+import { isFromUntrustedProxy } from './isFromUntrustedProxy';
 import type { Logger } from './Logger';
 
 /** A Fastify instance whose routes take zod schemas and infer their types from them. */
@@ -55,6 +56,10 @@ export async function createHttpServer(logger: Logger, trustedProxies: string[] 
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleNotFound);
+  server.addHook('onRequest', (request, _reply, done) => {
+    if (isFromUntrustedProxy(request)) logger.logError('untrusted_proxy');
+    done();
+  });
   await server.register(helmet);
   await server.register(compress, {
     encodings: ['gzip'],

@@ -8,6 +8,9 @@ const EVENT_MESSAGES = {
   model_not_found: 'The model provider does not know the model; check MODEL_ID and MODEL_BASE_URL',
   model_output_unusable: 'The model returned a truncated or empty answer',
   daily_limit_reached: 'The daily limit MAX_GENERATIONS_PER_DAY is reached; it resets at 00:00 UTC',
+  untrusted_proxy:
+    'Forwarded requests come from a private address that is not in TRUSTED_PROXIES, so their users share one limit',
+  overloaded: 'The server is overloaded and refuses place requests',
   unexpected_error: 'An unexpected error occurred',
 };
 

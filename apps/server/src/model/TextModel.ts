@@ -7,6 +7,13 @@ export class UnusableAnswerError extends ApiError {}
 export interface TextModel {
   /** Names the model in the start-up output. */
   description: string;
-  /** Resolves to a complete, non-blank answer. Rejects with an ApiError, or with any error once aborted. */
-  generateText: (prompt: GenerateRequest, signal: AbortSignal) => Promise<string>;
+  /**
+   * Resolves to a complete, non-blank answer. Rejects with an ApiError, or with any error once aborted.
+   * Before it rejects, it calls `onUnbilled` if the provider cannot have billed the call.
+   */
+  generateText: (
+    prompt: GenerateRequest,
+    signal: AbortSignal,
+    onUnbilled?: () => Promise<void>,
+  ) => Promise<string>;
 }

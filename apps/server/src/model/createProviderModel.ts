@@ -2,6 +2,7 @@ import { type FinishReason, generateText } from 'ai';
 import type { ModelConfig } from '../config';
 import type { Logger } from '../http/Logger';
 import { createLanguageModel } from './createLanguageModel';
+import { detectUnbilledCall } from './detectUnbilledCall';
 import { createContentBlockedError, mapProviderError } from './mapProviderError';
 import { removeReasoning } from './removeReasoning';
 import { type TextModel, UnusableAnswerError } from './TextModel';
@@ -31,22 +32,24 @@ export function createProviderModel(config: ModelConfig, logger: Logger): TextMo
   return {
     description: `${config.modelId} (${config.provider})`,
 
-    async generateText({ system, user }, signal) {
-      const result = await generateText({
-        model,
-        instructions: `${TOUR_GUIDE_POLICY}\n\n${system}`,
-        prompt: user,
-        abortSignal: signal,
-        maxOutputTokens: MAX_OUTPUT_TOKENS,
-        // A retry waits for Retry-After, which outlasts the app's timeout.
-        maxRetries: 0,
-        // Reasoning uses up the time and output limits. Compatible servers can reject the parameter.
-        reasoning: config.provider === 'openai-compatible' ? 'provider-default' : 'none',
-        // By default OpenAI stores requests, and the SDK asks for a summary that needs a verified organization.
-        providerOptions: { openai: { store: false, reasoningSummary: null } },
-        // Otherwise each prompt is published to any tracing agent in the process.
-        telemetry: { isEnabled: false },
-      }).catch((error: unknown) => {
+    async generateText({ system, user }, signal, onUnbilled) {
+      const result = await detectUnbilledCall(onUnbilled, () =>
+        generateText({
+          model,
+          instructions: `${TOUR_GUIDE_POLICY}\n\n${system}`,
+          prompt: user,
+          abortSignal: signal,
+          maxOutputTokens: MAX_OUTPUT_TOKENS,
+          // A retry waits for Retry-After, which outlasts the app's timeout.
+          maxRetries: 0,
+          // Reasoning uses up the time and output limits. Compatible servers can reject the parameter.
+          reasoning: config.provider === 'openai-compatible' ? 'provider-default' : 'none',
+          // By default OpenAI stores requests, and the SDK asks for a summary that needs a verified organization.
+          providerOptions: { openai: { store: false, reasoningSummary: null } },
+          // Otherwise each prompt is published to any tracing agent in the process.
+          telemetry: { isEnabled: false },
+        }),
+      ).catch((error: unknown) => {
         signal.throwIfAborted();
         throw mapProviderError(error, logger);
       });

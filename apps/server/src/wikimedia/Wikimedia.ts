@@ -26,6 +26,6 @@ export function createWikimedia(config: WikimediaConfig, requestTimeoutMs?: numb
 }
 
 /** Like `createWikimedia`, but a request waits for the quota and for Retry-After instead of failing. */
-export function createWikimediaForCommand(config: WikimediaConfig): Wikimedia | null {
-  return config.isEnabled ? createApis(createCommandClient(config), config) : null;
+export function createWikimediaForCommand(config: WikimediaConfig, maxPauseMs: number): Wikimedia | null {
+  return config.isEnabled ? createApis(createCommandClient(config, maxPauseMs), config) : null;
 }

@@ -3,8 +3,7 @@ import type { WikimediaConfig } from '../config';
 import { createWikimediaClient, type Download, type WikimediaClient } from './WikimediaClient';
 import { WikimediaLimitError } from './WikimediaError';
 
-/** For one request in total. Waits for our own quota do not count, because that always frees up. */
-const MAX_PAUSE_MS = 300_000;
+const REQUEST_TIMEOUT_MS = 30_000;
 
 async function retryWhenLimited(sendRequest: () => Promise<Download>, maxPauseMs: number): Promise<Download> {
   try {
@@ -18,10 +17,13 @@ async function retryWhenLimited(sendRequest: () => Promise<Download>, maxPauseMs
   }
 }
 
-/** Returns a client for an operator's command, which waits for the quota and for Retry-After instead of failing. */
-export function createCommandClient(config: WikimediaConfig): WikimediaClient {
-  const client = createWikimediaClient(config);
+/**
+ * Returns a client for an operator's command. A request waits for our own quota as long as it takes, and for
+ * Wikimedia's Retry-After up to `maxPauseMs` in total.
+ */
+export function createCommandClient(config: WikimediaConfig, maxPauseMs: number): WikimediaClient {
+  const client = createWikimediaClient(config, REQUEST_TIMEOUT_MS);
   return {
-    downloadResource: (request) => retryWhenLimited(() => client.downloadResource(request), MAX_PAUSE_MS),
+    downloadResource: (request) => retryWhenLimited(() => client.downloadResource(request), maxPauseMs),
   };
 }

@@ -6,6 +6,7 @@ import { runAsRequester } from '../../src/wikimedia/Requester';
 import { createWikimediaClient } from '../../src/wikimedia/WikimediaClient';
 
 const CONFIG = loadConfig({}).wikimedia;
+const MAX_PAUSE_MS = 300_000;
 const RESPONSE_DELAY_MS = 100;
 
 const fetchMock = vi.fn();
@@ -144,7 +145,7 @@ describe("an operator's command", () => {
     [61_000, 250],
   ])('has sent, after %i ms, %i of its 250 requests', async (elapsedMs, expectedCount) => {
     fetchMock.mockImplementation(async () => new Response());
-    const client = createCommandClient(CONFIG);
+    const client = createCommandClient(CONFIG, MAX_PAUSE_MS);
     range(250).forEach(() => client.downloadResource(createRequest()).catch(noop));
 
     await vi.advanceTimersByTimeAsync(elapsedMs);
@@ -154,7 +155,9 @@ describe("an operator's command", () => {
 
   test('repeats a request after Retry-After', async () => {
     fetchMock.mockImplementationOnce(createRateLimitResponse);
-    const results = Promise.allSettled([createCommandClient(CONFIG).downloadResource(createRequest())]);
+    const results = Promise.allSettled([
+      createCommandClient(CONFIG, MAX_PAUSE_MS).downloadResource(createRequest()),
+    ]);
 
     await vi.runAllTimersAsync();
 
@@ -163,7 +166,9 @@ describe("an operator's command", () => {
 
   test('rejects a request that Wikimedia keeps refusing', async () => {
     fetchMock.mockImplementation(createRateLimitResponse);
-    const results = Promise.allSettled([createCommandClient(CONFIG).downloadResource(createRequest())]);
+    const results = Promise.allSettled([
+      createCommandClient(CONFIG, MAX_PAUSE_MS).downloadResource(createRequest()),
+    ]);
 
     await vi.runAllTimersAsync();
 

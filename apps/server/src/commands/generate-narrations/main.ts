@@ -11,7 +11,7 @@ import { createProviderModel } from '../../model/createProviderModel';
 import type { TextModel } from '../../model/TextModel';
 import { runStartup } from '../../runStartup';
 import { StartupError } from '../../StartupError';
-import { createWikimedia, type Wikimedia } from '../../wikimedia/Wikimedia';
+import { createWikimediaForCommand, type Wikimedia } from '../../wikimedia/Wikimedia';
 import { generateCheckedText } from './generateCheckedText';
 import { listCandidates } from './listCandidates';
 import { type NarrationOptions, parseNarrationOptions, USAGE } from './parseNarrationOptions';
@@ -21,7 +21,7 @@ import { runJobs } from './runJobs';
 import { isServiceFailure, RunProgress } from './RunProgress';
 import { runWithRetries } from './runWithRetries';
 
-const WIKIMEDIA_TIMEOUT_MS = 30_000;
+const MAX_WIKIMEDIA_PAUSE_MS = 1_200_000;
 
 const logger = createLogger(console.error);
 
@@ -33,7 +33,7 @@ interface Services {
 }
 
 function requireWikimedia(config: Config): Wikimedia {
-  const wikimedia = createWikimedia(config.wikimedia, WIKIMEDIA_TIMEOUT_MS);
+  const wikimedia = createWikimediaForCommand(config.wikimedia, MAX_WIKIMEDIA_PAUSE_MS);
   if (!wikimedia)
     throw new StartupError('WIKIMEDIA_ENABLED must be true, because a narration needs a source.');
   assertWikimediaContact(config);

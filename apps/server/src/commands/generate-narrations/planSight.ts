@@ -4,7 +4,7 @@ import { localizePlace } from '../../catalog/localizePlace';
 import type { NarrationReader } from '../../catalog/narrations/NarrationReader';
 import type { NarratedSight, NarrationMaterial } from '../../catalog/narrations/saveNarration';
 import type { FindSightRecord } from '../../catalog/PlaceProvider';
-import { ApiError, RateLimitError } from '../../http/ApiError';
+import { ApiError } from '../../http/ApiError';
 import { findPhotoFileName } from '../../wikimedia/details/findPhotoFileName';
 import { loadEntityFacts } from '../../wikimedia/details/loadEntityFacts';
 import { loadSources } from '../../wikimedia/details/loadSources';
@@ -14,9 +14,6 @@ import type { Wikimedia } from '../../wikimedia/Wikimedia';
 import { WikimediaError } from '../../wikimedia/WikimediaError';
 import type { NarrationOptions } from './parseNarrationOptions';
 import { runWithRetries } from './runWithRetries';
-
-/** The client sends no request until Wikimedia's Retry-After has passed, so polling it costs nothing. */
-const RATE_LIMIT_POLL_INTERVAL_MS = 1_000;
 
 export interface PlanDependencies {
   wikimedia: Wikimedia;
@@ -97,8 +94,6 @@ async function buildPlan(
 
 function rethrowAsApiError(error: unknown): never {
   if (!(error instanceof WikimediaError)) throw error;
-  if (error.code === 'RATE_LIMITED')
-    throw new RateLimitError('Wikimedia keeps limiting requests', RATE_LIMIT_POLL_INTERVAL_MS);
   throw new ApiError('unavailable', `Wikimedia failed: ${error.message}`);
 }
 

@@ -1,3 +1,4 @@
+import type { PhotoRequest } from '@tour-guide/contracts';
 import { withTimeout } from 'es-toolkit';
 import { ProviderCalls } from '../../catalog/ProviderCalls';
 import { ApiError } from '../../http/ApiError';
@@ -10,7 +11,10 @@ import { findMapData, findTopics } from './sightLookup';
 /** No narration waits for a photo, so it may take nearly all of the app's 8 s request timeout. */
 const PHOTO_TIMEOUT_MS = 7_000;
 
-async function findPhoto(dependencies: DetailsDependencies, id: string): Promise<Download | null> {
+async function findPhoto(
+  dependencies: DetailsDependencies,
+  { id, size }: PhotoRequest,
+): Promise<Download | null> {
   const { wikimedia, narrationReader, logger } = dependencies;
   const calls = new ProviderCalls(logger);
   const record = await findMapData(dependencies, calls, id);
@@ -19,17 +23,17 @@ async function findPhoto(dependencies: DetailsDependencies, id: string): Promise
   if (!wikimedia) return null;
 
   const fileName = await findPhotoFileName(wikimedia.wikipedia, await findTopics(wikimedia, id, record));
-  return fileName === null ? null : wikimedia.commons.findImage(fileName);
+  return fileName === null ? null : wikimedia.commons.findImage(fileName, size);
 }
 
-export async function loadPhoto(dependencies: DetailsDependencies, id: string): Promise<Download> {
+export async function loadPhoto(dependencies: DetailsDependencies, request: PhotoRequest): Promise<Download> {
   try {
-    const photo = await withTimeout(() => findPhoto(dependencies, id), PHOTO_TIMEOUT_MS);
+    const photo = await withTimeout(() => findPhoto(dependencies, request), PHOTO_TIMEOUT_MS);
     if (photo) return photo;
   } catch (error) {
     if (!isWikimediaFailure(error)) throw error;
     dependencies.logger.logError('wikimedia_failed', error);
     throw new ApiError('unavailable', 'Wikimedia does not answer');
   }
-  throw new ApiError('not_found', `No photo exists for id ${id}`);
+  throw new ApiError('not_found', `No photo exists for id ${request.id}`);
 }

@@ -23,7 +23,7 @@ export function registerDetailsRoutes(server: HttpServer, dependencies: DetailsD
       schema: { summary: "Get a sight's photo as a raster image of at most 1 MB", body: photoRequestSchema },
     },
     async (request, reply) => {
-      const { contentType, body } = await loadPhoto(dependencies, request.body.id);
+      const { contentType, body } = await loadPhoto(dependencies, request.body);
       return reply.type(contentType).send(body);
     },
   );

@@ -11,11 +11,13 @@ const OUTAGE_RETRY_AFTER_MS = 30_000;
 /** What this replica knows about one UTC day. */
 interface DailyUsage {
   date: string;
-  /** The highest count seen in the database. */
+  /** The highest count seen in the database, less this replica's refunds since. */
   storedCount: number;
   /** Generations admitted while the database did not answer. */
   outageGenerationCount: number;
 }
+
+export type RefundGeneration = () => Promise<void>;
 
 /** Enforces MAX_GENERATIONS_PER_DAY over all replicas. */
 export class DailyLimit {
@@ -28,7 +30,7 @@ export class DailyLimit {
   ) {}
 
   /** Counts one generation. Once `usableShare` of the limit is used, it throws a RateLimitError instead. */
-  async chargeGeneration(usableShare: number): Promise<void> {
+  async chargeGeneration(usableShare: number): Promise<RefundGeneration> {
     const usage = this.getCurrentUsage();
     const maxCount = Math.ceil(this.limit * usableShare);
 
@@ -38,7 +40,10 @@ export class DailyLimit {
     } catch (error) {
       this.logger.logError('database_failed', error);
       this.chargeOutageAllowance(usage, usableShare);
-      return;
+      return () => {
+        usage.outageGenerationCount -= 1;
+        return Promise.resolve();
+      };
     }
 
     usage.storedCount = Math.max(usage.storedCount, newCount ?? maxCount);
@@ -48,6 +53,16 @@ export class DailyLimit {
         'The daily limit on these generations is reached',
         DAY_MS - (Date.now() % DAY_MS),
       );
+    }
+    return () => this.refundStoredCount(usage);
+  }
+
+  private async refundStoredCount(usage: DailyUsage): Promise<void> {
+    try {
+      await this.counter.decrementCount(usage.date);
+      usage.storedCount -= 1;
+    } catch (error) {
+      this.logger.logError('database_failed', error);
     }
   }
 

@@ -12,6 +12,11 @@ const INCREMENT_COUNT_SQL = `
   WHERE generation_usage.generation_count < $2
   RETURNING generation_count`;
 
+const DECREMENT_COUNT_SQL = `
+  UPDATE generation_usage SET generation_count = generation_count - 1
+  FROM set_config('synchronous_commit', 'off', true)
+  WHERE usage_date = $1 AND generation_count > 0`;
+
 /** The number of generations on each UTC day, shared by all replicas. */
 export class UsageCounter {
   private readonly queue = new PQueue({ concurrency: CONNECTION_COUNT });
@@ -21,24 +26,25 @@ export class UsageCounter {
 
   /** Resolves to the new count, or to null when the count has already reached `maxCount`. */
   incrementCount(date: string, maxCount: number): Promise<number | null> {
-    const enqueueTime = performance.now();
-    return this.queue.add(() => {
-      // Queued calls share a failure, so that a hung database costs one timeout and not one for each call.
-      if (this.lastFailure && this.lastFailure.time > enqueueTime) throw this.lastFailure.error;
-      return this.runIncrementQuery(date, maxCount);
-    });
+    return this.queryCount(INCREMENT_COUNT_SQL, [date, maxCount]);
   }
 
-  private async runIncrementQuery(date: string, maxCount: number): Promise<number | null> {
-    try {
-      const { rows } = await this.pool.query<{ generation_count: number }>(INCREMENT_COUNT_SQL, [
-        date,
-        maxCount,
-      ]);
-      return rows.at(0)?.generation_count ?? null;
-    } catch (error) {
-      this.lastFailure = { error, time: performance.now() };
-      throw error;
-    }
+  async decrementCount(date: string): Promise<void> {
+    await this.queryCount(DECREMENT_COUNT_SQL, [date]);
+  }
+
+  private queryCount(sql: string, values: unknown[]): Promise<number | null> {
+    const enqueueTime = performance.now();
+    return this.queue.add(async () => {
+      // Queued calls share a failure, so that a hung database costs one timeout and not one for each call.
+      if (this.lastFailure && this.lastFailure.time > enqueueTime) throw this.lastFailure.error;
+      try {
+        const { rows } = await this.pool.query<{ generation_count: number }>(sql, values);
+        return rows.at(0)?.generation_count ?? null;
+      } catch (error) {
+        this.lastFailure = { error, time: performance.now() };
+        throw error;
+      }
+    });
   }
 }

@@ -57,11 +57,14 @@ export function registerGenerationRoutes(
   server.post('/generate', { schema, bodyLimit: BODY_LIMIT_BYTES }, async (request, reply) => {
     const signal = createAbortSignal(reply, logger);
     const requester = {
-      clientKey: identifyClient(request).subscriberKey,
+      client: identifyClient(request),
       isPrefetch: isPrefetchRequest(request),
     };
     try {
-      return { text: await limiter.runGeneration(requester, () => model.generateText(request.body, signal)) };
+      const text = await limiter.runGeneration(requester, (onUnbilled) =>
+        model.generateText(request.body, signal, onUnbilled),
+      );
+      return { text };
     } catch (error) {
       if (!signal.aborted) throw error;
       throw new ApiError('timeout', `The model did not answer within ${GENERATION_TIMEOUT_MS} ms`);
