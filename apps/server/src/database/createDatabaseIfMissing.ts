@@ -1,8 +1,13 @@
-import { Client, DatabaseError, escapeIdentifier } from 'pg';
+import { DatabaseError } from 'pg';
+import { StartupError } from '../StartupError';
 import { buildClientConfig } from './createPool';
+import {
+  buildCreateDatabaseStatement,
+  describeDatabaseFailure,
+  MISSING_DATABASE_CODE,
+} from './describeDatabaseFailure';
 import { runWithClient } from './runWithClient';
 
-const MISSING_DATABASE_CODES = ['3D000'];
 /** The second code, unique_violation, is the result of two concurrent CREATE DATABASE statements. */
 const DUPLICATE_DATABASE_CODES = ['42P04', '23505'];
 
@@ -19,16 +24,16 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     await runWithClient(config, (client) => client.query('SELECT 1'));
     return;
   } catch (error) {
-    if (!hasCauseCode(error, MISSING_DATABASE_CODES)) throw error;
+    if (!hasCauseCode(error, [MISSING_DATABASE_CODE])) throw error;
   }
 
-  // Client resolves the default database name when the URL has none.
-  const databaseName = escapeIdentifier(new Client(config).database ?? '');
+  const statement = buildCreateDatabaseStatement(config);
   try {
-    await runWithClient({ ...config, database: 'postgres' }, (client) =>
-      client.query(`CREATE DATABASE ${databaseName} TEMPLATE template0 ENCODING 'UTF8'`),
-    );
+    await runWithClient({ ...config, database: 'postgres' }, (client) => client.query(statement));
   } catch (error) {
-    if (!hasCauseCode(error, DUPLICATE_DATABASE_CODES)) throw error;
+    if (!(error instanceof StartupError)) throw error;
+    if (hasCauseCode(error, DUPLICATE_DATABASE_CODES)) return;
+    const advice = `The database does not exist. Have a user with the CREATEDB right run: ${statement}`;
+    throw new StartupError(describeDatabaseFailure(config, error.cause, advice), { cause: error });
   }
 }

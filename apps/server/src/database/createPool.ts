@@ -2,10 +2,13 @@ import { userInfo } from 'node:os';
 import { type ClientConfig, Pool, type PoolClient } from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
 import type { Logger } from '../http/Logger';
+import { StartupError } from '../StartupError';
 
 // A connection and a query together stay under the app's 8 s timeout for place requests.
 const CONNECTION_TIMEOUT_MS = 2_500;
 const QUERY_TIMEOUT_MS = 2_500;
+/** At the system's default, a long statement would wait two hours on a connection that was silently cut. */
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 /** Each catalog query is written for one index plan. These keep it whatever the statistics say, and plan once. */
 const PLANNER_OPTIONS =
@@ -18,11 +21,23 @@ interface PoolOptions {
   connectionTimeoutMs?: number;
 }
 
+function parseDatabaseUrl(databaseUrl: string): ClientConfig {
+  try {
+    return parseIntoClientConfig(databaseUrl);
+  } catch (error) {
+    if (!(error instanceof URIError)) throw error;
+    throw new StartupError(
+      'DATABASE_URL or CATALOG_DATABASE_URL has an invalid percent escape. Write % as %25.',
+    );
+  }
+}
+
 export function buildClientConfig(databaseUrl: string): ClientConfig {
-  const config = parseIntoClientConfig(databaseUrl);
+  const config = parseDatabaseUrl(databaseUrl);
   // pg takes the default user from $USER, which containers and service managers leave unset.
   const user = [config.user, process.env.PGUSER].find(Boolean) ?? userInfo().username;
-  return { ...config, user };
+  // A slash that ends the URL would otherwise be part of the database's name.
+  return { ...config, user, database: config.database?.replace(/\/+$/, '') };
 }
 
 /**
@@ -44,6 +59,7 @@ export function createPool(databaseUrl: string, logger: Logger, options: PoolOpt
     ...clientConfig,
     options: `${clientConfig.options ?? ''} ${PLANNER_OPTIONS}`,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: options.connectionTimeoutMs ?? CONNECTION_TIMEOUT_MS,
     statement_timeout: options.allowsLongStatements ? undefined : QUERY_TIMEOUT_MS,
   });

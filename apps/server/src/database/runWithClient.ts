@@ -1,14 +1,9 @@
 import { noop } from 'es-toolkit';
 import { Client, type ClientConfig } from 'pg';
 import { StartupError } from '../StartupError';
+import { describeDatabaseFailure } from './describeDatabaseFailure';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-
-function describeFailure(error: unknown): string {
-  // Node reports a host name with several addresses as an AggregateError with an empty message.
-  if (error instanceof AggregateError) return describeFailure(error.errors[0]);
-  return error instanceof Error ? error.message : String(error);
-}
 
 /** Runs a start-up step on its own connection. A failure is a StartupError that names the address tried. */
 export async function runWithClient<Result>(
@@ -22,12 +17,8 @@ export async function runWithClient<Result>(
     await client.connect();
     return await runStep(client);
   } catch (error) {
-    const address = `postgres://${client.user ?? ''}@${client.host}:${client.port}/${client.database ?? ''}`;
-    throw new StartupError(
-      `Cannot use PostgreSQL at ${address}: ${describeFailure(error)}. ` +
-        'Start PostgreSQL there, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE.',
-      { cause: error },
-    );
+    if (error instanceof StartupError) throw error;
+    throw new StartupError(describeDatabaseFailure(config, error), { cause: error });
   } finally {
     await client.end();
   }
