@@ -79,4 +79,6 @@ export interface Extract {
   places: CatalogPlace[];
   streets: CatalogStreet[];
   boundaries?: Boundary[];
+  /** Of all relations in the file, kept or not. */
+  relationCount?: number;
 }

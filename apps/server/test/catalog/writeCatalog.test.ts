@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { writeCatalog } from '../../src/catalog/writer/writeCatalog';
 import { waitUntil } from '../support/waitUntil';
 import { createPlace, createPlaceRow, createStreet } from './catalogFixtures';
@@ -162,4 +162,13 @@ test.each([
   await importPlaces([place], { region: 'second' });
 
   expect(await findNearbyNames()).toEqual([name]);
+});
+
+test('importing the same extract again writes no row, not even one that is rolled back', async () => {
+  const places = createPlaceRow('Well', 3, 10);
+  await importPlaces(places);
+  await pool.query('ALTER TABLE places ADD CONSTRAINT refuse_new_rows CHECK (false) NOT VALID');
+  onTestFinished(() => pool.query('ALTER TABLE places DROP CONSTRAINT refuse_new_rows'));
+
+  expect(await importPlaces(places)).toMatchObject({ isUnchanged: true });
 });

@@ -7,6 +7,7 @@ import { readExtract } from '../../src/commands/osm-import/readExtract';
 import { createTestDatabase, createTestDatabaseUrl, dropDatabase } from '../support/createTestDatabase';
 import { runImportCommand } from '../support/osm/runImportCommand';
 import { TestMap } from '../support/osm/TestMap';
+import { startDatabaseProxy } from '../support/startDatabaseProxy';
 import { waitUntil } from '../support/waitUntil';
 
 // Written by another encoder than the tests' own: osmium cat town.opl -o town.osm.pbf
@@ -15,11 +16,14 @@ const TOWN_NAMES = ['Burg', 'Burgstadt', 'Marktbrunnen'];
 
 const museumMap = new TestMap();
 museumMap.addWay({ name: 'Museum', tourism: 'museum' });
+const bytesBeforeRelations = museumMap.encodeFile();
+museumMap.addRelation({ type: 'route' }, []);
 
 const directory = await mkdtemp(join(tmpdir(), 'import-command-'));
 await copyFile(TOWN_PATH, join(directory, 'town.osm.pbf'));
 await writeFile(join(directory, 'museum.osm.pbf'), museumMap.encodeFile());
 await writeFile(join(directory, 'truncated.osm.pbf'), museumMap.encodeFile().subarray(0, -10));
+await writeFile(join(directory, 'museum.osm.pbf.1'), bytesBeforeRelations);
 afterAll(() => rm(directory, { recursive: true }));
 
 async function createTownCatalog() {
@@ -27,6 +31,7 @@ async function createTownCatalog() {
   onTestFinished(drop);
   await writeCatalog(pool, [{ region: 'town', extract: await readExtract(TOWN_PATH) }]);
   return {
+    url,
     pool,
     runImport: (...args: string[]) => runImportCommand(url, directory, args),
     async readPlaceNames() {
@@ -34,6 +39,21 @@ async function createTownCatalog() {
       return rows.map(({ name }) => name);
     },
   };
+}
+
+/** Returns when an import that `startImport` starts has deleted the region's places and waits for a lock. */
+async function blockImport(pool, startImport) {
+  const lockingClient = await pool.connect();
+  onTestFinished(() => lockingClient.release(true));
+  await lockingClient.query('BEGIN; LOCK TABLE localities');
+  const importProcess = startImport(['--region', 'town', '--force', 'museum.osm.pbf']);
+  await waitUntil(async () => {
+    const { rowCount } = await pool.query(
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'",
+    );
+    return rowCount === 1;
+  });
+  return { importProcess };
 }
 
 test('creates the database and prints a summary', async () => {
@@ -83,7 +103,7 @@ test('refuses to remove most of a region', async () => {
 
   expect(await runImport('--region', 'town', 'museum.osm.pbf')).toMatchObject({
     exitCode: 1,
-    stderr: expect.stringMatching(/--force\.$/),
+    stderr: expect.stringMatching(/more than half.*--force\.$/),
   });
 });
 
@@ -97,20 +117,43 @@ test('removes most of a region with --force', async () => {
 
 test('changes nothing when it is killed halfway through writing', async () => {
   const { pool, runImport, readPlaceNames } = await createTownCatalog();
-  // The lock stops the import after it has deleted the region's places.
-  const lockingClient = await pool.connect();
-  await lockingClient.query('BEGIN; LOCK TABLE localities');
-  const importProcess = runImport('--region', 'town', '--force', 'museum.osm.pbf');
-  await waitUntil(async () => {
-    const { rowCount } = await pool.query(
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'",
-    );
-    return rowCount === 1;
-  });
+  const { importProcess } = await blockImport(pool, (args) => runImport(...args));
 
   importProcess.kill('SIGKILL');
   await importProcess;
-  lockingClient.release(true);
 
   expect(await readPlaceNames()).toEqual(TOWN_NAMES);
+});
+
+test('reports a connection that is cut halfway through writing in one line', async () => {
+  const { url, pool } = await createTownCatalog();
+  const proxy = await startDatabaseProxy(url);
+  const { importProcess } = await blockImport(pool, (args) => runImportCommand(proxy.url, directory, args));
+
+  proxy.setMode('reset');
+
+  expect((await importProcess).stderr).toMatch(/Writing the catalog\nCannot use PostgreSQL at .*$/);
+});
+
+test('says that it waits while another import holds the lock', async () => {
+  const { pool, runImport } = await createTownCatalog();
+  const lockingClient = await pool.connect();
+  await lockingClient.query('BEGIN; LOCK TABLE regions IN EXCLUSIVE MODE');
+
+  const importProcess = runImport('museum.osm.pbf');
+  for await (const line of importProcess.iterable({ from: 'stderr' })) {
+    if (line.startsWith('Waiting for another import')) lockingClient.release(true);
+  }
+
+  expect((await importProcess).stdout).toContain('Region museum: places 1');
+});
+
+test('refuses a refresh from a file that ends before its relations', async () => {
+  const { runImport } = await createTownCatalog();
+  await runImport('museum.osm.pbf');
+
+  expect(await runImport('museum.osm.pbf.1')).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringContaining('The import has 0 relations for region "museum", which had at least 1'),
+  });
 });

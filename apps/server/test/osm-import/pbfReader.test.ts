@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { ImportError } from '../../src/commands/osm-import/ImportError';
+import { StartupError } from '../../src/StartupError';
 import {
   encodeBlob,
   encodeBlock,
@@ -41,9 +41,9 @@ function createMutationArbitrary(bytes: Buffer) {
   });
 }
 
-async function expectValidPlacesOrImportError(bytes: Buffer) {
+async function expectValidPlacesOrStartupError(bytes: Buffer) {
   const { places } = await readBytesAsExtract(bytes).catch((error) => {
-    if (error instanceof ImportError) return { places: [] };
+    if (error instanceof StartupError) return { places: [] };
     throw error;
   });
   const validPlaces = places.filter(
@@ -134,7 +134,7 @@ test.each([
 test('reads or refuses a file with any damaged bytes', async () => {
   const bytesArbitrary = createMutationArbitrary(createTown().encodeFile());
 
-  await fc.assert(fc.asyncProperty(bytesArbitrary, expectValidPlacesOrImportError), {
+  await fc.assert(fc.asyncProperty(bytesArbitrary, expectValidPlacesOrStartupError), {
     seed: 1,
     numRuns: 100,
   });
@@ -145,7 +145,7 @@ test('reads or refuses a block that was damaged before compression', async () =>
     encodeFile([block]),
   );
 
-  await fc.assert(fc.asyncProperty(bytesArbitrary, expectValidPlacesOrImportError), {
+  await fc.assert(fc.asyncProperty(bytesArbitrary, expectValidPlacesOrStartupError), {
     seed: 1,
     numRuns: 200,
   });

@@ -6,7 +6,7 @@ import { getLatitudeBand, getSearchCell } from '../grids';
 import { buildSearchKeyTiers } from '../search-keys/searchKeys';
 import { buildPlaceSummary, buildStoredDetails } from '../storedPlaces';
 import { encodeLine } from '../storedStreets';
-import { copyRows, type Row } from './copyRows';
+import { copyRows, encodeRows, type Row } from './copyRows';
 import { groupStreets } from './groupStreets';
 import { LocalityTable } from './LocalityTable';
 import { subdivideBoundary } from './subdivideBoundary';
@@ -85,20 +85,32 @@ function comparePositions(first: CatalogPlace, second: CatalogPlace): number {
   return getLatitudeBand(first.lat) - getLatitudeBand(second.lat) || first.lng - second.lng;
 }
 
-/** Writes the rows of a region that has none, and returns their checksum. */
-export async function copyRegion(client: ClientBase, regionId: number, extract: Extract): Promise<string> {
+/** The rows must be read in this order, because the places and the streets number the localities. */
+function listRowsByTable(regionId: number, extract: Extract): [table: string, rows: Iterable<Row>][] {
   const places = extract.places.toSorted(comparePositions);
   const localities = new LocalityTable();
+  return [
+    [PLACES_TABLE, generatePlaceRows(regionId, places, localities)],
+    [SEARCH_KEYS_TABLE, generateSearchKeyRows(regionId, places)],
+    [STREET_GROUPS_TABLE, generateStreetRows(regionId, extract.streets, localities)],
+    [LOCALITIES_TABLE, generateLocalityRows(regionId, localities)],
+    [BOUNDARY_PARTS_TABLE, generateBoundaryRows(regionId, extract)],
+  ];
+}
+
+/** Returns what `copyRegion` would, without writing anything. */
+export function computeChecksum(regionId: number, extract: Extract): string {
   const checksum = createHash('sha256');
-  await copyRows(client, PLACES_TABLE, generatePlaceRows(regionId, places, localities), checksum);
-  await copyRows(client, SEARCH_KEYS_TABLE, generateSearchKeyRows(regionId, places), checksum);
-  await copyRows(
-    client,
-    STREET_GROUPS_TABLE,
-    generateStreetRows(regionId, extract.streets, localities),
-    checksum,
-  );
-  await copyRows(client, LOCALITIES_TABLE, generateLocalityRows(regionId, localities), checksum);
-  await copyRows(client, BOUNDARY_PARTS_TABLE, generateBoundaryRows(regionId, extract), checksum);
+  for (const [, rows] of listRowsByTable(regionId, extract)) {
+    for (const chunk of encodeRows(rows)) checksum.update(chunk);
+  }
+  return checksum.digest('hex');
+}
+
+/** Writes the rows of a region that has none, and returns their checksum. */
+export async function copyRegion(client: ClientBase, regionId: number, extract: Extract): Promise<string> {
+  const checksum = createHash('sha256');
+  for (const [table, rows] of listRowsByTable(regionId, extract))
+    await copyRows(client, table, rows, checksum);
   return checksum.digest('hex');
 }

@@ -14,7 +14,7 @@ function formatField(field: Field): string {
   return typeof field === 'object' ? JSON.stringify(field).replaceAll('\\', '\\\\') : String(field);
 }
 
-function* encodeRows(rows: Iterable<Row>): Generator<Buffer> {
+export function* encodeRows(rows: Iterable<Row>): Generator<Buffer> {
   let text = '';
   for (const row of rows) {
     text += `${row.map(formatField).join('\t')}\n`;

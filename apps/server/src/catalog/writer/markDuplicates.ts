@@ -16,7 +16,7 @@ const SELECT_AFFECTED_OBJECT_IDS = `
     AND (copy.region_id, copy.place_index) <> (added.region_id, added.place_index)
   UNION
   SELECT unnest(copy.object_ids)
-  FROM replaced_places JOIN places copy ON copy.object_ids && replaced_places.object_ids
+  FROM deleted_places JOIN places copy ON copy.object_ids && deleted_places.object_ids
   WHERE copy.is_duplicate`;
 
 /**
@@ -56,7 +56,7 @@ async function setIsDuplicate(client: ClientBase, rows: PlaceRow[], isDuplicate:
   await client.query(UPDATE_IS_DUPLICATE, [regionIds, placeIndexes, isDuplicate]);
 }
 
-/** Leaves one row visible for each place in the regions or in the temporary table replaced_places. */
+/** Leaves one row visible for each place in the regions or in the temporary table deleted_places. */
 export async function markDuplicates(client: ClientBase, regionIds: number[]): Promise<void> {
   const affected = await client.query<{ objectId: string }>(SELECT_AFFECTED_OBJECT_IDS, [regionIds]);
   const objectIds = affected.rows.map(({ objectId }) => objectId);

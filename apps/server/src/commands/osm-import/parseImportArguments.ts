@@ -1,6 +1,7 @@
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { ImportError } from './ImportError';
+import { normalizeRegionName } from '../../catalog/normalizeRegionName';
+import { StartupError } from '../../StartupError';
 
 export const USAGE = 'Usage: npm run import:osm -- [--region NAME] [--force] FILE...';
 
@@ -9,6 +10,11 @@ const OPTIONS = {
   force: { type: 'boolean', default: false },
   help: { type: 'boolean', short: 'h', default: false },
 } as const;
+
+/** A download tool can put its counter between or after them: `.osm (1).pbf`, `.osm.pbf.1`. */
+const EXTENSIONS = /(?<=.)(\.osm\b[^.]*)?\.pbf[^a-z]*$/i;
+const COPY_SUFFIXES = /(?<=.)( ?\((\d+|copy)\)| (- )?copy( \d+)?)+$/i;
+const VERSION_SUFFIX = /(?<=.)-(latest|\d{6}|\d{4}-?\d\d-?\d\d)([-_ .]\d+)?$/i;
 
 export interface ImportArguments {
   files: { path: string; region: string }[];
@@ -28,17 +34,12 @@ export function parseImportArguments(args: string[], workingDirectory: string): 
     }));
     return { files, isForced: values.force, isHelpRequested: values.help };
   } catch (error) {
-    if (error instanceof TypeError) throw new ImportError(`${error.message.split(/\.\s/)[0]}. ${USAGE}`);
+    if (error instanceof TypeError) throw new StartupError(`${error.message.split(/\.\s/)[0]}. ${USAGE}`);
     throw error;
   }
 }
 
-/** Downloads of one region differ only in their suffix: berlin-latest.osm.pbf, berlin-270101.osm.pbf. */
+/** Downloads of one region differ only in their suffixes: `berlin-270101.osm.pbf`, `berlin-latest (1).osm.pbf`. */
 function getDefaultRegionName(path: string): string {
-  return basename(path).replace(/(?<=.)(-latest|-\d{6}|-\d{8})?(\.osm)?\.pbf$/i, '');
-}
-
-/** `Zürich` typed by hand and `zürich` from a file name with decomposed accents are one region. */
-function normalizeRegionName(name: string): string {
-  return name.trim().normalize('NFC').toLowerCase();
+  return basename(path).replace(EXTENSIONS, '').replace(COPY_SUFFIXES, '').replace(VERSION_SUFFIX, '');
 }

@@ -3,11 +3,12 @@ import type { Extract } from '../../catalog/catalogTypes';
 import { buildSettlementPlace } from './localities/buildSettlementPlace';
 import { findSettlements } from './localities/findSettlements';
 import { LocalityIndex } from './localities/LocalityIndex';
-import { type ProgressListener, readMapObjects } from './map-objects/readMapObjects';
+import { readMapObjects } from './map-objects/readMapObjects';
+import type { ProgressListener } from './runWithProgressBar';
 import { buildSightPlaces } from './sights/buildSightPlaces';
 import { buildStreet } from './streets/buildStreet';
 
-/** Reads the sights, settlements and streets of an .osm.pbf file. Throws an ImportError when it cannot. */
+/** Reads the sights, settlements and streets of an .osm.pbf file. Throws a StartupError when it cannot. */
 export async function readExtract(path: string, onProgress?: ProgressListener): Promise<Extract> {
   const objects = await readMapObjects(path, onProgress);
   const settlements = findSettlements(objects.territories);
@@ -19,5 +20,6 @@ export async function readExtract(path: string, onProgress?: ProgressListener): 
     ],
     streets: compact(Array.from(objects.streets, (way) => buildStreet(way, localities))),
     boundaries: localities.listBoundaries(),
+    relationCount: objects.relationCount,
   };
 }

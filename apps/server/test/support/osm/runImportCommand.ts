@@ -3,11 +3,25 @@ import { execa } from 'execa';
 
 const SERVER_DIRECTORY = resolve(import.meta.dirname, '../../..');
 
-/** Starts the import as npm does when it is invoked in `invocationDirectory`. */
-export function runImportCommand(databaseUrl: string, invocationDirectory: string, args: string[]) {
-  return execa(process.execPath, ['--import', 'tsx', 'src/commands/osm-import/main.ts', ...args], {
+/** Wikimedia stays disabled, whatever .env says, unless `environment` enables it. */
+export function runCommand(directoryName: string, args: string[], environment: Record<string, string>) {
+  return execa(process.execPath, ['--import', 'tsx', `src/commands/${directoryName}/main.ts`, ...args], {
     cwd: SERVER_DIRECTORY,
-    env: { DATABASE_URL: databaseUrl, INIT_CWD: invocationDirectory },
+    env: { WIKIMEDIA_ENABLED: 'false', ...environment },
     reject: false,
+  });
+}
+
+/** Starts the import as npm does when it is invoked in `invocationDirectory`. */
+export function runImportCommand(
+  databaseUrl: string,
+  invocationDirectory: string,
+  args: string[],
+  environment = {},
+) {
+  return runCommand('osm-import', args, {
+    DATABASE_URL: databaseUrl,
+    INIT_CWD: invocationDirectory,
+    ...environment,
   });
 }

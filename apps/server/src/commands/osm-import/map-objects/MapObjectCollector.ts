@@ -1,9 +1,11 @@
 import type { Position } from '@tour-guide/geo';
+import { isEqual } from 'es-toolkit';
 import { buildShape } from '../geometry/buildShape';
 import type { Shape } from '../geometry/shapeTypes';
 import { AddressCounts } from '../localities/AddressCounts';
 import type { ElementVisitor, NodeBatch, OsmRelation, OsmWay } from '../pbf/elementTypes';
 import type { RelationMember } from '../pbf/EncodedMembers';
+import { PbfFormatError } from '../pbf/PbfFormatError';
 import { selectStreetTags } from '../streets/selectStreetTags';
 import { readLocalName } from '../tags/names';
 import type { Tags } from '../tags/tags';
@@ -24,6 +26,7 @@ export class MapObjectCollector implements ElementVisitor {
   private readonly addressCounts = { city: new AddressCounts(), district: new AddressCounts() };
   private readonly wayNodeIdLists: number[][] = [];
   private readonly relationMembers: RelationMembers;
+  private readonly relationIds = new Set<number>();
   private nodePositions: NodePositions | undefined;
 
   constructor(relations: SelectedRelation[]) {
@@ -34,6 +37,7 @@ export class MapObjectCollector implements ElementVisitor {
   }
 
   visitRelation(relation: OsmRelation): void {
+    this.relationIds.add(relation.id);
     this.relationMembers.addRelation(relation);
   }
 
@@ -72,6 +76,7 @@ export class MapObjectCollector implements ElementVisitor {
       streets: this.generateObjects(this.streets),
       territories: [...this.generateObjects(this.elements.territories)],
       addressCounts: this.addressCounts,
+      relationCount: this.relationIds.size,
     };
   }
 
@@ -109,13 +114,22 @@ export class MapObjectCollector implements ElementVisitor {
 
 /**
  * Sorts the elements, so that the order of the file cannot change the catalog. Drops blank names, the
- * repeats in a file merged from overlapping extracts, and the negative ids of an editor's unsaved objects.
+ * repeats in a file concatenated from overlapping extracts, and the negative ids of an editor's unsaved objects.
  */
 function normalizeElements(elements: Element[]): Element[] {
   return elements
     .filter(({ id, tags }) => id > 0 && readLocalName(tags) !== '')
     .sort(compareElements)
-    .filter((element, index, sorted) => index === 0 || compareElements(sorted[index - 1], element) !== 0);
+    .filter((element, index, sorted) => index === 0 || !isRepeat(sorted[index - 1], element));
+}
+
+/** In files that were concatenated, and not merged, the order does not tell which version is newer. */
+function isRepeat(previous: Element, element: Element): boolean {
+  if (compareElements(previous, element) !== 0) return false;
+  if (isEqual(previous, element)) return true;
+  throw new PbfFormatError(
+    `it holds different versions of ${element.type} ${element.id}; combine extracts with "osmium merge"`,
+  );
 }
 
 function compareElements(first: Element, second: Element): number {

@@ -15,10 +15,11 @@ export class NodePositions {
     this.lats = new Float64Array(this.ids.length);
   }
 
+  /** Batches arrive in reverse. A node keeps the position that is last in the file, which is its newest. */
   addNodes({ ids, getPoint }: NodeBatch): void {
-    for (let nodeIndex = 0; nodeIndex < ids.length; nodeIndex++) {
+    for (let nodeIndex = ids.length - 1; nodeIndex >= 0; nodeIndex--) {
       const index = this.ids.findIndex(ids[nodeIndex]);
-      if (index === -1) continue;
+      if (index === -1 || !Number.isNaN(this.lngs[index])) continue;
       const { lat, lng } = getPoint(nodeIndex);
       this.lngs[index] = lng;
       this.lats[index] = lat;

@@ -19,6 +19,8 @@ export interface MapObjects {
   /** Settlements and administrative boundaries. */
   territories: MapObject[];
   addressCounts: { city: AddressCounts; district: AddressCounts };
+  /** Of all relations in the file, kept or not. */
+  relationCount: number;
 }
 
 export function formatPlaceId({ type, id }: MapObject): string {

@@ -1,16 +1,15 @@
 import { type FileHandle, open } from 'node:fs/promises';
 import { noop } from 'es-toolkit';
-import { ImportError } from '../ImportError';
-import type { ElementGroup, ElementType } from '../pbf/elementTypes';
+import { StartupError } from '../../../StartupError';
+import type { ElementGroup, ElementType, ElementVisitor } from '../pbf/elementTypes';
 import { PbfFile } from '../pbf/PbfFile';
 import { PbfFormatError } from '../pbf/PbfFormatError';
 import { readElementGroups } from '../pbf/readElementGroups';
+import type { ProgressListener } from '../runWithProgressBar';
 import { MapObjectCollector } from './MapObjectCollector';
 import type { MapObjects } from './mapObjectTypes';
+import { NewestVersionFilter } from './NewestVersionFilter';
 import { isShapeMember, selectElement, type SelectedRelation } from './selectElement';
-
-/** Receives the fraction of the current pass over the file that is done, from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
 
 /** Starts a pass over the file, from its last group to its first. */
 type GroupReader = () => AsyncGenerator<ElementGroup>;
@@ -29,7 +28,7 @@ export async function readMapObjects(path: string, onProgress?: ProgressListener
     return collector.buildObjects();
   } catch (error) {
     if (!(error instanceof Error)) throw error;
-    throw new ImportError(`Cannot import ${path}: ${describeReadError(error)}`, { cause: error });
+    throw new StartupError(`Cannot import ${path}: ${describeReadError(error)}`, { cause: error });
   } finally {
     await handle?.close();
   }
@@ -48,17 +47,19 @@ function describeReadError(error: Error): string {
  * a file in another order.
  */
 async function collectSorted(readGroups: GroupReader): Promise<MapObjectCollector | null> {
-  const relations: SelectedRelation[][] = [];
+  const relations: SelectedRelation[] = [];
+  const relationSelector = createRelationSelector(relations);
   for await (const group of readGroups()) {
     if (group.type !== 'relation') break;
-    relations.push(selectRelations(group));
+    group.visitElements(relationSelector);
   }
 
-  const collector = new MapObjectCollector(relations.flat());
+  const collector = new MapObjectCollector(relations);
+  const visitor = new NewestVersionFilter(collector);
   let previousType = VISIT_ORDER[0];
   for await (const group of readGroups()) {
     if (VISIT_ORDER.indexOf(group.type) < VISIT_ORDER.indexOf(previousType)) return null;
-    group.visitElements(collector);
+    group.visitElements(visitor);
     previousType = group.type;
   }
   return collector;
@@ -66,23 +67,25 @@ async function collectSorted(readGroups: GroupReader): Promise<MapObjectCollecto
 
 /** Makes one pass for each step. */
 async function collectUnsorted(readGroups: GroupReader): Promise<MapObjectCollector> {
-  const relations: SelectedRelation[][] = [];
+  const relations: SelectedRelation[] = [];
+  const relationSelector = createRelationSelector(relations);
   for await (const group of readGroups()) {
-    if (group.type === 'relation') relations.push(selectRelations(group));
+    if (group.type === 'relation') group.visitElements(relationSelector);
   }
 
-  const collector = new MapObjectCollector(relations.flat());
+  const collector = new MapObjectCollector(relations);
+  const visitor = new NewestVersionFilter(collector);
   for (const type of VISIT_ORDER) {
     for await (const group of readGroups()) {
-      if (group.type === type) group.visitElements(collector);
+      if (group.type === type) group.visitElements(visitor);
     }
   }
   return collector;
 }
 
-function selectRelations(group: ElementGroup): SelectedRelation[] {
-  const relations: SelectedRelation[] = [];
-  group.visitElements({
+/** Returns a visitor that appends to `relations`. */
+function createRelationSelector(relations: SelectedRelation[]): ElementVisitor {
+  return new NewestVersionFilter({
     visitNodes: noop,
     visitWay: noop,
     visitRelation({ id, tags, members }) {
@@ -91,7 +94,6 @@ function selectRelations(group: ElementGroup): SelectedRelation[] {
         relations.push({ id, selection, members: members.decodeMembers().filter(isShapeMember) });
     },
   });
-  return relations;
 }
 
 async function* readGroupsInReverse(

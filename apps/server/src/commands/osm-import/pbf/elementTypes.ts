@@ -36,5 +36,6 @@ export interface ElementVisitor {
 /** Consecutive elements of one type. */
 export interface ElementGroup {
   type: ElementType;
+  /** Visits the last element first. */
   visitElements: (visitor: ElementVisitor) => void;
 }

@@ -1,5 +1,6 @@
 import { PbfReader } from 'pbf';
-import type { ElementGroup, ElementType, ElementVisitor } from './elementTypes';
+import type { ElementGroup } from './elementTypes';
+import { PbfFormatError } from './PbfFormatError';
 import { type Block, readDenseNodes, readNode, readRelation, readWay } from './readElements';
 import { readFieldEnd } from './readFieldEnd';
 import { StringTable } from './StringTable';
@@ -9,13 +10,6 @@ const BLOCK_FIELDS = { stringTable: 1, group: 2, granularity: 17, latOffset: 19,
 const GROUP_FIELDS = { node: 1, denseNodes: 2, way: 3, relation: 4 };
 
 const DEFAULT_GRANULARITY = 100;
-
-const TYPE_BY_GROUP_FIELD = new Map<number, ElementType>([
-  [GROUP_FIELDS.node, 'node'],
-  [GROUP_FIELDS.denseNodes, 'node'],
-  [GROUP_FIELDS.way, 'way'],
-  [GROUP_FIELDS.relation, 'relation'],
-]);
 
 /** Returns the groups of a data block. Only elements with `requiredKey` are visited with their tags. */
 export function readElementGroups(bytes: Buffer, requiredKey: string): ElementGroup[] {
@@ -55,17 +49,40 @@ function readGroup(block: Block): ElementGroup | null {
   const { reader } = block;
   const end = readFieldEnd(reader);
   const start = reader.pos;
-  const type = TYPE_BY_GROUP_FIELD.get(reader.nextField(end));
+  const groupField = reader.nextField(end);
   reader.pos = end;
 
-  function visitElements(visitor: ElementVisitor): void {
+  function readInReverse<Element>(readElement: (block: Block) => Element): Element[] {
+    const elements: Element[] = [];
     reader.pos = start;
     for (let field = reader.nextField(end); field; field = reader.nextField(end)) {
-      if (field === GROUP_FIELDS.node) visitor.visitNodes(readNode(block));
-      else if (field === GROUP_FIELDS.denseNodes) visitor.visitNodes(readDenseNodes(block));
-      else if (field === GROUP_FIELDS.way) visitor.visitWay(readWay(block));
-      else if (field === GROUP_FIELDS.relation) visitor.visitRelation(readRelation(block));
+      if (field !== groupField) throw new PbfFormatError('a group holds elements of several types');
+      elements.push(readElement(block));
     }
+    return elements.reverse();
   }
-  return type ? { type, visitElements } : null;
+
+  switch (groupField) {
+    case GROUP_FIELDS.node:
+    case GROUP_FIELDS.denseNodes: {
+      const readNodes = groupField === GROUP_FIELDS.node ? readNode : readDenseNodes;
+      return {
+        type: 'node',
+        visitElements: (visitor) => readInReverse(readNodes).forEach((nodes) => visitor.visitNodes(nodes)),
+      };
+    }
+    case GROUP_FIELDS.way:
+      return {
+        type: 'way',
+        visitElements: (visitor) => readInReverse(readWay).forEach((way) => visitor.visitWay(way)),
+      };
+    case GROUP_FIELDS.relation:
+      return {
+        type: 'relation',
+        visitElements: (visitor) =>
+          readInReverse(readRelation).forEach((relation) => visitor.visitRelation(relation)),
+      };
+    default:
+      return null;
+  }
 }
