@@ -98,7 +98,7 @@ describe("History and a walk's stories", () => {
     await renderDownloadedWalk();
 
     await pressButton('Start walk');
-    await pressButton('Play now');
+    await pressButton('Play now: Gate');
     await goBack();
 
     expect(getListedSightNames()).toEqual(['Gate']);

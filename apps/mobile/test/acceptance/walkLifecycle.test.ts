@@ -132,6 +132,24 @@ describe('a completed walk', () => {
     );
   });
 
+  test('links to its summary from the screen that was open at its end', async () => {
+    const services = await startWalk();
+    await goBack();
+    await visitStops(services, AT_GATE, AT_TOWER, AT_PALACE);
+
+    await pressButton('Walk complete');
+
+    expect(screen.getByText('Your starting point is 1.2 km to the south-west.')).toBeOnTheScreen();
+  });
+
+  test('leaves no bar once its summary was seen', async () => {
+    await completeWalk();
+
+    await goBack();
+
+    expect(queryButton('Walk complete')).toBeNull();
+  });
+
   test('opens directions to its start', async () => {
     const { systemService } = await completeWalk();
 

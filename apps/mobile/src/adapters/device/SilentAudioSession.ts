@@ -97,7 +97,7 @@ export class SilentAudioSession implements AudioSessionService {
   private continueWithoutSession(error: unknown): void {
     if (this.status === 'refused') return;
     console.warn('The audio session did not start; speech continues without it', error);
-    this.deactivateSession();
+    clearInterval(this.retryTimer);
     this.resolveActivation?.();
   }
 

@@ -34,10 +34,12 @@ export function PlayerControls({ tour }: { tour: Tour }): ReactElement {
   return (
     <>
       {isLoaded && item.pauseReason === 'error' && <Notice tone="error" message={t('player.speechFailed')} />}
-      <ProgressBar
-        label={t('player.progress')}
-        fraction={progress.lastPlayedPositionChar / tour.narration.length}
-      />
+      <View style={styles.progress}>
+        <ProgressBar
+          label={t('player.progress')}
+          fraction={progress.lastPlayedPositionChar / tour.narration.length}
+        />
+      </View>
       <View style={styles.controls}>
         <Touchable
           isRepeatable
@@ -66,6 +68,8 @@ export function PlayerControls({ tour }: { tour: Tour }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // On the footer's upper edge, where it takes no height.
+  progress: { position: 'absolute', top: 0, left: 0, right: 0 },
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',

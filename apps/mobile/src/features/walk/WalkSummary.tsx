@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
@@ -13,10 +13,12 @@ import { WalkCard } from './WalkCard';
 export function WalkSummary({ walk }: { walk: Walk }): ReactElement {
   const { t } = useTranslation();
   const formatCourse = useCourseFormatter();
-  const { completion } = useStore(useRuntime().walkGuide.store);
+  const { walkGuide } = useRuntime();
+  const { completion } = useStore(walkGuide.store);
   const isJustCompleted = completion?.walkId === walk.id;
   const visitedCount = walk.stops.filter(({ status }) => status === 'visited').length;
   useAnnouncement(isJustCompleted ? t('walk.completed') : null);
+  useEffect(() => () => walkGuide.dismissCompletion(walk.id), [walkGuide, walk.id]);
 
   return (
     <WalkCard action={<DirectionsButton destination={{ ...walk.start, name: t('walk.startPoint') }} />}>

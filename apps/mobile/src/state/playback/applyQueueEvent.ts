@@ -70,7 +70,11 @@ function applyRule(state: QueueState, event: QueueEvent): QueueState {
 function addItem(previousState: QueueState, item: SpeechItem): QueueState {
   const { waiting, ...rest } = item.kind === 'answer' ? overrideSystemPause(previousState) : previousState;
   const state = { ...rest, waiting: [...waiting, item] };
-  return item.kind === 'narration' ? playItem(state, item.id) : admitItem(state, item.id);
+  const isReplayOfOtherTour =
+    item.kind === 'answer' && item.text !== null && item.tourId !== findControlledItem(state)?.tourId;
+  return item.kind === 'narration' || isReplayOfOtherTour
+    ? playItem(state, item.id)
+    : admitItem(state, item.id);
 }
 
 /** Replaces the current item, those that it interrupted, and the user's requests about other tours. */

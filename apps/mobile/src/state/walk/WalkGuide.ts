@@ -13,7 +13,7 @@ interface GuideState {
   walkId: string | null;
   /** The stop that was reached last. It outlasts a completed walk, so that a user with no voice can read it. */
   currentSight: Sight | null;
-  /** Where the visitor completed a walk, for the way back. */
+  /** Where the visitor completed a walk, until they have seen its summary. */
   completion: { walkId: string; position: Coordinates | null } | null;
 }
 
@@ -59,14 +59,18 @@ export class WalkGuide {
     });
   }
 
-  /** Stops a running walk and its speech, or withdraws the offer to continue one. Keeps the progress. */
+  /** Stops a running walk and its speech, or withdraws the reminder of one that has stopped. Keeps the progress. */
   endWalk(walkId: string): void {
-    const { narrationPlayer, walkStore } = this.dependencies;
     if (this.isRunning(walkId)) {
       this.suspendWalk();
-      narrationPlayer.stopPlayback();
+      this.dependencies.narrationPlayer.stopPlayback();
     }
-    walkStore.updateWalk(walkId, (walk) => ({ ...walk, isInProgress: false }));
+    this.dismissCompletion(walkId);
+    this.saveWalkEnd(walkId);
+  }
+
+  dismissCompletion(walkId: string): void {
+    if (this.store.getState().completion?.walkId === walkId) this.store.setState(IDLE_STATE);
   }
 
   /** Stops the running walk. It stays in progress, as after a kill, so the app offers to continue it. */
@@ -96,6 +100,10 @@ export class WalkGuide {
     else this.dependencies.walkStore.updateWalk(walkId, (walk) => setStopStatus(walk, sightId, 'pending'));
   }
 
+  private saveWalkEnd(walkId: string): void {
+    this.dependencies.walkStore.updateWalk(walkId, (walk) => ({ ...walk, isInProgress: false }));
+  }
+
   private isRunning(walkId: string): boolean {
     return walkId === this.store.getState().walkId;
   }
@@ -110,7 +118,7 @@ export class WalkGuide {
       onComplete: (position) => {
         this.stopRun();
         this.store.setState({ walkId: null, completion: { walkId: walk.id, position } });
-        this.endWalk(walk.id);
+        this.saveWalkEnd(walk.id);
       },
     });
     return { progress, abandonmentDetector };
@@ -135,6 +143,5 @@ export class WalkGuide {
     const walkId = runningWalkId ?? completion?.walkId;
     if (walkId === undefined || this.dependencies.walkStore.getWalk(walkId)) return;
     this.endWalk(walkId);
-    this.store.setState(IDLE_STATE);
   }
 }

@@ -42,6 +42,7 @@ function applySteps(steps) {
 const RULES = {
   'the user plays something': [
     ['add gate, add narration', 'narration', ['gate cancelled']],
+    ['add gate, add answer', 'answer', ['gate cancelled']],
     ['add narration, add slowNarration', null, ['narration cancelled']],
     ['add slowNarration, add narration', 'narration', ['slowNarration cancelled']],
     ['add slowNarration, textReady slowNarration', 'slowNarration', []],
@@ -55,7 +56,7 @@ const RULES = {
     ['add narration, add answer, end answer, resume', 'narration', ['answer finished']],
     ['walkStart, add narration, add answer, end answer', 'narration', ['answer finished']],
     ['walkStart, add narration, pause, add answer, end answer', null, ['answer finished']],
-    ['add gate, add answer', 'gate', []],
+    ['add gate, add slowAnswer, textReady slowAnswer', 'gate', []],
     ['add narration, add turn, sentenceStart, add answer, end turn', 'answer', ['turn finished']],
   ],
   'a turn comes up': [

@@ -93,10 +93,11 @@ describe('while a request takes 5 s', () => {
     expect(audioSessionService.getStatus()).toBe('playing');
   });
 
-  test('a failed narration releases the session', async () => {
-    const { audioSessionService } = await requestNarration({ failure: 'failed' });
-
+  test('a failed narration releases the session once the failure is spoken', async () => {
+    const { audioSessionService, speechService } = await requestNarration({ failure: 'failed' });
     await jest.advanceTimersByTimeAsync(5_000);
+
+    finishSpeech(speechService);
 
     expect(audioSessionService.getStatus()).toBe('inactive');
   });
