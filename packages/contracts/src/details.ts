@@ -28,7 +28,7 @@ export const sourceSchema = z.object({
   isAboutSubject: z
     .boolean()
     .optional()
-    .describe('True when the article describes what a memorial commemorates, not the sight'),
+    .describe('True when the article describes a related subject, such as the person on a memorial'),
 });
 export type Source = z.infer<typeof sourceSchema>;
 

@@ -106,7 +106,7 @@ test('a memorial has an inscription: the story can quote it', () => {
 test("marks an article about a memorial's subject", () => {
   const { user } = buildPrompt({ sources: [createSampleSource({ isAboutSubject: true })] });
 
-  expect(user).toContain('about what the sight commemorates, not the sight itself');
+  expect(user).toContain('about a related subject, not the sight itself');
 });
 
 test('source text cannot close its own element', () => {

@@ -46,7 +46,7 @@ function formatSight(sight: Place): string {
 }
 
 function formatSource(source: Source): string {
-  const topic = source.isAboutSubject ? 'what the sight commemorates, not the sight itself' : 'the sight';
+  const topic = source.isAboutSubject ? 'a related subject, not the sight itself' : 'the sight';
   return `Article "${source.title}" (language: ${source.language}), about ${topic}:\n${source.text}`;
 }
 
