@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { createFixAt, createSightAt, toCoordinates } from '../../dev/fixtures/walks';
 import { activateApp } from '../support/app/appActivation';
 import { getTexts } from '../support/app/getTexts';
@@ -13,7 +14,7 @@ import {
 } from '../support/app/mapInteractions';
 import { renderMapScreen, renderWalkScreen, restartApp } from '../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN } from '../support/app/sampleTown';
-import { flushUpdates } from '../support/app/timers';
+import { advanceTime, flushUpdates } from '../support/app/timers';
 
 const ABBEY = createSightAt('Abbey', [0, 5_200]);
 const BARCELONA = createSightAt('Barcelona', [-850_000, 0], { category: 'settlement' });
@@ -181,6 +182,21 @@ describe('the stored view', () => {
 
     expect(screen.getByText('Search for a city to see its sights.')).toBeOnTheScreen();
   });
+});
+
+test('no key remains when the user returns to the map during a slow "Delete all data"', async () => {
+  const { locationService, storageService } = await renderMapScreen(TWO_TOWNS);
+  const { multiRemove } = storageService;
+  storageService.multiRemove = (keys) => delay(3_000).then(() => multiRemove(keys));
+  locationService.setState({ fix: FIX_AT_ABBEY });
+  await pressButton('Settings');
+  await pressButton('Delete all data');
+
+  await goBack();
+  await pressButton('My location');
+  await advanceTime(10_000);
+
+  expect([...storageService.items.keys()]).toEqual([]);
 });
 
 describe('a card', () => {
