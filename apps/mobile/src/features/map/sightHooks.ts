@@ -1,21 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import type { PhotoCredit } from '@tour-guide/contracts';
+import type { PhotoCredit, PlaceDetails } from '@tour-guide/contracts';
 import { useEffect, useMemo } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsOnline, useSettings, useTours } from '../../contexts/stateHooks';
 import type { Sight } from '../../domain/sight';
 
-/** Takes the names from the sight's details, since it may have been selected or saved in another language. */
-export function useLocalizedSight(sight: Sight): Sight {
+function useSightDetails(sightId: string): PlaceDetails | undefined {
   const { detailsLoader } = useRuntime();
   const { language, narrationLength } = useSettings();
   const isOnline = useIsOnline();
-  const { data: details } = useQuery({
-    ...detailsLoader.getDetailsQuery(sight.id, language, narrationLength),
-    enabled: isOnline,
-  });
-  const { name, localName } = details?.place ?? sight;
+  const detailsQuery = detailsLoader.getDetailsQuery(sightId, language, narrationLength);
+  return useQuery({ ...detailsQuery, enabled: isOnline }).data;
+}
+
+/** Takes the names from the sight's details, since it may have been selected or saved in another language. */
+export function useLocalizedSight(sight: Sight): Sight {
+  const { name, localName } = useSightDetails(sight.id)?.place ?? sight;
   return useMemo(() => ({ ...sight, name, localName }), [sight, name, localName]);
 }
 
@@ -33,18 +34,12 @@ export function useSightWithAddress(sight: Sight): Sight {
 /** Prefers the photo that a tour saved, which also shows offline. */
 export function useSightPhoto(sightId: string): { uri: string; credit: PhotoCredit } | null {
   const { detailsLoader, photoFileService } = useRuntime();
-  const { language, narrationLength } = useSettings();
   const isOnline = useIsOnline();
   const tour = useTours().find(({ sight, photoFileName }) => sight.id === sightId && photoFileName !== null);
-  const shouldFetch = isOnline && !tour;
-
-  const { data: details } = useQuery({
-    ...detailsLoader.getDetailsQuery(sightId, language, narrationLength),
-    enabled: shouldFetch,
-  });
+  const details = useSightDetails(sightId);
   const { data: image } = useQuery({
     ...detailsLoader.getPhotoQuery(sightId),
-    enabled: shouldFetch && Boolean(details?.photo),
+    enabled: isOnline && !tour && Boolean(details?.photo),
   });
 
   if (tour?.photoFileName && tour.photoCredit) {
