@@ -1,8 +1,8 @@
 import { APICallError } from 'ai';
 import { ApiError, RateLimitError } from '../http/ApiError';
 import type { LogEvent, Logger } from '../http/Logger';
-import { UnusableAnswerError } from './TextModel';
 import { parseRetryAfterMs } from '../http/parseRetryAfterMs';
+import { UnusableAnswerError } from './TextModel';
 
 const DEFAULT_RETRY_AFTER_MS = 10_000;
 

@@ -1,10 +1,12 @@
-import { SingleBar } from 'cli-progress';
 import type { Language } from '@tour-guide/contracts';
+import { SingleBar } from 'cli-progress';
 import type { ApiError } from '../../http/ApiError';
 import { UnusableAnswerError } from '../../model/TextModel';
 
 /** A wrong key or an outage would fail every remaining sight too. */
 const MAX_CONSECUTIVE_SERVICE_FAILURES = 5;
+/** Without a terminal, each update is a new line. */
+const LOG_INTERVAL_MS = 15_000;
 
 interface Failure {
   id: string;
@@ -27,6 +29,7 @@ export class RunProgress {
   private readonly bar = new SingleBar({
     format: 'Narrations [{bar}] {value} of at most {total}, {duration_formatted}',
     noTTYOutput: true,
+    notTTYSchedule: LOG_INTERVAL_MS,
   });
 
   constructor(maxCount: number) {

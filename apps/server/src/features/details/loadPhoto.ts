@@ -2,10 +2,10 @@ import type { PhotoRequest } from '@tour-guide/contracts';
 import { withTimeout } from 'es-toolkit';
 import { ProviderCalls } from '../../catalog/ProviderCalls';
 import { ApiError } from '../../http/ApiError';
+import { findPhotoFileName } from '../../wikimedia/details/findPhotoFileName';
 import type { Download } from '../../wikimedia/WikimediaClient';
 import { isWikimediaFailure } from '../../wikimedia/WikimediaError';
 import type { DetailsDependencies } from './DetailsDependencies';
-import { findPhotoFileName } from '../../wikimedia/details/findPhotoFileName';
 import { findMapData, findTopics } from './sightLookup';
 
 /** No narration waits for a photo, so it may take nearly all of the app's 8 s request timeout. */

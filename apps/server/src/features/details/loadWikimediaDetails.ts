@@ -1,14 +1,14 @@
 import type { DetailsRequest, PlaceDetails, Source } from '@tour-guide/contracts';
 import { withTimeout } from 'es-toolkit';
 import type { CatalogPlace, PlaceRecord } from '../../catalog/catalogTypes';
-import { loadEntityRecord } from '../../wikimedia/fallback/loadEntityRecord';
-import { isWikimediaFailure } from '../../wikimedia/WikimediaError';
-import type { DetailsDependencies } from './DetailsDependencies';
 import { findPhotoFileName } from '../../wikimedia/details/findPhotoFileName';
 import { loadEntityFacts } from '../../wikimedia/details/loadEntityFacts';
 import { loadSources } from '../../wikimedia/details/loadSources';
-import { findTopics } from './sightLookup';
 import { findTopicsWithoutWikidata } from '../../wikimedia/details/topics';
+import { loadEntityRecord } from '../../wikimedia/fallback/loadEntityRecord';
+import { isWikimediaFailure } from '../../wikimedia/WikimediaError';
+import type { DetailsDependencies } from './DetailsDependencies';
+import { findTopics } from './sightLookup';
 
 interface WikimediaDetailsRequest extends Pick<DetailsRequest, 'id' | 'language'> {
   record: CatalogPlace | null;

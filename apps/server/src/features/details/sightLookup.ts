@@ -1,9 +1,9 @@
 import type { CatalogPlace } from '../../catalog/catalogTypes';
 import type { ProviderCalls } from '../../catalog/ProviderCalls';
-import type { DetailsDependencies } from './DetailsDependencies';
 import { ApiError } from '../../http/ApiError';
-import type { Wikimedia } from '../../wikimedia/Wikimedia';
 import { findItemTopics, findRecordTopics, type Topics } from '../../wikimedia/details/topics';
+import type { Wikimedia } from '../../wikimedia/Wikimedia';
+import type { DetailsDependencies } from './DetailsDependencies';
 
 const WIKIDATA_ID_PREFIX = 'wikidata:';
 
