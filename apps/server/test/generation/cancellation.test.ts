@@ -49,6 +49,15 @@ test('a cancelled call no longer counts as open', async () => {
   expect((await testApp.postPrompt()).statusCode).toBe(200);
 });
 
+test('a call that is cancelled after it was sent stays counted', async () => {
+  const options = { behavior: { delayMs: 15_000 }, environment: { RATE_LIMIT_GENERATE_PER_DAY: '1' } };
+  const testApp = await createModelTestApp(database.url, options);
+
+  await disconnectDuringGeneration(testApp);
+
+  expect((await testApp.postPrompt()).statusCode).toBe(429);
+});
+
 async function generateWithModelDelay(modelDelayMs) {
   const { postPrompt, modelServer, logLines } = await createModelTestApp(database.url, {
     behavior: { delayMs: Infinity },

@@ -4,16 +4,12 @@ import { createModelTestApp } from '../support/createModelTestApp';
 import { repeatRequest } from '../support/repeatRequest';
 import { useTestDatabase } from '../support/useTestDatabase';
 import { waitUntil } from '../support/waitUntil';
+import { getStoredCount } from './getStoredCount';
 
 const PREFETCH_HEADERS = { purpose: 'prefetch' };
 
 const database = await useTestDatabase();
 const createApp = (environment, behavior) => createModelTestApp(database.url, { environment, behavior });
-
-async function getStoredCount() {
-  const { rows } = await database.pool.query('SELECT generation_count FROM generation_usage');
-  return rows[0]?.generation_count ?? 0;
-}
 
 beforeEach(async () => {
   vi.setSystemTime('2030-05-01T23:00:00Z');
@@ -45,7 +41,7 @@ describe.each([
 
     await repeatRequest(3, () => postPrompt());
 
-    expect(await getStoredCount()).toBe(1);
+    expect(await getStoredCount(database.pool)).toBe(1);
   });
 
   test('gives the time until the limit resets in Retry-After', async () => {
@@ -122,7 +118,7 @@ describe('the daily limit', () => {
 
     await postJson('/generate', { system: '', user: 'Hello' });
 
-    expect(await getStoredCount()).toBe(0);
+    expect(await getStoredCount(database.pool)).toBe(0);
   });
 
   test('is logged once when it is reached', async () => {
@@ -162,7 +158,7 @@ describe('MAX_CONCURRENT_GENERATIONS', () => {
 
     await postPrompt();
 
-    expect(await getStoredCount()).toBe(2);
+    expect(await getStoredCount(database.pool)).toBe(2);
   });
 
   test('refuses only prefetches once half of the limit is used', async () => {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createTestApp } from '../support/createTestApp';
+import { repeatRequest } from '../support/repeatRequest';
 import { SAMPLE_PROMPT } from '../support/requestBodies';
 import { useTestDatabase } from '../support/useTestDatabase';
 
@@ -44,3 +45,37 @@ test.each([
 ])('behind a trusted proxy, %s are one client: %s', async (_name, expected, firstSender, secondSender) => {
   expect(await isSameClient(firstSender, secondSender, '10.0.0.0/8')).toBe(expected);
 });
+
+test.each([
+  ['one /48 prefix', [200, 200, 200, 200, 429], '2001:db8:0:INDEX::1'],
+  ['different /48 prefixes', [200, 200, 200, 200, 200], '2001:db8:INDEX::1'],
+])('with a limit of 1, five subscribers of %s get %j', async (_name, expectedStatuses, addressPattern) => {
+  const environment = { RATE_LIMIT_GENERATE_PER_DAY: '1', TRUSTED_PROXIES: '127.0.0.1' };
+  const { postJson } = await createTestApp({ databaseUrl: database.url, environment });
+
+  const statuses = await repeatRequest(5, (index) =>
+    postJson('/generate', SAMPLE_PROMPT, {
+      'x-forwarded-for': addressPattern.replace('INDEX', String(index)),
+    }),
+  );
+
+  expect(statuses).toEqual(expectedStatuses);
+});
+
+test.each([
+  ['a private address, without TRUSTED_PROXIES', 1, '', '172.18.0.1', '192.0.2.1'],
+  ['a private address that is not listed', 1, '127.0.0.1', '172.18.0.1', '192.0.2.1'],
+  ['an unlisted proxy behind a listed one', 1, '127.0.0.1', '127.0.0.1', '192.0.2.1, 10.0.0.1'],
+  ['a listed proxy with a private client', 0, '127.0.0.1', '127.0.0.1', '192.168.0.5'],
+  ['a public address', 0, '', '198.51.100.1', '192.0.2.1'],
+])(
+  'a request forwarded by %s logs %i warnings',
+  async (_name, expectedCount, trustedProxies, remoteAddress, forwardedFor) => {
+    const environment = { TRUSTED_PROXIES: trustedProxies };
+    const { app, logLines } = await createTestApp({ databaseUrl: database.url, environment });
+
+    await app.inject({ url: '/health', remoteAddress, headers: { 'x-forwarded-for': forwardedFor } });
+
+    expect(logLines.filter((line) => line.includes('TRUSTED_PROXIES'))).toHaveLength(expectedCount);
+  },
+);

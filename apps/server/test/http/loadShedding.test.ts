@@ -1,0 +1,61 @@
+import { range } from 'es-toolkit';
+import { expect, test, vi } from 'vitest';
+import { createTestApp } from '../support/createTestApp';
+import { REQUEST_BODIES } from '../support/requestBodies';
+import { useTestDatabase } from '../support/useTestDatabase';
+import { waitUntil } from '../support/waitUntil';
+
+// The plugin reads this function when it is imported.
+const utilizationSpy = vi.hoisted(() => vi.spyOn(performance, 'eventLoopUtilization'));
+
+const database = await useTestDatabase();
+
+async function createAppAtUtilization(utilization) {
+  utilizationSpy.mockReturnValue({ idle: 0, active: 0, utilization });
+  const testApp = await createTestApp({ databaseUrl: database.url });
+  await testApp.app.ready();
+  utilizationSpy.mockClear();
+  await waitUntil(() => utilizationSpy.mock.calls.length > 0);
+
+  /** Each queued request is invalid, so that it ends with 400 and without a query. */
+  const queueRequests = (requestCount) =>
+    Promise.all(range(requestCount).map(() => testApp.postJson('/places/nearby', {})));
+  return { ...testApp, queueRequests };
+}
+
+async function sendBehindBacklog({ app, queueRequests }, backlogCount, request) {
+  const firstResponse = queueRequests(1);
+  const backlog = queueRequests(backlogCount);
+  await firstResponse;
+  const [response] = await Promise.all([app.inject(request), backlog]);
+  return response;
+}
+
+const NEARBY_REQUEST = { method: 'POST', url: '/places/nearby', payload: REQUEST_BODIES['/places/nearby'] };
+
+test.each([
+  [1, 300, 503],
+  [1, 150, 200],
+  [0.5, 300, 200],
+])(
+  'at a utilization of %d, nearby behind %i requests answers %i',
+  async (utilization, backlogCount, expectedStatus) => {
+    const testApp = await createAppAtUtilization(utilization);
+
+    expect((await sendBehindBacklog(testApp, backlogCount, NEARBY_REQUEST)).statusCode).toBe(expectedStatus);
+  },
+);
+
+test('answers /health under overload', async () => {
+  const testApp = await createAppAtUtilization(1);
+
+  expect((await sendBehindBacklog(testApp, 300, '/health')).statusCode).toBe(204);
+});
+
+test('logs an overload', async () => {
+  const testApp = await createAppAtUtilization(1);
+
+  await sendBehindBacklog(testApp, 300, NEARBY_REQUEST);
+
+  expect(testApp.logLines).toEqual(['The server is overloaded and refuses place requests']);
+});
