@@ -1,27 +1,34 @@
+import { sumBy } from 'es-toolkit';
 import PQueue from 'p-queue';
-import { RateLimitError } from './ApiError';
 import type { Client } from './identifyClient';
 
-const MAX_RUNNING_COUNT = 3;
-/** Room for the guests of a hotel, who share one address and can search at the same moment. */
-const MAX_WAITING_COUNT = 30;
-const RETRY_AFTER_MS = 1_000;
+function countTasks(queue: PQueue | undefined): number {
+  return queue ? queue.pending + queue.size : 0;
+}
 
-/** Limits how many costly requests of one client run at a time, so that a backlog delays only that client. */
+/** Runs at most `concurrency` tasks of each client at a time, so that a client's backlog delays only itself. */
 export class ClientQueues {
   private readonly queuesByNetwork = new Map<string, PQueue>();
 
-  /** Calls `handleRequest` in the client's turn. Throws a RateLimitError when the client's queue is full. */
-  async runRequest<Result>({ networkKey }: Client, handleRequest: () => Promise<Result>): Promise<Result> {
-    const queue = this.queuesByNetwork.get(networkKey) ?? this.addQueue(networkKey);
-    if (queue.size >= MAX_WAITING_COUNT) {
-      throw new RateLimitError(`This client already has ${queue.size} requests waiting`, RETRY_AFTER_MS);
-    }
-    return queue.add(handleRequest);
+  constructor(private readonly concurrency: number) {}
+
+  runTask<Result>({ networkKey }: Client, task: () => Promise<Result>): Promise<Result> {
+    return (this.queuesByNetwork.get(networkKey) ?? this.addQueue(networkKey)).add(task);
+  }
+
+  /** Counts the client's running and waiting tasks. */
+  getTaskCount({ networkKey }: Client): number {
+    return countTasks(this.queuesByNetwork.get(networkKey));
+  }
+
+  /** Counts the tasks of all clients that precede a new one of `client` in round-robin order. */
+  getPrecedingTaskCount(client: Client): number {
+    const roundCount = this.getTaskCount(client) + 1;
+    return sumBy([...this.queuesByNetwork.values()], (queue) => Math.min(countTasks(queue), roundCount));
   }
 
   private addQueue(networkKey: string): PQueue {
-    const queue = new PQueue({ concurrency: MAX_RUNNING_COUNT });
+    const queue = new PQueue({ concurrency: this.concurrency });
     queue.once('idle', () => this.queuesByNetwork.delete(networkKey));
     this.queuesByNetwork.set(networkKey, queue);
     return queue;

@@ -154,3 +154,38 @@ test.each([
   const expectedTitles = results.filter(({ dist }) => dist <= radius).map(({ title }) => title);
   expect(pages.map(({ title }) => title).sort()).toEqual(expectedTitles.sort());
 });
+
+test('reads the license of each recorded file', async () => {
+  const { wikimedia, server } = await createTestWikimedia();
+  const { pages } = readRecording('imageinfo-india').query;
+  server.setInterceptor(({ parameters }) => ({
+    body: { query: { pages: pages.filter(({ title }) => title === parameters.titles) } },
+  }));
+
+  const credits = await Promise.all(
+    pages.map(({ title }) => wikimedia.commons.findCredit(title.replace('File:', ''))),
+  );
+
+  expect(credits.map((credit) => credit?.license)).toEqual([
+    undefined,
+    'Public domain',
+    'CC BY-SA 3.0',
+    'Public domain',
+    'CC BY-SA 3.0',
+    'CC BY-SA 4.0',
+  ]);
+});
+
+test('downloads a recorded file that is 394 pixels wide at 330', async () => {
+  const { wikimedia, server } = await createTestWikimedia({ images: [{ fileName: 'Castle.jpg' }] });
+  const [recordedFile] = readRecording('imageinfo-sights-trimmed').query.pages[0].imageinfo;
+  server.setInterceptor(({ site, parameters }) => {
+    if (site === 'thumbnail') return undefined;
+    const thumburl = `${server.origin}/thumbnail?file=Castle.jpg&width=${parameters.iiurlwidth}`;
+    return { body: { query: { pages: [{ imageinfo: [{ ...recordedFile, thumburl }] }] } } };
+  });
+
+  await wikimedia.commons.findImage('Castle.jpg');
+
+  expect(server.requests.at(-1)).toMatchObject({ site: 'thumbnail', parameters: { width: '330' } });
+});

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { createTestApp } from '../support/createTestApp';
 import { repeatRequest } from '../support/repeatRequest';
@@ -44,6 +45,15 @@ test.each([
   ['entries that are not addresses', true, ['10.0.0.1', 'first'], ['10.0.0.1', 'second']],
 ])('behind a trusted proxy, %s are one client: %s', async (_name, expected, firstSender, secondSender) => {
   expect(await isSameClient(firstSender, secondSender, '10.0.0.0/8')).toBe(expected);
+});
+
+test("with compose.yaml, two users behind the host's proxy are two clients", async () => {
+  const composeText = readFileSync(new URL('../../../../compose.yaml', import.meta.url), 'utf8');
+  const trustedProxies = /TRUSTED_PROXIES: ([^$]+)/.exec(composeText)?.[1];
+
+  expect(await isSameClient(['172.18.0.1', '192.0.2.1'], ['172.18.0.1', '192.0.2.2'], trustedProxies)).toBe(
+    false,
+  );
 });
 
 test.each([

@@ -8,6 +8,8 @@ import { waitUntil } from '../support/waitUntil';
 // The plugin reads this function when it is imported.
 const utilizationSpy = vi.hoisted(() => vi.spyOn(performance, 'eventLoopUtilization'));
 
+const NEARBY_REQUEST = { method: 'POST', url: '/places/nearby', payload: REQUEST_BODIES['/places/nearby'] };
+
 const database = await useTestDatabase();
 
 async function createAppAtUtilization(utilization) {
@@ -16,22 +18,16 @@ async function createAppAtUtilization(utilization) {
   await testApp.app.ready();
   utilizationSpy.mockClear();
   await waitUntil(() => utilizationSpy.mock.calls.length > 0);
-
-  /** Each queued request is invalid, so that it ends with 400 and without a query. */
-  const queueRequests = (requestCount) =>
-    Promise.all(range(requestCount).map(() => testApp.postJson('/places/nearby', {})));
-  return { ...testApp, queueRequests };
+  return testApp;
 }
 
-async function sendBehindBacklog({ app, queueRequests }, backlogCount, request) {
-  const firstResponse = queueRequests(1);
-  const backlog = queueRequests(backlogCount);
-  await firstResponse;
-  const [response] = await Promise.all([app.inject(request), backlog]);
+/** The requests of the backlog are invalid, so that they need no query. */
+async function sendBehindBacklog({ app, postJson }, backlogCount, request) {
+  const backlog = range(backlogCount).map(() => postJson('/places/nearby', {}));
+  await Promise.race(backlog);
+  const [response] = await Promise.all([app.inject(request), ...backlog]);
   return response;
 }
-
-const NEARBY_REQUEST = { method: 'POST', url: '/places/nearby', payload: REQUEST_BODIES['/places/nearby'] };
 
 test.each([
   [1, 300, 503],
@@ -45,6 +41,14 @@ test.each([
     expect((await sendBehindBacklog(testApp, backlogCount, NEARBY_REQUEST)).statusCode).toBe(expectedStatus);
   },
 );
+
+test("does not refuse a client for another client's backlog", async () => {
+  const testApp = await createAppAtUtilization(1);
+
+  const response = await sendBehindBacklog(testApp, 300, { ...NEARBY_REQUEST, remoteAddress: '192.0.2.1' });
+
+  expect(response.statusCode).toBe(200);
+});
 
 test('answers /health under overload', async () => {
   const testApp = await createAppAtUtilization(1);

@@ -9,7 +9,7 @@ import { buildCandidate } from './buildCandidate';
 import { findPagesInCircle, type LocatedPage } from './findPagesInCircle';
 import { loadPageEntities } from './loadPageEntities';
 
-/** As many entities as one round of three concurrent requests returns. */
+/** Each batch is a slow request, which the first query in a town waits for. */
 const MAX_PAGE_COUNT = 3 * ENTITY_BATCH_SIZE;
 const NEAREST_PAGE_COUNT = 50;
 
