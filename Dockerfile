@@ -10,6 +10,7 @@ COPY packages/bundled-sights/package.json packages/bundled-sights/
 COPY packages/contracts/package.json packages/contracts/
 COPY packages/geo/package.json packages/geo/
 COPY packages/narration/package.json packages/narration/
+COPY packages/search/package.json packages/search/
 RUN npm ci --omit=dev --workspace apps/server --include-workspace-root && npm cache clean --force
 
 COPY tsconfig.json tsconfig.base.json ./

@@ -1,4 +1,4 @@
-import { searchBundledPlaces } from '@tour-guide/bundled-sights';
+import { getBundledRecords, localizeBundledRecord } from '@tour-guide/bundled-sights';
 import type { Language, Place } from '@tour-guide/contracts';
 import { type ReferenceMaterial } from '@tour-guide/narration';
 
@@ -10,7 +10,7 @@ export interface EvaluationCase {
   material: ReferenceMaterial | null;
 }
 
-const FAMOUS_SIGHT_QUERIES = ['Pantheon Rome', 'Kiyomizu-dera Kyoto'];
+const FAMOUS_SIGHT_IDS = ['bundled:rome-pantheon', 'bundled:kyoto-kiyomizu-dera'];
 
 function createFictionalSight(fields: Pick<Place, 'name' | 'category' | 'lat' | 'lng' | 'address'>): Place {
   return { id: 'osm:n0', localName: null, prominence: 0.2, ...fields };
@@ -87,8 +87,11 @@ const FICTIONAL_CASES: Omit<EvaluationCase, 'language'>[] = [
 ];
 
 export function createEvaluationCases(language: Language): EvaluationCase[] {
-  const famousCases = FAMOUS_SIGHT_QUERIES.map((query): EvaluationCase => {
-    const [sight] = searchBundledPlaces({ query, language });
+  const famousRecords = FAMOUS_SIGHT_IDS.flatMap((id) =>
+    getBundledRecords().filter((record) => record.id === id),
+  );
+  const famousCases = famousRecords.map((record): EvaluationCase => {
+    const sight = localizeBundledRecord(record, language);
     return { kind: 'famous', sight, language, material: null };
   });
   return [...famousCases, ...FICTIONAL_CASES.map((fictionalCase) => ({ ...fictionalCase, language }))];

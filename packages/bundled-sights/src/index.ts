@@ -1,3 +1,3 @@
 export { localizeNames, type Names } from './localizeNames';
-export { findBundledPlacesNearby, listBundledCities, searchBundledPlaces } from './places';
+export { findBundledPlacesNearby, listBundledCities, localizeBundledRecord } from './places';
 export { type BundledRecord, getBundledRecords, isBundledCity } from './records';

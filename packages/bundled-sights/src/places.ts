@@ -1,15 +1,14 @@
-import type { Language, NearbyRequest, Place, SearchRequest } from '@tour-guide/contracts';
+import type { Language, NearbyRequest, Place } from '@tour-guide/contracts';
 import { filterByRadius, sortByDistance } from '@tour-guide/geo';
 import { localizeNames } from './localizeNames';
 import { type BundledRecord, getBundledRecords, isBundledCity } from './records';
-import { searchBundledRecords } from './searchBundledRecords';
 
 /** Returns the city of a sight, or the country of a city. */
 function formatAddress(record: BundledRecord, language: Language): string {
   return localizeNames(isBundledCity(record) ? record.country : record.city, language).name;
 }
 
-function createPlace(record: BundledRecord, language: Language): Place {
+export function localizeBundledRecord(record: BundledRecord, language: Language): Place {
   return {
     id: record.id,
     ...localizeNames(record.names, language),
@@ -27,11 +26,7 @@ export function findBundledPlacesNearby(request: NearbyRequest): Place[] {
     .filter((record) => !isBundledCity(record))
     .sort((first, second) => second.prominence - first.prominence)
     .slice(0, request.limit);
-  return sortByDistance(sights, request).map((record) => createPlace(record, request.language));
-}
-
-export function searchBundledPlaces(request: SearchRequest): Place[] {
-  return searchBundledRecords(request).map((record) => createPlace(record, request.language));
+  return sortByDistance(sights, request).map((record) => localizeBundledRecord(record, request.language));
 }
 
 /** Returns the cities in the alphabetical order of `language`. */
@@ -39,6 +34,6 @@ export function listBundledCities(language: Language): Place[] {
   const collator = new Intl.Collator(language);
   return getBundledRecords()
     .filter(isBundledCity)
-    .map((city) => createPlace(city, language))
+    .map((city) => localizeBundledRecord(city, language))
     .sort((first, second) => collator.compare(first.name, second.name));
 }

@@ -15,6 +15,8 @@ export interface BundledRecord extends Coordinates {
   /** The title of the article in the English Wikipedia. */
   wikipediaTitle: string;
   city: Names;
+  /** What people write after the city for its state or region. No screen shows them. */
+  regionNames: string[];
   country: Names;
   /** ISO 3166-1 alpha-2. */
   countryCode: string;
@@ -33,6 +35,7 @@ interface SightEntry extends Entry {
 }
 
 interface CityEntry extends Entry {
+  regionNames?: string[];
   country: Names;
   countryCode: string;
   sights: SightEntry[];
@@ -49,6 +52,7 @@ function createRecord(id: string, entry: SightEntry, city: CityEntry): BundledRe
     prominence: entry.prominence,
     wikipediaTitle: entry.wikipediaTitle,
     city: city.names,
+    regionNames: city.regionNames ?? [],
     country: city.country,
     countryCode: city.countryCode,
   };

@@ -22,6 +22,7 @@ const sightSchema = entrySchema.extend({
   prominence: z.number().gt(0).lt(1),
 });
 const citySchema = entrySchema.extend({
+  regionNames: z.array(textSchema).optional(),
   country: namesSchema,
   countryCode: z.string().regex(/^[A-Z]{2}$/),
   sights: z.array(sightSchema).min(10),

@@ -63,6 +63,12 @@ export const nearbyRequestSchema = z.object({
   radius: z.number().min(1).max(MAX_RADIUS_METERS).describe('In meters'),
   limit: z.int().min(1).max(MAX_NEARBY_LIMIT),
   language: languageSchema,
+  categories: z
+    .array(categorySchema)
+    .min(1)
+    .max(CATEGORIES.length)
+    .optional()
+    .describe('Only places of these categories'),
 });
 export type NearbyRequest = z.infer<typeof nearbyRequestSchema>;
 

@@ -1,4 +1,6 @@
 import { withTimeout } from 'es-toolkit';
+import type { Pool } from 'pg';
+import { type Queryable, runWithPooledClient } from '../database/runWithPooledClient';
 import type { Logger } from '../http/Logger';
 
 const CATALOG_DEADLINE_MS = 2_000;
@@ -18,22 +20,33 @@ export class ProviderCalls {
     this.logger = logger;
   }
 
-  callCatalog<Result>(runCall: () => Promise<Result>): Promise<Result | null> {
+  callCatalog<Result>(runCall: (signal: AbortSignal) => Promise<Result>): Promise<Result | null> {
     return this.callProvider(runCall, CATALOG_DEADLINE_MS, 'database_failed');
   }
 
-  callFallback<Result>(runCall: () => Promise<Result>): Promise<Result | null> {
+  /** Runs the queries on one connection. None starts after the deadline. */
+  queryCatalog<Result>(
+    pool: Pool,
+    runQueries: (client: Queryable) => Promise<Result>,
+  ): Promise<Result | null> {
+    return this.callCatalog((signal) => runWithPooledClient(pool, runQueries, signal));
+  }
+
+  callFallback<Result>(runCall: (signal: AbortSignal) => Promise<Result>): Promise<Result | null> {
     return this.callProvider(runCall, FALLBACK_DEADLINE_MS, 'wikimedia_failed');
   }
 
   private async callProvider<Result>(
-    runCall: () => Promise<Result>,
+    runCall: (signal: AbortSignal) => Promise<Result>,
     deadlineMs: number,
     failureEvent: 'database_failed' | 'wikimedia_failed',
   ): Promise<Result | null> {
+    const controller = new AbortController();
+    const remainingMs = Math.max(0, this.startTime + deadlineMs - performance.now());
     try {
-      return await withTimeout(runCall, Math.max(0, this.startTime + deadlineMs - performance.now()));
+      return await withTimeout(() => runCall(controller.signal), remainingMs);
     } catch (error) {
+      controller.abort();
       this.logger.logError(failureEvent, error);
       this.isPartial = true;
       return null;

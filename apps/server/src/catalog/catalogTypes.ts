@@ -36,6 +36,8 @@ export interface PlaceRecord extends Coordinates, WikimediaReference, Locality {
   names: Names;
   /** Further names that search matches and no screen shows. */
   aliases: string[];
+  /** Its architects and artists, by whom search finds it. */
+  creators?: string[];
   category: Category;
   prominence: number;
   isMinorPlaque: boolean;

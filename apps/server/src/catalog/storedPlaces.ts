@@ -1,4 +1,5 @@
 import type { CatalogPlace, Locality, PlaceRecord } from './catalogTypes';
+import { listCreators } from './search-keys/searchKeys';
 
 /** The JSON columns of the table places. */
 export interface PlaceColumns {
@@ -11,7 +12,21 @@ export interface PlaceColumns {
 export function buildPlaceSummary(place: CatalogPlace): PlaceColumns['summary'] {
   const { id, lat, lng, category, prominence, isMinorPlaque, names, aliases, street, wikidataId, article } =
     place;
-  return { id, lat, lng, category, prominence, isMinorPlaque, names, aliases, street, wikidataId, article };
+  const creators = listCreators(place);
+  return {
+    id,
+    lat,
+    lng,
+    category,
+    prominence,
+    isMinorPlaque,
+    names,
+    aliases,
+    ...(creators.length > 0 && { creators }),
+    street,
+    wikidataId,
+    article,
+  };
 }
 
 export function buildStoredDetails({

@@ -52,9 +52,50 @@ test('keeps the bundled id when only the catalog has the typed name', async () =
 });
 
 test('a part of a bundled sight keeps its own id when it is found alone', async () => {
-  await importPlaces([createColosseum({ id: 'osm:n1', names: { local: 'Ipogeo del Colosseo' } })]);
+  await importPlaces([
+    createColosseum(),
+    createColosseum({ id: 'osm:n1', names: { local: 'Ipogeo del Colosseo' } }),
+  ]);
 
   expect(await searchPlaces('ipogeo')).toMatchObject([{ id: 'osm:n1' }]);
+});
+
+test('a lesser place with the name of a bundled sight keeps its own id when it is found alone', async () => {
+  await importPlaces([
+    createColosseum({ prominence: 0.9 }),
+    createColosseum({ id: 'osm:n1', aliases: ['Ipogeo'] }),
+  ]);
+
+  expect(await searchPlaces('ipogeo')).toMatchObject([{ id: 'osm:n1' }]);
+});
+
+test.each([
+  ['only the bundled sight has', '콜로세움'],
+  ['only the catalog has', 'arena of vespasian'],
+  ['both have', 'colosseo'],
+])('a name that %s finds the same id, name and position', async (_description, query) => {
+  await importPlaces([
+    createColosseum({ names: { local: 'Colosseo', en: 'Arena of Vespasian' }, lat: 41.8909 }),
+  ]);
+
+  expect(await searchPlaces(query)).toMatchObject([
+    { id: 'bundled:rome-colosseum', name: 'Arena of Vespasian', lat: 41.8909 },
+  ]);
+});
+
+test('nearby omits a bundled sight whose surveyed position lies outside the radius', async () => {
+  await importPlaces([createColosseum(getPosition(150, 0, COLOSSEUM))]);
+
+  expect(await findNearby(AROUND_COLOSSEUM)).toEqual([]);
+});
+
+test('a bundled sight follows its catalog duplicate after an import', async () => {
+  await importPlaces([createColosseum({ id: 'osm:n1', lat: 41.8909 })]);
+  await searchPlaces('colosseo');
+
+  await importPlaces([createColosseum({ id: 'osm:n1', lat: 41.8911 })]);
+
+  expect(await searchPlaces('colosseo')).toMatchObject([{ lat: 41.8911 }]);
 });
 
 test('a catalog city that is also bundled is found once, under the bundled id', async () => {

@@ -99,3 +99,12 @@ test.each([
 
   expect(await findNearby({ language })).toMatchObject([{ name, localName }]);
 });
+
+test('returns only the requested categories, also where others would fill the limit', async () => {
+  await importPlaces([
+    ...createPlaceRow('Well', 60, 5),
+    createPlace('Mill Museum', { category: 'museum', prominence: 0.1, ...getPosition(900) }),
+  ]);
+
+  expect(await findNearbyNames({ categories: ['museum'] })).toEqual(['Mill Museum']);
+});

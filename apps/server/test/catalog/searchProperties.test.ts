@@ -1,34 +1,36 @@
+import { normalizeQuery, rankCandidates } from '@tour-guide/search';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { simplifyHanCharacters } from '../../src/catalog/search-keys/normalizeNames';
 import { buildSearchKeyTiers } from '../../src/catalog/search-keys/searchKeys';
-import { splitSearchWords } from '../../src/catalog/search-keys/splitSearchWords';
-import { findMatchingRecords } from '../../src/features/places/search/findMatchingRecords';
+import { normalizePlace } from '../../src/features/places/search/normalizePlace';
+import { retrievePlaces } from '../../src/features/places/search/retrievePlaces';
 import { createPlace } from './catalogFixtures';
 
 const OPTIONS = { seed: 3, numRuns: 200 };
 
 /** Searches an in-memory index that holds the keys of one place. */
-async function isFound(name: string, query: string) {
+async function isFound(name: string, text: string) {
   const place = createPlace(name);
   const keys = [...buildSearchKeyTiers(place).keys()];
-  const { records } = await findMatchingRecords(
-    async ({ ranges, correctionGroups }) => {
-      const prefixes = correctionGroups.flatMap((group) => group.prefixes);
-      const isLookedUp = (key: string) =>
-        ranges.some(({ firstKey, lastKey }) => key >= firstKey && key <= lastKey) ||
-        prefixes.some((prefix) => key.startsWith(prefix));
-      return keys.some(isLookedUp) ? [place] : [];
-    },
-    { words: splitSearchWords(query) },
-  );
-  return records.length === 1;
+  const index = {
+    findByKey: async (ranges) =>
+      ranges.some(({ firstKey, lastKey }) => keys.some((key) => key >= firstKey && key <= lastKey))
+        ? [place]
+        : [],
+    findByCategory: async () => [],
+    findKnownEdits: async (groups) =>
+      groups.flatMap(({ edits }) => edits).filter((edit) => keys.some((key) => key.startsWith(edit))),
+  };
+  const query = normalizeQuery(simplifyHanCharacters(text), place);
+  return rankCandidates((await retrievePlaces(index, query)).map(normalizePlace), query).length === 1;
 }
 
 const nameArbitrary = fc.stringMatching(/^[a-z]{6,14}( [a-z]{6,14}){0,3}$/);
 
 test('a place is found by its own name in any script', async () => {
   const property = fc.asyncProperty(fc.string({ unit: 'grapheme', maxLength: 40 }), async (name) => {
-    fc.pre(splitSearchWords(name).length > 0);
+    fc.pre(normalizeQuery(name).words.length > 0);
 
     expect(await isFound(name, name)).toBe(true);
   });

@@ -47,12 +47,17 @@ test('a bundled sight gets the map data of its catalog duplicate', async () => {
   expect((await findSightRecord('bundled:rome-colosseum')).record).toMatchObject(MAP_DATA);
 });
 
-test('a bundled sight keeps its own names, which match the title of its article', async () => {
-  const names = { local: 'Colosseo', en: 'Flavian Amphitheatre' };
-  await importPlaces([createPlace('', { lat: 41.8905, lng: 12.4925, category: 'ruins', names })]);
+test.each(['bundled:rome-colosseum', 'osm:w1'])(
+  '%s resolves to the id and name that nearby shows',
+  async (id) => {
+    const names = { local: 'Colosseo', en: 'Flavian Amphitheatre' };
+    await importPlaces([
+      createPlace('', { id: 'osm:w1', lat: 41.8905, lng: 12.4925, category: 'ruins', names }),
+    ]);
 
-  expect((await findSightRecord('bundled:rome-colosseum')).record?.names.en).toBe('Colosseum');
-});
+    expect((await findSightRecord(id)).record).toMatchObject({ id: 'bundled:rome-colosseum', names });
+  },
+);
 
 test('a bundled sight does not get the map data of a neighbor', async () => {
   await importPlaces([

@@ -36,10 +36,7 @@ function getLocalName({ localName, name }: Place) {
 
 async function findLandmarksMissingFromCatalog({ lat, lng, landmarks }: LandmarkArea) {
   const request = { lat, lng, radius: 1_500, limit: 40, language: 'en' } as const;
-  const candidates = (await queryNearbyRecords(pool, request)).map((record) => ({
-    ...record,
-    address: null,
-  }));
+  const candidates = await queryNearbyRecords(pool, request);
   const selectedNames = selectNearbySights(candidates, request).map(({ names }) => names.local);
   return landmarks.map(({ name }) => name).filter((name) => !selectedNames.includes(name));
 }
@@ -129,6 +126,16 @@ describe('search', () => {
     ['vaduz castle', 'Schloss Vaduz'],
     ['las ramblas', 'La Rambla'],
     ['dom berlin', 'Berliner Dom'],
+    ['Bracelona', 'Barcelona'],
+    ['Seoul Mosque', '이슬람교서울중앙성원'],
+    ['National Gallery Washington', 'National Gallery of Art'],
+    ['Mt Vernon Square', 'Mount Vernon Square'],
+    ['Hbf Berlin', 'Berlin Hauptbahnhof'],
+    ['Piazza Esquilino', "Piazza dell'Esquilino"],
+    ['Muehlendammbruecke', 'Mühlendammbrücke'],
+    ['John Paul 2 Shrine', 'Pope John Paul II National Shrine'],
+    ['경보', '경복궁'],
+    ['Gaudi', 'Basílica de la Sagrada Família'],
   ])('%s finds the place named %s first', async (query, expectedName) => {
     expect(getLocalName((await searchPlaces(query))[0])).toBe(expectedName);
   });

@@ -123,12 +123,12 @@ describe('the entity of the Eiffel Tower', () => {
   });
 
   test('is a landmark of the fallback, with translated names', async () => {
-    const { placeSource, server } = await createTestWikimedia({
+    const { placeProvider, server } = await createTestWikimedia({
       pages: [{ language: 'fr', title: 'Tour Eiffel', coordinates: PARIS, wikidataId: 'Q243' }],
     });
     server.setInterceptor(replayEntity);
 
-    const [tower] = await placeSource.findNearby({ ...PARIS, radius: 1_500, limit: 40, language: 'de' });
+    const [tower] = await placeProvider.findNearby({ ...PARIS, radius: 1_500, limit: 40, language: 'de' });
 
     expect(tower).toMatchObject({
       category: 'landmark',

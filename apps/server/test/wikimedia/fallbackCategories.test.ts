@@ -22,8 +22,8 @@ async function findCategory(
   const { pages, entities } = createPlaceFixtures([
     { language: 'it', title: 'Luogo', coordinates: ROME, classIds, claims },
   ]);
-  const { placeSource } = await createTestWikimedia({ pages, entities: [...entities, ...classes] });
-  const candidates = await placeSource.findNearby({ ...ROME, radius: 100, limit: 40, language: 'en' });
+  const { placeProvider } = await createTestWikimedia({ pages, entities: [...entities, ...classes] });
+  const candidates = await placeProvider.findNearby({ ...ROME, radius: 100, limit: 40, language: 'en' });
   return candidates.at(0)?.category ?? null;
 }
 

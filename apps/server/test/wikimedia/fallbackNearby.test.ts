@@ -16,18 +16,18 @@ function offsetVillage(northMeters: number, eastMeters: number) {
 }
 
 async function findNames(places: PlaceFixture[], radius = 1_500) {
-  const { placeSource, server } = await createTestWikimedia(createPlaceFixtures(places));
-  const candidates = await placeSource.findNearby({ ...REQUEST, radius });
+  const { placeProvider, server } = await createTestWikimedia(createPlaceFixtures(places));
+  const candidates = await placeProvider.findNearby({ ...REQUEST, radius });
   return { names: candidates.map(({ names }) => names.local).sort(), requestCount: server.requests.length };
 }
 
 test('returns a sight of the local edition with its names from Wikidata', async () => {
   const labels = { fr: 'église Saint-Pierre', en: "St Peter's Church", 'zh-hans': '圣彼得教堂' };
-  const { placeSource } = await createTestWikimedia(
+  const { placeProvider } = await createTestWikimedia(
     createPlaceFixtures([createChurch('Église (Yonne)', { labels })]),
   );
 
-  expect(await placeSource.findNearby(REQUEST)).toEqual([
+  expect(await placeProvider.findNearby(REQUEST)).toEqual([
     {
       id: 'wikidata:Q900000001',
       lat: 47.466,
@@ -62,12 +62,12 @@ test('names a sight without labels after its title, without the qualifier', asyn
 test('makes a sight with articles in 16 editions a landmark', async () => {
   const { pages, entities } = createPlaceFixtures([createChurch('Basilique')]);
   const editions = 'fr en de es it pt nl zh ja ko pl ru sv ca cs fi'.split(' ');
-  const { placeSource } = await createTestWikimedia({
+  const { placeProvider } = await createTestWikimedia({
     entities,
     pages: editions.map((language) => ({ ...pages[0], language })),
   });
 
-  expect(await placeSource.findNearby(REQUEST)).toMatchObject([{ prominence: 0.6 }]);
+  expect(await placeProvider.findNearby(REQUEST)).toMatchObject([{ prominence: 0.6 }]);
 });
 
 test.each([
@@ -82,27 +82,27 @@ test.each([
   ['India', 15.335, 76.46, 'en'],
   ['the open sea', 30, -45, 'en'],
 ])('asks the edition that covers %s', async (_name, lat, lng, expectedEdition) => {
-  const { placeSource, server } = await createTestWikimedia();
+  const { placeProvider, server } = await createTestWikimedia();
 
-  await placeSource.findNearby({ ...REQUEST, lat, lng, language: 'ko' });
+  await placeProvider.findNearby({ ...REQUEST, lat, lng, language: 'ko' });
 
   expect(new Set(server.requests.map(({ site }) => site))).toEqual(new Set([expectedEdition]));
 });
 
 describe('grid cells', () => {
   test("sends the center of a cell, not the client's point", async () => {
-    const { placeSource, server } = await createTestWikimedia();
+    const { placeProvider, server } = await createTestWikimedia();
 
-    await placeSource.findNearby({ ...REQUEST, lat: 0.021, lng: 0.043 });
+    await placeProvider.findNearby({ ...REQUEST, lat: 0.021, lng: 0.043 });
 
     expect(server.requests.map(({ parameters }) => parameters.ggscoord)).toEqual(['0.031|0.031']);
   });
 
   test('answers another point and language in the same cell from the cache', async () => {
-    const { placeSource, server } = await createTestWikimedia();
+    const { placeProvider, server } = await createTestWikimedia();
 
-    await placeSource.findNearby({ ...REQUEST, lat: 0.021, lng: 0.043 });
-    await placeSource.findNearby({ ...REQUEST, lat: 0.04, lng: 0.02, language: 'ja' });
+    await placeProvider.findNearby({ ...REQUEST, lat: 0.021, lng: 0.043 });
+    await placeProvider.findNearby({ ...REQUEST, lat: 0.04, lng: 0.02, language: 'ja' });
 
     expect(server.requests).toHaveLength(1);
   });
@@ -151,17 +151,17 @@ describe('in a town with 2,500 articles on streets', () => {
 test.each(without(FAILURE_MODES, 'hang'))(
   'rejects on %s instead of reporting an empty area',
   async (mode) => {
-    const { placeSource, server } = await createTestWikimedia();
+    const { placeProvider, server } = await createTestWikimedia();
     server.setInterceptor(() => mode);
 
-    await expect(placeSource.findNearby(REQUEST)).rejects.toThrow();
+    await expect(placeProvider.findNearby(REQUEST)).rejects.toThrow();
   },
 );
 
 test('answers a repeated call from the cache', async () => {
-  const { placeSource, server } = await createTestWikimedia(createPlaceFixtures([createChurch('Église')]));
-  await placeSource.findNearby(REQUEST);
+  const { placeProvider, server } = await createTestWikimedia(createPlaceFixtures([createChurch('Église')]));
+  await placeProvider.findNearby(REQUEST);
   server.setInterceptor(() => 'server-error');
 
-  expect(await placeSource.findNearby(REQUEST)).toHaveLength(1);
+  expect(await placeProvider.findNearby(REQUEST)).toHaveLength(1);
 });

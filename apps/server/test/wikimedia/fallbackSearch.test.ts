@@ -16,8 +16,8 @@ function createVillage(title: string, overrides: Partial<PlaceFixture> = {}): Pl
 }
 
 async function searchPlaces(places: PlaceFixture[], query: string) {
-  const { placeSource } = await createTestWikimedia(createPlaceFixtures(places));
-  return placeSource.searchPlaces({ query, language: 'de' });
+  const { placeProvider } = await createTestWikimedia(createPlaceFixtures(places));
+  return placeProvider.searchPlaces({ query, language: 'de' });
 }
 
 test("tells places of the same name apart by area and country in the user's language, best match first", async () => {
@@ -29,9 +29,9 @@ test("tells places of the same name apart by area and country in the user's lang
     { id: 'Q1', labels: { de: 'Bezirk Gmunden' } },
     { id: 'Q2', labels: { de: 'Landkreis Bamberg' } },
   ];
-  const { placeSource } = await createTestWikimedia({ pages, entities: [...entities, ...areas] });
+  const { placeProvider } = await createTestWikimedia({ pages, entities: [...entities, ...areas] });
 
-  expect(await placeSource.searchPlaces({ query: 'Au', language: 'de' })).toMatchObject([
+  expect(await placeProvider.searchPlaces({ query: 'Au', language: 'de' })).toMatchObject([
     { names: { local: 'Au' }, category: 'settlement', city: { local: 'Bezirk Gmunden' }, countryCode: 'AT' },
     {
       names: { local: 'Au' },
@@ -43,11 +43,11 @@ test("tells places of the same name apart by area and country in the user's lang
 });
 
 test('finds a village that only the edition around locationBias knows, without sending the point', async () => {
-  const { placeSource, server } = await createTestWikimedia(
+  const { placeProvider, server } = await createTestWikimedia(
     createPlaceFixtures([createVillage('Obertraun')]),
   );
 
-  const candidates = await placeSource.searchPlaces({
+  const candidates = await placeProvider.searchPlaces({
     query: 'Obertraun',
     language: 'ko',
     locationBias: { lat: 47.6, lng: 13.6 },
@@ -59,12 +59,12 @@ test('finds a village that only the edition around locationBias knows, without s
 
 test('returns a place once when two editions find it', async () => {
   const { pages, entities } = createPlaceFixtures([createVillage('Obertraun')]);
-  const { placeSource } = await createTestWikimedia({
+  const { placeProvider } = await createTestWikimedia({
     entities,
     pages: [...pages, { ...pages[0], language: 'en' }],
   });
 
-  expect(await placeSource.searchPlaces({ query: 'Obertraun', language: 'de' })).toHaveLength(1);
+  expect(await placeProvider.searchPlaces({ query: 'Obertraun', language: 'de' })).toHaveLength(1);
 });
 
 test('drops a place whose article only mentions the query', async () => {
@@ -97,23 +97,23 @@ test.each([
   ['Ｆord’s  Cafe\u0301\u0000', 'Ford’s Café'],
   ['清水寺', '清水寺'],
 ])('sends the query %j as the words %j', async (query, expectedWords) => {
-  const { placeSource, server } = await createTestWikimedia();
+  const { placeProvider, server } = await createTestWikimedia();
 
-  await placeSource.searchPlaces({ query, language: 'en' });
+  await placeProvider.searchPlaces({ query, language: 'en' });
 
   expect(server.requests).toMatchObject([{ parameters: { action: 'query', gsrsearch: expectedWords } }]);
 });
 
 test.each(['%', "'; --", '🏰'])('makes no request for the query %s, which has no words', async (query) => {
-  const { placeSource, server } = await createTestWikimedia();
+  const { placeProvider, server } = await createTestWikimedia();
 
-  expect(await placeSource.searchPlaces({ query, language: 'en' })).toEqual([]);
+  expect(await placeProvider.searchPlaces({ query, language: 'en' })).toEqual([]);
   expect(server.requests).toEqual([]);
 });
 
 test('rejects when Wikipedia fails', async () => {
-  const { placeSource, server } = await createTestWikimedia();
+  const { placeProvider, server } = await createTestWikimedia();
   server.setInterceptor(() => 'server-error');
 
-  await expect(placeSource.searchPlaces({ query: 'Au', language: 'en' })).rejects.toThrow('received 503');
+  await expect(placeProvider.searchPlaces({ query: 'Au', language: 'en' })).rejects.toThrow('received 503');
 });

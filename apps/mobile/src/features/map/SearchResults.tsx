@@ -14,6 +14,7 @@ import { Separator } from '../../ui/Separator';
 import { SPACING } from '../../ui/theme';
 import { LoadingLabel } from '../common/LoadingLabel';
 import { Notice } from '../common/Notice';
+import { useSavedSights } from '../common/useSavedSights';
 import { PlaceRow } from './PlaceRow';
 import { useBundledCities } from './useBundledCities';
 import type { SearchField } from './useSearchField';
@@ -29,12 +30,13 @@ export function SearchResults({ searchField, locationBias, onSelect }: Props): R
   const { placesService } = useRuntime();
   const { language } = useSettings();
   const isOnline = useIsOnline();
+  const savedSights = useSavedSights().inAnyLanguage;
   const cities = useBundledCities();
   const { search, submitSearch } = searchField;
   const hasQuery = search.query !== '';
 
   const { data, isError, isFetching, isPlaceholderData, refetch } = useQuery({
-    ...getSearchQueryOptions(placesService, { ...search, language, locationBias }),
+    ...getSearchQueryOptions(placesService, { ...search, language, locationBias }, savedSights),
     enabled: isOnline && hasQuery,
     placeholderData: keepPreviousData,
   });

@@ -1,9 +1,9 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
-import { searchBundledPlaces } from '@tour-guide/bundled-sights';
-import type { PlacesResponse, SearchRequest } from '@tour-guide/contracts';
+import type { Place, PlacesResponse, SearchRequest } from '@tour-guide/contracts';
 import { roundCoordinates } from '@tour-guide/geo';
 import type { PlacesService } from '../../services/PlacesService';
 import { ServiceError } from '../../services/ServiceError';
+import { searchLocalPlaces } from './searchLocalPlaces';
 
 /** About 10 km, which is enough to choose between places of the same name. */
 const LOCATION_BIAS_DECIMAL_COUNT = 1;
@@ -11,6 +11,7 @@ const LOCATION_BIAS_DECIMAL_COUNT = 1;
 export function getSearchQueryOptions(
   placesService: PlacesService,
   { locationBias, ...otherParameters }: SearchRequest,
+  savedSights: Place[],
 ): UseQueryOptions<PlacesResponse> {
   const request = {
     ...otherParameters,
@@ -23,9 +24,9 @@ export function getSearchQueryOptions(
       try {
         return await placesService.search(request, signal);
       } catch (error) {
-        const bundledPlaces = error instanceof ServiceError ? searchBundledPlaces(request) : [];
-        if (bundledPlaces.length === 0) throw error;
-        return { places: bundledPlaces, isPartial: true };
+        const localPlaces = error instanceof ServiceError ? searchLocalPlaces(request, savedSights) : [];
+        if (localPlaces.length === 0) throw error;
+        return { places: localPlaces, isPartial: true };
       }
     },
   };

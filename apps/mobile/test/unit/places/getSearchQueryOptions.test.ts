@@ -8,7 +8,7 @@ function createSearch(behavior = {}) {
   return {
     placesService,
     searchPlaces: (request) =>
-      queryClient.query(getSearchQueryOptions(placesService, { language: 'en', ...request })),
+      queryClient.query(getSearchQueryOptions(placesService, { language: 'en', ...request }, [])),
   };
 }
 

@@ -2,9 +2,9 @@ import { type BundledRecord, getBundledRecords } from '@tour-guide/bundled-sight
 import { type Coordinates, filterByRadius, getBoundingBoxes } from '@tour-guide/geo';
 import KDBush from 'kdbush';
 import { isSettlement } from '../isSettlement';
-import type { PlaceRecord } from '../catalogTypes';
+import type { CatalogPlace, PlaceRecord } from '../catalogTypes';
 
-function createPlaceRecord(record: BundledRecord): PlaceRecord {
+function createPlace(record: BundledRecord): CatalogPlace {
   const { id, lat, lng, category, prominence, names, aliases, countryCode } = record;
   return {
     id,
@@ -21,17 +21,29 @@ function createPlaceRecord(record: BundledRecord): PlaceRecord {
     district: null,
     city: isSettlement(record) ? null : record.city,
     countryCode,
+    mergedIds: [],
+    facts: [],
+    outline: null,
+    subject: null,
   };
 }
 
-export const BUNDLED_PLACES: readonly PlaceRecord[] = getBundledRecords().map(createPlaceRecord);
+export const BUNDLED_PLACES: readonly CatalogPlace[] = getBundledRecords().map(createPlace);
 
 const positionIndex = new KDBush(BUNDLED_PLACES.length);
 for (const { lng, lat } of BUNDLED_PLACES) positionIndex.add(lng, lat);
 positionIndex.finish();
 
-export function findBundledPlace(id: string): PlaceRecord | undefined {
-  return BUNDLED_PLACES.find((place) => place.id === id);
+const placesById = new Map(BUNDLED_PLACES.map((place) => [place.id, place]));
+
+export function findBundledPlace(id: string): CatalogPlace | undefined {
+  return placesById.get(id);
+}
+
+/** True when the position is still the model-written one, which any surveyed position replaces. */
+export function hasBundledPosition({ id, lat, lng }: PlaceRecord): boolean {
+  const bundledPlace = findBundledPlace(id);
+  return bundledPlace?.lat === lat && bundledPlace.lng === lng;
 }
 
 /** Returns the bundled sights and cities within `radiusMeters`, in no order. */

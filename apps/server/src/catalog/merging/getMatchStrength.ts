@@ -1,12 +1,11 @@
 import type { Category } from '@tour-guide/contracts';
 import { getDistanceMeters } from '@tour-guide/geo';
+import { isGenericWord } from '@tour-guide/search';
 import { compact, difference, intersection, isEqual, isSubset, sortBy, uniq } from 'es-toolkit';
 import type { ArticleReference, PlaceRecord } from '../catalogTypes';
 import { isExtensive } from '../isExtensive';
 import { isSettlement } from '../isSettlement';
-import { isCategoryWord } from '../search-keys/categoryWords';
-import { normalizeSearchNames } from '../search-keys/searchNames';
-import { isStopWord } from '../search-keys/stopWords';
+import { normalizeNames } from '../search-keys/normalizeNames';
 
 export const MATCH_STRENGTHS = {
   wikidataId: 5,
@@ -40,8 +39,13 @@ function hasArticle(place: PlaceRecord, article: ArticleReference | null): boole
   return isEqual(place.article, article) || place.articleTitles?.[article.language] === article.title;
 }
 
+/** Returns the words of each name as written, without its other spellings. */
+function listWords(names: string[]): string[][] {
+  return compact(names.map((name) => normalizeNames([name]).at(0)?.words));
+}
+
 function countSharedNames(firstNames: string[], secondNames: string[]): number {
-  const listTexts = (names: string[]): string[] => uniq(normalizeSearchNames(names).map(({ text }) => text));
+  const listTexts = (names: string[]): string[] => uniq(listWords(names).map((words) => words.join('')));
   return intersection(listTexts(firstNames), listTexts(secondNames)).length;
 }
 
@@ -69,7 +73,7 @@ function hasSameName(first: PlaceRecord, second: PlaceRecord, distanceMeters: nu
 
 /** Returns the words that one local name adds to the other, or null when neither holds all of the other's. */
 function findAddedWords(first: PlaceRecord, second: PlaceRecord): string[] | null {
-  const wordLists = normalizeSearchNames([first.names.local, second.names.local]).map(({ words }) => words);
+  const wordLists = listWords([first.names.local, second.names.local]);
   const [shorterWords, longerWords] = sortBy(wordLists, ['length']);
   if (wordLists.length < 2 || !isSubset(longerWords, shorterWords)) return null;
   return difference(longerWords, shorterWords);
@@ -80,8 +84,7 @@ function getLongerNameStrength(first: PlaceRecord, second: PlaceRecord, distance
   const areComparable = first.category === second.category && distanceMeters <= MAX_DISTANCE_METERS.sameName;
   const addedWords = areComparable ? findAddedWords(first, second) : null;
   if (!addedWords) return MATCH_STRENGTHS.none;
-  if (addedWords.every((word) => isCategoryWord(word) || isStopWord(word)))
-    return MATCH_STRENGTHS.nameWithKind;
+  if (addedWords.every(isGenericWord)) return MATCH_STRENGTHS.nameWithKind;
   return distanceMeters <= MAX_DISTANCE_METERS.sameBuilding
     ? MATCH_STRENGTHS.partialName
     : MATCH_STRENGTHS.none;

@@ -1,7 +1,6 @@
 import type { Language, NarrationLength, PhotoCredit } from '@tour-guide/contracts';
 import type { Pool } from 'pg';
 import type { CatalogPlace } from '../catalogTypes';
-import { mergeCandidates } from '../merging/mergeCandidates';
 import type { NarrationMaterial, PhotoImage } from './saveNarration';
 
 export interface StoredDetails {
@@ -45,7 +44,7 @@ const SELECT_PHOTO = `SELECT photo_content_type AS "contentType", photo_body AS 
 
 /** A later import can pair the sight with a bundled one, or merge its map object into another. */
 function listSightIds(record: CatalogPlace): string[] {
-  return [mergeCandidates([record])[0].id, record.id, ...record.mergedIds];
+  return [record.id, ...record.mergedIds];
 }
 
 export function createNarrationReader(pool: Pool): NarrationReader {

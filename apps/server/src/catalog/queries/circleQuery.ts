@@ -1,3 +1,4 @@
+import type { Category } from '@tour-guide/contracts';
 import { type Coordinates, EARTH_RADIUS_METERS, getBoundingBoxes, toRadians } from '@tour-guide/geo';
 import { getLatitudeBands } from '../grids';
 
@@ -11,12 +12,17 @@ export const SELECT_PLACES_IN_CIRCLE = `
       sin(radians(lat - $4) / 2) ^ 2 + $6 * cos(radians(lat)) * sin(radians(lng - $5) / 2) ^ 2 AS haversine
     FROM places
     WHERE latitude_band = ANY($3) AND lng BETWEEN box.west AND box.east AND NOT is_duplicate
+      AND ($8::text[] IS NULL OR category = ANY($8))
     OFFSET 0
   ) place
   WHERE haversine <= $7`;
 
-/** Returns the parameters $1 to $7 of SELECT_PLACES_IN_CIRCLE. */
-export function buildCircleParameters(center: Coordinates, radiusMeters: number): (number | number[])[] {
+/** Returns the parameters $1 to $8 of SELECT_PLACES_IN_CIRCLE. */
+export function buildCircleParameters(
+  center: Coordinates,
+  radiusMeters: number,
+  categories?: Category[],
+): unknown[] {
   const boxes = getBoundingBoxes(center, radiusMeters);
   return [
     boxes.map(({ west }) => west),
@@ -26,5 +32,6 @@ export function buildCircleParameters(center: Coordinates, radiusMeters: number)
     center.lng,
     Math.cos(toRadians(center.lat)),
     Math.sin(radiusMeters / EARTH_RADIUS_METERS / 2) ** 2,
+    categories ?? null,
   ];
 }

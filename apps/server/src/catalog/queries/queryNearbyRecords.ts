@@ -1,11 +1,11 @@
 import type { NearbyRequest } from '@tour-guide/contracts';
-import type { Pool } from 'pg';
+import type { Queryable } from '../../database/runWithPooledClient';
 import type { PlaceRecord } from '../catalogTypes';
 import { MAX_MINOR_PLAQUE_COUNT, NEAREST_SHARE } from '../selectNearbySights';
 import { buildCircleParameters, SELECT_PLACES_IN_CIRCLE } from './circleQuery';
 import { queryPlaceRecords } from './queryPlaceRecords';
 
-/** `circleQuery` has the columns of SELECT_PLACES_IN_CIRCLE, and `limit` is a parameter such as `$8`. */
+/** `circleQuery` has the columns of SELECT_PLACES_IN_CIRCLE, and `limit` is a parameter such as `$9`. */
 export function buildNearbySelection(circleQuery: string, limit: string): string {
   return `
     WITH circle AS MATERIALIZED (${circleQuery})
@@ -24,16 +24,16 @@ export function buildNearbySelection(circleQuery: string, limit: string): string
     (SELECT region_id, place_index FROM circle WHERE is_settlement ORDER BY haversine LIMIT 1)`;
 }
 
-const SELECT_NEARBY_PLACES = buildNearbySelection(SELECT_PLACES_IN_CIRCLE, '$8');
+const SELECT_NEARBY_PLACES = buildNearbySelection(SELECT_PLACES_IN_CIRCLE, '$9');
 
 /** Returns every place that `selectNearbySights` could select from the circle, in no order. */
 export function queryNearbyRecords(
-  pool: Pool,
+  client: Queryable,
   request: Omit<NearbyRequest, 'language'>,
 ): Promise<PlaceRecord[]> {
-  return queryPlaceRecords(pool, {
+  return queryPlaceRecords(client, {
     name: 'nearby_places',
     text: SELECT_NEARBY_PLACES,
-    values: [...buildCircleParameters(request, request.radius), request.limit],
+    values: [...buildCircleParameters(request, request.radius, request.categories), request.limit],
   });
 }

@@ -1,4 +1,4 @@
-import type { Pool } from 'pg';
+import type { Queryable } from '../../database/runWithPooledClient';
 import type { CatalogPlace, Locality } from '../catalogTypes';
 import type { PlaceColumns } from '../storedPlaces';
 
@@ -12,8 +12,8 @@ const SELECT_SIGHT = `
   LIMIT 1`;
 
 /** Finds a place by its id, or by the id of an object that was merged into it. */
-export async function querySightRecord(pool: Pool, id: string): Promise<CatalogPlace | null> {
-  const { rows } = await pool.query<PlaceColumns & { mergedIds: string[]; locality: Locality }>(
+export async function querySightRecord(client: Queryable, id: string): Promise<CatalogPlace | null> {
+  const { rows } = await client.query<PlaceColumns & { mergedIds: string[]; locality: Locality }>(
     SELECT_SIGHT,
     [id],
   );

@@ -1,96 +1,69 @@
-import type { Coordinates } from '@tour-guide/geo';
-import { range, uniq } from 'es-toolkit';
-import { isCategoryWord } from './categoryWords';
+import { findKind, findSyllableRange, hasCjkCharacter, trimStopWords } from '@tour-guide/search';
+import { chunk, range, uniq } from 'es-toolkit';
 import { buildSearchKey } from './searchKeys';
-import { hasCjkCharacter } from './splitSearchWords';
-import { trimStopWords } from './stopWords';
-import { canHaveTypo, listAlphabetLetters, listLeadingEdits } from './typos';
 
-/** An inclusive range of search keys, with the number of keys to read worldwide and in each local cell. */
-export interface KeyRange {
-  firstKey: string;
-  lastKey: string;
+/** The number of keys to read worldwide, and in each local cell. */
+interface Limits {
   globalLimit: number;
   localLimit: number;
 }
 
-/** The corrections of a key at one position. Each is a key prefix that starts with `stem`. */
-export interface CorrectionGroup {
-  stem: string;
-  prefixes: string[];
+/** An inclusive range of search keys. */
+export interface KeyRange extends Limits {
+  firstKey: string;
+  lastKey: string;
 }
-
-export interface KeyLookup {
-  ranges: KeyRange[];
-  /** The local cells of `ranges` lie around these points. */
-  centers: Coordinates[];
-  /** Looked up worldwide only. */
-  correctionGroups: CorrectionGroup[];
-}
-
-type Limits = Pick<KeyRange, 'globalLimit' | 'localLimit'>;
 
 const EXACT_LIMITS: Limits = { globalLimit: 15, localLimit: 10 };
 const PHRASE_LIMITS: Limits = { globalLimit: 24, localLimit: 20 };
 const PART_LIMITS: Limits = { globalLimit: 8, localLimit: 15 };
+/** More parts share the limits of this many, so that a long query reads no more places than a short one. */
+const FULL_PART_COUNT = 4;
 
-const MAX_PART_COUNT = 8;
+const MAX_PART_COUNT = 10;
 const MIN_PART_LENGTH = 3;
 const MIN_CJK_PART_LENGTH = 2;
-/** A typo after this many characters leaves a prefix that is selective enough without it. */
-const CORRECTED_LENGTH = 7;
 
 export const LAST_CODE_POINT = '\u{10FFFF}';
 
-function buildPrefixRanges(prefixes: string[], limits: Limits): KeyRange[] {
-  return uniq(prefixes).map((prefix) => ({ firstKey: prefix, lastKey: prefix + LAST_CODE_POINT, ...limits }));
+function buildPrefixRange(prefix: string, limits: Limits): KeyRange {
+  const stem = prefix.slice(0, -1);
+  const lastCharacter = prefix.slice(-1);
+  const [first, last] = findSyllableRange(lastCharacter) ?? [lastCharacter, lastCharacter];
+  return { firstKey: stem + first, lastKey: stem + last + LAST_CODE_POINT, ...limits };
+}
+
+export function buildExactRange(words: string[]): KeyRange {
+  const key = buildSearchKey(words);
+  return { firstKey: key, lastKey: key, ...EXACT_LIMITS };
 }
 
 /** The exact key has a range of its own, so that prominent places with longer names do not displace it. */
 export function buildPhraseRanges(words: string[]): KeyRange[] {
-  const key = buildSearchKey(words);
-  return [{ firstKey: key, lastKey: key, ...EXACT_LIMITS }, ...buildPrefixRanges([key], PHRASE_LIMITS)];
+  return [buildExactRange(words), buildPrefixRange(buildSearchKey(words), PHRASE_LIMITS)];
 }
 
-/** Returns ranges for the leading words, the trailing words and each single word of a query. */
-export function buildPartRanges(words: string[]): KeyRange[] {
+export function buildPartRanges(parts: string[]): KeyRange[] {
+  const share = Math.min(1, FULL_PART_COUNT / parts.length);
+  const limits = {
+    globalLimit: Math.ceil(share * PART_LIMITS.globalLimit),
+    localLimit: Math.ceil(share * PART_LIMITS.localLimit),
+  };
+  return parts.map((part) => buildPrefixRange(part, limits));
+}
+
+/** Returns the keys of the single words, the halves, and the leading and trailing words of a query. */
+export function listParts(words: string[]): string[] {
   const queryKey = buildSearchKey(words);
   const singleWords = words.filter((word) => !hasCjkCharacter(word)).map((word) => [word]);
+  const halves = chunk(words, Math.ceil(words.length / 2));
   const phrases = range(1, words.length).flatMap((count) => [words.slice(0, -count), words.slice(count)]);
-  const keys = uniq([...singleWords, ...phrases].map((part) => buildSearchKey(trimStopWords(part))))
-    .filter(
-      (key) =>
-        key !== queryKey && key.length >= (hasCjkCharacter(key) ? MIN_CJK_PART_LENGTH : MIN_PART_LENGTH),
-    )
-    // After a name, "church" would only add unrelated churches.
-    .filter((key) => queryKey.startsWith(key) || !isCategoryWord(key));
-  return buildPrefixRanges(keys.slice(0, MAX_PART_COUNT), PART_LIMITS);
-}
-
-/** CJK has too many characters to try each, but a typo leaves the first or the last one right. */
-function listTypoFreeParts(key: string, typoOffset: number): string[] {
-  if (hasCjkCharacter(key)) return [key.slice(0, 1), key.slice(-1)];
-  return [key.slice(0, CORRECTED_LENGTH), key.slice(0, typoOffset + CORRECTED_LENGTH)];
-}
-
-function buildCorrectionGroups(key: string, typoOffset: number): CorrectionGroup[] {
-  const letters = listAlphabetLetters(key);
-  const characters = Array.from(key.slice(typoOffset)).slice(0, CORRECTED_LENGTH);
-  return range(characters.length).map((index) => {
-    const stem = key.slice(0, typoOffset) + characters.slice(0, index).join('');
-    const endings = listLeadingEdits(key.slice(stem.length), letters);
-    return { stem, prefixes: endings.map((ending) => buildSearchKey([stem, ending])) };
-  });
-}
-
-/** Extends `lookup` to the names that start with the words, but for one edit at `typoOffset` or later. */
-export function addCorrections(lookup: KeyLookup, words: string[], typoOffset: number): KeyLookup {
-  const key = buildSearchKey(words);
-  if (!canHaveTypo(key)) return lookup;
-  const typoFreeParts = listTypoFreeParts(key, typoOffset);
-  return {
-    ranges: [...lookup.ranges, ...buildPrefixRanges(typoFreeParts, PHRASE_LIMITS)],
-    centers: lookup.centers,
-    correctionGroups: buildCorrectionGroups(key, typoOffset),
-  };
+  return (
+    uniq([...singleWords, ...halves, ...phrases].map((part) => buildSearchKey(trimStopWords(part))))
+      .filter((key) => key !== queryKey)
+      .filter((key) => key.length >= (hasCjkCharacter(key) ? MIN_CJK_PART_LENGTH : MIN_PART_LENGTH))
+      // After a name, "church" would only add unrelated churches.
+      .filter((key) => queryKey.startsWith(key) || !findKind(key))
+      .slice(0, MAX_PART_COUNT)
+  );
 }

@@ -1,37 +1,46 @@
-import { clamp, range } from 'es-toolkit';
+import { isElidedWord, isStopWord, listNamedKinds, type SearchName } from '@tour-guide/search';
+import { clamp, range, uniq } from 'es-toolkit';
 import type { CatalogPlace } from '../catalogTypes';
-import { listNames } from './searchNames';
-import { splitSearchWords } from './splitSearchWords';
-import { isStopWord } from './stopWords';
+import { listNames, listSimplifiedSpellings } from './normalizeNames';
 
 const MAX_KEY_LENGTH = 24;
 const TIER_COUNT = 10;
-/** A match inside a name ranks below one at its start. */
-const INNER_WORD_TIER_OFFSET = 1;
+const CREATOR_FACT_NAMES = ['architect', 'artist'];
 
 export const TIERS = range(TIER_COUNT);
 
-type SearchablePlace = Pick<CatalogPlace, 'names' | 'aliases' | 'prominence'>;
+/** Tier 0 holds the most prominent places. */
+export function getTier(prominence: number): number {
+  return clamp(TIER_COUNT - 1 - Math.floor(prominence * TIER_COUNT), 0, TIER_COUNT - 1);
+}
 
-/** A key has no spaces, so that "Bode Museum", "Bode-Museum" and "Bodemuseum" find each other. */
 export function buildSearchKey(words: string[]): string {
   return words.join('').slice(0, MAX_KEY_LENGTH);
 }
 
-function getTier(prominence: number, wordIndex: number): number {
-  const tier = TIER_COUNT - 1 - Math.floor(prominence * TIER_COUNT);
-  return clamp(wordIndex === 0 ? tier : tier + INNER_WORD_TIER_OFFSET, 0, TIER_COUNT - 1);
+export function listCreators({ facts }: CatalogPlace): string[] {
+  return facts.filter(({ name }) => CREATOR_FACT_NAMES.includes(name)).map(({ value }) => value);
 }
 
-/** Returns the tier of each key of the place. A key is the rest of a name from one of its words. */
-export function buildSearchKeyTiers(place: SearchablePlace): Map<string, number> {
+/** Returns the rest of the name from each word. An elided word counts, since people type "dorsay" for d'Orsay. */
+function listWordKeys({ words }: SearchName): string[] {
+  return words.flatMap((word, index) =>
+    isStopWord(word) && !isElidedWord(word) ? [] : buildSearchKey(words.slice(index, index + MAX_KEY_LENGTH)),
+  );
+}
+
+/** Returns the tier of each key of the place. A whole name is one tier ahead of the other keys. */
+export function buildSearchKeyTiers(place: CatalogPlace): Map<string, number> {
+  const names = uniq(listNames(place)).flatMap(listSimplifiedSpellings);
+  const creators = listCreators(place).flatMap(listSimplifiedSpellings);
+  const kindKeys = listNamedKinds(names, place.category).map(({ words }) => words[0]);
+  const nameTier = getTier(place.prominence);
+  const otherTier = Math.min(nameTier + 1, TIER_COUNT - 1);
+
   const tiersByKey = new Map<string, number>();
-  for (const words of listNames(place).map(splitSearchWords)) {
-    words.forEach((word, wordIndex) => {
-      if (wordIndex > 0 && isStopWord(word)) return;
-      const key = buildSearchKey(words.slice(wordIndex, wordIndex + MAX_KEY_LENGTH));
-      if (wordIndex === 0 || !tiersByKey.has(key)) tiersByKey.set(key, getTier(place.prominence, wordIndex));
-    });
+  for (const key of [...names.flatMap(listWordKeys), ...creators.flatMap(listWordKeys), ...kindKeys]) {
+    tiersByKey.set(key, otherTier);
   }
+  for (const { words } of names) tiersByKey.set(buildSearchKey(words), nameTier);
   return tiersByKey;
 }

@@ -3,7 +3,7 @@ import type { Pool } from 'pg';
 import { BUNDLED_PLACES } from '../../catalog/bundled/bundledPlaces';
 import type { PlaceRecord } from '../../catalog/catalogTypes';
 import { isSettlement } from '../../catalog/isSettlement';
-import { mergeCandidates } from '../../catalog/merging/mergeCandidates';
+import { resolvePlaces } from '../../catalog/merging/resolvePlaces';
 import { queryLinkedSights } from '../../catalog/narrations/queryLinkedSights';
 import { StartupError } from '../../StartupError';
 import type { NarrationOptions } from './parseNarrationOptions';
@@ -14,7 +14,7 @@ const SPARE_CANDIDATE_COUNT = 2_000;
 async function listRegionSights(pool: Pool, region: string, limit: number): Promise<PlaceRecord[]> {
   const records = await queryLinkedSights(pool, region, 2 * limit + SPARE_CANDIDATE_COUNT);
   if (!records) throw new StartupError(`--region: no region is named "${region}". See npm run list:regions.`);
-  return mergeCandidates(records);
+  return resolvePlaces(pool, records);
 }
 
 /** Returns the sights that can have a source, most prominent first, in the same order on every run. */

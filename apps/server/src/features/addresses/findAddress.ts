@@ -12,7 +12,7 @@ import { ProviderCalls } from '../../catalog/ProviderCalls';
 import { queryBoundarySides } from '../../catalog/queries/queryBoundarySides';
 import { queryNearbyStreets } from '../../catalog/queries/queryNearbyStreets';
 import { queryNearestPlace } from '../../catalog/queries/queryNearestPlace';
-import { type Queryable, runWithPooledClient } from '../../database/runWithPooledClient';
+import type { Queryable } from '../../database/runWithPooledClient';
 import { ApiError } from '../../http/ApiError';
 
 /** A request this close to a sight's marker is about that sight, so its own street and number apply. */
@@ -84,9 +84,10 @@ export async function findAddress(
   request: ReverseRequest,
 ): Promise<Address | null> {
   const calls = new ProviderCalls(logger);
-  const parts = (await calls.callCatalog(() =>
-    runWithPooledClient(pool, (client) => queryAddressParts(client, request)),
-  )) ?? { ...getCityLocality(request, [], findNearestBundledPlace(request)), street: null };
+  const parts = (await calls.queryCatalog(pool, (client) => queryAddressParts(client, request))) ?? {
+    ...getCityLocality(request, [], findNearestBundledPlace(request)),
+    street: null,
+  };
   const city = completeCity({ ...parts, lat: request.lat, lng: request.lng });
   if (parts.street ?? parts.district ?? city) return buildAddress({ ...parts, city }, request.language);
 

@@ -3,6 +3,7 @@ import { getDistanceMeters, normalizeName } from '@tour-guide/geo';
 import { compact } from 'es-toolkit';
 import type { CatalogPlace, WikimediaReference } from '../../catalog/catalogTypes';
 import { isExtensive } from '../../catalog/isExtensive';
+import { listNames } from '../../catalog/search-keys/normalizeNames';
 import { classifyEntity } from '../classifyEntity';
 import { findLocalEdition } from '../editions';
 import { type Entity, getCoordinates, hasClaim } from '../Entity';
@@ -88,7 +89,7 @@ export async function findRecordTopics(wikimedia: Wikimedia, record: CatalogPlac
 function isConfirmedWithoutWikidata(article: Article, record: CatalogPlace): boolean {
   if (article.wikidataId && record.wikidataId && article.wikidataId !== record.wikidataId) return false;
   const title = normalizeName(article.title);
-  const hasSightName = Object.values(record.names).some((name) => title.includes(normalizeName(name)));
+  const hasSightName = listNames(record).some((name) => title.includes(normalizeName(name)));
   return hasSightName && isAboutSight({ entity: null, article }, record);
 }
 

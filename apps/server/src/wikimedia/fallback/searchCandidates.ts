@@ -55,6 +55,7 @@ export async function searchCandidates(
     if (!candidate) return [];
     const [areaName] = getAreaIds(entity).map((id) => findReadableLabel(labels.get(id), language));
     const city = areaName ? { local: areaName } : null;
-    return [{ ...candidate, city, countryCode: findCountryCode(candidate) }];
+    // A title such as "York, Pennsylvania" holds the region that a query can name.
+    return [{ ...candidate, aliases: [page.title], city, countryCode: findCountryCode(candidate) }];
   });
 }

@@ -35,7 +35,7 @@ export async function createTestWikimedia(fixtures: Partial<WikimediaFixtures> =
   onTestFinished(server.close);
   const wikimedia = createWikimedia(loadConfig(server.environment).wikimedia, UNREACHED_TIMEOUT_MS);
   assert(wikimedia);
-  return { server, wikimedia, placeSource: createWikipediaPlaceProvider(wikimedia) };
+  return { server, wikimedia, placeProvider: createWikipediaPlaceProvider(wikimedia) };
 }
 
 export function createSightRecord(overrides: Partial<CatalogPlace> = {}): CatalogPlace {

@@ -1,72 +1,103 @@
-import type { PlacesResponse, SearchRequest } from '@tour-guide/contracts';
-import { partition } from 'es-toolkit';
-import { findBundledPlacesByKey } from '../../../catalog/bundled/findBundledPlacesByKey';
-import { formatFullAddress } from '../../../catalog/formatAddress';
-import { localizePlace } from '../../../catalog/localizePlace';
-import { mergeCandidates } from '../../../catalog/merging/mergeCandidates';
-import type { PlaceDependencies } from '../../../catalog/PlaceDependencies';
+import { isLandmark, type PlacesResponse, type SearchRequest } from '@tour-guide/contracts';
+import {
+  type Match,
+  MAX_RESULT_COUNT,
+  normalizeQuery,
+  rankCandidates,
+  type SearchQuery,
+} from '@tour-guide/search';
+import { difference, orderBy } from 'es-toolkit';
+import type { Pool } from 'pg';
+import { BUNDLED_INDEX } from '../../../catalog/bundled/bundledIndex';
 import type { PlaceRecord } from '../../../catalog/catalogTypes';
+import { formatFullAddress } from '../../../catalog/formatAddress';
+import { isSettlement } from '../../../catalog/isSettlement';
+import { localizePlace } from '../../../catalog/localizePlace';
+import { mergeDuplicates } from '../../../catalog/merging/mergeDuplicates';
+import { resolveFallbackPlaces, resolvePlaces } from '../../../catalog/merging/resolvePlaces';
+import type { PlaceDependencies } from '../../../catalog/PlaceDependencies';
 import { ProviderCalls } from '../../../catalog/ProviderCalls';
-import { queryRecordsByKey } from '../../../catalog/queries/queryRecordsByKey';
-import { getSearchNames } from '../../../catalog/search-keys/searchNames';
-import { splitSearchWords } from '../../../catalog/search-keys/splitSearchWords';
-import { type Queryable, runWithPooledClient } from '../../../database/runWithPooledClient';
+import { createCatalogIndex } from '../../../catalog/queries/createCatalogIndex';
+import { simplifyHanCharacters } from '../../../catalog/search-keys/normalizeNames';
+import { combineIndexes } from '../../../catalog/search-keys/PlaceIndex';
 import { buildPlacesResponse } from '../buildPlacesResponse';
-import { findMatchingRecords, type RecordMatches } from './findMatchingRecords';
-import type { SearchQuery } from './rankRecords';
-import { scoreNames } from './scoreNames';
+import { normalizePlace } from './normalizePlace';
+import { retrievePlaces } from './retrievePlaces';
 
-/** The cost of matching grows with the square of the word count. A CJK character counts as a word. */
-const MAX_QUERY_WORD_COUNT = 32;
-const MAX_SEARCH_RESULT_COUNT = 10;
-/** Merging at most halves the records, since a place has at most one duplicate among them. */
-const MAX_RECORD_COUNT = 2 * MAX_SEARCH_RESULT_COUNT;
+/** A place matches at most twice: in the catalog and among the bundled sights. */
+const MAX_MATCH_COUNT = 2 * MAX_RESULT_COUNT;
+/** Wikipedia's settlements have about this much less prominence than the catalog's, yet York must precede New York. */
+const FALLBACK_SETTLEMENT_BONUS = 0.5;
 
-function searchCatalogAndBundled(client: Queryable, query: SearchQuery): Promise<RecordMatches> {
-  return findMatchingRecords(
-    async (lookup) => [...(await queryRecordsByKey(client, lookup)), ...findBundledPlacesByKey(lookup)],
-    query,
-  );
+type PlaceMatch = Match<PlaceRecord>;
+
+function replacePlaces(matches: PlaceMatch[], places: PlaceRecord[] | null): PlaceMatch[] {
+  return places ? matches.map((match, index) => ({ ...match, place: places[index] })) : matches;
 }
 
-function searchBundled(query: SearchQuery): Promise<RecordMatches> {
-  return findMatchingRecords((lookup) => Promise.resolve(findBundledPlacesByKey(lookup)), query);
+/** Retrieves and ranks. No connection is held in between, and without the catalog the bundled sights remain. */
+async function searchCatalog(pool: Pool, calls: ProviderCalls, query: SearchQuery): Promise<PlaceMatch[]> {
+  const retrievedPlaces = await calls.queryCatalog(pool, (client) =>
+    retrievePlaces(combineIndexes([BUNDLED_INDEX, createCatalogIndex(client)]), query),
+  );
+  const candidates = (retrievedPlaces ?? (await retrievePlaces(BUNDLED_INDEX, query))).map(normalizePlace);
+  const matches = rankCandidates(candidates, query).slice(0, MAX_MATCH_COUNT);
+  if (!retrievedPlaces) return matches;
+
+  const places = matches.map(({ place }) => place);
+  return replacePlaces(matches, await calls.queryCatalog(pool, (client) => resolvePlaces(client, places)));
 }
 
-/** Wikipedia also matches an article's text, and such a result is less likely than a typo. */
-function orderWithFallback(
-  typoMatches: PlaceRecord[],
-  fallbackResults: PlaceRecord[],
-  words: string[],
-): PlaceRecord[] {
-  const [nameMatches, textMatches] = partition(
-    fallbackResults,
-    (candidate) => scoreNames(getSearchNames(candidate), words, false) > 0,
+/** Wikipedia also matches redirects and article text. Those results follow every match of a name. */
+function rankFallbackPlaces(places: PlaceRecord[], query: SearchQuery): PlaceMatch[] {
+  const nameMatches = rankCandidates(places.map(normalizePlace), query).map((match) =>
+    match.isExact && isSettlement(match.place)
+      ? { ...match, score: match.score + FALLBACK_SETTLEMENT_BONUS }
+      : match,
   );
-  return [...nameMatches, ...typoMatches, ...textMatches];
+  const otherPlaces = query.isNearbyKind
+    ? []
+    : difference(
+        places,
+        nameMatches.map(({ place }) => place),
+      );
+  return [...nameMatches, ...otherPlaces.map((place) => ({ place, score: 0, isExact: false }))];
+}
+
+async function searchFallback(
+  { pool, fallbackProvider }: PlaceDependencies,
+  calls: ProviderCalls,
+  request: SearchRequest,
+  query: SearchQuery,
+): Promise<PlaceMatch[]> {
+  const retrievedPlaces =
+    fallbackProvider && (await calls.callFallback(() => fallbackProvider.searchPlaces(request)));
+  const matches = rankFallbackPlaces(retrievedPlaces ?? [], query).slice(0, MAX_RESULT_COUNT);
+  if (matches.length === 0 || calls.isPartial) return matches;
+
+  const places = matches.map(({ place }) => place);
+  return replacePlaces(
+    matches,
+    await calls.queryCatalog(pool, (client) => resolveFallbackPlaces(client, places)),
+  );
 }
 
 export async function searchPlaces(
-  { pool, logger, fallbackProvider }: PlaceDependencies,
+  dependencies: PlaceDependencies,
   request: SearchRequest,
 ): Promise<PlacesResponse> {
-  const { language, locationBias, isSubmitted } = request;
-  const query = { words: splitSearchWords(request.query).slice(0, MAX_QUERY_WORD_COUNT), locationBias };
+  const query = normalizeQuery(simplifyHanCharacters(request.query), request.locationBias);
   if (query.words.length === 0) return { places: [], isPartial: false };
 
-  const calls = new ProviderCalls(logger);
-  const { records, isLiteral } =
-    (await calls.callCatalog(() =>
-      runWithPooledClient(pool, (client) => searchCatalogAndBundled(client, query)),
-    )) ?? (await searchBundled(query));
-  const fallbackResults =
-    fallbackProvider && isSubmitted && !isLiteral
-      ? await calls.callFallback(() => fallbackProvider.searchPlaces(request))
-      : null;
+  const calls = new ProviderCalls(dependencies.logger);
+  const matches = await searchCatalog(dependencies.pool, calls, query);
+  // Every city has a landmark's prominence.
+  const isConclusive = matches.some(({ place, isExact }) => isExact && isLandmark(place));
+  if (request.isSubmitted && !isConclusive)
+    matches.push(...(await searchFallback(dependencies, calls, request, query)));
 
-  const matches = records.slice(0, MAX_RECORD_COUNT);
-  const places = mergeCandidates(orderWithFallback(matches, fallbackResults ?? [], query.words))
-    .slice(0, MAX_SEARCH_RESULT_COUNT)
-    .map((record) => localizePlace(record, language, formatFullAddress));
+  const places = mergeDuplicates(orderBy(matches, ['score'], ['desc']).map(({ place }) => place))
+    .slice(0, MAX_RESULT_COUNT)
+    .map((place) => localizePlace(place, request.language, formatFullAddress));
   return buildPlacesResponse(places, calls.isPartial);
 }

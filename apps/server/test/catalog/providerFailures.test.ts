@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createPool } from '../../src/database/createPool';
 import { findNearbyPlaces } from '../../src/features/places/findNearbyPlaces';
+import { searchPlaces } from '../../src/features/places/search/searchPlaces';
 import { createLogger } from '../../src/http/Logger';
 import { startDatabaseProxy } from '../support/startDatabaseProxy';
 import { createFallbackPlace, createPlace } from './catalogFixtures';
@@ -87,7 +88,7 @@ test('nearby answers within 3 s when both the database and the fallback hang', a
   onTestFinished(() => void vi.useRealTimers());
   const hangCall = () => new Promise<never>(noop);
   const dependencies = {
-    pool: { query: hangCall },
+    pool: { connect: hangCall },
     fallbackProvider: { findNearby: hangCall, searchPlaces: hangCall },
     logger: createLogger(noop),
   };
@@ -97,4 +98,20 @@ test('nearby answers within 3 s when both the database and the fallback hang', a
   await vi.advanceTimersByTimeAsync(2_900);
 
   expect(onResponse.mock.calls).toMatchObject([[PARTIAL_COLOSSEUM]]);
+});
+
+test('a search that gets its connection after the deadline releases it without a query', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'performance'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const calls: string[] = [];
+  const client = { query: () => calls.push('query'), release: () => calls.push('release') };
+  const slowPool = { connect: () => new Promise((resolve) => setTimeout(resolve, 2_100, client)) };
+
+  void searchPlaces(
+    { pool: slowPool, fallbackProvider: null, logger: createLogger(noop) },
+    { query: 'rome', language: 'en' },
+  );
+  await vi.advanceTimersByTimeAsync(2_100);
+
+  expect(calls).toEqual(['release']);
 });

@@ -1,0 +1,39 @@
+import { sortBy, uniq } from 'es-toolkit';
+import sortedIndex from 'es-toolkit/compat/sortedIndex';
+import type { PlaceRecord } from '../catalogTypes';
+import type { KeyRange } from '../search-keys/keyRanges';
+import type { PlaceIndex } from '../search-keys/PlaceIndex';
+import { buildSearchKeyTiers } from '../search-keys/searchKeys';
+import { BUNDLED_PLACES, findBundledPlacesInCircle } from './bundledPlaces';
+
+// Built at start-up, or the first search would wait for it and for the Chinese dictionaries that it loads.
+const SORTED_ENTRIES = sortBy(
+  BUNDLED_PLACES.flatMap((place) => [...buildSearchKeyTiers(place).keys()].map((key) => ({ key, place }))),
+  ['key'],
+);
+const SORTED_KEYS = SORTED_ENTRIES.map(({ key }) => key);
+const SORTED_PLACES = SORTED_ENTRIES.map(({ place }) => place);
+
+function findPlacesInRange({ firstKey, lastKey }: KeyRange): PlaceRecord[] {
+  const startIndex = sortedIndex(SORTED_KEYS, firstKey);
+  let endIndex = startIndex;
+  while (endIndex < SORTED_KEYS.length && SORTED_KEYS[endIndex] <= lastKey) endIndex += 1;
+  return SORTED_PLACES.slice(startIndex, endIndex);
+}
+
+function isKeyPrefix(text: string): boolean {
+  return SORTED_KEYS.at(sortedIndex(SORTED_KEYS, text))?.startsWith(text) ?? false;
+}
+
+/** The bundled places are few and prominent, so their lookups apply no limits and no tiers. */
+export const BUNDLED_INDEX: PlaceIndex = {
+  findByKey: (ranges) => Promise.resolve(uniq(ranges.flatMap(findPlacesInRange))),
+  findByCategory: (categories, center, radiusMeters) =>
+    Promise.resolve(
+      findBundledPlacesInCircle(center, radiusMeters).filter(({ category }) => categories.includes(category)),
+    ),
+  findKnownEdits: (groups) =>
+    Promise.resolve(
+      groups.filter(({ stem }) => isKeyPrefix(stem)).flatMap(({ edits }) => edits.filter(isKeyPrefix)),
+    ),
+};

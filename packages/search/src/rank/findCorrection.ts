@@ -1,0 +1,48 @@
+import { isLandmark } from '@tour-guide/contracts';
+import type { SearchQuery } from '../normalize/normalizeQuery';
+import { type Candidate, createSearchName } from '../normalize/searchNames';
+import { hasCjkCharacter } from '../normalize/splitWords';
+import { isGenericWord } from '../vocabulary/kinds';
+import { isNearby } from './proximity';
+import { PHRASE_SCORES, scoreMistypedPhrase } from './scorePhrase';
+import { scoreSegments } from './scoreSegments';
+import { splitIntoSegments } from './splitIntoSegments';
+
+/** Text of this many letters is rarely one edit away from a name by chance, as "kids" is from "Kiss". */
+const MIN_LETTER_COUNT = 10;
+/** Each reason to expect the place counts as this many letters. */
+const LETTER_CREDITS = { nearby: 4, unknownDistance: 2, landmark: 3, completeName: 3 };
+const LETTERS_PER_CJK_CHARACTER = 2;
+
+interface Correction {
+  /** What the query would score without its typo. */
+  matchScore: number;
+  /** True when the query lacks only generic words of the name, as "eifel" does of "Eiffel Tower". */
+  isCompleteName: boolean;
+}
+
+function matchesCompleteName({ names }: Candidate, phrase: string): boolean {
+  const shortNames = names.map(({ words }) => createSearchName(words.filter((word) => !isGenericWord(word))));
+  return scoreMistypedPhrase([...names, ...shortNames], phrase) === PHRASE_SCORES.wholeName;
+}
+
+/** Matches the query with one typo. Returns null when that fails, or is likely to be a coincidence. */
+export function findCorrection(
+  candidate: Candidate,
+  { words, locationBias }: SearchQuery,
+): Correction | null {
+  const segments = splitIntoSegments(candidate, words, { allowsTypo: true });
+  const phrase = segments.flatMap((segment) => (segment.field === 'name' ? segment.words : [])).join('');
+  if (phrase === '') return null;
+
+  const isCompleteName = matchesCompleteName(candidate, phrase);
+  const hasLocality = segments.some(({ field }) => field === 'locality');
+  let letterCount = phrase.length * (hasCjkCharacter(phrase) ? LETTERS_PER_CJK_CHARACTER : 1);
+  if (isCompleteName) letterCount += LETTER_CREDITS.completeName;
+  if (isLandmark(candidate.place)) letterCount += LETTER_CREDITS.landmark;
+  if (hasLocality || isNearby(candidate.place, locationBias)) letterCount += LETTER_CREDITS.nearby;
+  else if (!locationBias) letterCount += LETTER_CREDITS.unknownDistance;
+
+  if (letterCount < MIN_LETTER_COUNT) return null;
+  return { matchScore: scoreSegments(candidate, words, segments), isCompleteName };
+}

@@ -1,0 +1,119 @@
+import { isLandmark } from '@tour-guide/contracts';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import type { SearchQuery } from '../normalize/normalizeQuery';
+import type { Candidate } from '../normalize/searchNames';
+import { findCorrection } from './findCorrection';
+import { isOfKind } from './placeKinds';
+import { isNearby, scoreProximity } from './proximity';
+import { PHRASE_SCORES } from './scorePhrase';
+import { scoreSegments } from './scoreSegments';
+import { splitIntoSegments } from './splitIntoSegments';
+
+/** The length of a result list. The caller applies it, after it has merged duplicates. */
+export const MAX_RESULT_COUNT = 10;
+
+/** Puts every museum before a square that is named after one. */
+const NEARBY_KIND_SCORE = 1.5;
+/** For "Berlin Park", a place of that name comes before the parks of Berlin. */
+const KIND_IN_LOCALITY_SCORE = 0.1;
+const TYPO_PENALTY = 0.6;
+
+export interface Match<Item> {
+  place: Item;
+  /** The sum of how well the query matches, the place's prominence, and its proximity to `locationBias`. */
+  score: number;
+  /** True when the query is exactly one of the place's names. */
+  isExact: boolean;
+}
+
+type RankedPlace = Candidate['place'];
+
+function createMatch<Item extends RankedPlace>(
+  place: Item,
+  { locationBias }: SearchQuery,
+  matchScore: number,
+  isExact = false,
+): Match<Item> {
+  return { place, score: matchScore + place.prominence + scoreProximity(place, locationBias), isExact };
+}
+
+function scoreName(candidate: Candidate, { variants }: SearchQuery): number {
+  return Math.max(
+    ...variants.map((words) => scoreSegments(candidate, words, splitIntoSegments(candidate, words))),
+  );
+}
+
+function isKindInLocality(candidate: Candidate, { kindQuery }: SearchQuery): boolean {
+  if (!kindQuery || !isOfKind(candidate, kindQuery.kind)) return false;
+  const segments = splitIntoSegments({ ...candidate, names: [] }, kindQuery.localityWords);
+  return segments.some(({ field, score }) => field === 'locality' && score >= PHRASE_SCORES.leadingWords);
+}
+
+/** Of the distant places, only a town or landmark that is itself called "Temple" or "The Bridge" remains. */
+function listNearbyKindMatches<Item extends RankedPlace>(
+  candidates: Candidate<Item>[],
+  query: SearchQuery,
+): Match<Item>[] {
+  return candidates.flatMap((candidate) => {
+    const { place } = candidate;
+    const nameScore = scoreName(candidate, query);
+    const isExact = nameScore === PHRASE_SCORES.wholeName;
+    if (!isNearby(place, query.locationBias)) {
+      const isWellKnown = isLandmark(place) || place.category === 'settlement';
+      return isExact && isWellKnown ? createMatch(place, query, nameScore, isExact) : [];
+    }
+    const kindScore = query.kindQuery && isOfKind(candidate, query.kindQuery.kind) ? NEARBY_KIND_SCORE : 0;
+    // A park that is named only "Park" is no better an answer than "Central Park".
+    const matchScore = kindScore + Math.min(nameScore, PHRASE_SCORES.innerPrefix);
+    return matchScore > 0 ? createMatch(place, query, matchScore, isExact) : [];
+  });
+}
+
+function listLiteralMatches<Item extends RankedPlace>(
+  candidates: Candidate<Item>[],
+  query: SearchQuery,
+): Match<Item>[] {
+  return candidates.flatMap((candidate) => {
+    const nameScore = scoreName(candidate, query);
+    if (nameScore > 0)
+      return createMatch(candidate.place, query, nameScore, nameScore === PHRASE_SCORES.wholeName);
+    return isKindInLocality(candidate, query)
+      ? createMatch(candidate.place, query, KIND_IN_LOCALITY_SCORE)
+      : [];
+  });
+}
+
+/** An exact name rules out a typo. Beside weaker literal matches, only the name of a city or landmark is guessed. */
+function listCorrectedMatches<Item extends RankedPlace>(
+  candidates: Candidate<Item>[],
+  query: SearchQuery,
+  literalMatches: Match<Item>[],
+): Match<Item>[] {
+  if (literalMatches.some(({ isExact }) => isExact)) return [];
+  const matchedPlaces = new Set(literalMatches.map(({ place }) => place));
+  const hasLiteralMatch = matchedPlaces.size > 0;
+  return candidates
+    .filter(({ place }) => !matchedPlaces.has(place) && (!hasLiteralMatch || isLandmark(place)))
+    .flatMap((candidate) => {
+      const correction = findCorrection(candidate, query);
+      if (!correction || (hasLiteralMatch && !correction.isCompleteName)) return [];
+      return createMatch(candidate.place, query, correction.matchScore - TYPO_PENALTY);
+    });
+}
+
+function listMatches<Item extends RankedPlace>(
+  candidates: Candidate<Item>[],
+  query: SearchQuery,
+): Match<Item>[] {
+  if (query.isNearbyKind) return listNearbyKindMatches(candidates, query);
+  const literalMatches = listLiteralMatches(candidates, query);
+  return [...literalMatches, ...listCorrectedMatches(candidates, query, literalMatches)];
+}
+
+/** Returns the candidates that match the query, best first. */
+export function rankCandidates<Item extends RankedPlace>(
+  candidates: Candidate<Item>[],
+  query: SearchQuery,
+): Match<Item>[] {
+  return orderBy(listMatches(candidates, query), ['score', ({ place }) => place.id], ['desc', 'asc']);
+}

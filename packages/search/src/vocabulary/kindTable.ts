@@ -1,0 +1,154 @@
+import type { Category } from '@tour-guide/contracts';
+
+/** What visitors call a type of place. Categories are coarser: a mosque and a church share one. */
+export interface Kind {
+  /** A place of this kind has one of these categories. Empty when it can have any. */
+  categories: Category[];
+  /** True when only its name tells that a place is of this kind. */
+  needsName?: true;
+  /** In the ten languages, English first, without inner spaces. A plural in -s needs no entry. */
+  words: string[];
+}
+
+function listWords(text: string): string[] {
+  return text.split(/\s+/);
+}
+
+export const KINDS: Kind[] = [
+  {
+    categories: ['museum'],
+    words:
+      listWords(`museum museen musea museo musei musée museu gallery galleries artgallery artgalleries galería
+      galerie galerien galleria gallerie galerij 博物馆 博物館 美术馆 美術館 박물관 미술관`),
+  },
+  {
+    categories: ['worship'],
+    needsName: true,
+    words:
+      listWords(`church churches cathedral basilica chapel iglesia església catedral capilla église cathédrale
+      basilique chapelle kirche kirchen kathedrale kapelle chiesa chiese cattedrale cappella igreja capela kerk kerken
+      kathedraal kapel 教堂 大教堂 教会 大圣堂 大聖堂 성당 대성당 교회`),
+  },
+  {
+    categories: ['worship'],
+    needsName: true,
+    words:
+      listWords(`temple shrine templo santuario sanctuaire tempel schrein tempio templi 寺 お寺 寺院 寺庙 庙 神社
+      神宫 神宮 사원 사찰 절 신사`),
+  },
+  {
+    categories: ['worship'],
+    needsName: true,
+    words:
+      listWords(`mosque masjid mezquita mosquée moschee moscheen moschea mesquita moskee moskeeën 清真寺 モスク
+      모스크`),
+  },
+  {
+    categories: ['worship'],
+    needsName: true,
+    words: listWords('synagogue sinagoga sinagoghe synagoge synagogen 犹太会堂 シナゴーグ 시나고그'),
+  },
+  {
+    categories: ['castle'],
+    words:
+      listWords(`castle palace castillo palacio château châteaux palais schloss schlösser burg burgen palast
+      castello castelli palazzo palazzi castelo kasteel kastelen paleis paleizen 城 お城 城堡 宫殿 宮殿 성 궁 궁전 궁궐 고궁`),
+  },
+  {
+    categories: ['ruins'],
+    words: listWords('ruin ruina ruine ruinen rovine 遗址 遗迹 遺跡 유적 유적지'),
+  },
+  {
+    categories: ['monument'],
+    words: listWords(
+      `monument memorial monumento monumenti monumenten denkmal denkmäler 纪念碑 记念碑 記念碑 기념비`,
+    ),
+  },
+  {
+    categories: ['artwork', 'monument'],
+    words:
+      listWords(`statue statuen sculpture estatua escultura skulptur skulpturen statua scultura sculture standbeeld
+      standbeelden 雕像 雕塑 铜像 銅像 雕刻 彫刻 동상 조각상`),
+  },
+  {
+    categories: ['artwork'],
+    words: listWords('artwork publicart streetart kunstwerk kunstwerke kunstwerken'),
+  },
+  {
+    categories: ['theater'],
+    words: listWords('theater theatre opera oper teatro teatri schouwburg 剧院 剧场 劇場 극장 공연장'),
+  },
+  {
+    categories: ['square'],
+    words: listWords('square plaza place platz plätze piazza piazze praça plein pleinen 广场 広場 광장'),
+  },
+  {
+    categories: ['market'],
+    words: listWords('market mercado marché markt märkte markten mercato mercati 市场 市場 시장'),
+  },
+  {
+    categories: ['bridge'],
+    words: listWords('bridge puente pont brücke brücken ponte ponti brug bruggen 桥 橋 다리'),
+  },
+  {
+    categories: ['park'],
+    words:
+      listWords(`park parken garden parque parc parco parchi jardin jardines garten giardino giardini jardim tuin
+      tuinen 公园 公園 花园 庭园 庭園 공원 정원`),
+  },
+  {
+    categories: ['viewpoint'],
+    words:
+      listWords(`viewpoint lookout overlook observationdeck mirador miradores pointdevue pointsdevue belvédère
+      aussichtspunkt aussichtspunkte puntopanoramico puntipanoramici miradouro mirante uitzichtpunt uitzichtpunten
+      uitkijkpunt uitkijkpunten 观景台 观景点 展望台 전망대`),
+  },
+  {
+    categories: [],
+    needsName: true,
+    words:
+      listWords(`fountain fuente fontaine brunnen fontana fontane fonte chafariz fontein fonteinen 喷泉 喷水 噴水
+      분수`),
+  },
+  {
+    categories: [],
+    needsName: true,
+    words: listWords('tower torre torri turm türme toren 塔 タワー 탑 타워'),
+  },
+  {
+    categories: [],
+    needsName: true,
+    words: listWords(`cemetery cemeteries cementerio cimetière friedhof friedhöfe cimitero cimiteri cemitério
+      begraafplaats 公墓 墓地 묘지`),
+  },
+  {
+    categories: [],
+    needsName: true,
+    words:
+      listWords(`library libraries biblioteca biblioteche bibliothèque bibliothek bibliotheken bibliotheek 图书馆
+      図書館 도서관`),
+  },
+  {
+    categories: [],
+    needsName: true,
+    words: listWords(
+      'beach beaches playa platja plage strand strände stranden spiaggia spiagge praia 海滩 ビーチ 해변',
+    ),
+  },
+  {
+    categories: [],
+    needsName: true,
+    words: listWords('zoo zoológico tierpark dierentuin 动物园 動物園 동물원'),
+  },
+];
+
+/** What people add to a kind to ask for those around them, without inner spaces. */
+export const NEARBY_PHRASES = listWords(`nearme nearby nearest closest nearhere aroundme aroundhere closetome
+  cerca cercademí cercadeaquí cercano cercana cercanos cercanas
+  prèsdemoi prèsdici prèsdechezmoi autourdemoi àproximité proche proches
+  indernähe inmeinernähe inderumgebung
+  vicino vicini vicine vicinoame quivicino nellevicinanze neidintorni
+  perto pertodemim pertodaqui próximo próxima próximos próximas
+  indebuurt inmijnbuurt bijmijindebuurt dichtbij
+  附近 附近的 我附近的 周边 周边的 周边の 周辺 周辺の 近く 近くの 付近 付近の
+  근처 내근처 주변 내주변 가까운`);
