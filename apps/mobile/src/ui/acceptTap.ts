@@ -9,15 +9,17 @@ interface TapEvent {
 
 let previousTap = { timeStamp: -Infinity, pageX: 0, pageY: 0 };
 
-/**
- * Returns false for the second tap of a double tap, which would hit whatever the first one moved under the
- * finger. It compares positions, not controls, and uses the time of the touch, which a slow render does not delay.
- */
-export function acceptTap({ timeStamp, nativeEvent: { pageX, pageY } }: TapEvent): boolean {
+/** Compares positions, not controls, and uses the time of the touch, which a slow render does not delay. */
+export function isSecondTap({ timeStamp, nativeEvent: { pageX, pageY } }: TapEvent): boolean {
   const elapsedMs = timeStamp - previousTap.timeStamp;
   const distance = Math.hypot(pageX - previousTap.pageX, pageY - previousTap.pageY);
-  if (elapsedMs > 0 && elapsedMs < DOUBLE_TAP_INTERVAL_MS && distance < DOUBLE_TAP_RADIUS) return false;
+  return elapsedMs > 0 && elapsedMs < DOUBLE_TAP_INTERVAL_MS && distance < DOUBLE_TAP_RADIUS;
+}
 
-  previousTap = { timeStamp, pageX, pageY };
+/** Returns false for the second tap of a double tap, which would hit whatever the first moved under the finger. */
+export function acceptTap(event: TapEvent): boolean {
+  if (isSecondTap(event)) return false;
+  const { pageX, pageY } = event.nativeEvent;
+  previousTap = { timeStamp: event.timeStamp, pageX, pageY };
   return true;
 }

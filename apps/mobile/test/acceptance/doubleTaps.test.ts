@@ -1,8 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createSamplePlan, createSightAt } from '../../dev/fixtures/walks';
 import { getTexts } from '../support/app/getTexts';
-import { finishSentences, getButton, listenToSight, pressButton } from '../support/app/interactions';
+import {
+  finishSentences,
+  getButton,
+  listenToSight,
+  openSightSheet,
+  pressButton,
+} from '../support/app/interactions';
 import { renderApp, renderMapScreen, renderTourScreen, renderWalkScreen } from '../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { flushUpdates } from '../support/app/timers';
@@ -42,6 +49,22 @@ describe('a double tap is one action', () => {
     await tapElement(screen.getByText('Look down.'), { delayMs: 200 });
 
     expect(speechService.getCurrentText()).toBe('Look up.');
+  });
+
+  test('"Listen" does not leave the keyboard open over the story', async () => {
+    await renderMapScreen(SAMPLE_TOWN);
+    await openSightSheet('Gate');
+    const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+
+    await tapElement(getButton('Listen'));
+    const field = screen.getByLabelText('Your question');
+    await fireEvent(field, 'pressIn', {
+      timeStamp: timeStamp + 200,
+      nativeEvent: { pageX: 200, pageY: 780 },
+    });
+    await fireEvent(field, 'focus');
+
+    expect(dismissSpy).toHaveBeenCalledTimes(1);
   });
 
   test('"Start walk" skips no stop', async () => {

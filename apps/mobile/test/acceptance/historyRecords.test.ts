@@ -130,7 +130,7 @@ test('Portuguese counts "0 perguntas"', async () => {
 test('German has one term for a walk', async () => {
   await renderMapScreen({ settings: { language: 'de' } });
 
-  await pressButton('Spaziergang planen');
+  await pressButton('Spaziergang');
 
-  expect(getTexts(/planen$/)).toEqual(['Meinen Spaziergang planen']);
+  expect(getTexts(/planen$/)).toEqual(['Spaziergang planen']);
 });

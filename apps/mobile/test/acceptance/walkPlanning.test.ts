@@ -5,17 +5,15 @@ import { getTextContent, getTexts } from '../support/app/getTexts';
 import {
   getButton,
   goBack,
-  performAccessibilityAction,
   planWalk,
   pressButton,
   pressButtonTwice,
   pressLink,
-  pressRow,
   queryButton,
 } from '../support/app/interactions';
 import { moveMap } from '../support/app/mapInteractions';
 import { renderMapScreen } from '../support/app/renderApp';
-import { DOWNLOADED_WALK, GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
+import { GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { advanceTime } from '../support/app/timers';
 import { createStopTour } from '../support/launchWalkRuntime';
 

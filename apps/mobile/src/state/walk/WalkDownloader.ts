@@ -3,8 +3,9 @@ import { Semaphore } from 'es-toolkit/promise/semaphore';
 import { createStore } from 'zustand/vanilla';
 import type { GenerationFailure } from '../../domain/generationFailure';
 import type { Sight } from '../../domain/sight';
+import { getRequestKey } from '../../domain/tour';
 import { getStoredStatus, type RequestStatus, type WalkDownload } from '../../domain/walk/downloadProgress';
-import { createStopRequest, findStopTour } from '../../domain/walk/stopTour';
+import { createStopRequest, findStopTour, getStopRequestKeys } from '../../domain/walk/stopTour';
 import { findStop, type Walk } from '../../domain/walk/walk';
 import type { TourDownloader } from '../generation/TourDownloader';
 import type { WriteQueue } from '../storage/WriteQueue';
@@ -87,6 +88,7 @@ export class WalkDownloader {
       const failure = await this.requestWithRetries(context, sight);
       this.setRequestStatus(context, sight, failure ? 'failed' : undefined);
       if (failure) this.updateDownload(context, { failure });
+      this.deleteTourIfUnused(context.walk, sight);
     } catch (error) {
       // Cancellation rejects the wait for the rate limit.
       if (!context.signal.aborted) throw error;
@@ -116,6 +118,14 @@ export class WalkDownloader {
       context.retryTimeMs = Math.max(context.retryTimeMs, Date.now() + result.retryAfterMs);
     }
     return 'busy';
+  }
+
+  /** The stop can have been removed while its request was in flight. */
+  private deleteTourIfUnused(walk: Walk, sight: Sight): void {
+    const { tourStore, walkStore } = this.dependencies;
+    const tour = findStopTour(tourStore.getTours(), walk, sight);
+    if (!tour || tour.wasOpened) return;
+    if (!getStopRequestKeys(walkStore.getWalks()).has(getRequestKey(tour))) tourStore.deleteTour(tour.id);
   }
 
   private isStopRemoved(walkId: string, sight: Sight): boolean {

@@ -20,6 +20,12 @@ test('a version 1 tour opens whole', async () => {
   expect(tourStore.getTours()).toMatchObject([records['tour:v1:tour-1']]);
 });
 
+test('a version 1 tour counts as opened, so History lists it', async () => {
+  const { tourStore } = await startWithVersion1Records();
+
+  expect(tourStore.getTours()).toMatchObject([{ wasOpened: true }]);
+});
+
 test('version 1 settings open whole', async () => {
   const { settingsStore } = await startWithVersion1Records();
 

@@ -200,6 +200,18 @@ describe('cancellation', () => {
     expect(narrationService.requests).toHaveLength(4);
   });
 
+  test('keeps no tour for a stop that was removed during its request', async () => {
+    const { downloadWalk, narrationService, sights, tourStore, walk, walkStore } = await createPlannedWalk(3);
+    narrationService.setBehavior({ delayMs: 5_000 });
+    downloadWalk();
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    walkStore.updateWalk(walk.id, (currentWalk) => removeStop(currentWalk, sights[0].id));
+    await jest.advanceTimersByTimeAsync(5_000);
+
+    expect(tourStore.getTours()).toHaveLength(2);
+  });
+
   test('stores nothing after the walk is deleted', async () => {
     const { downloadWalk, narrationService, storageService, walk, walkStore } = await createPlannedWalk(6);
     narrationService.setBehavior({ delayMs: 5_000 });

@@ -1,6 +1,6 @@
 export const planTexts = {
   plan: {
-    title: 'Spaziergang planen',
+    title: 'Spaziergang',
     introduction:
       'Jede Geschichte beginnt, sobald du ankommst – das Handy bleibt in der Tasche. Der Spaziergang startet in der Kartenmitte.',
     duration: 'Dauer',
@@ -10,7 +10,7 @@ export const planTexts = {
     roundTrip: 'Rundweg',
     oneWay: 'Nur Hinweg',
     interests: 'Interessen (optional)',
-    submit: 'Meinen Spaziergang planen',
+    submit: 'Spaziergang planen',
     planning: 'Wird geplant …',
     failures: {
       'too-few-sights':
