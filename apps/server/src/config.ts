@@ -79,6 +79,20 @@ const proxyAddressSchema = z
     'must not hold a /0 range, which lets any client forge its address',
   );
 
+const wikimediaVariablesSchema = z.object({
+  WIKIMEDIA_ENABLED: z
+    .stringbool({ error: ({ input }) => `must be true or false, received "${String(input)}"` })
+    .default(true),
+  WIKIMEDIA_CONTACT: headerValueSchema
+    .regex(/\S@\S+\.\w|https?:\/\/\S/i, {
+      error: ({ input }) => `must hold an email address or an http(s) URL, received "${String(input)}"`,
+    })
+    .optional(),
+  WIKIMEDIA_REQUESTS_PER_MINUTE: createIntegerSchema(1, 100_000).default(200),
+  WIKIPEDIA_API_URL: httpUrlSchema.default('https://{language}.wikipedia.org/w/api.php'),
+  WIKIDATA_API_URL: httpUrlSchema.default('https://www.wikidata.org/w/api.php'),
+});
+
 const variablesSchema = databaseVariablesSchema.extend({
   CATALOG_DATABASE_URL: databaseUrlSchema.optional(),
   HOST: z.string().default('0.0.0.0'),
@@ -95,13 +109,7 @@ const variablesSchema = databaseVariablesSchema.extend({
   MODEL_ID: z.string().optional(),
   MODEL_API_KEY: headerValueSchema.optional(),
   MODEL_BASE_URL: httpUrlSchema.optional(),
-  WIKIMEDIA_ENABLED: z
-    .stringbool({ error: ({ input }) => `must be true or false, received "${String(input)}"` })
-    .default(true),
-  WIKIMEDIA_CONTACT: headerValueSchema.optional(),
-  WIKIMEDIA_REQUESTS_PER_MINUTE: createIntegerSchema(1, 100_000).default(200),
-  WIKIPEDIA_API_URL: httpUrlSchema.default('https://{language}.wikipedia.org/w/api.php'),
-  WIKIDATA_API_URL: httpUrlSchema.default('https://www.wikidata.org/w/api.php'),
+  ...wikimediaVariablesSchema.shape,
   ROUTING_URL: httpUrlSchema.optional(),
   RATE_LIMIT_PLACES_PER_MINUTE: createIntegerSchema(1, MAX_LIMIT).default(600),
   RATE_LIMIT_GENERATE_PER_MINUTE: createIntegerSchema(1, MAX_LIMIT).default(30),
@@ -151,13 +159,7 @@ export function loadConfig(environment = readEnvironment()): Config {
     host: variables.HOST,
     port: variables.PORT,
     model: buildModelConfig(variables),
-    wikimedia: {
-      isEnabled: variables.WIKIMEDIA_ENABLED,
-      contact: variables.WIKIMEDIA_CONTACT ?? null,
-      wikipediaApiUrl: variables.WIKIPEDIA_API_URL,
-      wikidataApiUrl: variables.WIKIDATA_API_URL,
-      requestsPerMinute: variables.WIKIMEDIA_REQUESTS_PER_MINUTE,
-    },
+    wikimedia: loadWikimediaConfig(environment),
     routingUrl: variables.ROUTING_URL?.replace(/\/+$/, '') ?? null,
     limits: {
       placesPerMinute: variables.RATE_LIMIT_PLACES_PER_MINUTE,
@@ -173,6 +175,17 @@ export function loadConfig(environment = readEnvironment()): Config {
 /** For commands that need only the database, and so must not fail on the server's other variables. */
 export function loadDatabaseUrl(environment = readEnvironment()): string {
   return parseVariables(databaseVariablesSchema, environment).DATABASE_URL;
+}
+
+export function loadWikimediaConfig(environment = readEnvironment()): WikimediaConfig {
+  const variables = parseVariables(wikimediaVariablesSchema, environment);
+  return {
+    isEnabled: variables.WIKIMEDIA_ENABLED,
+    contact: variables.WIKIMEDIA_CONTACT ?? null,
+    wikipediaApiUrl: variables.WIKIPEDIA_API_URL,
+    wikidataApiUrl: variables.WIKIDATA_API_URL,
+    requestsPerMinute: variables.WIKIMEDIA_REQUESTS_PER_MINUTE,
+  };
 }
 
 export function requireModelConfig({ model }: Config): ModelConfig {

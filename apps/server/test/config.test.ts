@@ -73,6 +73,7 @@ test.each([
   [{ MODEL_PROVIDER: 'openai-compatible', MODEL_ID: 'a' }, 'MODEL_BASE_URL must be set'],
   [{ MODEL_BASE_URL: 'localhost:11434' }, 'MODEL_BASE_URL must be an http:// or https:// URL.'],
   [{ MODEL_API_KEY: '“key”' }, 'MODEL_API_KEY must hold only printable ASCII characters'],
+  [{ WIKIMEDIA_CONTACT: 'me' }, 'WIKIMEDIA_CONTACT must hold an email address or an http(s) URL'],
   [{ WIKIMEDIA_CONTACT: 'jörg@example.org' }, 'WIKIMEDIA_CONTACT must hold only printable ASCII characters'],
   [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES must list CIDR ranges such as 10.0.0.0/8, received "true".'],
   [{ TRUSTED_PROXIES: '0.0.0.0/0' }, 'TRUSTED_PROXIES must not hold a /0 range'],

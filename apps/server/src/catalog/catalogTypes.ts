@@ -1,5 +1,5 @@
 import type { Names } from '@tour-guide/bundled-sights';
-import type { Category, Fact, Outline, VisitorInformation } from '@tour-guide/contracts';
+import type { Category, Fact, Language, Outline, VisitorInformation } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import type { Boundary } from './boundaries';
 
@@ -67,6 +67,8 @@ export interface CatalogPlace extends PlaceRecord {
   /** What a memorial or artwork commemorates. */
   subject: WikimediaReference | null;
   visitorTags?: VisitorTags;
+  /** Those of its own Wikidata item, as written there: `museum in Berlin`. */
+  descriptions?: Partial<Record<Language, string>>;
 }
 
 export interface CatalogStreet extends Locality {

@@ -34,6 +34,7 @@ export function buildStoredDetails({
   outline,
   subject,
   visitorTags,
+  descriptions,
 }: CatalogPlace): PlaceColumns['details'] {
-  return { facts, outline, subject, visitorTags };
+  return { facts, outline, subject, visitorTags, descriptions };
 }

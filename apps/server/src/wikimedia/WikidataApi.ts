@@ -3,9 +3,9 @@ import DataLoader from 'dataloader';
 import { zip } from 'es-toolkit';
 import { z } from 'zod';
 import { callActionApi } from './callActionApi';
+import { type CachedLoader, createCachedLoader } from './createCachedLoader';
 import type { Entity } from './Entity';
 import { entitySchema } from './entitySchema';
-import { type CachedLoader, createCachedLoader } from './createCachedLoader';
 import type { WikimediaClient } from './WikimediaClient';
 import { hasErrorCode } from './WikimediaError';
 
@@ -15,7 +15,7 @@ const MAX_BATCH_BYTES = 16_000_000;
 const ENTITY_CACHE_BYTES = 16_000_000;
 const LABEL_CACHE_BYTES = 8_000_000;
 /** `mul` is the label that all languages share unless they have their own. */
-const LABEL_LANGUAGES = [...LANGUAGES, 'zh-hans', 'zh-cn', 'mul'];
+export const LABEL_LANGUAGES = [...LANGUAGES, 'zh-hans', 'zh-cn', 'mul'];
 
 /** An id maps to null when no such entity exists. */
 export type EntitiesById = Map<string, Entity | null>;

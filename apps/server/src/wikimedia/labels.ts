@@ -4,7 +4,7 @@ import type { Entity } from './Entity';
 const convertToSimplified = Converter({ from: 't', to: 'cn' });
 
 /** Returns the label in exactly this language, or null. Chinese labels are in Simplified characters. */
-export function findLabel({ labels }: Entity, language: string): string | null {
+export function findLabel({ labels }: Pick<Entity, 'labels'>, language: string): string | null {
   if (language !== 'zh') return labels[language] ?? null;
   const label = labels['zh-cn'] ?? labels['zh-hans'] ?? labels.zh;
   return label === undefined ? null : convertToSimplified(label);

@@ -1,15 +1,17 @@
 import { basename } from 'node:path';
 import { type RegionSummary, writeCatalog } from '../../catalog/writer/writeCatalog';
-import { loadDatabaseUrl } from '../../config';
+import { loadDatabaseUrl, loadWikimediaConfig } from '../../config';
 import { createDatabaseIfMissing } from '../../database/createDatabaseIfMissing';
 import { printLockWait } from '../printLockWait';
 import { runWithCatalog } from '../runWithCatalog';
 import type { ImportArguments } from './parseImportArguments';
 import { readExtract } from './readExtract';
 import { runWithProgressBar } from './runWithProgressBar';
+import { addWikidata } from './wikidata/addWikidata';
 
 export async function importFiles({ files, isForced }: ImportArguments): Promise<void> {
   const databaseUrl = loadDatabaseUrl();
+  const wikimediaConfig = loadWikimediaConfig();
   await createDatabaseIfMissing(databaseUrl);
 
   const summaries = await runWithCatalog(databaseUrl, async (pool) => {
@@ -21,6 +23,9 @@ export async function importFiles({ files, isForced }: ImportArguments): Promise
       );
       entries.push({ region, extract });
     }
+
+    const places = entries.flatMap(({ extract }) => extract.places);
+    console.log(await addWikidata(pool, wikimediaConfig, places));
 
     console.error('Writing the catalog');
     return writeCatalog(pool, entries, { isForced, onLockWait: printLockWait });

@@ -68,6 +68,11 @@ function isAboutSight({ entity, article }: Topic, record: CatalogPlace): boolean
   return points.some((point) => getDistanceMeters(point, record) <= toleranceMeters);
 }
 
+/** Tells whether the item that a record links to is that place itself. */
+export function isOwnEntity(entity: Entity, record: CatalogPlace): boolean {
+  return !isSubjectEntity(entity) && isAboutSight({ entity, article: null }, record);
+}
+
 /** Follows the record's Wikidata ids and article titles, and drops a link that leads to another place. */
 export async function findRecordTopics(wikimedia: Wikimedia, record: CatalogPlace): Promise<Topics> {
   const [topic, subject] = await Promise.all([

@@ -17,6 +17,8 @@ export interface PageFixture {
 export interface EntityFixture {
   id: string;
   labels?: Record<string, string>;
+  aliases?: Record<string, string[]>;
+  descriptions?: Record<string, string>;
   /** Statements by property id. */
   claims?: Record<string, ReturnType<typeof createClaim>[]>;
 }

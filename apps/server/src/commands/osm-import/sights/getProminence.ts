@@ -65,6 +65,10 @@ const PUBLIC_ACCESS: TagPattern = {
 };
 const INACCESSIBLE_SCORE_FACTOR = 0.5;
 
+const SITELINK_COUNT_AT_MAX_PROMINENCE = 100;
+/** An item can be far better known than its place, as the Berlin Wall is than a piece of it. */
+const MAX_SITELINK_FACTOR = 1.5;
+
 export function getProminence(sight: UnratedSight): number {
   const score =
     sight.rule.baseScore +
@@ -72,6 +76,13 @@ export function getProminence(sight: UnratedSight): number {
   const compressedScore = Math.min(score, COMPRESSION_THRESHOLD + (score - COMPRESSION_THRESHOLD) / 3);
   const factor = isInaccessible(sight) ? INACCESSIBLE_SCORE_FACTOR : 1;
   return round(clamp((compressedScore * factor) / 100, 0, MAX_SIGHT_PROMINENCE), 3);
+}
+
+/** Few sitelinks lower nothing, because some countries' sights have articles in few languages. */
+export function raiseProminence(prominence: number, sitelinkCount: number): number {
+  const itemProminence =
+    MAX_SIGHT_PROMINENCE * scaleLogarithmically(sitelinkCount, 1, SITELINK_COUNT_AT_MAX_PROMINENCE);
+  return round(clamp(itemProminence, prominence, prominence * MAX_SITELINK_FACTOR), 3);
 }
 
 function isInaccessible({ tags, rule }: UnratedSight): boolean {

@@ -1,5 +1,5 @@
 import { type Language, LANGUAGES } from '@tour-guide/contracts';
-import { memoize } from 'es-toolkit';
+import { isEqual, memoize } from 'es-toolkit';
 import { Converter } from 'opencc-js/t2cn';
 import type { Names } from '../../../catalog/catalogTypes';
 import { findFirstValue, getFirstValue, getValues, type Tags } from './tags';
@@ -46,6 +46,10 @@ const getLocalLanguages = memoize((countryCode: string): Language[] => {
   const mainLanguage = new Intl.Locale('und', { region: countryCode }).maximize().language;
   return MULTILINGUAL_COUNTRIES[countryCode] ?? LANGUAGES.filter((language) => language === mainLanguage);
 });
+
+export function isOnlyLocalLanguage(language: Language, countryCode: string | null): boolean {
+  return countryCode !== null && isEqual(getLocalLanguages(countryCode), [language]);
+}
 
 export function readLocalName(tags: Tags): string {
   return getFirstValue(tags, 'name') ?? '';

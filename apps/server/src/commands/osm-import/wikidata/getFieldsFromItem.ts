@@ -1,0 +1,72 @@
+import { type Language, LANGUAGES } from '@tour-guide/contracts';
+import { compact, difference, uniq } from 'es-toolkit';
+import type { CatalogPlace, Names } from '../../../catalog/catalogTypes';
+import { isSettlement } from '../../../catalog/isSettlement';
+import { findLabel } from '../../../wikimedia/labels';
+import { raiseProminence } from '../sights/getProminence';
+import { isOnlyLocalLanguage } from '../tags/names';
+import { cleanText } from '../tags/tags';
+import type { WikidataItem } from './requestItems';
+
+const MAX_ALIASES_PER_LANGUAGE = 5;
+const CJK_LANGUAGES: Language[] = ['zh', 'ja', 'ko'];
+const LATIN_TEXT = /^[\p{Script=Latin}\P{L}]+$/u;
+const TRAILING_PARENTHESES = /(?<=\S)\s*[(（][^()（）]*[)）]$/;
+
+type ItemFields = Pick<CatalogPlace, 'names' | 'aliases' | 'descriptions' | 'prominence'>;
+
+export function getFieldsFromItem(place: CatalogPlace, item: WikidataItem): ItemFields {
+  const names = { ...place.names };
+  const descriptions: CatalogPlace['descriptions'] = {};
+  for (const language of LANGUAGES) {
+    const name = convertToName(findLabel(item, language) ?? '', place);
+    if (name && isBetterName(name, place, language)) names[language] = name;
+
+    const description = findLabel({ labels: item.descriptions }, language);
+    if (description) descriptions[language] = cleanText(description);
+  }
+  // `mul` is the label of every language that has none of its own, and English is what other languages fall back on.
+  if (item.labels.mul && LATIN_TEXT.test(item.labels.mul)) names.en ??= convertToName(item.labels.mul, place);
+
+  return {
+    names,
+    aliases: listAliases(place, item, names),
+    descriptions,
+    prominence: isSettlement(place)
+      ? place.prominence
+      : raiseProminence(place.prominence, item.sitelinkCount),
+  };
+}
+
+/** A label can be written as in a sentence, "piazza Venezia", or as an article's title, "Nikolaikirche (Berlin)". */
+function convertToName(label: string, { city }: CatalogPlace): string {
+  const title = cleanText(label).replace(TRAILING_PARENTHESES, '');
+  const citySuffix = (city ? Object.values(city) : [])
+    .map((name) => `, ${name}`)
+    .find((suffix) => title.endsWith(suffix));
+  const name = citySuffix ? title.slice(0, -citySuffix.length) : title;
+  return name.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
+}
+
+function isBetterName(name: string, place: CatalogPlace, language: Language): boolean {
+  const mapName = place.names[language];
+  if (mapName === undefined) return true;
+  // A settlement's item is often its municipality, and addresses keep the map's name for it.
+  if (isSettlement(place)) return false;
+  // The name on the sign is no translation.
+  if (mapName === place.names.local && isOnlyLocalLanguage(language, place.countryCode)) return false;
+  return !(CJK_LANGUAGES.includes(language) && LATIN_TEXT.test(name));
+}
+
+function listAliases(place: CatalogPlace, item: WikidataItem, names: Names): string[] {
+  const itemNames = [
+    ...compact(Object.values(item.labels)),
+    ...Object.values(item.aliases).flatMap((aliases) => aliases.slice(0, MAX_ALIASES_PER_LANGUAGE)),
+  ];
+  const allNames = [
+    ...place.aliases,
+    ...Object.values(place.names),
+    ...itemNames.map((name) => convertToName(name, place)),
+  ];
+  return difference(uniq(compact(allNames)), Object.values(names)).sort();
+}
