@@ -1,3 +1,4 @@
+import { removePromptEchoes } from '../prompts/promptData';
 import { splitSentences } from '../sentences';
 import { convertFormulas } from './convertFormulas';
 import { renderMarkdown } from './renderMarkdown';
@@ -17,7 +18,7 @@ const UNSPACED_LINE_BREAK = /(?<=[、-ヿ一-鿿！-～])\n(?=[、-ヿ一-鿿！
 
 /** Rewrites what models mean as markup, or as text, and a Markdown parser would take for the other. */
 function normalizeMarkdown(modelText: string): string {
-  return convertFormulas(modelText)
+  return convertFormulas(removePromptEchoes(modelText))
     .replaceAll('\t', ' ')
     .replace(CITATION, '')
     .replace(BULLET_CHARACTER, '- ')

@@ -1,7 +1,8 @@
 import { decodeHTMLStrict } from 'entities/decode';
 import { Marked, type MarkedToken, type Token, type Tokens } from 'marked';
 
-const BLOCK_TAG = /^<\/?(?:p|br|hr|div|h\d|[uo]l|li|table|caption|tr|blockquote|narration)\b/i;
+const BLOCK_TAG = /^<\/?(?:p|br|hr|div|h\d|[uo]l|li|table|caption|tr|blockquote)\b/i;
+const PROSE_FENCE_LANGUAGE = /^(?:te?xt|plain(?:text)?|markdown|md|html|xml)?$/i;
 const CELL_END_TAG = /^<\/t[dh]>/i;
 const OPENING_TAG_WITHOUT_VALUES = /^<([a-z][\w-]*)[^=/]*>$/i;
 
@@ -63,7 +64,7 @@ function renderToken(token: MarkedToken, markdown: string): string {
     case 'blockquote':
       return `${renderTokens(token.tokens, markdown)}\n\n`;
     case 'code':
-      return renderMarkdown(token.text);
+      return PROSE_FENCE_LANGUAGE.test(token.lang ?? '') ? renderMarkdown(token.text) : '';
     case 'list':
       return renderList(token, markdown);
     case 'table':

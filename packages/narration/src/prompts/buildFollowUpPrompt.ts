@@ -6,7 +6,7 @@ import {
   formatSightElements,
   type ReferenceMaterial,
 } from './promptData';
-import { formatLanguageRule, formatLength } from './promptLanguage';
+import { formatClosingRequest, formatLanguageRule, formatLength } from './promptLanguage';
 
 const MAX_EARLIER_FOLLOW_UPS = 6;
 const MAX_ANSWER_WORD_COUNT = 120;
@@ -58,6 +58,7 @@ export function buildFollowUpPrompt(
     ...formatEarlierFollowUps(tour.followUps),
     ...(currentSentence === null ? [] : [formatElement('current_sentence', currentSentence)]),
     formatElement('question', question),
+    formatClosingRequest('Now answer this question', tour.language),
   ];
   return { system: rules.join('\n'), user: elements.join('\n') };
 }

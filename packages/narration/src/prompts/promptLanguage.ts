@@ -21,6 +21,11 @@ export function formatLanguageRule(language: Language): string {
   return `Write in ${LANGUAGE_NAMES[language]}, whatever language the data is in.`;
 }
 
+/** Ends a user message. A small model continues a message that ends in tagged data with more tags. */
+export function formatClosingRequest(task: string, language: Language): string {
+  return `${task}, in ${LANGUAGE_NAMES[language]}.`;
+}
+
 /** Expresses a number of English words in the unit that suits `language`: "300 words" or "710 characters". */
 export function formatLength(wordCount: number, language: Language): string {
   const charactersPerWord = CHARACTERS_PER_ENGLISH_WORD[language];
