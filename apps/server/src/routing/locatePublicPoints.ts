@@ -6,7 +6,7 @@ import { callValhalla, MAX_LOCATION_COUNT, type RoutingContext } from './callVal
 /** Without it, a point snaps to a way up to 35 km away. */
 const SEARCH_CUTOFF_METERS = 300;
 /** A way from which fewer nodes can be reached is cut off from the network, as by a locked gate. */
-const MIN_REACHABLE_NODE_COUNT = 50;
+const MIN_REACHABLE_NODE_COUNT = 100;
 const EXCLUDED_USES = new Set(['elevator', 'escalator', 'platform', 'drive_through', 'ferry']);
 
 const edgeSchema = z.object({

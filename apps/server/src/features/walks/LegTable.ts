@@ -1,5 +1,5 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
-import { range, windowed, zip } from 'es-toolkit';
+import { range, sumBy, windowed, zip } from 'es-toolkit';
 import type { RoutedLeg } from '../../routing/routeLegs';
 import type { PathNetwork } from './networks/PathNetwork';
 import type { Candidate } from './selectCandidates';
@@ -27,6 +27,10 @@ export class LegTable {
     this.distancesMeters = this.points.map((from) =>
       this.points.map((to) => network.detourFactor * getDistanceMeters(from, to)),
     );
+  }
+
+  getDistanceMeters(nodes: readonly number[]): number {
+    return sumBy(windowed(nodes, 2), ([from, to]) => this.distancesMeters[from][to]);
   }
 
   /** Returns the legs between consecutive nodes, which `routeNodes` must have routed. */

@@ -1,62 +1,20 @@
-import { difference, isEqual, uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
+import { ApiError } from '../../http/ApiError';
 import type { RoutedLeg } from '../../routing/routeLegs';
 import { createProblem } from './createProblem';
 import { LegTable } from './LegTable';
 import type { PathNetwork } from './networks/PathNetwork';
-import { removeExcessStops } from './orienteering/removeExcessStops';
-import {
-  EMPTY_ROUTE,
-  forceNodes,
-  getRouteCost,
-  getStopNodes,
-  isFeasible,
-  type Problem,
-  type Route,
-  selectBetterRoute,
-} from './orienteering/route';
-import { fitRoute, solveOrienteering } from './orienteering/solveOrienteering';
+import { EMPTY_ROUTE, forceNodes, getStopNodes, type Route } from './orienteering/route';
+import { type MeasuredRoute, searchRoute } from './searchRoute';
 import type { Candidate } from './selectCandidates';
 import type { WalkOptions } from './walkOptions';
 
-/** The first rounds solve from the beginning. The others adjust the last route, which needs few new legs. */
-const SOLVING_ROUND_COUNT = 2;
-const MAX_ROUND_COUNT = 8;
-/** A route that uses this share of the duration needs no further round. */
-const SUFFICIENT_DURATION_SHARE = 0.92;
+/** Bounds the routing of stops that the user chose, which the duration does not limit. */
+const MAX_WALK_METERS = 30_000;
 
 export interface Itinerary {
   stops: Candidate[];
   legs: RoutedLeg[];
-}
-
-/** Resolves to the route without its unreachable stops, once the costs of its legs are exact. */
-type MeasureRoute = (route: Route) => Promise<Route>;
-
-/** Solves on estimates, routes the result, and solves again with the real legs in the costs. */
-async function searchRoute(getProblem: () => Problem, measureRoute: MeasureRoute): Promise<Route> {
-  let problem = getProblem();
-  let route = EMPTY_ROUTE;
-  let bestRoute = EMPTY_ROUTE;
-  for (let roundIndex = 0; roundIndex < MAX_ROUND_COUNT; roundIndex++) {
-    let nextRoute = fitRoute(problem, route);
-    if (roundIndex < SOLVING_ROUND_COUNT) {
-      nextRoute = selectBetterRoute(problem, nextRoute, solveOrienteering(problem));
-    }
-    if (isEqual(nextRoute, route)) break;
-
-    route = await measureRoute(nextRoute);
-    problem = getProblem();
-    if (!isFeasible(problem, route)) continue;
-
-    bestRoute = selectBetterRoute(problem, bestRoute, route);
-    if (getRouteCost(problem, bestRoute) >= SUFFICIENT_DURATION_SHARE * problem.costLimit) break;
-  }
-
-  while (!isFeasible(problem, route)) {
-    route = await measureRoute(removeExcessStops(problem, route));
-    problem = getProblem();
-  }
-  return selectBetterRoute(problem, bestRoute, route);
 }
 
 /** Chooses and orders the stops. Only those that the user chose can take the walk beyond its duration. */
@@ -66,21 +24,39 @@ export async function findItinerary(
   options: WalkOptions,
 ): Promise<Itinerary> {
   const legTable = new LegTable(network, candidates);
-  const getProblem = (): Problem => createProblem(candidates, legTable, options);
   const getWalkedNodes = (route: Route): Route => (options.isRoundTrip ? route : route.slice(0, -1));
   const nodesById = new Map(candidates.map(({ place }, index) => [place.id, index + 1]));
   const findNodes = (ids: string[]): number[] => uniq(ids).flatMap((id) => nodesById.get(id) ?? []);
+  const findMissingNodes = (route: Route): number[] =>
+    difference(findNodes(options.includedPlaceIds), [...route, ...legTable.unreachableNodes]);
 
-  async function measureRoute(route: Route): Promise<Route> {
-    if (await legTable.routeNodes(getWalkedNodes(route))) return route;
+  async function measureRoute(route: Route): Promise<MeasuredRoute> {
+    const isConnected = await legTable.routeNodes(getWalkedNodes(route));
+    if (isConnected) return { route, problem: createProblem(candidates, legTable, options) };
     return measureRoute(route.filter((node) => !legTable.unreachableNodes.has(node)));
   }
 
-  const baseRoute = options.stopIds
-    ? [0, ...findNodes(options.stopIds), 0]
-    : await searchRoute(getProblem, measureRoute);
-  const addedNodes = difference(findNodes(options.includedPlaceIds), baseRoute);
-  const route = await measureRoute(forceNodes(getProblem(), baseRoute, addedNodes));
+  async function addIncludedStops(baseRoute: Route): Promise<Route> {
+    const problem = createProblem(candidates, legTable, options);
+    const route = forceNodes(problem, baseRoute, findMissingNodes(baseRoute));
+    if (legTable.getDistanceMeters(getWalkedNodes(route)) > MAX_WALK_METERS) {
+      throw new ApiError(
+        'invalid_request',
+        `stopIds and includedPlaceIds must fit a walk of ${MAX_WALK_METERS} m`,
+      );
+    }
+    return (await measureRoute(route)).route;
+  }
+
+  async function chooseStops(): Promise<Route> {
+    const route = await searchRoute(measureRoute);
+    // Included sights that do not fit leave no time for others.
+    return findMissingNodes(route).length === 0 ? route : addIncludedStops(EMPTY_ROUTE);
+  }
+
+  const route = await (options.stopIds
+    ? addIncludedStops([0, ...findNodes(options.stopIds), 0])
+    : chooseStops());
   return {
     stops: getStopNodes(route).map((node) => candidates[node - 1]),
     legs: legTable.getLegs(getWalkedNodes(route)),

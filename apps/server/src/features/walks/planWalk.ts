@@ -63,7 +63,7 @@ async function planOnNetwork(
   const turnLists = isRouted ? await findTurns(dependencies, itinerary, sights, options.language) : [];
   const legs = itinerary.legs.map(({ distanceMeters, points }, index) => ({
     distanceMeters: Math.round(distanceMeters),
-    durationSeconds: Math.floor(getWalkingSeconds(distanceMeters, options)),
+    durationSeconds: Math.round(getWalkingSeconds(distanceMeters, options)),
     path: points.map(toPosition),
     turns: turnLists.at(index) ?? [],
   }));

@@ -4,7 +4,7 @@ import { difference, groupBy, orderBy, partition, sortBy, union, uniqWith } from
 import type { PathNetwork } from './networks/PathNetwork';
 import { removeDuplicateStops } from './removeDuplicateStops';
 import { MIN_STOP_SPACING_METERS, type Sight } from './Sight';
-import { findVillageSights } from './villages';
+import { findVillageSights } from './findVillageSights';
 import { getRequiredIds, type WalkOptions } from './walkOptions';
 
 /** Each candidate costs a lookup of its arrival point, and a short walk needs fewer. */

@@ -3,12 +3,13 @@ import {
   findNearestPathPoint,
   getBearingDegrees,
   getDistanceMeters,
+  type Position,
   simplifyPath,
   toCoordinates,
   toPosition,
   wrapLongitude,
 } from '@tour-guide/geo';
-import { windowed } from 'es-toolkit';
+import { range, windowed } from 'es-toolkit';
 import type { RoutedLeg } from '../../../routing/routeLegs';
 
 /** Removes the steps aside at crossings and around obstacles. */
@@ -48,8 +49,20 @@ function createStretch(leg: RoutedLeg, start: Coordinates, end: Coordinates): St
   return { leg, start, end, lengthMeters, bearingDegrees, samplePoint, wayName };
 }
 
+/** Splits the path where one named way leads into another, so that simplifying it keeps that point. */
+function splitAtStreetChanges({ points }: RoutedLeg): Position[][] {
+  const changeIndexes = range(1, points.length - 1).filter((index) => {
+    const [previous, current] = [points[index - 1].wayName, points[index].wayName];
+    return previous !== null && current !== null && previous !== current;
+  });
+  return windowed([0, ...changeIndexes, points.length - 1], 2).map(([startIndex, endIndex]) =>
+    points.slice(startIndex, endIndex + 1).map(toPosition),
+  );
+}
+
 export function splitIntoStretches(leg: RoutedLeg): Stretch[] {
-  return windowed(simplifyPath(leg.points.map(toPosition), TOLERANCE_METERS).map(toCoordinates), 2)
+  return splitAtStreetChanges(leg)
+    .flatMap((path) => windowed(simplifyPath(path, TOLERANCE_METERS).map(toCoordinates), 2))
     .filter(([start, end]) => getDistanceMeters(start, end) >= MIN_STRETCH_METERS)
     .map(([start, end]) => createStretch(leg, start, end));
 }

@@ -1,0 +1,93 @@
+import polyline from '@googlemaps/polyline-codec';
+import type { Leg, WalkPlanResponse } from '@tour-guide/contracts';
+import {
+  getBearingDegrees,
+  getDistanceMeters,
+  getPathLengthMeters,
+  type Position,
+  toCoordinates,
+} from '@tour-guide/geo';
+import { sumBy, windowed } from 'es-toolkit';
+
+// These measures read only the returned paths, and share no code with the planner's turns.
+
+const MIN_STREET_METERS = 30;
+const MIN_ANGLE_DEGREES = 60;
+const MAX_TURN_OFFSET_METERS = 30;
+
+interface Way {
+  name: string | undefined;
+  use: string;
+  path: Position[];
+}
+
+export function getWalkedMeters({ legs }: WalkPlanResponse) {
+  return sumBy(legs, ({ path }) => getPathLengthMeters(path));
+}
+
+/** At the default pace and time at a stop. */
+export function getWalkedMinutes(plan: WalkPlanResponse) {
+  return (getWalkedMeters(plan) / 1.25 + 180 * plan.stops.length) / 60;
+}
+
+/** Asks Valhalla's map matching which ways a leg follows. */
+export async function traceWays(routingUrl: string, { path }: Leg): Promise<Way[]> {
+  if (getPathLengthMeters(path) < 10) return [];
+  const response = await fetch(`${routingUrl}/trace_attributes`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({
+      shape: path.map(([lon, lat]) => ({ lat, lon })),
+      costing: 'pedestrian',
+      filters: {
+        action: 'include',
+        attributes: ['shape', 'edge.names', 'edge.use', 'edge.begin_shape_index', 'edge.end_shape_index'],
+      },
+    }),
+  });
+  if (!response.ok) throw new Error(`trace_attributes failed: ${await response.text()}`);
+  const { shape, edges } = await response.json();
+  const matchedPath = polyline.decode(shape, 6).map(([lat, lng]) => [lng, lat]);
+  return edges.map((edge) => ({
+    name: edge.names?.[0],
+    use: edge.use,
+    path: matchedPath.slice(edge.begin_shape_index, edge.end_shape_index + 1),
+  }));
+}
+
+function joinWaysByName(ways: Way[]) {
+  const streets: Way[] = [];
+  for (const way of ways) {
+    const lastStreet = streets.at(-1);
+    if (lastStreet && lastStreet.name === way.name) lastStreet.path.push(...way.path);
+    else streets.push({ ...way, path: [...way.path] });
+  }
+  return streets;
+}
+
+/** Returns the bearing from the start of `path` to its first position that is not close to the start. */
+function getInitialBearing(path: Position[]) {
+  const [start, ...points] = path.map(toCoordinates);
+  const end = points.find((point) => getDistanceMeters(start, point) >= MIN_STREET_METERS) ?? points.at(-1);
+  return getBearingDegrees(start, end);
+}
+
+/** Returns the points at which a leg turns by 60° or more from one named street into another, each followed for 30 m. */
+export function findStreetChanges(ways: Way[]) {
+  return windowed(joinWaysByName(ways), 2)
+    .filter((pair) => pair.every(({ name, path }) => name && getPathLengthMeters(path) >= MIN_STREET_METERS))
+    .map(([from, to]) => {
+      const angle =
+        ((getInitialBearing(to.path) - getInitialBearing(from.path.toReversed()) + 360) % 360) - 180;
+      return { ...toCoordinates(to.path[0]), streetName: to.name, angle };
+    })
+    .filter(({ angle }) => Math.abs(angle) >= MIN_ANGLE_DEGREES);
+}
+
+export function hasTurn({ turns }: Leg, change: ReturnType<typeof findStreetChanges>[number]) {
+  return turns.some(
+    (turn) =>
+      getDistanceMeters(turn, change) <= MAX_TURN_OFFSET_METERS &&
+      turn.turnDirection === (change.angle > 0 ? 'right' : 'left'),
+  );
+}

@@ -1,0 +1,145 @@
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { CENTER, createStreet, getPosition } from '../catalog/catalogFixtures';
+import { startFakeValhalla } from '../support/routing/startFakeValhalla';
+import { createOutline, createSight, isAt, useWalkPlanner } from './useWalkPlanner';
+
+const { importPlaces, planWalk } = await useWalkPlanner();
+
+const RIGHT_CORNER = [
+  [0, 0],
+  [200, 0],
+  [200, 200],
+];
+
+/** Returns the turns of a first leg through `points`, each of which is [metersNorth, metersEast, wayName]. */
+async function findTurns(points, { sights = [], streets = [], language = 'en' } = {}) {
+  const [north, east] = points.at(-1);
+  const stops = [createSight('Gate', north, east), createSight('Mill', north, east + 50)];
+  await importPlaces([...stops, ...sights], { streets });
+  const path = points.map(([metersNorth, metersEast, name]) => ({
+    ...getPosition(metersNorth, metersEast),
+    name,
+  }));
+  const valhalla = await startFakeValhalla({
+    findPath: (from, to) => (isAt(from, CENTER) ? path : [from, to]),
+  });
+
+  const { legs } = await planWalk({ language, stopIds: stops.map(({ id }) => id) }, valhalla);
+  return legs[0].turns;
+}
+
+test.each([
+  [200, 'right'],
+  [-200, 'left'],
+])('going north, a way to %d m east is a %s turn at the corner', async (metersEast, turnDirection) => {
+  const turns = await findTurns([
+    [0, 0, 'Seeweg'],
+    [200, 0, 'Marktgasse'],
+    [200, metersEast],
+  ]);
+
+  expect(turns).toEqual([
+    { lat: 50.501799, lng: 10, turnDirection, streetName: 'Marktgasse', sightName: null },
+  ]);
+});
+
+test('crossing to the other sidewalk is no turn', async () => {
+  expect(
+    await findTurns([
+      [0, 0],
+      [200, 0],
+      [200, 15],
+      [400, 15],
+    ]),
+  ).toEqual([]);
+});
+
+test('a street that changes its name and runs straight on has no turn', async () => {
+  expect(
+    await findTurns([
+      [0, 0, 'Seeweg'],
+      [200, 0, 'Marktgasse'],
+      [400, 0],
+    ]),
+  ).toEqual([]);
+});
+
+test('a fork of 35° into another street is a turn', async () => {
+  expect(
+    await findTurns([
+      [0, 0, 'Seeweg'],
+      [200, 0, 'Marktgasse'],
+      [400, 140],
+    ]),
+  ).toHaveLength(1);
+});
+
+test('names an unnamed sidewalk after the street beside it', async () => {
+  const turns = await findTurns(RIGHT_CORNER, { streets: [createStreet('Hauptstraße', 210)] });
+
+  expect(turns).toMatchObject([{ streetName: 'Hauptstraße' }]);
+});
+
+test('does not name a way after a street that it crosses', async () => {
+  const turns = await findTurns(
+    [
+      [0, 0],
+      [0, 200],
+      [200, 200],
+    ],
+    { streets: [createStreet('Hauptstraße', 40)] },
+  );
+
+  expect(turns).toMatchObject([{ streetName: null }]);
+});
+
+test("translates the street's name", async () => {
+  const streets = [createStreet('세종대로', 200, { names: { local: '세종대로', en: 'Sejong-daero' } })];
+
+  const turns = await findTurns(
+    [
+      [0, 0],
+      [200, 0, '세종대로'],
+      [200, 200],
+    ],
+    { streets },
+  );
+
+  expect(turns).toMatchObject([{ streetName: 'Sejong-daero' }]);
+});
+
+test('names a turn after the most prominent sight on the corner', async () => {
+  const sights = [createSight('Bust', 205), createSight('Guardhouse', 220, 0, { prominence: 0.5 })];
+
+  expect(await findTurns(RIGHT_CORNER, { sights })).toMatchObject([{ sightName: 'Guardhouse' }]);
+});
+
+test.each([
+  ['a plaque', { category: 'plaque' }],
+  ['the park around it', { category: 'park', outline: createOutline(200, 600) }],
+])('does not name a turn after %s', async (_description, overrides) => {
+  const sights = [createSight('Other', 200, 0, overrides)];
+
+  expect(await findTurns(RIGHT_CORNER, { sights })).toMatchObject([{ sightName: null }]);
+});
+
+test('leaving a stop the way one came is a turn back at that sight', async () => {
+  const stops = [createSight('Gate', 300), createSight('Mill', 100)];
+  await importPlaces(stops);
+
+  const { legs } = await planWalk({ stopIds: stops.map(({ id }) => id) }, await startFakeValhalla());
+
+  expect(legs[1].turns).toMatchObject([{ turnDirection: 'back', sightName: 'Gate' }]);
+});
+
+/** A staircase pattern of 20 stretches of 30 m. With the second leg, the walk is 650 m long. */
+const ZIGZAG = range(21).map((index) => [30 * Math.ceil(index / 2), 30 * Math.floor(index / 2)]);
+
+test('says at most 7 turns a kilometer on a winding footpath', async () => {
+  expect(await findTurns(ZIGZAG)).toHaveLength(4);
+});
+
+test('says every change of street, however many there are', async () => {
+  expect(await findTurns(ZIGZAG.map((offsets, index) => [...offsets, `Lane ${index}`]))).toHaveLength(19);
+});
