@@ -3,7 +3,7 @@ import { findUnsupportedFeatures } from './findUnsupportedFeatures';
 import { getPackageName } from './packageSizes';
 
 const ENTRY_POINT_PATH = '/apps/mobile/index.tsx';
-const DEVELOPMENT_PATH = /\/(bench|dev|e2e|eval|test|apps\/server)\//;
+const DEVELOPMENT_PATH = /\/(bench|dev|e2e|test|apps\/server)\//;
 
 /** Packages that mention a feature which Hermes lacks, and work without it. */
 const ALLOWED_FEATURES: Partial<Record<string, string[]>> = {
