@@ -17,6 +17,7 @@ export function localizeBundledRecord(record: BundledRecord, language: Language)
     category: record.category,
     address: formatAddress(record, language),
     prominence: record.prominence,
+    hasSource: true,
   };
 }
 

@@ -38,6 +38,7 @@ describe('findBundledPlacesNearby', () => {
       lng: 12.4922,
       category: 'ruins',
       address: 'Rom',
+      hasSource: true,
       prominence: 0.98,
     });
   });

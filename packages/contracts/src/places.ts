@@ -51,6 +51,10 @@ export const placeSchema = z.object({
   category: categorySchema,
   address: z.string().nullable(),
   prominence: z.number().min(0).max(1),
+  hasSource: z
+    .boolean()
+    .optional()
+    .describe('True when it links to an article, on itself or on what it commemorates'),
 });
 export type Place = z.infer<typeof placeSchema>;
 

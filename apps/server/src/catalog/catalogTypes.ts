@@ -45,6 +45,10 @@ export interface PlaceRecord extends Coordinates, WikimediaReference, Locality {
   street: string | null;
   /** The titles of its articles by Wikipedia edition, when the provider knows more than `article`. */
   articleTitles?: Partial<Record<string, string>>;
+  /** How many Wikipedia editions describe its Wikidata item, once an import has fetched that. */
+  articleCount?: number;
+  /** True when the catalog holds a `subject` for it. */
+  hasSubject?: boolean;
 }
 
 /** What the map says about visiting a sight. A field is absent when it says nothing. */

@@ -2,6 +2,7 @@ import { localizeNames } from '@tour-guide/bundled-sights';
 import type { Language, Place } from '@tour-guide/contracts';
 import type { PlaceRecord } from './catalogTypes';
 import { formatShortAddress } from './formatAddress';
+import { hasSource } from './hasSource';
 
 /** Returns the place as a response shows it. */
 export function localizePlace(
@@ -11,5 +12,6 @@ export function localizePlace(
 ): Place {
   const { id, names, lat, lng, category, prominence } = record;
   const { name, localName } = localizeNames(names, language);
-  return { id, name, localName, lat, lng, category, address: formatAddress(record, language), prominence };
+  const address = formatAddress(record, language);
+  return { id, name, localName, lat, lng, category, address, prominence, hasSource: hasSource(record) };
 }

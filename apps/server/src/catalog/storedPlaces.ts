@@ -26,6 +26,8 @@ export function buildPlaceSummary(place: CatalogPlace): PlaceColumns['summary'] 
     street,
     wikidataId,
     article,
+    articleCount: place.articleCount,
+    ...(place.subject && { hasSubject: true }),
   };
 }
 

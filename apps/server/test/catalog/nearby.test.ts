@@ -21,6 +21,7 @@ test('returns a sight in the shape of the contract', async () => {
         category: 'monument',
         address: 'Markt 3, Lindau',
         prominence: 0.3,
+        hasSource: false,
       },
     ],
     isPartial: false,

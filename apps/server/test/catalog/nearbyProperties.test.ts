@@ -28,7 +28,9 @@ function selectByBruteForce(places: CatalogPlace[], center: Coordinates, radius:
 
   const allowedPlaques = inside.filter((place) => place.isMinorPlaque).slice(0, 2);
   const eligible = inside.filter((place) => !place.isMinorPlaque || allowedPlaques.includes(place));
-  const selected = new Set(eligible.slice(0, Math.ceil(limit / 4)));
+  const nearest = eligible.slice(0, Math.ceil((limit * 3) / 4));
+  const preferred = nearest.filter((place) => place.wikidataId || getDistanceMeters(center, place) <= 75);
+  const selected = new Set([...new Set([...preferred, ...nearest])].slice(0, Math.ceil(limit / 4)));
   for (const place of eligible.toSorted((first, second) => second.prominence - first.prominence)) {
     if (selected.size < limit) selected.add(place);
   }
@@ -41,9 +43,9 @@ test.each(AREAS)('nearby equals brute force at $name', async ({ south, north, we
     lng: createDegreesArbitrary(west, east).map(wrapLongitude),
   });
   const placeArbitrary = fc
-    .tuple(pointArbitrary, fc.nat(20), fc.boolean())
-    .map(([point, level, isMinorPlaque]) =>
-      createPlace('Cairn', { ...point, prominence: level / 20, isMinorPlaque }),
+    .tuple(pointArbitrary, fc.nat(20), fc.boolean(), fc.constantFrom('Q1', null))
+    .map(([point, level, isMinorPlaque, wikidataId]) =>
+      createPlace('Cairn', { ...point, prominence: level / 20, isMinorPlaque, wikidataId }),
     );
   // Without the bias toward extreme values, no two places are equally far from a center.
   const places = fc.sample(fc.noBias(placeArbitrary), { seed: SEED, numRuns: 400 });

@@ -5,9 +5,12 @@ import { getMaxDuplicateDistanceMeters, MATCH_STRENGTHS } from './getMatchStreng
 import { pairDuplicates } from './pairDuplicates';
 
 /** Wikipedia is not always asked, so it supplies no name: that would change from one request to the next. */
-function combineWithFallback(place: PlaceRecord, { lat, lng, prominence }: PlaceRecord): PlaceRecord {
+function combineWithFallback(place: PlaceRecord, fallbackPlace: PlaceRecord, strength: number): PlaceRecord {
+  const { lat, lng, prominence, article } = fallbackPlace;
   return {
     ...place,
+    // Details find an unlinked sight's article only by its whole name.
+    article: place.article ?? (strength >= MATCH_STRENGTHS.name ? article : null),
     ...(hasBundledPosition(place) && { lat, lng }),
     prominence: Math.max(place.prominence, prominence),
   };
@@ -29,7 +32,7 @@ export function mergeDuplicates(places: PlaceRecord[]): PlaceRecord[] {
   for (const { first, second, strength } of pairDuplicates(knownPlaces, fallbackPlaces)) {
     // A partial name is enough to remove a duplicate, but a temple's hall that is found alone keeps its own id.
     if (strength === MATCH_STRENGTHS.partialName && !resolvedPlaces.includes(first)) continue;
-    const combination = combineWithFallback(first, second);
+    const combination = combineWithFallback(first, second, strength);
     replacementsById.set(first.id, combination).set(second.id, combination);
   }
   return uniqBy(

@@ -1,7 +1,7 @@
 import type { NearbyRequest } from '@tour-guide/contracts';
 import type { Queryable } from '../../database/runWithPooledClient';
 import type { PlaceRecord } from '../catalogTypes';
-import { MAX_MINOR_PLAQUE_COUNT, NEAREST_SHARE } from '../selectNearbySights';
+import { MAX_MINOR_PLAQUE_COUNT, NEAREST_CANDIDATE_SHARE } from '../selectNearbySights';
 import { buildCircleParameters, SELECT_PLACES_IN_CIRCLE } from './circleQuery';
 import { queryPlaceRecords } from './queryPlaceRecords';
 
@@ -13,7 +13,7 @@ export function buildNearbySelection(circleQuery: string, limit: string): string
      ORDER BY prominence DESC, haversine LIMIT ${limit})
     UNION
     (SELECT region_id, place_index FROM circle WHERE NOT is_settlement AND NOT is_minor_plaque
-     ORDER BY haversine LIMIT ceil(${limit} * ${NEAREST_SHARE}))
+     ORDER BY haversine LIMIT ceil(${limit} * ${NEAREST_CANDIDATE_SHARE}))
     UNION
     (SELECT region_id, place_index FROM circle WHERE is_minor_plaque
      ORDER BY haversine LIMIT CASE

@@ -13,7 +13,7 @@ const CJK_LANGUAGES: Language[] = ['zh', 'ja', 'ko'];
 const LATIN_TEXT = /^[\p{Script=Latin}\P{L}]+$/u;
 const TRAILING_PARENTHESES = /(?<=\S)\s*[(（][^()（）]*[)）]$/;
 
-type ItemFields = Pick<CatalogPlace, 'names' | 'aliases' | 'descriptions' | 'prominence'>;
+type ItemFields = Pick<CatalogPlace, 'names' | 'aliases' | 'descriptions' | 'articleCount' | 'prominence'>;
 
 export function getFieldsFromItem(place: CatalogPlace, item: WikidataItem): ItemFields {
   const names = { ...place.names };
@@ -32,6 +32,7 @@ export function getFieldsFromItem(place: CatalogPlace, item: WikidataItem): Item
     names,
     aliases: listAliases(place, item, names),
     descriptions,
+    articleCount: item.articleCount,
     prominence: isSettlement(place)
       ? place.prominence
       : raiseProminence(place.prominence, item.sitelinkCount),

@@ -18,6 +18,8 @@ export interface WikidataItem extends Entity {
   aliases: Record<string, string[]>;
   descriptions: Entity['labels'];
   sitelinkCount: number;
+  /** Of the sitelinks, those to a Wikipedia. */
+  articleCount: number;
 }
 
 const termSchema = z.object({ value: z.string() }).transform(({ value }) => value);
@@ -41,6 +43,7 @@ function parseItem(json: unknown): WikidataItem | null {
     aliases,
     descriptions,
     sitelinkCount: Object.keys(sitelinks).length,
+    articleCount: Object.keys(entity.articleTitles).length,
   };
 }
 
