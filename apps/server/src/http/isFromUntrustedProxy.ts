@@ -5,7 +5,8 @@ const PRIVATE_RANGES = ['private', 'loopback', 'linkLocal', 'uniqueLocal', 'carr
 
 /** True when the address taken as the client's is private and has forwarded the request for another one. */
 export function isFromUntrustedProxy(request: FastifyRequest): boolean {
-  const forwardedAddressCount = request.headers['x-forwarded-for']?.toString().split(',').length ?? 0;
+  const forwardedFor = request.headers['x-forwarded-for']?.toString() ?? '';
+  const forwardedAddressCount = forwardedFor.split(',').filter((entry) => entry.trim() !== '').length;
   // `ips` lists the trusted proxies and then the client. It is undefined without TRUSTED_PROXIES.
   const trustedProxyCount = request.ips?.slice(1).length ?? 0;
   if (forwardedAddressCount <= trustedProxyCount) return false;

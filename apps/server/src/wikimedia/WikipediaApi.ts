@@ -3,8 +3,8 @@ import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { ArticleReference } from '../catalog/catalogTypes';
 import { callActionApi } from './callActionApi';
-import { buildEditionEndpoint, isEditionCode } from './editions';
 import { createCachedLoader } from './createCachedLoader';
+import { buildEditionEndpoint, isEditionCode } from './editions';
 import type { WikimediaClient } from './WikimediaClient';
 
 export const MAX_GEOSEARCH_RESULTS = 500;
