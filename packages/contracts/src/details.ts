@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { narrationLengthSchema } from './generation';
 import { languageSchema } from './language';
 import { isPartialSchema, placeIdSchema, placeSchema } from './places';
+import { visitorInformationSchema } from './visitorInformation';
 
 /** The limit on the sum of all sources' `text` lengths. */
 export const MAX_SOURCE_TEXT_LENGTH = 6_000;
@@ -40,6 +41,9 @@ export type Outline = z.infer<typeof outlineSchema>;
 
 export const placeDetailsSchema = z.object({
   place: placeSchema.nullish().describe('In the requested language; null when its source does not answer'),
+  summary: z.string().nullish().describe('One or two lines in the requested language, from Wikimedia'),
+  visitorInformation: visitorInformationSchema.optional(),
+  utcOffsetMinutes: z.int().nullish().describe('At the sight now; tells when openingHoursToday expires'),
   narration: z
     .string()
     .nullish()

@@ -59,8 +59,9 @@ export interface Claim {
 
 export interface Entity {
   id: string;
-  /** By Wikidata language code. */
+  /** By Wikidata language code, as are the descriptions. */
   labels: Partial<Record<string, string>>;
+  descriptions: Partial<Record<string, string>>;
   /** By Wikipedia edition. */
   articleTitles: Partial<Record<string, string>>;
   /** The claims of the best rank that have not ended, by property id. */

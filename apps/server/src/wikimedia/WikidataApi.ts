@@ -39,7 +39,7 @@ export class WikidataApi {
   }
 
   findEntities(ids: string[]): Promise<EntitiesById> {
-    return this.loadInBatches(this.loadEntity, ids, 'labels|claims|sitelinks');
+    return this.loadInBatches(this.loadEntity, ids, 'labels|descriptions|claims|sitelinks');
   }
 
   /** Returns entities that have only labels, which is a small fraction of the size of whole ones. */

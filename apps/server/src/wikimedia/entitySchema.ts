@@ -90,17 +90,22 @@ const claimsSchema = acceptEmptyArray(z.record(z.string(), z.unknown()))
   .transform((claims) => pick(claims, Object.values(PROPERTY_IDS)))
   .pipe(z.record(z.string(), z.array(statementSchema).transform(selectClaims)));
 
+const termsSchema = acceptEmptyArray(z.record(z.string(), z.object({ value: z.string() })))
+  .default({})
+  .transform((terms) => mapValues(terms, ({ value }) => value));
+
 /** Parses an entity of `wbgetentities`; a missing one becomes null. */
 export const entitySchema = z
   .object({
     id: z.string(),
     missing: z.unknown().optional(),
-    labels: acceptEmptyArray(z.record(z.string(), z.object({ value: z.string() }))).default({}),
+    labels: termsSchema,
+    descriptions: termsSchema,
     sitelinks: acceptEmptyArray(z.record(z.string(), z.object({ title: z.string() }))).default({}),
     claims: claimsSchema.default({}),
   })
-  .transform(({ id, missing, labels, sitelinks, claims }): Entity | null => {
+  .transform(({ id, missing, labels, descriptions, sitelinks, claims }): Entity | null => {
     if (missing !== undefined) return null;
     const articleTitles = selectArticleTitles(sitelinks);
-    return { id, labels: mapValues(labels, ({ value }) => value), articleTitles, claims };
+    return { id, labels, descriptions, articleTitles, claims };
   });

@@ -72,6 +72,18 @@ test('keeps the narration through an import, which supplies the new name', async
   expect(await getDetails()).toMatchObject({ narration: 'Look up.', place: { name: 'New Gate' } });
 });
 
+test("has a summary from the stored source, and the current catalog's hours", async () => {
+  const { getDetails } = await startSystem();
+  await storeNarration();
+
+  await catalog.importPlaces([{ ...GATE, visitorTags: { openingHours: '09:00-17:00' } }], { isForced: true });
+
+  expect(await getDetails()).toMatchObject({
+    summary: 'A gate.',
+    visitorInformation: { openingHoursToday: [{ from: '09:00', to: '17:00' }] },
+  });
+});
+
 test('finds the narration after an import merges its object into another', async () => {
   const { getDetails } = await startSystem();
   await storeNarration();

@@ -1,13 +1,25 @@
-import type { DetailsRequest, PlaceDetails } from '@tour-guide/contracts';
+import type { DetailsRequest, PlaceDetails, VisitorInformation } from '@tour-guide/contracts';
 import { localizePlace } from '../../catalog/localizePlace';
 import { ProviderCalls } from '../../catalog/ProviderCalls';
+import { getUtcOffsetMinutes } from '../../catalog/visitor-information/getUtcOffsetMinutes';
+import { getVisitorInformation } from '../../catalog/visitor-information/getVisitorInformation';
+import { DESCRIPTION_FACT_NAME } from '../../wikimedia/details/loadEntityFacts';
 import { mergeFacts } from '../../wikimedia/details/mergeFacts';
+import { buildSummary } from './buildSummary';
 import type { DetailsDependencies } from './DetailsDependencies';
 import { loadWikimediaDetails } from './loadWikimediaDetails';
 import { findMapData } from './sightLookup';
 
 /** Leaves time to build the response within 3 s. */
 const DETAILS_TIMEOUT_MS = 2_500;
+
+const NO_VISITOR_INFORMATION: VisitorInformation = {
+  openingHoursToday: null,
+  hasFee: null,
+  wheelchairAccess: null,
+  website: null,
+  isClosedIndefinitely: null,
+};
 
 /** Returns the current map data, with what was stored beside a narration or else with what Wikimedia has. */
 export async function loadDetails(
@@ -27,9 +39,15 @@ export async function loadDetails(
 
   const { facts = [], sources = [] } = stored?.material ?? live ?? {};
   const placeRecord = record ?? live?.entityRecord;
+  const description =
+    record?.descriptions?.[language] ?? facts.find(({ name }) => name === DESCRIPTION_FACT_NAME)?.value;
+  const now = new Date();
   return {
     // The phone finds its tours by the id that it asked for.
     place: placeRecord ? { ...localizePlace(placeRecord, language), id } : null,
+    summary: buildSummary(sources, description, language),
+    visitorInformation: record ? getVisitorInformation(record, now) : NO_VISITOR_INFORMATION,
+    utcOffsetMinutes: record && getUtcOffsetMinutes(record, now),
     narration: stored?.narration ?? null,
     facts: mergeFacts(record?.facts ?? [], facts),
     sources,

@@ -1,9 +1,12 @@
 import type { Fact, Language } from '@tour-guide/contracts';
 import { compact, uniq } from 'es-toolkit';
 import { type Claim, type Entity, getClaims, type Property } from '../Entity';
-import { findReadableLabel } from '../labels';
+import { findLabel, findReadableLabel } from '../labels';
 import type { EntitiesById, WikidataApi } from '../WikidataApi';
 import { formatTime } from './formatTime';
+
+/** The fact that holds the item's description in the user's language, such as `museum in Berlin`. */
+export const DESCRIPTION_FACT_NAME = 'short description';
 
 const DEFAULT_MAX_VALUE_COUNT = 3;
 const UNIT_SYMBOLS: Partial<Record<string, string>> = { Q11573: 'm', Q174728: 'cm', Q3710: 'ft' };
@@ -67,7 +70,7 @@ export async function loadEntityFacts(
     allClaims.flatMap(({ value }) => (value.type === 'item' ? [value.id] : [])),
   );
 
-  return factClaims.flatMap(({ name, claims }) => {
+  const facts = factClaims.flatMap(({ name, claims }) => {
     const texts = claims.map((claim) => {
       const text = formatValue(claim, items, language);
       return text && claim.isApproximate ? `circa ${text}` : text;
@@ -75,4 +78,6 @@ export async function loadEntityFacts(
     const value = uniq(compact(texts)).join(', ');
     return value === '' ? [] : [{ name, value }];
   });
+  const description = findLabel({ labels: entity.descriptions }, language);
+  return description ? [{ name: DESCRIPTION_FACT_NAME, value: description }, ...facts] : facts;
 }

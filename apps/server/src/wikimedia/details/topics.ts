@@ -9,6 +9,7 @@ import { findLocalEdition } from '../editions';
 import { type Entity, getCoordinates, hasClaim } from '../Entity';
 import type { Wikimedia } from '../Wikimedia';
 import type { Article, WikipediaApi } from '../WikipediaApi';
+import { findUnlinkedPage } from './findUnlinkedPage';
 
 /** A title can belong to another place of the same name, so its article must be close. */
 const TITLE_TOLERANCE_METERS = 2_000;
@@ -40,6 +41,14 @@ async function loadTopic(
   const article = reference?.article ? await wikipedia.findArticle(reference.article) : null;
   if (!article) return null;
   return { entity: article.wikidataId ? await wikidata.findEntity(article.wikidataId) : null, article };
+}
+
+/** Returns the record's own links, or for a sight without any the page that its position and name lead to. */
+async function findReference(wikimedia: Wikimedia, record: CatalogPlace): Promise<WikimediaReference | null> {
+  // A plaque has the name of what it commemorates, and no article of its own.
+  if (record.wikidataId || record.article || record.subject || record.category === 'plaque') return record;
+  const page = await findUnlinkedPage(wikimedia, record);
+  return page && { wikidataId: page.wikidataId, article: page };
 }
 
 /** True for a person, an event, and a class of things such as an aircraft type. */
@@ -76,7 +85,7 @@ export function isOwnEntity(entity: Entity, record: CatalogPlace): boolean {
 /** Follows the record's Wikidata ids and article titles, and drops a link that leads to another place. */
 export async function findRecordTopics(wikimedia: Wikimedia, record: CatalogPlace): Promise<Topics> {
   const [topic, subject] = await Promise.all([
-    loadTopic(wikimedia, record),
+    findReference(wikimedia, record).then((reference) => loadTopic(wikimedia, reference)),
     loadTopic(wikimedia, record.subject),
   ]);
   // A map tag names the region's language, such as Catalan; the bundled sights always name English.

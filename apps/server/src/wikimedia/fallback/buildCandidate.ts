@@ -27,7 +27,7 @@ function computeProminence(entity: Entity, category: Category): number {
 }
 
 /** Titles end in a qualifier, as in "Place Royale (Québec)", and labels such as "tour Eiffel" are lowercase. */
-function formatName(text: string): string {
+export function formatName(text: string): string {
   const name = text.replace(/ \([^()]*\)$/, '');
   // Georgian has uppercase letters, but does not start names with them.
   return /^\p{Script=Latin}/u.test(name) ? upperFirst(name) : name;

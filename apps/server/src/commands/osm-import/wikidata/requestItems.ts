@@ -14,9 +14,8 @@ const KEPT_PROPERTY_IDS = Object.values(
 );
 
 export interface WikidataItem extends Entity {
-  /** By Wikidata language code, as are the descriptions. */
+  /** By Wikidata language code. */
   aliases: Record<string, string[]>;
-  descriptions: Entity['labels'];
   sitelinkCount: number;
   /** Of the sitelinks, those to a Wikipedia. */
   articleCount: number;
@@ -26,7 +25,6 @@ const termSchema = z.object({ value: z.string() }).transform(({ value }) => valu
 
 const termsSchema = z.object({
   aliases: acceptEmptyArray(z.record(z.string(), z.array(termSchema))).default({}),
-  descriptions: acceptEmptyArray(z.record(z.string(), termSchema)).default({}),
   sitelinks: acceptEmptyArray(z.record(z.string(), z.unknown())).default({}),
 });
 
@@ -34,14 +32,13 @@ function parseItem(json: unknown): WikidataItem | null {
   const entity = entitySchema.parse(json);
   if (!entity) return null;
 
-  const { aliases, descriptions, sitelinks } = termsSchema.parse(json);
+  const { aliases, sitelinks } = termsSchema.parse(json);
   const claims = pick(entity.claims, KEPT_PROPERTY_IDS);
   return {
     ...entity,
     articleTitles: {},
     claims,
     aliases,
-    descriptions,
     sitelinkCount: Object.keys(sitelinks).length,
     articleCount: Object.keys(entity.articleTitles).length,
   };
