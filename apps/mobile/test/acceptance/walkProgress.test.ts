@@ -120,6 +120,16 @@ describe('the order of the stops', () => {
     ]);
   });
 
+  test('holds while the visitor walks around the previous stop', async () => {
+    const outline = createSquareOutline([-100, 200], 20);
+    const services = await startWalk({ tours: [...tours.slice(0, 2), createStopTour(PALACE, { outline })] });
+    await visitStops(services, [25, 200]);
+
+    await moveUser(services, [-90, 200]);
+
+    expect(services.speechService.getCurrentText()).toBeNull();
+  });
+
   test('gives way to a visitor who has gone ahead', async () => {
     const services = await startWalk();
 

@@ -3,6 +3,8 @@ import type { Sight } from '../sight';
 
 /** A street can lead away from a stop for a while, so passing over more stops takes more evidence. */
 const RETREAT_METERS_PER_STOP = 50;
+/** The last stop completes the walk, after which a stop that was passed over by mistake can no longer play. */
+const LAST_STOP_FACTOR = 2;
 
 /** How the visitor has moved relative to the next stop since it became the next one. */
 export interface Approach {
@@ -26,8 +28,14 @@ export function updateApproach(
   };
 }
 
-/** Returns how many stops an arrival may pass over. It is 0 while the visitor is heading for the next stop. */
-export function countSkippableStops(approach: Approach | null): number {
-  if (!approach) return 0;
-  return Math.floor((approach.distanceMeters - approach.minDistanceMeters) / RETREAT_METERS_PER_STOP);
+/**
+ * Returns the upcoming sights that must wait for their turn: all but the first while the visitor heads for it, and
+ * fewer the farther they have moved away from it.
+ */
+export function listWaitingSights(upcomingSights: readonly Sight[], approach: Approach | null): Sight[] {
+  const retreatMeters = approach ? approach.distanceMeters - approach.minDistanceMeters : 0;
+  return upcomingSights.filter((_sight, index) => {
+    const factor = index === upcomingSights.length - 1 ? LAST_STOP_FACTOR : 1;
+    return retreatMeters < index * RETREAT_METERS_PER_STOP * factor;
+  });
 }

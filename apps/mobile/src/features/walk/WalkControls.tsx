@@ -24,8 +24,8 @@ export function WalkControls({ walkId, nextStop }: { walkId: string; nextStop?: 
         onPress={() => walkGuide.playStop(id)}
       />
       <ButtonRow>
-        {endButton}
         <Button variant="plain" label={t('walk.skip', { name })} onPress={() => walkGuide.skipStop(id)} />
+        {endButton}
       </ButtonRow>
     </>
   );

@@ -1,3 +1,4 @@
+import { getDistanceMeters } from '@tour-guide/geo';
 import { createStore } from 'zustand/vanilla';
 import type { LocationFix } from '../../domain/location';
 import type { Sight } from '../../domain/sight';
@@ -14,6 +15,9 @@ import { createNarrationRequest, isNarrationItem, type SpeechRequest } from '../
 import type { SpeechQueue } from '../playback/SpeechQueue';
 import type { VoiceStore } from '../playback/VoiceStore';
 import type { TourStore } from '../tours/TourStore';
+
+/** A reached sight holds back its neighbors only while the visitor is this close to where they arrived. */
+const STANDING_RADIUS_METERS = 40;
 
 export interface MonitoredTarget extends ArrivalTarget {
   /** Undefined until it is downloaded. Generating it on arrival would tell the server where the user is. */
@@ -57,6 +61,7 @@ export class ArrivalMonitor {
   private readonly visitsBySightId = new Map<string, Visit>();
   private handler: ArrivalHandler | null = null;
   private latestFix: LocationFix | null = null;
+  private lastArrivalFix: LocationFix | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
     dependencies.speechQueue.subscribeToEnds((end) => this.handleSpeechEnd(end));
@@ -70,6 +75,7 @@ export class ArrivalMonitor {
   stopMonitoring(): void {
     this.handler = null;
     this.latestFix = null;
+    this.lastArrivalFix = null;
     for (const sightId of this.visitsBySightId.keys()) this.closeVisit(sightId);
   }
 
@@ -92,7 +98,13 @@ export class ArrivalMonitor {
       ...target,
       isReached: target.isReached || this.hasVisit(target.sight.id),
     }));
-    const reachedSight = detectArrival(fix, targets);
+    const isAtLastArrival =
+      this.lastArrivalFix && getDistanceMeters(fix, this.lastArrivalFix) <= STANDING_RADIUS_METERS;
+    const reachedSight = detectArrival(
+      fix,
+      isAtLastArrival ? targets : targets.filter(({ isReached }) => !isReached),
+    );
+    if (reachedSight) this.lastArrivalFix = fix;
     for (const target of targets) {
       if (target.sight === reachedSight || this.isTourNew(target)) this.openVisit(target, handler);
     }

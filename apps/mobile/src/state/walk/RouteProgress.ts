@@ -1,9 +1,9 @@
-import type { Coordinates } from '@tour-guide/geo';
+import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { takeWhile } from 'es-toolkit/array/takeWhile';
 import type { LocationFix } from '../../domain/location';
 import type { Sight } from '../../domain/sight';
 import { getTargetDistanceMeters } from '../../domain/walk/detectArrival';
-import { type Approach, countSkippableStops, updateApproach } from '../../domain/walk/stopOrder';
+import { type Approach, listWaitingSights, updateApproach } from '../../domain/walk/stopOrder';
 import { findStopTour } from '../../domain/walk/stopTour';
 import { findStop, listPendingSights, setStopStatus, type Walk, type WalkStop } from '../../domain/walk/walk';
 import type { NarrationPlayer } from '../playback/NarrationPlayer';
@@ -14,7 +14,7 @@ import type { WalkAnnouncer } from './WalkAnnouncer';
 import type { WalkStore } from './WalkStore';
 import type { WalkTracker } from './WalkTracker';
 
-/** A narration that the user played by hand counts as a visit when it ends this close to its sight. */
+/** A visitor this close to a sight is taken to be looking at it. */
 const VIEWING_DISTANCE_METERS = 100;
 
 export interface RouteDependencies {
@@ -37,7 +37,7 @@ export class RouteProgress implements ArrivalHandler {
   /** Stops that were skipped without the user's say and without being heard. They still play on arrival. */
   private readonly missedSightIds = new Set<string>();
   private approach: Approach | null = null;
-  private lastVisitedSight: Sight | null = null;
+  private lastReachedSight: Sight | null = null;
 
   constructor(
     private readonly dependencies: RouteDependencies,
@@ -47,8 +47,12 @@ export class RouteProgress implements ArrivalHandler {
 
   selectTargets(fix: LocationFix): MonitoredTarget[] {
     const upcomingSights = this.listUpcomingSights();
-    this.approach = updateApproach(this.approach, upcomingSights.at(0), fix);
-    const waitingSights = upcomingSights.slice(1 + countSkippableStops(this.approach));
+    // Looking around the previous stop says nothing about where the visitor is heading.
+    const isAtPreviousStop =
+      this.lastReachedSight !== null &&
+      getDistanceMeters(fix, this.lastReachedSight) <= VIEWING_DISTANCE_METERS;
+    this.approach = updateApproach(isAtPreviousStop ? null : this.approach, upcomingSights.at(0), fix);
+    const waitingSights = listWaitingSights(upcomingSights, this.approach);
     return this.getWalk()
       .stops.filter(({ sight }) => !waitingSights.includes(sight))
       .map((stop) => this.createTarget(stop));
@@ -61,6 +65,7 @@ export class RouteProgress implements ArrivalHandler {
   handleArrival(sight: Sight): void {
     this.dependencies.walkAnnouncer.cancelGuidance();
     this.reachedSightIds.add(sight.id);
+    this.lastReachedSight = sight;
     if (this.missedSightIds.has(sight.id)) this.saveStatus(sight.id, 'pending');
     for (const { id } of this.listEarlierSights(sight)) {
       if (!this.dependencies.arrivalMonitor.hasVisit(id)) this.markMissed(id);
@@ -71,7 +76,7 @@ export class RouteProgress implements ArrivalHandler {
   handleNarrationEnd(sight: Sight): void {
     const stop = findStop(this.getWalk(), sight.id);
     if (!stop || stop.status === 'visited' || !this.hasSeenStop(stop)) return;
-    this.lastVisitedSight = stop.sight;
+    this.lastReachedSight = stop.sight;
     this.setStopStatus(sight.id, 'visited');
   }
 
@@ -116,7 +121,7 @@ export class RouteProgress implements ArrivalHandler {
     const pendingSights = listPendingSights(walk);
     if (pendingSights.some(({ id }) => arrivalMonitor.hasVisit(id))) return;
 
-    const origin = walkTracker.store.getState().position ?? this.lastVisitedSight;
+    const origin = walkTracker.store.getState().position ?? this.lastReachedSight;
     const nextSight = pendingSights.at(0);
     if (nextSight) {
       walkAnnouncer.announceNextStop(walk, nextSight, origin);

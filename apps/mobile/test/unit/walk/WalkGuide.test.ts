@@ -60,6 +60,17 @@ describe('arrival', () => {
     expect(getStopStatuses()).toEqual(['visited', 'pending', 'pending']);
   });
 
+  test('plays a stop that is passed at 28 m inside the grounds of an earlier one', async () => {
+    const { emitFixAt, finishUtterance, speechService, tourStore } = await startSampleWalk();
+    tourStore.updateTour('tour-Gate', (tour) => ({ ...tour, outline: createSquareOutline([0, 200], 400) }));
+    await emitFixAt([0, 200]);
+    await finishUtterance();
+
+    await emitFixAt([300, 228]);
+
+    expect(speechService.getCurrentText()).toBe('About Tower.');
+  });
+
   test('plays a partly heard tour from its beginning', async () => {
     const { emitFixAt, progressStore, speechService, tourStore } = await startSampleWalk();
     tourStore.updateTour('tour-Gate', (tour) => ({ ...tour, narration: 'Look up. Then look down.' }));
