@@ -1,6 +1,6 @@
 import { createReadyTour } from '../../../dev/fixtures/tours';
-import { finishSpeech, startPlayback } from '../../support/startPlayback';
 import { flushPromises } from '../../support/flushPromises';
+import { finishSpeech, startPlayback } from '../../support/startPlayback';
 import { startTourRuntime } from '../../support/startTourRuntime';
 
 jest.useFakeTimers();

@@ -57,7 +57,7 @@ const RULES = {
     ['walkStart, add narration, add answer, end answer', 'narration', ['answer finished']],
     ['walkStart, add narration, pause, add answer, end answer', null, ['answer finished']],
     ['add gate, add slowAnswer, textReady slowAnswer', 'gate', []],
-    ['add narration, add turn, sentenceStart, add answer, end turn', 'answer', ['turn finished']],
+    ['add narration, sentenceStart, add turn, sentenceStart, add answer, end turn', 'answer', ['turn finished']],
   ],
   'a turn comes up': [
     ['add gate, add turn', 'gate', []],

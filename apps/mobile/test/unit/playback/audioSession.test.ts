@@ -1,7 +1,7 @@
 import { createSampleSight } from '../../../dev/fixtures/sights';
 import { createReadyTour } from '../../../dev/fixtures/tours';
-import { finishSpeech, startPlayback } from '../../support/startPlayback';
 import { flushPromises } from '../../support/flushPromises';
+import { finishSpeech, startPlayback } from '../../support/startPlayback';
 import { startTourRuntime } from '../../support/startTourRuntime';
 
 jest.useFakeTimers();

@@ -1,8 +1,8 @@
 import { createSampleSight } from '../../../dev/fixtures/sights';
 import { createAnsweredFollowUp, createReadyTour } from '../../../dev/fixtures/tours';
 import type { TourRuntime } from '../../../src/state/createTourRuntime';
-import { finishSpeech, startPlayback } from '../../support/startPlayback';
 import { flushPromises } from '../../support/flushPromises';
+import { finishSpeech, startPlayback } from '../../support/startPlayback';
 import { startTourRuntime } from '../../support/startTourRuntime';
 
 jest.useFakeTimers();

@@ -1,5 +1,5 @@
-import { finishSpeech, startPlayback } from '../../support/startPlayback';
 import { flushPromises } from '../../support/flushPromises';
+import { finishSpeech, startPlayback } from '../../support/startPlayback';
 
 jest.useFakeTimers();
 

@@ -1,7 +1,7 @@
 import { delay } from 'es-toolkit';
 import { createReadyTour } from '../../../dev/fixtures/tours';
-import { startPlayback } from '../../support/startPlayback';
 import { flushPromises } from '../../support/flushPromises';
+import { startPlayback } from '../../support/startPlayback';
 import { startTourRuntime } from '../../support/startTourRuntime';
 
 jest.useFakeTimers();
