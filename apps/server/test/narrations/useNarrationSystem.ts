@@ -8,7 +8,8 @@ import { startModelServer } from '../support/startModelServer';
 import { startWikimediaServer } from '../support/wikimedia/startWikimediaServer';
 import { createPlaceFixtures } from '../support/wikimedia/wikimediaFixtures';
 
-export const COLOSSEUM_POSITION = { lat: 41.8902, lng: 12.4922 };
+/** 97 m from the bundled position. */
+export const COLOSSEUM_POSITION = { lat: 41.8909, lng: 12.4929 };
 
 const PAGE = {
   language: 'en',

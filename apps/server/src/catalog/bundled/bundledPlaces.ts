@@ -40,10 +40,11 @@ export function findBundledPlace(id: string): CatalogPlace | undefined {
   return placesById.get(id);
 }
 
-/** True when the position is still the model-written one, which any surveyed position replaces. */
-export function hasBundledPosition({ id, lat, lng }: PlaceRecord): boolean {
-  const bundledPlace = findBundledPlace(id);
-  return bundledPlace?.lat === lat && bundledPlace.lng === lng;
+/** Moves a place that still has its bundled position, which is model-written. Other places stay where they are. */
+export function applySurveyedPosition(place: PlaceRecord, position?: Coordinates | null): PlaceRecord {
+  const bundledPlace = findBundledPlace(place.id);
+  const hasBundledPosition = bundledPlace?.lat === place.lat && bundledPlace.lng === place.lng;
+  return position && hasBundledPosition ? { ...place, lat: position.lat, lng: position.lng } : place;
 }
 
 /** Returns the bundled sights and cities within `radiusMeters`, in no order. */

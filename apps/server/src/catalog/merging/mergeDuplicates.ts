@@ -1,17 +1,16 @@
 import { partition, uniqBy } from 'es-toolkit';
-import { findBundledPlacesInCircle, hasBundledPosition } from '../bundled/bundledPlaces';
+import { applySurveyedPosition, findBundledPlacesInCircle } from '../bundled/bundledPlaces';
 import type { PlaceRecord } from '../catalogTypes';
 import { getMaxDuplicateDistanceMeters, MATCH_STRENGTHS } from './getMatchStrength';
 import { pairDuplicates } from './pairDuplicates';
 
 /** Wikipedia is not always asked, so it supplies no name: that would change from one request to the next. */
 function combineWithFallback(place: PlaceRecord, fallbackPlace: PlaceRecord, strength: number): PlaceRecord {
-  const { lat, lng, prominence, article } = fallbackPlace;
+  const { prominence, article } = fallbackPlace;
   return {
-    ...place,
+    ...applySurveyedPosition(place, fallbackPlace),
     // Details find an unlinked sight's article only by its whole name.
     article: place.article ?? (strength >= MATCH_STRENGTHS.name ? article : null),
-    ...(hasBundledPosition(place) && { lat, lng }),
     prominence: Math.max(place.prominence, prominence),
   };
 }

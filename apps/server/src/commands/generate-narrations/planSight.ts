@@ -6,6 +6,7 @@ import type { NarratedSight, NarrationMaterial } from '../../catalog/narrations/
 import type { FindSightRecord } from '../../catalog/PlaceProvider';
 import { ApiError } from '../../http/ApiError';
 import { findPhotoFileName } from '../../wikimedia/details/findPhotoFileName';
+import { findSurveyedPosition } from '../../wikimedia/details/findSurveyedPosition';
 import { loadEntityFacts } from '../../wikimedia/details/loadEntityFacts';
 import { loadSources } from '../../wikimedia/details/loadSources';
 import { mergeFacts } from '../../wikimedia/details/mergeFacts';
@@ -87,6 +88,7 @@ async function buildPlan(
   const narratedSight = {
     id: storedDetails[0]?.sightId ?? id,
     wikidataId: topics.sight?.entity?.id ?? null,
+    surveyedPosition: findSurveyedPosition(topics),
     photo: isDryRun || inputs.length === 0 ? null : await downloadPhoto(wikimedia, topics),
   };
   return { keptCount, jobs: inputs.map((input) => ({ narratedSight, input })) };

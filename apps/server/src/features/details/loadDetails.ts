@@ -1,4 +1,5 @@
 import type { DetailsRequest, PlaceDetails, VisitorInformation } from '@tour-guide/contracts';
+import { applySurveyedPosition } from '../../catalog/bundled/bundledPlaces';
 import { localizePlace } from '../../catalog/localizePlace';
 import { ProviderCalls } from '../../catalog/ProviderCalls';
 import { getUtcOffsetMinutes } from '../../catalog/visitor-information/getUtcOffsetMinutes';
@@ -38,10 +39,12 @@ export async function loadDetails(
     : await loadWikimediaDetails(dependencies, { id, record, language, deadline });
 
   const { facts = [], sources = [] } = stored?.material ?? live ?? {};
-  const placeRecord = record ?? live?.entityRecord;
   const description =
     record?.descriptions?.[language] ?? facts.find(({ name }) => name === DESCRIPTION_FACT_NAME)?.value;
   const now = new Date();
+  const placeRecord = record
+    ? applySurveyedPosition(record, (stored ?? live)?.surveyedPosition)
+    : live?.entityRecord;
   return {
     // The phone finds its tours by the id that it asked for.
     place: placeRecord ? { ...localizePlace(placeRecord, language), id } : null,

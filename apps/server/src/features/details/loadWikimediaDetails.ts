@@ -1,7 +1,9 @@
 import type { DetailsRequest, PlaceDetails, Source } from '@tour-guide/contracts';
+import type { Coordinates } from '@tour-guide/geo';
 import { withTimeout } from 'es-toolkit';
 import type { CatalogPlace, PlaceRecord } from '../../catalog/catalogTypes';
 import { findPhotoFileName } from '../../wikimedia/details/findPhotoFileName';
+import { findSurveyedPosition } from '../../wikimedia/details/findSurveyedPosition';
 import { loadEntityFacts } from '../../wikimedia/details/loadEntityFacts';
 import { loadSources } from '../../wikimedia/details/loadSources';
 import { findTopicsWithoutWikidata } from '../../wikimedia/details/topics';
@@ -19,6 +21,7 @@ interface WikimediaDetailsRequest extends Pick<DetailsRequest, 'id' | 'language'
 interface WikimediaDetails extends Pick<PlaceDetails, 'facts' | 'sources' | 'photo' | 'isPartial'> {
   /** The place as Wikidata knows it, for a sight without map data. */
   entityRecord: PlaceRecord | null;
+  surveyedPosition: Coordinates | null;
 }
 
 async function isFulfilledWithin(promise: Promise<unknown>, timeoutMs: number): Promise<boolean> {
@@ -55,7 +58,7 @@ export async function loadWikimediaDetails(
     return waitForPart(fallbackTopics.then((topics) => loadSources(wikipedia, topics, language)));
   }
 
-  const [sources, entityFacts, photo, entityRecord, fallbackSources] = await Promise.all([
+  const [sources, entityFacts, photo, entityRecord, surveyedPosition, fallbackSources] = await Promise.all([
     waitForPart(pendingTopics.then((topics) => loadSources(wikipedia, topics, language))),
     waitForPart(
       pendingTopics.then(({ sight }) =>
@@ -72,6 +75,7 @@ export async function loadWikimediaDetails(
         !record && sight?.entity ? loadEntityRecord(wikidata, sight.entity) : null,
       ),
     ),
+    waitForPart(pendingTopics.then(findSurveyedPosition)),
     loadFallbackSources(),
   ]);
   return {
@@ -79,6 +83,7 @@ export async function loadWikimediaDetails(
     sources: sources ?? fallbackSources ?? [],
     photo: photo ?? null,
     entityRecord: entityRecord ?? null,
+    surveyedPosition: surveyedPosition ?? null,
     isPartial: [sources, entityFacts, photo, entityRecord].includes(undefined),
   };
 }
