@@ -123,6 +123,15 @@ describe('while the backend is slow or down', () => {
     expect(dimmedRow).toHaveTextContent(/^Trevi Fountain/);
   });
 
+  test('finds a saved sight that is not bundled, despite a typo', async () => {
+    const { placesService } = await renderMapScreen();
+    placesService.setBehavior({ failure: 'unreachable' });
+
+    await typeSearchText('torre argnetina');
+
+    expect(getButton(/^Largo di Torre Argentina/)).toBeOnTheScreen();
+  });
+
   test('says that the results are incomplete, until Retry succeeds', async () => {
     const { placesService } = await renderMapScreen();
     placesService.setBehavior({ failure: 'unreachable' });

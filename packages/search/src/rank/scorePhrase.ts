@@ -32,21 +32,28 @@ function scoreSpan(name: SearchName, wordIndex: number, endOffset: number): numb
 
 /** Scores the best match of `phrase`, which has no spaces, at a word start of any name. 0 means no match. */
 export function scorePhrase(names: SearchName[], phrase: string): number {
+  let bestScore = 0;
+  for (const name of names) {
+    if (!name.text.includes(phrase)) continue;
+    for (const [wordIndex, offset] of name.boundaries.entries()) {
+      if (!name.text.startsWith(phrase, offset)) continue;
+      bestScore = Math.max(bestScore, scoreSpan(name, wordIndex, offset + phrase.length));
+    }
+  }
+  return bestScore;
+}
+
+/** Like `scorePhrase`, for a phrase whose last Hangul syllable is still being composed. */
+export function scoreUnfinishedSyllable(names: SearchName[], phrase: string): number {
   const syllableRange = findSyllableRange(phrase.slice(-1));
-  const finishedText = syllableRange ? phrase.slice(0, -1) : phrase;
+  if (!syllableRange) return 0;
+  // A normalized phrase has only letters and digits, so it needs no escaping.
+  const pattern = new RegExp(`${phrase.slice(0, -1)}[${syllableRange.join('-')}]`);
 
   let bestScore = 0;
   for (const name of names) {
-    if (!name.text.includes(finishedText)) continue;
-    for (const [wordIndex, offset] of name.boundaries.entries()) {
-      if (name.text.startsWith(phrase, offset)) {
-        bestScore = Math.max(bestScore, scoreSpan(name, wordIndex, offset + phrase.length));
-      } else if (syllableRange && name.text.startsWith(finishedText, offset)) {
-        const syllable = name.text.charAt(offset + finishedText.length);
-        const isCompletion = syllable >= syllableRange[0] && syllable <= syllableRange[1];
-        if (isCompletion) bestScore = Math.max(bestScore, scorePrefix(name, wordIndex));
-      }
-    }
+    const wordIndex = name.boundaries.indexOf(name.text.search(pattern));
+    if (wordIndex !== -1) bestScore = Math.max(bestScore, scorePrefix(name, wordIndex));
   }
   return bestScore;
 }

@@ -7,8 +7,11 @@ import type { Segment } from './splitIntoSegments';
 const SPLIT_QUERY_FACTOR = 0.8;
 /** Below every match of a name, so that of two equally prominent places the one named after Picasso is first. */
 const CREATOR_SCORE = 0.5;
-/** So low that no famous "National ... Museum" outranks a place that has "National Gallery" in its name. */
-const PARTIAL_NAME_WITH_KIND_SCORE = 0.15;
+/**
+ * For a part of a name, with a kind or a last word that the name lacks. So low that no famous "National ... Museum"
+ * outranks a place that has "National Gallery" in its name.
+ */
+const MISSING_WORD_SCORE = 0.15;
 
 function hasEveryWordOfName({ names }: Candidate, words: string[]): boolean {
   return names.some((name) => {
@@ -28,6 +31,7 @@ export function scoreSegments(candidate: Candidate, words: string[], segments: S
   );
   if (hasWholeName || hasEveryWordOfName(candidate, words))
     return SPLIT_QUERY_FACTOR * PHRASE_SCORES.wholeName;
-  if (hasField('kind')) return PARTIAL_NAME_WITH_KIND_SCORE;
+  const isLastWordOmitted = segments.at(-1)?.words.at(-1) !== words.at(-1);
+  if (hasField('kind') || isLastWordOmitted) return MISSING_WORD_SCORE;
   return SPLIT_QUERY_FACTOR * Math.min(...segments.map(({ score }) => score));
 }

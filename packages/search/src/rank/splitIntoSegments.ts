@@ -4,7 +4,7 @@ import { canHaveTypo, hasCjkCharacter } from '../normalize/splitWords';
 import { findKind } from '../vocabulary/kinds';
 import { isPossessiveParticle, isStopWord } from '../vocabulary/stopWords';
 import { canBeOfKind } from './placeKinds';
-import { PHRASE_SCORES, scoreMistypedPhrase, scorePhrase } from './scorePhrase';
+import { PHRASE_SCORES, scoreMistypedPhrase, scorePhrase, scoreUnfinishedSyllable } from './scorePhrase';
 
 /** A shorter phrase with a typo must match whole words, or "koln" would find "Kolosseum". */
 const MIN_MISTYPED_PREFIX_LENGTH = 6;
@@ -25,7 +25,9 @@ function listLiteralSegments(field: Segment['field'], names: SearchName[], words
   const segments: Segment[] = [];
   for (let wordCount = 1; wordCount <= words.length; wordCount += 1) {
     const leadingWords = words.slice(0, wordCount);
-    const score = scorePhrase(names, leadingWords.join(''));
+    const phrase = leadingWords.join('');
+    const isLast = wordCount === words.length;
+    const score = Math.max(scorePhrase(names, phrase), isLast ? scoreUnfinishedSyllable(names, phrase) : 0);
     if (score === 0) break;
     segments.push({ field, words: leadingWords, score, hasTypo: false });
   }

@@ -6,6 +6,8 @@ export interface Kind {
   categories: Category[];
   /** True when only its name tells that a place is of this kind. */
   needsName?: true;
+  /** True when people also say it of any place of the category whose name states no kind. */
+  isAssumed?: true;
   /** In the ten languages, English first, without inner spaces. A plural in -s needs no entry. */
   words: string[];
 }

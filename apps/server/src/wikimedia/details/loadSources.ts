@@ -1,7 +1,7 @@
 import { type Language, LANGUAGES, MAX_SOURCE_TEXT_LENGTH, type Source } from '@tour-guide/contracts';
+import { hasCjkCharacter } from '@tour-guide/search';
 import { compact, uniq } from 'es-toolkit';
 import type { ArticleReference } from '../../catalog/catalogTypes';
-import { hasCjkCharacter } from '@tour-guide/search';
 import type { Article, WikipediaApi } from '../WikipediaApi';
 import { selectExcerpt } from './selectExcerpt';
 import type { Topic, Topics } from './topics';

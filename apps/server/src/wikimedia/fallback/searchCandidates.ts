@@ -1,8 +1,8 @@
 import type { SearchRequest } from '@tour-guide/contracts';
 import { normalizeName } from '@tour-guide/geo';
 import { compact, uniq, zip } from 'es-toolkit';
-import { findCountryCode } from '../../catalog/countries';
 import type { PlaceRecord } from '../../catalog/catalogTypes';
+import { findCountryCode } from '../../catalog/countries';
 import { getUnlistedClassIds } from '../classifyEntity';
 import { findLocalEdition } from '../editions';
 import { type Entity, getItemIds } from '../Entity';

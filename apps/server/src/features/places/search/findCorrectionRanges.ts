@@ -8,8 +8,8 @@ import { normalizePlaceNames } from '../../../catalog/search-keys/normalizeNames
 import type { PlaceIndex } from '../../../catalog/search-keys/PlaceIndex';
 import { buildSearchKey, getTier } from '../../../catalog/search-keys/searchKeys';
 
-/** A longer query has enough correct words to find its place without corrections. */
-const MAX_CORRECTED_QUERY_LENGTH = 50;
+/** A query with more distinctive words has enough correct ones to find its place without corrections. */
+const MAX_CORRECTED_WORD_COUNT = 4;
 const MAX_CORRECTION_COUNT = 24;
 
 /** A query without its spaces, divided around the text that most likely has a typo. */
@@ -83,7 +83,9 @@ export async function findCorrectionRanges(
   places: PlaceRecord[],
 ): Promise<KeyRange[]> {
   const text = words.join('');
-  if (text.length > MAX_CORRECTED_QUERY_LENGTH || places.some((place) => hasName(place, text))) return [];
+  const distinctiveWords = nameWords.filter((word) => !isGenericWord(word) && !hasCjkCharacter(word));
+  if (distinctiveWords.length > MAX_CORRECTED_WORD_COUNT) return [];
+  if (places.some((place) => hasName(place, text))) return [];
 
   const isFound = [nameWords, ...variants].some((variant) =>
     places.some((place) => hasEveryWord(place, variant)),

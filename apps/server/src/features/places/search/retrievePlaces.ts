@@ -14,7 +14,7 @@ import type { PlaceIndex } from '../../../catalog/search-keys/PlaceIndex';
 import { findCorrectionRanges } from './findCorrectionRanges';
 
 const MIN_TOWN_PROMINENCE = 0.7;
-const KIND_RADIUS_METERS = 15_000;
+const KIND_RADIUS_METERS = 10_000;
 
 interface NamedSettlement {
   settlement: PlaceRecord;
