@@ -48,9 +48,10 @@ describe('a kind of place', () => {
     expect(searchNames('National Gallery', candidates)[0]).toBe('National Gallery of Art');
   });
 
-  test.each(['mosque', 'Lindau Mosque'])('%s finds no cathedral', (query) => {
+  test.each(['mosque', 'Lindau Mosque'])('%s finds no church', (query) => {
     const candidates = [
       createCandidate('Lindau Cathedral', { category: 'worship', prominence: 0.9 }),
+      createCandidate('St. Stephan Lindau', { category: 'worship' }),
       createCandidate('Lindau Central Mosque', { category: 'worship' }),
     ];
 
@@ -66,6 +67,10 @@ describe('a creator', () => {
 
   test('ranks famous works before what is named after them', () => {
     expect(searchNames('gaudi', CANDIDATES)).toEqual(['Casa Milà', 'Plaça de Gaudí']);
+  });
+
+  test.each(['Gaudi buildings', 'obras de Gaudí'])('is understood in %s', (query) => {
+    expect(searchNames(query, CANDIDATES)).toEqual(['Casa Milà']);
   });
 
   test('does not match by an unfinished word', () => {
@@ -90,6 +95,7 @@ describe('a correction', () => {
   test.each([
     ['kids', 'The Kiss of Death', 0.4],
     ['pizza', 'Piazza Navona', 0.9],
+    ['dogs', "Doge's Palace", 0.9],
     ['cafe', 'Cape Town', 1],
     ['toilet', 'Tollet Park', 0.2],
   ])('from %s to the distant %s is too far-fetched', (query, name, prominence) => {

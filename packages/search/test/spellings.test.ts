@@ -8,6 +8,7 @@ test.each([
   ['Ft Totten', 'Fort Totten'],
   ['Sta. Maria del Mar', 'Santa Maria del Mar'],
   ['Ntra. Sra. del Pilar', 'Nuestra Señora del Pilar'],
+  ['P.za Navona', 'Piazza Navona'],
   ['Hbf Berlin', 'Berlin Hauptbahnhof'],
   ['Piazza Esquilino', "Piazza dell'Esquilino"],
   ['musee orsay', 'Musée d’Orsay'],

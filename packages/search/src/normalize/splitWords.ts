@@ -7,6 +7,9 @@ const WORDS = new RegExp(`[${CJK}]|[^ ${CJK}]+`, 'gu');
 /** Matches in "d'Orsay" and "dell'Opera", and not in "Ford's". */
 const ELISION_APOSTROPHES = /['’‘ʼ`´](?=[\p{L}\p{M}]{2})/gu;
 
+/** Italian contracts a word around a period, as in "P.za" and "S.ta". */
+const CONTRACTION_PERIODS = /(?<=\b[a-z])\.(?=(?:z?za|t[ao])\b)/gi;
+
 const HIRAGANA = /[ぁ-ゖ]/g;
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
@@ -31,6 +34,8 @@ export function canHaveTypo(text: string): boolean {
  * a match at a word start finds any substring of such text.
  */
 export function splitWords(text: string): string[] {
-  const normalizedText = normalizeName(text.replace(ELISION_APOSTROPHES, ' '));
+  const normalizedText = normalizeName(
+    text.replace(ELISION_APOSTROPHES, ' ').replace(CONTRACTION_PERIODS, ''),
+  );
   return normalizedText.replace(HIRAGANA, convertToKatakana).match(WORDS) ?? [];
 }

@@ -11,7 +11,7 @@ import { splitIntoSegments } from './splitIntoSegments';
 /** Text of this many letters is rarely one edit away from a name by chance, as "kids" is from "Kiss". */
 const MIN_LETTER_COUNT = 10;
 /** Each reason to expect the place counts as this many letters. */
-const LETTER_CREDITS = { nearby: 4, unknownDistance: 2, landmark: 3, completeName: 3 };
+const LETTER_CREDITS = { nearby: 4, unknownDistance: 2, landmark: 3, wholeName: 3, shortName: 2 };
 const LETTERS_PER_CJK_CHARACTER = 2;
 
 interface Correction {
@@ -21,9 +21,10 @@ interface Correction {
   isCompleteName: boolean;
 }
 
-function matchesCompleteName({ names }: Candidate, phrase: string): boolean {
+/** A short name is a name without its generic words. */
+function matchesShortName({ names }: Candidate, phrase: string): boolean {
   const shortNames = names.map(({ words }) => createSearchName(words.filter((word) => !isGenericWord(word))));
-  return scoreMistypedPhrase([...names, ...shortNames], phrase) === PHRASE_SCORES.wholeName;
+  return scoreMistypedPhrase(shortNames, phrase) === PHRASE_SCORES.wholeName;
 }
 
 /** Matches the query with one typo. Returns null when that fails, or is likely to be a coincidence. */
@@ -35,10 +36,12 @@ export function findCorrection(
   const phrase = segments.flatMap((segment) => (segment.field === 'name' ? segment.words : [])).join('');
   if (phrase === '') return null;
 
-  const isCompleteName = matchesCompleteName(candidate, phrase);
+  const isWholeName = scoreMistypedPhrase(candidate.names, phrase) === PHRASE_SCORES.wholeName;
+  const isCompleteName = isWholeName || matchesShortName(candidate, phrase);
   const hasLocality = segments.some(({ field }) => field === 'locality');
   let letterCount = phrase.length * (hasCjkCharacter(phrase) ? LETTERS_PER_CJK_CHARACTER : 1);
-  if (isCompleteName) letterCount += LETTER_CREDITS.completeName;
+  if (isWholeName) letterCount += LETTER_CREDITS.wholeName;
+  else if (isCompleteName) letterCount += LETTER_CREDITS.shortName;
   if (isLandmark(candidate.place)) letterCount += LETTER_CREDITS.landmark;
   if (hasLocality || isNearby(candidate.place, locationBias)) letterCount += LETTER_CREDITS.nearby;
   else if (!locationBias) letterCount += LETTER_CREDITS.unknownDistance;

@@ -7,10 +7,13 @@ export function isOfKind({ place, names }: Candidate, kind: Kind): boolean {
   return kind.categories.includes(place.category);
 }
 
-/** The Pantheon can be called a church or a temple, but a place named "Cathedral" is no mosque. */
-export function canBeOfKind({ place, names }: Candidate, kind: Kind): boolean {
-  const hasCategory = kind.categories.includes(place.category);
-  if (!kind.needsName) return hasCategory;
-  const namedKinds = listNamedKinds(names, place.category);
-  return namedKinds.includes(kind) || (hasCategory && namedKinds.length === 0);
+/** The Pantheon can be called a church or a temple, but not a mosque, and a place named "Cathedral" is no temple. */
+export function canBeOfKind(candidate: Candidate, kind: Kind): boolean {
+  if (isOfKind(candidate, kind)) return true;
+  const { names, place } = candidate;
+  return (
+    kind.isAssumed === true &&
+    kind.categories.includes(place.category) &&
+    listNamedKinds(names, place.category).length === 0
+  );
 }

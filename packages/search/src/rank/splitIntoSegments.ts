@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 import type { Candidate, SearchName } from '../normalize/searchNames';
 import { canHaveTypo, hasCjkCharacter } from '../normalize/splitWords';
 import { findKind } from '../vocabulary/kinds';
-import { isPossessiveParticle, isStopWord } from '../vocabulary/stopWords';
+import { isPossessiveParticle, isStopWord, isWordForWorks } from '../vocabulary/stopWords';
 import { canBeOfKind } from './placeKinds';
 import { PHRASE_SCORES, scoreMistypedPhrase, scorePhrase, scoreUnfinishedSyllable } from './scorePhrase';
 
@@ -109,6 +109,11 @@ function findNextSegment(
   );
 }
 
+function isOptional(word: string, { creatorNames }: Candidate, earlierSegments: Segment[]): boolean {
+  if (isPossessiveParticle(word)) return earlierSegments.at(-1)?.field === 'locality';
+  return isStopWord(word) || (isWordForWorks(word) && creatorNames.length > 0);
+}
+
 /**
  * Assigns the words of a query to the fields of a place, from left to right: "the pantheon temple in rome" has a
  * name, a kind and a locality. Returns no segments when a word fits no field and cannot be omitted.
@@ -122,11 +127,8 @@ export function splitIntoSegments(
   let wordIndex = 0;
   while (wordIndex < words.length) {
     const segment = findNextSegment(candidate, words.slice(wordIndex), segments, allowsTypo);
-    const followsLocality = segments.at(-1)?.field === 'locality';
-    const isOptional =
-      isStopWord(words[wordIndex]) || (followsLocality && isPossessiveParticle(words[wordIndex]));
     if (segment) segments.push(segment);
-    else if (!isOptional) return [];
+    else if (!isOptional(words[wordIndex], candidate, segments)) return [];
     wordIndex += segment?.words.length ?? 1;
   }
   return segments;

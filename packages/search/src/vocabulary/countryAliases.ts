@@ -12,6 +12,7 @@ const COUNTRY_ALIASES: Partial<Record<string, string>> = {
   SZ: 'Swaziland',
   TR: 'Turkey, Türkiye',
   US: 'USA, United States of America, Amerika, EEUU, EUA, VS, 米国',
+  ZA: 'RSA',
 };
 
 /** Returns what people write for a country besides its official names. */

@@ -26,6 +26,7 @@ export const KINDS: Kind[] = [
   {
     categories: ['worship'],
     needsName: true,
+    isAssumed: true,
     words:
       listWords(`church churches cathedral basilica chapel iglesia església catedral capilla église cathédrale
       basilique chapelle kirche kirchen kathedrale kapelle chiesa chiese cattedrale cappella igreja capela kerk kerken
@@ -34,6 +35,7 @@ export const KINDS: Kind[] = [
   {
     categories: ['worship'],
     needsName: true,
+    isAssumed: true,
     words:
       listWords(`temple shrine templo santuario sanctuaire tempel schrein tempio templi 寺 お寺 寺院 寺庙 庙 神社
       神宫 神宮 사원 사찰 절 신사`),

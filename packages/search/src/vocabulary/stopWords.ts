@@ -20,6 +20,16 @@ const STOP_WORDS = new Set([...Object.values(STOP_WORDS_BY_LANGUAGE).join(' ').s
 /** の (normalized), 的 and 의. They are no stop words, because the same characters occur inside names. */
 const POSSESSIVE_PARTICLES = ['ノ', '的', '의'];
 
+/** As in "Gaudí buildings" and "obras de Gaudí". */
+const WORKS_WORDS = new Set(
+  `works buildings architecture obras edificios arquitectura oeuvres batiments werke bauten gebaude architektur opere
+  edifici architettura arquitetura werken gebouwen architectuur`.split(/\s+/),
+);
+
+export function isWordForWorks(word: string): boolean {
+  return WORKS_WORDS.has(word);
+}
+
 export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }

@@ -15,7 +15,12 @@ const BUNDLED_CITIES = getBundledRecords()
   .filter(isBundledCity)
   .map((city) => ({
     city,
-    names: normalizeNames([...Object.values(city.names), ...city.aliases, ...city.regionNames]),
+    names: normalizeNames([
+      ...Object.values(city.names),
+      ...city.aliases,
+      ...city.regionNames,
+      city.country.local,
+    ]),
   }));
 
 const STATES_BY_PARENT = new Map(Object.entries(groupBy(iso31662, ({ parent }) => parent)));
