@@ -23,7 +23,7 @@ export class ProgressStore {
 
   constructor(
     private readonly recordStorage: RecordStorage,
-    private readonly onProgress: (tourId: string) => void,
+    private readonly onFirstProgress: (tourId: string) => void,
   ) {}
 
   async loadProgress(): Promise<void> {
@@ -46,10 +46,12 @@ export class ProgressStore {
   }
 
   updateProgress(tourId: string, changes: Partial<Omit<Progress, 'tourId'>>): void {
-    const progress = { ...this.getProgress(tourId), ...changes };
+    const store = this.getStore(tourId);
+    const isFirstProgress = store.getState() === store.getInitialState();
+    const progress = { ...store.getState(), ...changes };
     this.recordStorage.writeRecord(PROGRESS_FORMAT, tourId, progress);
-    this.getStore(tourId).setState(progress);
-    this.onProgress(tourId);
+    store.setState(progress);
+    if (isFirstProgress) this.onFirstProgress(tourId);
   }
 
   /** Empties the memory, and writes nothing. */
