@@ -1,4 +1,4 @@
-# One API server with PostgreSQL. This file has never been run; see docs/deployment.md.
+# One API server with PostgreSQL and Valhalla. This file has never been run; see docs/deployment.md.
 services:
   api:
     build: .
@@ -35,6 +35,20 @@ services:
       test: [CMD, pg_isready, --host=127.0.0.1, --username=tour_guide]
       interval: 2s
       retries: 30
+
+  # Optional. Put the extracts into ./routing, set ROUTING_URL=http://routing:8002 in .env, and add --profile routing.
+  routing:
+    image: ghcr.io/valhalla/valhalla-scripted:latest
+    profiles: [routing]
+    restart: unless-stopped
+    environment:
+      # Builds the tiles again when the extracts have changed.
+      use_tiles_ignore_pbf: 'False'
+    volumes:
+      - ./routing:/custom_files
+    # Valhalla's log can hold the start of a walk.
+    logging:
+      driver: none
 
 volumes:
   database:

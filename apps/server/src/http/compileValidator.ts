@@ -10,8 +10,8 @@ const MAX_QUOTED_LENGTH = 100;
 
 function findParameterSchema(bodySchema: JsonSchema, path: PropertyKey[]): JsonSchema {
   return path.reduce((schema: JsonSchema, key) => {
-    const property = schema.properties?.[String(key)];
-    return typeof property === 'object' ? property : {};
+    const property = schema.items ?? schema.properties?.[String(key)];
+    return typeof property === 'object' && !Array.isArray(property) ? property : {};
   }, bodySchema);
 }
 
@@ -29,6 +29,8 @@ function describeRange(schema: JsonSchema): string {
         : `a string of ${String(schema.minLength)} to ${String(schema.maxLength)} characters`;
     case 'boolean':
       return 'true or false';
+    case 'array':
+      return `an array of ${schema.minItems ?? 0} to ${String(schema.maxItems)} items`;
     default:
       return 'a JSON object';
   }
@@ -67,7 +69,8 @@ export function compileValidator({ schema }: { schema: z.ZodType }): Validator {
     const result = schema.safeParse(body);
     if (result.success) return { value: result.data };
 
-    const messages = result.error.issues.map(({ path }) => {
+    const messages = result.error.issues.map(({ code, path, message }) => {
+      if (code === 'custom') return `${path.join('.')} ${message}`;
       const parameterSchema = findParameterSchema(bodySchema, path);
       const value: unknown = path.length === 0 ? body : get(body, path);
       const name = path.join('.') || 'body';

@@ -39,7 +39,7 @@ export async function callValhalla<Result>(
       body: JSON.stringify({ ...parameters, costing: 'pedestrian', costing_options: { pedestrian } }),
       signal,
     });
-    const body = await response.json();
+    const body: unknown = await response.json();
     if (!response.ok) throw new RoutingError(`VALHALLA_${errorSchema.parse(body).error_code}`);
     return schema.parse(body);
   } catch (error) {

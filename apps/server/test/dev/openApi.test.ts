@@ -13,6 +13,6 @@ test('every operation describes its successful response and its errors', () => {
 
   expect(operations.map(({ responses }) => Object.keys(responses).join())).toEqual([
     ...Array(2).fill('204,default'),
-    ...Array(6).fill('200,default'),
+    ...Array(7).fill('200,default'),
   ]);
 });

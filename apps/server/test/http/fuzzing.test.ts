@@ -5,6 +5,7 @@ import {
   placeDetailsSchema,
   placesResponseSchema,
   reverseResponseSchema,
+  walkPlanResponseSchema,
 } from '@tour-guide/contracts';
 import { mapValues } from 'es-toolkit';
 import fc from 'fast-check';
@@ -63,6 +64,18 @@ const ROUTES = [
   ['/places/details', { id, language }, placeDetailsSchema],
   ['/places/photo', { id }, null],
   ['/addresses/reverse', { ...point, language }, reverseResponseSchema],
+  [
+    '/walks/plan',
+    {
+      start: fc.record(point),
+      durationMinutes: createNumbers(10, 240, 60),
+      isRoundTrip: fc.boolean(),
+      language,
+      stopDurationSeconds: createNumbers(0, 1_800, 180),
+      includedPlaceIds: fc.array(id, { maxLength: 3 }),
+    },
+    walkPlanResponseSchema,
+  ],
 ];
 
 const database = await useTestDatabase();

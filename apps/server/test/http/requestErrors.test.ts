@@ -35,6 +35,13 @@ test.each([
     { lat: -91, lng: -181 },
     'lat must be a number from -90 to 90, received -91; lng must be a number from -180 to 180, received -181',
   ],
+  ['/walks/plan', { durationMinutes: 600 }, 'durationMinutes must be a number from 10 to 240, received 600'],
+  ['/walks/plan', { stopIds: 7 }, 'stopIds must be an array of 0 to 30 items, received 7'],
+  [
+    '/walks/plan',
+    { interests: ['pub'] },
+    expect.stringMatching(/^interests.0 must be one of .+, received "pub"$/),
+  ],
 ])('%s names the parameter, its range and the value in %j', async (url, parameters, expectedMessage) => {
   const { postJson } = await createApp();
 

@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { saveNarration } from '../../src/catalog/narrations/saveNarration';
 import { createTestDatabase } from '../support/createTestDatabase';
+import { startFakeValhalla } from '../support/routing/startFakeValhalla';
 import { startColosseumWikimedia } from '../support/startColosseumWikimedia';
 import { startDatabaseProxy } from '../support/startDatabaseProxy';
 import { startModelServer } from '../support/startModelServer';
@@ -25,6 +26,7 @@ const BODIES = {
   '/places/details': { id: SIGHT_ID, language: 'en' },
   '/places/photo': { id: SIGHT_ID },
   '/addresses/reverse': { ...POINT, language: 'en' },
+  '/walks/plan': { start: POINT, durationMinutes: 60, isRoundTrip: false, language: 'en' },
 };
 
 const database = await useTestDatabase();
@@ -34,15 +36,17 @@ async function startSystem(databaseUrl = database.url) {
   onTestFinished(modelServer.close);
   const wikimedia = await startColosseumWikimedia();
   onTestFinished(wikimedia.close);
+  const valhalla = await startFakeValhalla();
   const proxy = await startDatabaseProxy(databaseUrl);
   const environment = {
     ...modelServer.getEnvironment(),
     ...wikimedia.environment,
+    ...valhalla.environment,
     TRUSTED_PROXIES: '127.0.0.1',
   };
   const server = await startServerProcess({ databaseUrl: proxy.url, environment });
   onTestFinished(server.stop);
-  return { server, modelServer, wikimedia, proxy };
+  return { server, modelServer, wikimedia, valhalla, proxy };
 }
 
 async function postMarkers(server, path, init = {}) {
@@ -114,7 +118,7 @@ test('bad input is neither logged nor stored', async () => {
   const invalidParameters = JSON.stringify({ ...POINT, id: TEXT, language: TEXT });
 
   for (const body of [invalidParameters, `{"${TEXT}`]) {
-    expect(await postToEveryRoute(server, { body })).toEqual([400, 400, 400, 400, 400, 400]);
+    expect(await postToEveryRoute(server, { body })).toEqual(Array(7).fill(400));
   }
   expect(await postMarkers(server, '/places/search', { body: TEXT.repeat(2_000) })).toBe(413);
   expect(await postMarkers(server, `/${TEXT}`, { body: '{}' })).toBe(404);
@@ -176,6 +180,28 @@ test('Wikimedia failures that quote the request are logged without it', async ()
 
   expect(await findLeakedMarkers(server)).toEqual([]);
   expect(server.getOutput()).toContain('A Wikimedia request failed');
+});
+
+test('routing failures that quote the start are logged without it', async () => {
+  const { server, valhalla } = await startSystem();
+
+  for (const statusCode of [200, 400, 500]) {
+    valhalla.network.failure = { statusCode, body: { error_code: 130, error: JSON.stringify(POINT) } };
+    await waitUntil(async () => (await postMarkers(server, '/walks/plan')) === 200);
+  }
+
+  expect(await findLeakedMarkers(server)).toEqual([]);
+  expect(server.getOutput()).toContain('A routing request failed');
+});
+
+test("the router receives the start only in a request's body, and nothing else about the client", async () => {
+  const { server, valhalla } = await startSystem();
+
+  await waitUntilEveryRouteSucceeds(server);
+
+  const requestHeads = JSON.stringify(valhalla.requests.map(({ url, headers }) => [url, headers]));
+  expect(requestHeads).toContain('/route');
+  expect(requestHeads).not.toMatch(/zqxmarker|203\.0\.113|41\.88|12\.49/);
 });
 
 test('database failures are logged without the request', async () => {

@@ -11,6 +11,12 @@ export const REQUEST_BODIES = {
   '/places/details': { id: 'bundled:rome-colosseum', language: 'en' },
   '/places/photo': { id: 'bundled:rome-colosseum' },
   '/addresses/reverse': { lat: 41.89, lng: 12.492, language: 'en' },
+  '/walks/plan': {
+    start: { lat: 41.89, lng: 12.492 },
+    durationMinutes: 60,
+    isRoundTrip: false,
+    language: 'en',
+  },
 };
 
 export const SAMPLE_PROMPT = REQUEST_BODIES['/generate'];

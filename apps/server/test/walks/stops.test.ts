@@ -78,6 +78,17 @@ test('keeps to the interests', async () => {
   expect(getStopNames(await planWalk({ interests: ['monument'] }))).toEqual(['Near', 'Far']);
 });
 
+test('finds the minor sights of an interest among more than a hundred others', async () => {
+  const park = { category: 'park', prominence: 0.1 };
+  await importPlaces([
+    ...createPlaceRow('Statue', 120, 5),
+    createSight('Garden', 1_500, 0, park),
+    createSight('Grove', 1_600, 0, park),
+  ]);
+
+  expect(getStopNames(await planWalk({ interests: ['park'] }))).toEqual(['Garden', 'Grove']);
+});
+
 test('never plans a settlement as a stop', async () => {
   await importPlaces([NEAR, FAR, createSettlement('Lindau', getPosition(300))]);
 

@@ -1,4 +1,4 @@
-import type { Pool } from 'pg';
+import type { Queryable } from '../../database/runWithPooledClient';
 import type { CatalogPlace } from '../catalogTypes';
 
 /** The area that a place covers, and the one that it lies in. */
@@ -14,7 +14,7 @@ const SELECT_AREAS = `
   ) place`;
 
 /** An id that the catalog lacks is left out. */
-export async function queryPlaceAreas(pool: Pool, ids: string[]): Promise<Map<string, PlaceAreas>> {
-  const { rows } = await pool.query<PlaceAreas>(SELECT_AREAS, [ids]);
+export async function queryPlaceAreas(client: Queryable, ids: string[]): Promise<Map<string, PlaceAreas>> {
+  const { rows } = await client.query<PlaceAreas>(SELECT_AREAS, [ids]);
   return new Map(rows.map((row) => [row.id, row]));
 }

@@ -1,8 +1,13 @@
-import { nearbyRequestSchema, placesResponseSchema, searchRequestSchema } from '@tour-guide/contracts';
+import {
+  nearbyRequestSchema,
+  placesResponseSchema,
+  type SearchRequest,
+  searchRequestSchema,
+} from '@tour-guide/contracts';
 import type { PlaceDependencies } from '../../catalog/PlaceDependencies';
 import type { HttpServer } from '../../http/HttpServer';
+import { limitConcurrency } from '../../http/limitConcurrency';
 import { findNearbyPlaces } from './findNearbyPlaces';
-import { limitConcurrentSearches } from './limitConcurrentSearches';
 import { searchPlaces } from './search/searchPlaces';
 
 export function registerPlaceRoutes(server: HttpServer, dependencies: PlaceDependencies): void {
@@ -27,6 +32,6 @@ export function registerPlaceRoutes(server: HttpServer, dependencies: PlaceDepen
         response: { 200: placesResponseSchema },
       },
     },
-    limitConcurrentSearches((request) => searchPlaces(dependencies, request.body)),
+    limitConcurrency((body: SearchRequest) => searchPlaces(dependencies, body)),
   );
 }

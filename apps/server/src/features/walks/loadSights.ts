@@ -1,12 +1,17 @@
-import { MAX_NEARBY_LIMIT, MAX_RADIUS_METERS, type Place, type PlacesResponse } from '@tour-guide/contracts';
+import {
+  MAX_NEARBY_LIMIT,
+  MAX_RADIUS_METERS,
+  type NearbyRequest,
+  type Place,
+  type PlacesResponse,
+} from '@tour-guide/contracts';
 import { filterByRadius } from '@tour-guide/geo';
 import { clamp, compact, difference, unionBy } from 'es-toolkit';
 import { isSettlement } from '../../catalog/isSettlement';
 import { localizePlace } from '../../catalog/localizePlace';
-import { ProviderCalls } from '../../catalog/ProviderCalls';
 import { queryPlaceAreas } from '../../catalog/queries/queryPlaceAreas';
-import { ApiError } from '../../http/ApiError';
 import { TYPICAL_DETOUR_FACTOR } from './networks/PathNetwork';
+import { queryCatalog } from './queryCatalog';
 import { createSight, type Sight } from './Sight';
 import type { WalkDependencies } from './WalkDependencies';
 import { getRangeMeters, getRequiredIds, type WalkOptions } from './walkOptions';
@@ -14,16 +19,23 @@ import { getRangeMeters, getRequiredIds, type WalkOptions } from './walkOptions'
 const MIN_RADIUS_METERS = 400;
 const RADIUS_FACTORS = [1, 0.5, 0.25];
 
-/** A full response leaves out the less prominent sights, so a query for a smaller circle follows it. */
+export function createNearbyRequests(options: WalkOptions): NearbyRequest[] {
+  const { start, language, interests } = options;
+  const radius = clamp(getRangeMeters(options) / TYPICAL_DETOUR_FACTOR, MIN_RADIUS_METERS, MAX_RADIUS_METERS);
+  const request = { ...start, radius, limit: MAX_NEARBY_LIMIT, language };
+  const categories = interests.length > 0 ? interests : undefined;
+  const requests = RADIUS_FACTORS.map((factor) => ({ ...request, radius: factor * radius, categories }));
+  // Sights outside the interests are no stops, but they name turns and tell a town from a village.
+  return categories ? [request, ...requests] : requests;
+}
+
+/** A full response leaves out the less prominent sights, so a narrower query follows it. */
 async function loadPlacesInRange(
   { findNearbyPlaces }: WalkDependencies,
   options: WalkOptions,
 ): Promise<PlacesResponse> {
-  const { start, language } = options;
-  const radius = clamp(getRangeMeters(options) / TYPICAL_DETOUR_FACTOR, MIN_RADIUS_METERS, MAX_RADIUS_METERS);
   const result: PlacesResponse = { places: [], isPartial: false };
-  for (const radiusFactor of RADIUS_FACTORS) {
-    const request = { ...start, radius: radius * radiusFactor, limit: MAX_NEARBY_LIMIT, language };
+  for (const request of createNearbyRequests(options)) {
     const { places, isPartial } = await findNearbyPlaces(request);
     result.places = unionBy(result.places, places, ({ id }) => id);
     result.isPartial ||= isPartial;
@@ -41,18 +53,12 @@ async function loadPlacesById(
   return filterByRadius(records, start, MAX_RADIUS_METERS).map((record) => localizePlace(record, language));
 }
 
-async function loadAreas(
-  { pool, logger, findSightRecord }: WalkDependencies,
-  places: Place[],
-): Promise<Sight[]> {
+async function loadAreas(dependencies: WalkDependencies, places: Place[]): Promise<Sight[]> {
   const ids = places.map(({ id }) => id);
-  const areasById = await new ProviderCalls(logger).callCatalog(() => queryPlaceAreas(pool, ids));
-  // The bundled sights alone would give a poor walk, and the user would not know why.
-  if (!areasById) throw new ApiError('unavailable', 'The catalog does not answer');
-
+  const areasById = await queryCatalog(dependencies, (client) => queryPlaceAreas(client, ids));
   return Promise.all(
     places.map(async (place) =>
-      createSight(place, areasById.get(place.id) ?? (await findSightRecord(place.id)).record),
+      createSight(place, areasById.get(place.id) ?? (await dependencies.findSightRecord(place.id)).record),
     ),
   );
 }

@@ -10,6 +10,7 @@ import { loadSights } from './loadSights';
 import { createEstimatedNetwork } from './networks/createEstimatedNetwork';
 import { createStreetNetwork } from './networks/createStreetNetwork';
 import type { PathNetwork } from './networks/PathNetwork';
+import { queryCatalog } from './queryCatalog';
 import { type Candidate, matchesInterests, selectCandidates } from './selectCandidates';
 import type { Sight } from './Sight';
 import { suggestSights } from './suggestSights';
@@ -60,7 +61,9 @@ async function planOnNetwork(
     return { stops: [], legs: [], durationSeconds: 0, isRouted, failure, suggestions: [], omittedPlaceIds };
   }
 
-  const turnLists = isRouted ? await findTurns(dependencies, itinerary, sights, options.language) : [];
+  const turnLists = isRouted
+    ? await queryCatalog(dependencies, (client) => findTurns(client, itinerary, sights, options.language))
+    : [];
   const legs = itinerary.legs.map(({ distanceMeters, points }, index) => ({
     distanceMeters: Math.round(distanceMeters),
     durationSeconds: Math.round(getWalkingSeconds(distanceMeters, options)),

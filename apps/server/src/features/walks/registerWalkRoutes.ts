@@ -1,7 +1,9 @@
 import { walkPlanRequestSchema, walkPlanResponseSchema } from '@tour-guide/contracts';
 import type { HttpServer } from '../../http/HttpServer';
+import { limitConcurrency } from '../../http/limitConcurrency';
 import { planWalk } from './planWalk';
 import type { WalkDependencies } from './WalkDependencies';
+import type { WalkOptions } from './walkOptions';
 
 export function registerWalkRoutes(server: HttpServer, dependencies: WalkDependencies): void {
   server.post(
@@ -13,6 +15,6 @@ export function registerWalkRoutes(server: HttpServer, dependencies: WalkDepende
         response: { 200: walkPlanResponseSchema },
       },
     },
-    (request) => planWalk(dependencies, request.body),
+    limitConcurrency((body: WalkOptions) => planWalk(dependencies, body)),
   );
 }

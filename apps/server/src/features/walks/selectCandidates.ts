@@ -1,10 +1,10 @@
 import { MIN_STOP_COUNT } from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { difference, groupBy, orderBy, partition, sortBy, union, uniqWith } from 'es-toolkit';
+import { findVillageSights } from './findVillageSights';
 import type { PathNetwork } from './networks/PathNetwork';
 import { removeDuplicateStops } from './removeDuplicateStops';
 import { MIN_STOP_SPACING_METERS, type Sight } from './Sight';
-import { findVillageSights } from './findVillageSights';
 import { getRequiredIds, type WalkOptions } from './walkOptions';
 
 /** Each candidate costs a lookup of its arrival point, and a short walk needs fewer. */

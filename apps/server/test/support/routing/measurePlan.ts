@@ -8,6 +8,7 @@ import {
   toCoordinates,
 } from '@tour-guide/geo';
 import { sumBy, windowed } from 'es-toolkit';
+import { postJson } from '../postJson';
 
 // These measures read only the returned paths, and share no code with the planner's turns.
 
@@ -33,20 +34,14 @@ export function getWalkedMinutes(plan: WalkPlanResponse) {
 /** Asks Valhalla's map matching which ways a leg follows. */
 export async function traceWays(routingUrl: string, { path }: Leg): Promise<Way[]> {
   if (getPathLengthMeters(path) < 10) return [];
-  const response = await fetch(`${routingUrl}/trace_attributes`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({
-      shape: path.map(([lon, lat]) => ({ lat, lon })),
-      costing: 'pedestrian',
-      filters: {
-        action: 'include',
-        attributes: ['shape', 'edge.names', 'edge.use', 'edge.begin_shape_index', 'edge.end_shape_index'],
-      },
-    }),
+  const { shape, edges } = await postJson(`${routingUrl}/trace_attributes`, {
+    shape: path.map(([lon, lat]) => ({ lat, lon })),
+    costing: 'pedestrian',
+    filters: {
+      action: 'include',
+      attributes: ['shape', 'edge.names', 'edge.use', 'edge.begin_shape_index', 'edge.end_shape_index'],
+    },
   });
-  if (!response.ok) throw new Error(`trace_attributes failed: ${await response.text()}`);
-  const { shape, edges } = await response.json();
   const matchedPath = polyline.decode(shape, 6).map(([lat, lng]) => [lng, lat]);
   return edges.map((edge) => ({
     name: edge.names?.[0],

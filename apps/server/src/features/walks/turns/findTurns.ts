@@ -1,74 +1,53 @@
-import { isLandmark, type Language, type Turn } from '@tour-guide/contracts';
-import type { Coordinates } from '@tour-guide/geo';
-import { maxBy, sumBy } from 'es-toolkit';
-import type { CatalogDependencies } from '../../../catalog/PlaceDependencies';
-import { ProviderCalls } from '../../../catalog/ProviderCalls';
+import type { Language, Turn } from '@tour-guide/contracts';
+import { sumBy } from 'es-toolkit';
 import { queryStreets } from '../../../catalog/queries/queryStreets';
+import type { Queryable } from '../../../database/runWithPooledClient';
 import type { Itinerary } from '../findItinerary';
-import { isNearSight, isSite, type Sight } from '../Sight';
-import { type Corner, findCorners, type NamedStretch } from './findCorners';
+import type { Sight } from '../Sight';
+import { type Corner, findCorners } from './findCorners';
+import { findSightName } from './findSightName';
 import { findStreetName, MAX_SIDEWALK_OFFSET_METERS } from './findStreetName';
-import { splitIntoStretches, type Stretch } from './splitIntoStretches';
+import { splitIntoStretches } from './splitIntoStretches';
 
 const MIN_REVERSAL_DEGREES = 150;
-const MAX_SIGHT_DISTANCE_METERS = 30;
-const MAX_LANDMARK_DISTANCE_METERS = 60;
 
-async function nameStretches(
-  { pool, logger }: CatalogDependencies,
-  stretches: Stretch[],
-  language: Language,
-): Promise<NamedStretch[]> {
-  const samplePoints = stretches.map(({ samplePoint }) => samplePoint);
-  const streets = await new ProviderCalls(logger).callCatalog(() =>
-    queryStreets(pool, samplePoints, MAX_SIDEWALK_OFFSET_METERS),
-  );
-  return stretches.map((stretch) => ({
-    ...stretch,
-    streetName: findStreetName(streets ?? [], stretch, language),
-  }));
+function isAtStop({ before, after }: Corner): boolean {
+  return before.leg !== after.leg;
 }
 
-function marksCorner(sight: Sight, corner: Coordinates): boolean {
-  // A plaque is too small to notice, and "at the Tiergarten" would not say where to turn.
-  if (sight.place.category === 'plaque' || isSite(sight)) return false;
-  return isNearSight(
-    sight,
-    corner,
-    isLandmark(sight.place) ? MAX_LANDMARK_DISTANCE_METERS : MAX_SIGHT_DISTANCE_METERS,
-  );
-}
-
-function createTurn(corner: Corner, { stops, legs }: Itinerary, sights: Sight[]): Turn {
-  const { lat, lng, angleDegrees, before, after } = corner;
-  const isAtStop = before.leg !== after.leg;
-  const sight = isAtStop
-    ? stops[legs.indexOf(after.leg) - 1]
-    : maxBy(
-        sights.filter((candidate) => marksCorner(candidate, corner)),
-        ({ place }) => place.prominence,
-      );
+function getTurnDirection(corner: Corner): Turn['turnDirection'] {
   // Within a leg, even a hairpin leads onto another way.
-  const isReversal = isAtStop && Math.abs(angleDegrees) >= MIN_REVERSAL_DEGREES;
-  const side = angleDegrees > 0 ? 'right' : 'left';
-  const turnDirection = isReversal ? 'back' : side;
-  return { lat, lng, turnDirection, streetName: after.streetName, sightName: sight?.place.name ?? null };
+  if (isAtStop(corner) && Math.abs(corner.angleDegrees) >= MIN_REVERSAL_DEGREES) return 'back';
+  return corner.angleDegrees > 0 ? 'right' : 'left';
 }
 
 /** Returns the turns of each leg. A turn on leaving a stop belongs to the leg that starts there. */
 export async function findTurns(
-  dependencies: CatalogDependencies,
-  itinerary: Itinerary,
+  client: Queryable,
+  { stops, legs }: Itinerary,
   sights: Sight[],
   language: Language,
 ): Promise<Turn[][]> {
-  const { legs } = itinerary;
-  const stretches = await nameStretches(dependencies, legs.flatMap(splitIntoStretches), language);
+  const stretches = legs.flatMap(splitIntoStretches);
+  const samplePoints = stretches.map(({ samplePoint }) => samplePoint);
+  const streets = await queryStreets(client, samplePoints, MAX_SIDEWALK_OFFSET_METERS);
   const corners = findCorners(
-    stretches,
+    stretches.map((stretch) => ({ ...stretch, streetName: findStreetName(streets, stretch, language) })),
     sumBy(legs, (leg) => leg.distanceMeters),
   );
-  return legs.map((leg) =>
-    corners.filter(({ after }) => after.leg === leg).map((corner) => createTurn(corner, itinerary, sights)),
-  );
+
+  const turnLists = legs.map((): Turn[] => []);
+  for (const corner of corners) {
+    const legIndex = legs.indexOf(corner.after.leg);
+    turnLists[legIndex].push({
+      lat: corner.lat,
+      lng: corner.lng,
+      turnDirection: getTurnDirection(corner),
+      streetName: corner.after.streetName,
+      sightName: isAtStop(corner)
+        ? stops[legIndex - 1].place.name
+        : await findSightName(client, sights, corner, language),
+    });
+  }
+  return turnLists;
 }

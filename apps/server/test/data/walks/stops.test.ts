@@ -1,0 +1,103 @@
+import { getDistanceMeters, getPathLengthMeters } from '@tour-guide/geo';
+import { sumBy } from 'es-toolkit';
+import { expect, inject, test } from 'vitest';
+import { postJson } from '../../support/postJson';
+import { traceWays } from '../../support/routing/measurePlan';
+import { planRealWalk, WALK_STARTS } from '../../support/routing/realWalks';
+
+const TRIESENBERG = { lat: 47.118, lng: 9.543 };
+const BALZERS = { lat: 47.066, lng: 9.501 };
+const MUSEUM_ISLAND = { lat: 52.52, lng: 13.4 };
+const REICHSTAG = { lat: 52.518, lng: 13.376 };
+
+function getStopNames({ stops }) {
+  return stops.map(({ place }) => place.name);
+}
+
+async function measureStairsMeters({ legs }) {
+  const ways = (await Promise.all(legs.map((leg) => traceWays(inject('routingUrl'), leg)))).flat();
+  return sumBy(ways, ({ use, path }) => (use === 'steps' ? getPathLengthMeters(path) : 0));
+}
+
+test("Monaco's relaxed hour has stairs", async () => {
+  const plan = await planRealWalk(WALK_STARTS.Monaco, { pace: 'relaxed' });
+
+  expect(await measureStairsMeters(plan)).toBeGreaterThan(50);
+});
+
+test("avoiding stairs removes them from Monaco's relaxed hour", async () => {
+  const plan = await planRealWalk(WALK_STARTS.Monaco, { pace: 'relaxed', shouldAvoidStairs: true });
+
+  expect(plan).toMatchObject({ isRouted: true, failure: null });
+  expect(await measureStairsMeters(plan)).toBe(0);
+});
+
+test('the White House is seen from outside its fence', async () => {
+  const { stops } = await planRealWalk(WALK_STARTS['Washington, Lafayette Square']);
+
+  const { place, arrivalPoint } = stops.find((stop) => stop.place.name === 'White House');
+  expect(getDistanceMeters(place, arrivalPoint)).toBeGreaterThan(80);
+});
+
+test('the Reichstag and its dome are one stop', async () => {
+  const names = getStopNames(await planRealWalk(REICHSTAG, { durationMinutes: 30 }));
+
+  expect(names.filter((name) => name.startsWith('Reichstag'))).toHaveLength(1);
+});
+
+test('the Pergamon Museum is marked as closed', async () => {
+  const { stops } = await planRealWalk(MUSEUM_ISLAND);
+
+  expect(getStopNames({ stops: stops.filter((stop) => stop.isClosedIndefinitely) })).toContain(
+    'Pergamon Museum',
+  );
+});
+
+test('two hours in Berlin hold more than 12 stops', async () => {
+  expect((await planRealWalk(MUSEUM_ISLAND, { durationMinutes: 120 })).stops.length).toBeGreaterThan(12);
+});
+
+test('each stop is the place that nearby lists', async () => {
+  for (const { place } of (await planRealWalk(REICHSTAG)).stops) {
+    const request = { lat: place.lat, lng: place.lng, radius: 50, limit: 40, language: 'en' };
+
+    expect((await postJson(`${inject('apiUrl')}/places/nearby`, request)).places).toContainEqual(place);
+  }
+});
+
+test('adding a suggested sight keeps the other stops in their order', async () => {
+  const { stops, suggestions } = await planRealWalk(MUSEUM_ISLAND);
+  const stopIds = stops.map(({ place }) => place.id);
+
+  const editedPlan = await planRealWalk(MUSEUM_ISLAND, { stopIds, includedPlaceIds: [suggestions[0].id] });
+
+  const editedIds = editedPlan.stops.map(({ place }) => place.id);
+  expect(editedIds.toSpliced(editedIds.indexOf(suggestions[0].id), 1)).toEqual(stopIds);
+});
+
+test('two hours one way from Triesenberg start with the village', async () => {
+  const { stops } = await planRealWalk(TRIESENBERG, { durationMinutes: 120, isRoundTrip: false });
+
+  expect(stops.slice(0, 3).map(({ place }) => getDistanceMeters(TRIESENBERG, place) < 300)).toEqual([
+    true,
+    true,
+    true,
+  ]);
+});
+
+test('a round trip from Triesenberg does not go down into the valley', async () => {
+  const { stops } = await planRealWalk(TRIESENBERG, { durationMinutes: 120 });
+
+  expect(new Set(stops.map(({ place }) => place.address.includes('Triesenberg')))).toEqual(new Set([true]));
+});
+
+test.each([60, 120])('%d minutes from Balzers lead up no summit', async (durationMinutes) => {
+  const plan = await planRealWalk(BALZERS, {
+    durationMinutes,
+    isRoundTrip: false,
+    interests: ['nature', 'castle', 'worship'],
+  });
+
+  expect(getStopNames(plan).join()).toMatch(/Gutenberg/);
+  expect(getStopNames(plan).join()).not.toMatch(/spitz|horn/i);
+});
