@@ -144,3 +144,12 @@ describe('the development server', () => {
     expect(await getAllowedOrigin('http://localhost.example')).toBeNull();
   });
 });
+
+test.each([
+  ['', 'Walks: estimated on straight lines, because ROUTING_URL is unset\n'],
+  ['http://127.0.0.1:8002/', 'Walks: routed by Valhalla at http://127.0.0.1:8002\n'],
+])('with ROUTING_URL=%j, a start-up line says how walks are planned', async (routingUrl, expectedLine) => {
+  const { server } = await startProductionServer({ ROUTING_URL: routingUrl });
+
+  expect(server.getOutput()).toContain(expectedLine);
+});

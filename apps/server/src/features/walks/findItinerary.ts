@@ -17,7 +17,7 @@ export interface Itinerary {
   legs: RoutedLeg[];
 }
 
-/** Chooses and orders the stops. Only those that the user chose can take the walk beyond its duration. */
+/** Chooses and orders the stops. Only those that the user chose can take the walk well beyond its duration. */
 export async function findItinerary(
   network: PathNetwork,
   candidates: Candidate[],

@@ -4,6 +4,8 @@ import { uniqWith } from 'es-toolkit';
 import { isNearSight, isSite, MIN_STOP_SPACING_METERS, type Sight } from './Sight';
 
 const OPEN_AIR_CATEGORIES = new Set<Category>(['square', 'park', 'nature']);
+/** A portal or a relief is often mapped just outside its building. */
+const FACADE_MARGIN_METERS = 3;
 
 function isBuilding(sight: Sight): boolean {
   return sight.outline.length > 0 && !isSite(sight) && !OPEN_AIR_CATEGORIES.has(sight.place.category);
@@ -14,7 +16,7 @@ export function removeDuplicateStops(sights: Sight[], allSights: Sight[]): Sight
   const allBuildings = allSights.filter(isBuilding);
   const entries = sights.map((sight) => ({
     sight,
-    buildings: allBuildings.filter((building) => isNearSight(building, sight.place, 0)),
+    buildings: allBuildings.filter((building) => isNearSight(building, sight.place, FACADE_MARGIN_METERS)),
   }));
   return uniqWith(
     entries,

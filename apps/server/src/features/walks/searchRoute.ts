@@ -15,10 +15,17 @@ import { fitRoute, solveOrienteering } from './orienteering/solveOrienteering';
 const MAX_ROUND_COUNT = 12;
 /** The rounds in between adjust the last route, which needs fewer new legs than solving from the beginning. */
 const SOLVING_ROUND_INTERVAL = 3;
-/** A walk that fills this share of the duration ends the search. */
-const SUFFICIENT_DURATION_SHARE = 0.9;
-/** A walk that fills less is chosen only when there is no other. */
-const MIN_DURATION_SHARE = 0.82;
+
+/** The least and the most of the duration that a walk fills. */
+type ShareRange = [min: number, max: number];
+
+const SUFFICIENT_RANGE: ShareRange = [0.9, 1];
+/** In the order of preference: a slight overrun is better than a much shorter walk. */
+const ACCEPTED_RANGES: ShareRange[] = [
+  [0.82, 1],
+  [1, 1.03],
+  [0, 1],
+];
 
 /** A route without unreachable stops, and the problem that has the exact costs of its legs. */
 export interface MeasuredRoute {
@@ -26,12 +33,9 @@ export interface MeasuredRoute {
   problem: Problem;
 }
 
-function isWalk({ route, problem }: MeasuredRoute, minDurationShare: number): boolean {
-  return (
-    getStopCount(route) >= MIN_STOP_COUNT &&
-    isFeasible(problem, route) &&
-    getRouteCost(problem, route) >= minDurationShare * problem.costLimit
-  );
+function isWalkInRange({ route, problem }: MeasuredRoute, [minShare, maxShare]: ShareRange): boolean {
+  const share = getRouteCost(problem, route) / problem.costLimit;
+  return getStopCount(route) >= MIN_STOP_COUNT && share >= minShare && share <= maxShare;
 }
 
 function proposeRoute({ route, problem }: MeasuredRoute, roundIndex: number): Route {
@@ -41,9 +45,11 @@ function proposeRoute({ route, problem }: MeasuredRoute, roundIndex: number): Ro
   return shouldSolve ? selectBetterRoute(problem, fittedRoute, solveOrienteering(problem)) : fittedRoute;
 }
 
-function findBestWalk(attempts: MeasuredRoute[], minDurationShare: number): Route | null {
-  const walks = attempts.filter((attempt) => isWalk(attempt, minDurationShare));
-  if (walks.length === 0) return null;
+function selectBestRoute(attempts: MeasuredRoute[]): Route {
+  const walkLists = ACCEPTED_RANGES.map((range) =>
+    attempts.filter((attempt) => isWalkInRange(attempt, range)),
+  );
+  const walks = walkLists.find(({ length }) => length > 0) ?? [];
   return walks.reduce((best, { problem, route }) => selectBetterRoute(problem, best, route), EMPTY_ROUTE);
 }
 
@@ -51,7 +57,7 @@ function findBestWalk(attempts: MeasuredRoute[], minDurationShare: number): Rout
 export async function searchRoute(measureRoute: (route: Route) => Promise<MeasuredRoute>): Promise<Route> {
   const attempts: MeasuredRoute[] = [];
   let attempt = await measureRoute(EMPTY_ROUTE);
-  while (attempts.length < MAX_ROUND_COUNT && !isWalk(attempt, SUFFICIENT_DURATION_SHARE)) {
+  while (attempts.length < MAX_ROUND_COUNT && !isWalkInRange(attempt, SUFFICIENT_RANGE)) {
     const route = proposeRoute(attempt, attempts.length);
     if (isEqual(route, attempt.route)) break;
     attempt = await measureRoute(route);
@@ -61,5 +67,5 @@ export async function searchRoute(measureRoute: (route: Route) => Promise<Measur
     attempt = await measureRoute(removeExcessStops(attempt.problem, attempt.route));
     attempts.push(attempt);
   }
-  return findBestWalk(attempts, MIN_DURATION_SHARE) ?? findBestWalk(attempts, 0) ?? EMPTY_ROUTE;
+  return selectBestRoute(attempts);
 }

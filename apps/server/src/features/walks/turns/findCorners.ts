@@ -55,7 +55,7 @@ function isTurn(corner: Corner): boolean {
 }
 
 function isMajor(corner: Corner): boolean {
-  if (isStreetChange(corner)) return Math.abs(corner.angleDegrees) >= MIN_JUNCTION_DEGREES;
+  if (isStreetChange(corner)) return true;
   return isSharp(corner) && getShorterStretchMeters(corner) >= MIN_LONG_STRETCH_METERS;
 }
 
