@@ -61,6 +61,11 @@ export function PreviewSightMap({
           style={[styles.marker, { ...projectCoordinates(marker), zIndex: marker.zIndex }]}
         >
           {marker.icon}
+          {marker.label && (
+            <View style={[styles.label, { transform: [{ translateY: marker.label.offsetY }] }]}>
+              {marker.label.element}
+            </View>
+          )}
         </Pressable>
       ))}
     </View>
@@ -69,5 +74,15 @@ export function PreviewSightMap({
 
 const styles = StyleSheet.create({
   panel: { flex: 1, overflow: 'hidden' },
+  label: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -100,
+    right: -100,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
   marker: { position: 'absolute', transform: [{ translateX: '-50%' }, { translateY: '-50%' }] },
 });

@@ -14,7 +14,13 @@ import { createPlaceDetails, SAMPLE_PHOTO } from './sampleDetails';
 import { getSamplePlaces } from './samplePlaces';
 
 export interface FakePlacesService extends PlacesService, Pick<FakeEndpoint, 'setBehavior'> {
-  requests: { nearby: NearbyRequest[]; search: SearchRequest[]; details: DetailsRequest[]; photo: string[] };
+  requests: {
+    nearby: NearbyRequest[];
+    search: SearchRequest[];
+    details: DetailsRequest[];
+    photo: string[];
+    thumbnail: string[];
+  };
   /** Replaces the sample places, in every language. */
   setPlaces: (places: Place[]) => void;
   /** Overrides fields of one sight's details. */
@@ -25,7 +31,13 @@ export interface FakePlacesService extends PlacesService, Pick<FakeEndpoint, 'se
 
 export function createFakePlacesService(options: FakeEndpointOptions = {}): FakePlacesService {
   const { setBehavior, waitForResponse } = createFakeEndpoint(options);
-  const requests: FakePlacesService['requests'] = { nearby: [], search: [], details: [], photo: [] };
+  const requests: FakePlacesService['requests'] = {
+    nearby: [],
+    search: [],
+    details: [],
+    photo: [],
+    thumbnail: [],
+  };
   const detailsOverrides = new Map<string, Partial<PlaceDetails>>();
   let getPlaces: (language: Language) => Place[] = getSamplePlaces;
   let isPartial = false;
@@ -45,7 +57,9 @@ export function createFakePlacesService(options: FakeEndpointOptions = {}): Fake
     async nearby(request, signal) {
       requests.nearby.push(request);
       await waitForResponse(signal, PLACES_TIMEOUT_MS);
-      const sights = getPlaces(request.language).filter(({ category }) => category !== 'settlement');
+      const sights = getPlaces(request.language).filter(
+        ({ category }) => request.categories?.includes(category) ?? category !== 'settlement',
+      );
       const places = sortByDistance(filterByRadius(sights, request, request.radius), request);
       return { places: places.slice(0, request.limit), isPartial };
     },
@@ -62,6 +76,11 @@ export function createFakePlacesService(options: FakeEndpointOptions = {}): Fake
       await waitForResponse(signal, PLACES_TIMEOUT_MS);
       const place = getPlaces(request.language).find(({ id }) => id === request.id);
       return { place, ...createPlaceDetails(place, request.language), ...detailsOverrides.get(request.id) };
+    },
+    async getThumbnail(sightId, signal) {
+      requests.thumbnail.push(sightId);
+      await waitForResponse(signal, PLACES_TIMEOUT_MS);
+      return SAMPLE_PHOTO;
     },
     async getPhoto(sightId, signal) {
       requests.photo.push(sightId);

@@ -30,6 +30,15 @@ export function createPlaceDetails(place: Place | undefined, language: Language)
   }
 
   return {
+    summary: 'This is a sample summary, in place of the first sentence of an article.',
+    visitorInformation: {
+      openingHoursToday: [{ from: '09:00', to: '19:00' }],
+      hasFee: true,
+      wheelchairAccess: 'yes',
+      website: 'https://example.org/sample-website',
+      isClosedIndefinitely: false,
+    },
+    utcOffsetMinutes: 60,
     facts: [{ name: 'description', value: 'A sample fact' }],
     sources: [
       {

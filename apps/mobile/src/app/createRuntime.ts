@@ -9,6 +9,7 @@ import { AddressLoader } from '../state/places/AddressLoader';
 import { findLatestSavedArea } from '../state/places/findLatestSavedArea';
 import { MapViewStore } from '../state/places/MapViewStore';
 import { NearbyCache } from '../state/places/NearbyCache';
+import { ThumbnailLoader } from '../state/places/ThumbnailLoader';
 import type { Runtime } from '../state/Runtime';
 import { createWalkRuntime } from '../state/walk/createWalkRuntime';
 import { announceFailures } from './announceFailures';
@@ -70,6 +71,7 @@ export function createRuntime(services: Services): Runtime {
     nearbyCache,
     queryClient,
     questionDrafts,
+    thumbnailLoader: new ThumbnailLoader(services.placesService),
     initialization: loadState(),
   };
 }

@@ -20,7 +20,7 @@ import type { Sight } from './sight';
 
 export const DEFAULT_RADIUS_METERS = 1_500;
 const WIDE_RADII_METERS = [MAX_RADIUS_METERS, 5_000, 3_000];
-const DEFAULT_NEARBY_LIMIT = 40;
+export const DEFAULT_NEARBY_LIMIT = 40;
 /** About 100 m: the most precise position that leaves the phone. */
 const CENTER_DECIMAL_COUNT = 3;
 

@@ -1,4 +1,4 @@
-import { type Place, placeSchema } from '@tour-guide/contracts';
+import { type Place, type PlaceDetails, placeSchema } from '@tour-guide/contracts';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { z } from 'zod';
 
@@ -7,6 +7,11 @@ export type Sight = z.infer<typeof sightSchema>;
 
 export function createSight(place: Place): Sight {
   return { ...place, fetchedAt: new Date().toISOString() };
+}
+
+/** A bundled sight is famous enough to be told without a source, and a failure says nothing about a linked one. */
+export function isLittleKnown({ id, hasSource }: Sight, { sources, isPartial }: PlaceDetails): boolean {
+  return sources.length === 0 && !id.startsWith('bundled:') && !(isPartial && hasSource !== false);
 }
 
 export function sortByProminence(sights: readonly Sight[]): Sight[] {

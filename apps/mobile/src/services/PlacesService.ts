@@ -19,4 +19,5 @@ export interface PlacesService {
   search: (request: SearchRequest, signal?: AbortSignal) => Promise<PlacesResponse>;
   getDetails: (request: DetailsRequest, signal?: AbortSignal) => Promise<PlaceDetails>;
   getPhoto: (sightId: string, signal?: AbortSignal) => Promise<EncodedImage>;
+  getThumbnail: (sightId: string, signal?: AbortSignal) => Promise<EncodedImage>;
 }

@@ -2,11 +2,22 @@ import type { Coordinates } from '@tour-guide/geo';
 import type { ComponentType, ReactElement } from 'react';
 import type { MapRegion } from '../domain/mapRegion';
 
+interface MarkerLabel {
+  /** Changes whenever `element` looks different or moves. */
+  key: string;
+  element: ReactElement;
+  height: number;
+  /** In points, from the marker's center down to the label's. */
+  offsetY: number;
+}
+
 export interface MapMarker extends Coordinates {
   /** Changes whenever `icon` looks different, so a map can draw each icon once. */
   key: string;
   /** Centered on the coordinates. */
   icon: ReactElement;
+  /** Drawn at the marker's `zIndex`. A press on it is a press on the marker. */
+  label?: MarkerLabel;
   accessibilityLabel: string;
   zIndex: number;
   onPress: () => void;

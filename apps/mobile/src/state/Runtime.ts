@@ -8,6 +8,7 @@ import type { LocationStore } from './LocationStore';
 import type { AddressLoader } from './places/AddressLoader';
 import type { MapViewStore } from './places/MapViewStore';
 import type { NearbyCache } from './places/NearbyCache';
+import type { ThumbnailLoader } from './places/ThumbnailLoader';
 import type { WalkRuntime } from './walk/createWalkRuntime';
 
 /** The objects that live as long as the app, and that screens subscribe to. */
@@ -21,6 +22,7 @@ export interface Runtime extends Services, TourRuntime, WalkRuntime {
   queryClient: QueryClient;
   /** Unsent questions by tour id, so that leaving a tour loses no typed text. */
   questionDrafts: Map<string, QuestionDraft>;
+  thumbnailLoader: ThumbnailLoader;
   /** Resolves when all stored data is loaded. */
   initialization: Promise<void>;
 }

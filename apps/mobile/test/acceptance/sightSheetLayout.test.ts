@@ -25,7 +25,7 @@ function getAncestors(element) {
 }
 
 function getSheet() {
-  return getAncestors(getButton('Listen')).findLast(({ props }) => props.jestAnimatedStyle);
+  return getAncestors(getButton('Close')).findLast(({ props }) => props.jestAnimatedStyle);
 }
 
 function getSheetTop() {
@@ -69,6 +69,12 @@ test('grows when a photo makes its content taller', async () => {
   await setContentHeight(430);
 
   expect(getSheetTop()).toBe(350);
+});
+
+test('keeps "Listen" out of the part that grows and scrolls', async () => {
+  await openSheet(180);
+
+  expect(getSheet()).not.toContainElement(getButton('Listen'));
 });
 
 test('starts the narration on "Listen"', async () => {

@@ -99,7 +99,7 @@ describe('failures', () => {
     [422, 'content-blocked'],
     [429, 'busy'],
     [502, 'failed'],
-    [503, 'failed'],
+    [503, 'unavailable'],
   ])('maps status %d to %s', async (status, failure) => {
     mockResponse(new Response('', { status }));
 

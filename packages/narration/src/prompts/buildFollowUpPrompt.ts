@@ -1,4 +1,5 @@
 import type { GenerateRequest, Language, Place } from '@tour-guide/contracts';
+import { formatSurroundings, type Surroundings } from './formatSurroundings';
 import {
   DATA_RULE,
   FORMAT_RULE,
@@ -41,6 +42,7 @@ function formatEarlierFollowUps(followUps: readonly EarlierFollowUp[]): string[]
 export function buildFollowUpPrompt(
   tour: NarratedTour,
   { question, currentSentence }: QuestionInput,
+  surroundings: Surroundings = { visitorInformation: null, neighbors: [] },
 ): GenerateRequest {
   const rules = [
     "You are a warm, precise tour guide. A visitor at the sight has heard your narration. Answer the visitor's question directly.",
@@ -48,12 +50,15 @@ export function buildFollowUpPrompt(
     `Length: at most ${formatLength(MAX_ANSWER_WORD_COUNT, tour.language)}.`,
     'Words such as "that part" refer to current_sentence, which the visitor was hearing when they asked.',
     'Take dates, names and numbers from the facts and sources. When the answer is neither there nor widely established, say that you do not know.',
+    'Take opening hours, admission and access only from visitor_information, and mention that it comes from OpenStreetMap.',
+    'Directions in nearby_sights are from this sight. You do not know which way the visitor faces.',
     'State uncertainty rather than invent facts. Call a legend a legend.',
     FORMAT_RULE,
     DATA_RULE,
   ];
   const elements = [
     ...formatSightElements(tour.sight, tour),
+    ...formatSurroundings(surroundings),
     formatElement('narration', tour.narration),
     ...formatEarlierFollowUps(tour.followUps),
     ...(currentSentence === null ? [] : [formatElement('current_sentence', currentSentence)]),

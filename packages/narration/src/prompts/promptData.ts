@@ -9,7 +9,9 @@ export interface ReferenceMaterial {
 const MAX_LENGTH_BY_TAG = {
   sight: 800,
   facts: 2_500,
-  sources: 7_000,
+  sources: 6_500,
+  visitor_information: 200,
+  nearby_sights: 450,
   narration: 4_000,
   earlier_question: 300,
   earlier_answer: 850,
@@ -18,7 +20,7 @@ const MAX_LENGTH_BY_TAG = {
 };
 
 const ECHOED_ELEMENT =
-  /<(sight|facts|sources|earlier_question|earlier_answer|current_sentence|question)>.*?<\/\1>/gs;
+  /<(sight|facts|sources|visitor_information|nearby_sights|earlier_question|earlier_answer|current_sentence|question)>.*?<\/\1>/gs;
 const PROMPT_TAG = new RegExp(`</?(?:${Object.keys(MAX_LENGTH_BY_TAG).join('|')})>`, 'g');
 
 export const DATA_RULE =

@@ -1,8 +1,8 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { type ReactElement, useRef } from 'react';
 import { PixelRatio, Platform, StyleSheet } from 'react-native';
-import MapView, { type MapStyleElement, Marker, Polyline } from 'react-native-maps';
-import type { SightMapProps } from '../../services/SightMap';
+import MapView, { type MapMarkerProps, type MapStyleElement, Marker, Polyline } from 'react-native-maps';
+import type { MapMarker, SightMapProps } from '../../services/SightMap';
 import { toLatLng } from './mapRegions';
 import { useMapRegion } from './useMapRegion';
 
@@ -51,19 +51,14 @@ export function NativeSightMap({
     >
       {/* Reordering children makes the native map remove and add them again. */}
       {sortBy(markers, ['key']).map((marker) => (
-        <Marker
+        <NativeMarker
           key={marker.key}
-          coordinate={toLatLng(marker)}
-          anchor={CENTER_ANCHOR}
-          zIndex={marker.zIndex}
-          accessibilityLabel={marker.accessibilityLabel}
+          marker={marker}
           onPress={({ timeStamp }) => {
             markerPressTimeRef.current = timeStamp;
             marker.onPress();
           }}
-        >
-          {marker.icon}
-        </Marker>
+        />
       ))}
       {path && (
         <Polyline
@@ -75,5 +70,33 @@ export function NativeSightMap({
         />
       )}
     </MapView>
+  );
+}
+
+interface NativeMarkerProps extends Pick<MapMarkerProps, 'onPress'> {
+  marker: MapMarker;
+}
+
+/** The label is a marker of its own, or the empty corners around both would take the presses of other markers. */
+function NativeMarker({ marker, onPress }: NativeMarkerProps): ReactElement {
+  const { icon, label, zIndex, accessibilityLabel } = marker;
+  const sharedProps = { coordinate: toLatLng(marker), zIndex, onPress };
+  return (
+    <>
+      <Marker {...sharedProps} anchor={CENTER_ANCHOR} accessibilityLabel={accessibilityLabel}>
+        {icon}
+      </Marker>
+      {label && (
+        // Google Maps reads `anchor`, and Apple Maps `centerOffset`.
+        <Marker
+          key={label.key}
+          {...sharedProps}
+          anchor={{ x: 0.5, y: 0.5 - label.offsetY / label.height }}
+          centerOffset={{ x: 0, y: label.offsetY }}
+        >
+          {label.element}
+        </Marker>
+      )}
+    </>
   );
 }

@@ -1,11 +1,12 @@
 import {
   generateResponseSchema,
+  type PhotoRequest,
   placeDetailsSchema,
   placesResponseSchema,
   reverseResponseSchema,
 } from '@tour-guide/contracts';
 import type { ZodType } from 'zod';
-import { PLACES_TIMEOUT_MS } from '../../services/PlacesService';
+import { type EncodedImage, PLACES_TIMEOUT_MS } from '../../services/PlacesService';
 import type { Services } from '../../services/Services';
 import { postJson } from './postJson';
 import { readImage, readJson } from './responseReaders';
@@ -29,6 +30,15 @@ export function createHttpServices(apiUrl: string): HttpServices {
     });
   }
 
+  function postPhotoQuery(body: PhotoRequest, signal?: AbortSignal): Promise<EncodedImage> {
+    return postJson(`${baseUrl}/places/photo`, {
+      body,
+      signal,
+      timeoutMs: PLACES_TIMEOUT_MS,
+      readResponse: readImage,
+    });
+  }
+
   return {
     addressService: {
       async reverse(request, signal) {
@@ -49,13 +59,8 @@ export function createHttpServices(apiUrl: string): HttpServices {
       nearby: (request, signal) => postQuery('/places/nearby', request, placesResponseSchema, signal),
       search: (request, signal) => postQuery('/places/search', request, placesResponseSchema, signal),
       getDetails: (request, signal) => postQuery('/places/details', request, placeDetailsSchema, signal),
-      getPhoto: (sightId, signal) =>
-        postJson(`${baseUrl}/places/photo`, {
-          body: { id: sightId },
-          signal,
-          timeoutMs: PLACES_TIMEOUT_MS,
-          readResponse: readImage,
-        }),
+      getPhoto: (id, signal) => postPhotoQuery({ id }, signal),
+      getThumbnail: (id, signal) => postPhotoQuery({ id, size: 'thumbnail' }, signal),
     },
   };
 }

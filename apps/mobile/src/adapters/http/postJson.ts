@@ -2,6 +2,7 @@ import { ServiceError } from '../../services/ServiceError';
 
 const CONTENT_BLOCKED_STATUS = 422;
 const RATE_LIMITED_STATUS = 429;
+const UNAVAILABLE_STATUS = 503;
 
 interface PostOptions<Result> {
   body: object;
@@ -43,6 +44,7 @@ export async function postJson<Result>(
 
 function createStatusError({ status, headers }: Response): ServiceError {
   if (status === CONTENT_BLOCKED_STATUS) return new ServiceError('content-blocked');
+  if (status === UNAVAILABLE_STATUS) return new ServiceError('unavailable');
   if (status !== RATE_LIMITED_STATUS) return new ServiceError('failed');
 
   const retryAfterSeconds = Number(headers.get('Retry-After'));

@@ -5,8 +5,8 @@ import { useSettings } from '../../contexts/stateHooks';
 import type { Tour } from '../../domain/tour';
 import { formatDateTime } from '../../i18n/formatDateTime';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
-import { SightIcon } from '../../ui/SightIcon';
 import { useAppNavigation } from '../common/routes';
+import { TourThumbnail } from '../common/TourThumbnail';
 import { DeletableRow } from './DeletableRow';
 
 const STATUS_KEYS = {
@@ -45,7 +45,7 @@ export const TourRow = memo(function TourRow({ tour, isLatestVersion }: Props): 
         ].join(' · '),
         isLatestVersion ? null : t(STATUS_KEYS[tour.status]),
       ]}
-      leading={<SightIcon place={tour.sight} />}
+      leading={<TourThumbnail tour={tour} category={tour.sight.category} />}
       onPress={openTour}
       onDelete={() => dataDeleter.removeTourFromHistory(tour.id)}
     />

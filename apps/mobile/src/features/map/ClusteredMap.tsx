@@ -4,11 +4,13 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsLocationGranted } from '../../contexts/stateHooks';
 import { createEnclosingRegion } from '../../domain/mapRegion';
+import { LABEL_SIZE, placeMarkerLabels } from '../../domain/placeMarkerLabels';
 import type { Sight } from '../../domain/sight';
 import { canSeparateByZooming, type SightCluster, SightClusterIndex } from '../../domain/SightClusterIndex';
 import type { MapMarker } from '../../services/SightMap';
 import { SightMap } from '../common/SightMap';
 import { MarkerIcon } from './MarkerIcon';
+import { MarkerLabel } from './MarkerLabel';
 import { useMapView } from './useMapView';
 
 const MAX_Z_INDEX = 100;
@@ -26,10 +28,26 @@ export function ClusteredMap({ sights, selectedSight }: Props): ReactElement {
   const colorScheme = useColorScheme();
   const isLocationGranted = useIsLocationGranted();
   const clusterIndex = useMemo(() => new SightClusterIndex(sights), [sights]);
+  const clusters = clusterIndex
+    .getClusters(region, width)
+    .map((cluster) => cluster.filter(({ id }) => id !== selectedSight?.id))
+    .filter((cluster) => cluster.length > 0);
+  const labelOffsets = placeMarkerLabels(
+    clusters.map(([sight]) => sight),
+    region,
+    width,
+  );
 
   function openCluster(cluster: SightCluster): void {
     if (canSeparateByZooming(cluster)) mapViewStore.moveToRegion(createEnclosingRegion(cluster));
     else mapViewStore.selectSights(cluster);
+  }
+
+  function createLabel({ id, name }: Sight): MapMarker['label'] {
+    const offsetY = labelOffsets.get(id);
+    if (offsetY === undefined) return undefined;
+    const key = [id, name, offsetY, colorScheme].join();
+    return { key, element: <MarkerLabel name={name} />, height: LABEL_SIZE.height, offsetY };
   }
 
   function createMarker(cluster: SightCluster, isSelected: boolean): MapMarker {
@@ -40,17 +58,14 @@ export function ClusteredMap({ sights, selectedSight }: Props): ReactElement {
       lat: sight.lat,
       lng: sight.lng,
       icon: <MarkerIcon sight={sight} sightCount={count} isSelected={isSelected} />,
+      label: createLabel(sight),
       accessibilityLabel: count === 1 ? sight.name : t('map.sightCount', { count }),
       zIndex: isSelected ? MAX_Z_INDEX + 1 : Math.round(sight.prominence * MAX_Z_INDEX),
       onPress: () => openCluster(cluster),
     };
   }
 
-  const markers = clusterIndex
-    .getClusters(region, width)
-    .map((cluster) => cluster.filter(({ id }) => id !== selectedSight?.id))
-    .filter((cluster) => cluster.length > 0)
-    .map((cluster) => createMarker(cluster, false));
+  const markers = clusters.map((cluster) => createMarker(cluster, false));
 
   return (
     <SightMap

@@ -27,7 +27,12 @@ export function MapNotices({ nearby, userLocation }: Props): ReactElement {
   );
 }
 
-function NearbyNotice({ nearby }: Pick<Props, 'nearby'>): ReactElement | null {
+interface NearbyNoticeProps {
+  nearby: NearbySights;
+  emptyMessage?: string;
+}
+
+export function NearbyNotice({ nearby, emptyMessage }: NearbyNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const { mapViewStore } = useRuntime();
   const { area } = useMapView();
@@ -43,7 +48,7 @@ function NearbyNotice({ nearby }: Pick<Props, 'nearby'>): ReactElement | null {
       return <Notice message={t('map.partial')} onRetry={nearby.refreshArea} />;
     case 'empty':
       return (
-        <Notice message={t('map.empty')}>
+        <Notice message={emptyMessage ?? t('map.empty')}>
           {area && area.radiusMeters < MAX_RADIUS_METERS && (
             <Button variant="plain" label={t('map.lookFarther')} onPress={() => mapViewStore.widenArea()} />
           )}

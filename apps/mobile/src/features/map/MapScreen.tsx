@@ -15,6 +15,7 @@ import { IconButton } from '../../ui/IconButton';
 import { SPACING, useColors } from '../../ui/theme';
 import { Screen } from '../common/Screen';
 import { ClusteredMap } from './ClusteredMap';
+import { ClusterSheet } from './ClusterSheet';
 import { MapFooter } from './MapFooter';
 import { MapNotices } from './MapNotices';
 import { PlaceSearch } from './PlaceSearch';
@@ -44,15 +45,19 @@ export function MapScreen(): ReactElement {
   const isMapCovered = isListVisible || isSearchOpen;
 
   useHardwareBack(() => {
-    if (isSheetOpen) mapViewStore.selectSights([]);
+    if (isSheetOpen) closeSheet();
     else if (isSearchOpen) closeSearch();
     else if (prefersList) setPrefersList(null);
     else return false;
     return true;
   });
 
-  function openSearch(): void {
+  function closeSheet(): void {
     mapViewStore.selectSights([]);
+  }
+
+  function openSearch(): void {
+    closeSheet();
     setIsSearchOpen(true);
   }
 
@@ -121,8 +126,13 @@ export function MapScreen(): ReactElement {
           </View>
         </Screen>
       </View>
-      {isSheetOpen && (
-        <SightSheet sights={selectedSights} onSelect={(sights) => mapViewStore.selectSights(sights)} />
+      {selectedSights.length === 1 && <SightSheet sight={selectedSights[0]} onClose={closeSheet} />}
+      {selectedSights.length > 1 && (
+        <ClusterSheet
+          sights={selectedSights}
+          onSelect={(sight) => mapViewStore.selectSights([sight])}
+          onClose={closeSheet}
+        />
       )}
     </View>
   );

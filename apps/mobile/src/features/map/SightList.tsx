@@ -1,4 +1,4 @@
-import { CATEGORIES, type Category } from '@tour-guide/contracts';
+import type { Category } from '@tour-guide/contracts';
 import { sortByDistance } from '@tour-guide/geo';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useState } from 'react';
@@ -6,15 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { AppText } from '../../ui/AppText';
-import { CATEGORY_ICONS } from '../../ui/categoryIcons';
-import { Chip } from '../../ui/Chip';
-import { HorizontalList } from '../../ui/HorizontalList';
 import { IconButton } from '../../ui/IconButton';
 import { LIST_WINDOW_SIZE } from '../../ui/listWindowSize';
 import { Separator } from '../../ui/Separator';
 import { SPACING } from '../../ui/theme';
+import { CategoryChips } from './CategoryChips';
+import { NearbyNotice } from './MapNotices';
 import { PlaceRow } from './PlaceRow';
-import type { NearbySights } from './useNearbySights';
+import { useMapView } from './useMapView';
+import { type NearbySights, useNearbySights } from './useNearbySights';
 import { useSightDistances } from './useSightDistances';
 
 /** Lets the last row scroll clear of the floating location button. */
@@ -24,15 +24,8 @@ export function SightList({ nearby }: { nearby: NearbySights }): ReactElement {
   const { t } = useTranslation();
   const { mapViewStore } = useRuntime();
   const { origin, isFromUser, formatSightDistance } = useSightDistances();
-  const [selectedCategory, setSelectedCategory] = useState<Category | null>(null);
-
-  const categories = CATEGORIES.filter((category) =>
-    nearby.sights.some((sight) => sight.category === category),
-  );
-  const activeCategory = categories.find((category) => category === selectedCategory);
-  const matchingSights = nearby.sights.filter(
-    ({ category }) => !activeCategory || category === activeCategory,
-  );
+  const [category, setCategory] = useState<Category | null>(null);
+  const listed = useNearbySights(useMapView(), category);
 
   function refreshList(): void {
     nearby.refreshArea();
@@ -46,7 +39,7 @@ export function SightList({ nearby }: { nearby: NearbySights }): ReactElement {
           <AppText role="heading" variant="title">
             {t('map.nearbySights')}
           </AppText>
-          {!isFromUser && matchingSights.length > 0 && (
+          {!isFromUser && nearby.sights.length > 0 && (
             <AppText variant="caption" color="secondaryText">
               {t('map.distancesFromCenter')}
             </AppText>
@@ -59,32 +52,17 @@ export function SightList({ nearby }: { nearby: NearbySights }): ReactElement {
           onPress={refreshList}
         />
       </View>
-      {categories.length > 1 && (
-        <HorizontalList role="radiogroup" aria-label={t('map.categoryFilter')}>
-          <Chip
-            role="radio"
-            label={t('map.allCategories')}
-            isChecked={!activeCategory}
-            onPress={() => setSelectedCategory(null)}
-          />
-          {categories.map((category) => (
-            <Chip
-              key={category}
-              role="radio"
-              icon={CATEGORY_ICONS[category]}
-              label={t(`categories.${category}`)}
-              isChecked={category === activeCategory}
-              onPress={() => setSelectedCategory(category)}
-            />
-          ))}
-        </HorizontalList>
+      <CategoryChips nearby={nearby} selectedCategory={category} onSelect={setCategory} />
+      {/* The notice above the list already reports a status that both queries share. */}
+      {listed.status !== nearby.status && (
+        <NearbyNotice nearby={listed} emptyMessage={t('map.emptyCategory')} />
       )}
     </View>
   );
 
   return (
     <FlatList
-      data={sortByDistance(matchingSights, origin)}
+      data={sortByDistance(listed.sights, origin)}
       keyExtractor={({ id }) => id}
       windowSize={LIST_WINDOW_SIZE}
       renderItem={({ item }) => (

@@ -1,80 +1,86 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Sight } from '../../domain/sight';
-import { Button } from '../../ui/Button';
-import { FLOATING_SHADOW, SPACING, useColors } from '../../ui/theme';
-import { PlaceRow } from './PlaceRow';
-import { SightDetails } from './SightDetails';
+import { isLittleKnown, type Sight } from '../../domain/sight';
+import { AppText } from '../../ui/AppText';
+import { IconButton } from '../../ui/IconButton';
+import { SightIcon } from '../../ui/SightIcon';
+import { SPACING } from '../../ui/theme';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
+import { SightPhoto } from '../common/SightPhoto';
+import { useAnnouncement } from '../common/useAnnouncement';
+import { formatPlaceSummary } from './formatPlaceSummary';
+import { useSightPhoto } from './photoHooks';
+import { Sheet } from './Sheet';
+import { SightActions } from './SightActions';
+import {
+  useLocalizedSight,
+  useSightDetails,
+  useSightWithAddress,
+  useTourPrefetch,
+  useVisitorInformation,
+} from './sightHooks';
+import { SightSummary } from './SightSummary';
 import { useSightDistances } from './useSightDistances';
+import { VisitorFacts } from './VisitorFacts';
+
+/** Wider than on the Tour screen, which leaves some of the map in view. */
+const PHOTO_ASPECT_RATIO = 2.2;
 
 interface Props {
-  /** One sight shows its details. Several, which share a position, show as a list to choose from. */
-  sights: Sight[];
-  onSelect: (sights: Sight[]) => void;
+  sight: Sight;
+  onClose: () => void;
 }
 
-export function SightSheet({ sights, onSelect }: Props): ReactElement {
+export function SightSheet({ sight: selectedSight, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const { formatSightDistance, formatDistanceFromUser } = useSightDistances();
-  const [firstSight] = sights;
+  const detailsQuery = useSightDetails(selectedSight.id);
+  const details = detailsQuery.data;
+  const sight = useSightWithAddress(useLocalizedSight(selectedSight, details));
+  const photo = useSightPhoto(sight.id, details);
+  const visitorInformation = useVisitorInformation(detailsQuery);
+  useTourPrefetch(sight);
+  useAnnouncement(sight.name);
 
-  function closeSheet(): void {
-    onSelect([]);
-  }
+  const photoElement = photo && (
+    <SightPhoto {...photo} sightName={sight.name} aspectRatio={PHOTO_ASPECT_RATIO} />
+  );
 
   return (
-    // By default the library hides the content from screen readers, and labels its background and handle in English.
-    <BottomSheet
-      accessible={false}
-      accessibilityLabel={null}
-      accessibilityRole={null}
-      backgroundComponent={null}
-      handleComponent={SheetHandle}
-      enablePanDownToClose
-      topInset={insets.top}
-      onClose={closeSheet}
-      style={[styles.sheet, { backgroundColor: colors.surface }]}
-    >
-      <BottomSheetScrollView
-        onAccessibilityEscape={closeSheet}
-        contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.md }}
-      >
-        {sights.length === 1 ? (
-          <SightDetails
-            key={firstSight.id}
-            sight={firstSight}
-            distanceText={formatSightDistance(firstSight) ?? formatDistanceFromUser(firstSight)}
-            onClose={closeSheet}
-          />
-        ) : (
-          <>
-            {sights.map((sight) => (
-              <PlaceRow
-                key={sight.id}
-                place={sight}
-                locationText={formatSightDistance(sight)}
-                onPress={() => onSelect([sight])}
-              />
-            ))}
-            <Button variant="plain" label={t('common.close')} onPress={closeSheet} />
-          </>
+    <Sheet onClose={onClose} footer={<SightActions key={sight.id} sight={sight} onListen={onClose} />}>
+      <View key={sight.id} style={styles.content}>
+        <View style={styles.header}>
+          {!isTextLarge && <SightIcon place={sight} />}
+          <View style={styles.names}>
+            <AppText role="heading" variant={isTextLarge ? 'headline' : 'title'}>
+              {sight.name}
+            </AppText>
+            {sight.localName !== null && <AppText color="secondaryText">{sight.localName}</AppText>}
+            <AppText variant="detail" color="secondaryText">
+              {formatPlaceSummary(t, sight, formatSightDistance(sight) ?? formatDistanceFromUser(sight))}
+            </AppText>
+          </View>
+          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+        </View>
+        {!isTextLarge && photoElement}
+        {details && <SightSummary details={details} />}
+        {details && isLittleKnown(sight, details) && (
+          <AppText variant="detail" color="secondaryText">
+            {t('sight.littleKnown')}
+          </AppText>
         )}
-      </BottomSheetScrollView>
-    </BottomSheet>
+        <VisitorFacts information={visitorInformation} address={sight.address} />
+        {isTextLarge && photoElement}
+      </View>
+    </Sheet>
   );
 }
 
-function SheetHandle(): ReactElement {
-  const colors = useColors();
-  return <View style={[styles.handle, { backgroundColor: colors.separator }]} />;
-}
-
 const styles = StyleSheet.create({
-  sheet: { borderTopLeftRadius: SPACING.xl, borderTopRightRadius: SPACING.xl, boxShadow: FLOATING_SHADOW },
-  handle: { alignSelf: 'center', width: 36, height: 5, margin: SPACING.sm, borderRadius: 3 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  header: { flexDirection: 'row', gap: SPACING.md },
+  names: { flex: 1 },
 });

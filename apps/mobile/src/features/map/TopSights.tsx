@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type Sight, sortByProminence } from '../../domain/sight';
 import { AppText } from '../../ui/AppText';
+import { CATEGORY_ICONS } from '../../ui/categoryIcons';
 import { HorizontalList } from '../../ui/HorizontalList';
 import { CORNER_RADIUS, SPACING, useColors } from '../../ui/theme';
+import { Thumbnail } from '../../ui/Thumbnail';
 import { Touchable } from '../../ui/Touchable';
 import { formatPlaceSummary } from './formatPlaceSummary';
+import { useThumbnailUri } from './photoHooks';
 import { useSightDistances } from './useSightDistances';
 
 const TOP_SIGHT_COUNT = 6;
@@ -16,10 +19,8 @@ interface Props {
   onSelect: (sight: Sight) => void;
 }
 
-/** Names the most prominent sights, since markers show only icons. */
 export function TopSights({ sights, onSelect }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const colors = useColors();
   const { formatSightDistance } = useSightDistances();
   const candidates = sights.filter(({ category }) => category !== 'settlement');
   const topSights = sortByProminence(candidates).slice(0, TOP_SIGHT_COUNT);
@@ -28,28 +29,48 @@ export function TopSights({ sights, onSelect }: Props): ReactElement | null {
   return (
     <HorizontalList aria-label={t('map.topSights')}>
       {topSights.map((sight) => (
-        <Touchable
+        <SightCard
           key={sight.id}
+          sight={sight}
+          caption={formatPlaceSummary(t, sight, formatSightDistance(sight))}
           onPress={() => onSelect(sight)}
-          style={[styles.card, { backgroundColor: colors.fill }]}
-        >
-          <AppText variant="label" numberOfLines={1}>
-            {sight.name}
-          </AppText>
-          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-            {formatPlaceSummary(t, sight, formatSightDistance(sight))}
-          </AppText>
-        </Touchable>
+        />
       ))}
     </HorizontalList>
   );
 }
 
+interface CardProps {
+  sight: Sight;
+  caption: string;
+  onPress: () => void;
+}
+
+function SightCard({ sight, caption, onPress }: CardProps): ReactElement {
+  const colors = useColors();
+  const uri = useThumbnailUri(sight);
+  return (
+    <Touchable onPress={onPress} style={[styles.card, { backgroundColor: colors.fill }]}>
+      <Thumbnail uri={uri} placeholderIcon={CATEGORY_ICONS[sight.category]} size={68} />
+      <View style={styles.texts}>
+        <AppText variant="label" numberOfLines={2}>
+          {sight.name}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
+          {caption}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   card: {
-    maxWidth: 300,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    maxWidth: 280,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.xs,
     borderRadius: CORNER_RADIUS,
   },
+  texts: { flexShrink: 1, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
 });

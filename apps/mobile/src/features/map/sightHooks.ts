@@ -1,22 +1,45 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import type { PhotoCredit, PlaceDetails } from '@tour-guide/contracts';
-import { useEffect, useMemo } from 'react';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { PlaceDetails } from '@tour-guide/contracts';
+import type { CurrentVisitorInformation } from '@tour-guide/narration';
+import { useEffect, useMemo, useState } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useIsOnline, useSettings, useTours } from '../../contexts/stateHooks';
+import { useIsOnline, useSettings } from '../../contexts/stateHooks';
 import type { Sight } from '../../domain/sight';
+import { areHoursExpired, getCurrentVisitorInformation } from '../../domain/visitorInformation';
+import { useAppActivation } from '../common/useAppActivation';
 
-function useSightDetails(sightId: string): PlaceDetails | undefined {
+const CLOCK_INTERVAL_MS = 30_000;
+
+export function useSightDetails(sightId: string): UseQueryResult<PlaceDetails> {
   const { detailsLoader } = useRuntime();
   const { language, narrationLength } = useSettings();
   const isOnline = useIsOnline();
   const detailsQuery = detailsLoader.getDetailsQuery(sightId, language, narrationLength);
-  return useQuery({ ...detailsQuery, enabled: isOnline }).data;
+  return useQuery({ ...detailsQuery, enabled: isOnline });
+}
+
+/** Follows the clock, because a sheet can stay open past closing time, or overnight. */
+export function useVisitorInformation(query: UseQueryResult<PlaceDetails>): CurrentVisitorInformation | null {
+  const { data: details, dataUpdatedAt, isEnabled, refetch } = query;
+  const [clockTime, setClockTime] = useState(Date.now);
+
+  useEffect(() => {
+    const timer = setInterval(() => setClockTime(Date.now()), CLOCK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  useAppActivation(() => {
+    setClockTime(Date.now());
+    if (isEnabled && details && areHoursExpired(details, dataUpdatedAt, Date.now())) void refetch();
+  });
+
+  if (!details) return null;
+  return getCurrentVisitorInformation(details, dataUpdatedAt, Math.max(clockTime, dataUpdatedAt));
 }
 
 /** Takes the names from the sight's details, since it may have been selected or saved in another language. */
-export function useLocalizedSight(sight: Sight): Sight {
-  const { name, localName } = useSightDetails(sight.id)?.place ?? sight;
+export function useLocalizedSight(sight: Sight, details: PlaceDetails | undefined): Sight {
+  const { name, localName } = details?.place ?? sight;
   return useMemo(() => ({ ...sight, name, localName }), [sight, name, localName]);
 }
 
@@ -29,24 +52,6 @@ export function useSightWithAddress(sight: Sight): Sight {
     enabled: isOnline && sight.address === null,
   });
   return useMemo(() => ({ ...sight, address: sight.address ?? address ?? null }), [sight, address]);
-}
-
-/** Prefers the photo that a tour saved, which also shows offline. */
-export function useSightPhoto(sightId: string): { uri: string; credit: PhotoCredit } | null {
-  const { detailsLoader, photoFileService } = useRuntime();
-  const isOnline = useIsOnline();
-  const tour = useTours().find(({ sight, photoFileName }) => sight.id === sightId && photoFileName !== null);
-  const details = useSightDetails(sightId);
-  const { data: image } = useQuery({
-    ...detailsLoader.getPhotoQuery(sightId),
-    enabled: isOnline && !tour && Boolean(details?.photo),
-  });
-
-  if (tour?.photoFileName && tour.photoCredit) {
-    return { uri: photoFileService.getPhotoUri(tour.photoFileName), credit: tour.photoCredit };
-  }
-  if (!details?.photo || !image) return null;
-  return { uri: `data:${image.mediaType};base64,${image.base64}`, credit: details.photo };
 }
 
 /** Prefetches the sight's tour for as long as the calling component is visible. */

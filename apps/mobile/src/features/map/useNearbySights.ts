@@ -1,11 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { findBundledPlacesNearby } from '@tour-guide/bundled-sights';
+import type { Category } from '@tour-guide/contracts';
 import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsOnline, useSettings } from '../../contexts/stateHooks';
-import { createArea, createNearbyRequest, isInArea, selectSightsInArea } from '../../domain/area';
+import {
+  createArea,
+  createNearbyRequest,
+  DEFAULT_NEARBY_LIMIT,
+  isInArea,
+  selectSightsInArea,
+} from '../../domain/area';
 import { isInRegion } from '../../domain/mapRegion';
 import type { MapView } from '../../domain/mapView';
 import { createSight, type Sight } from '../../domain/sight';
@@ -24,11 +31,13 @@ export interface NearbySights {
   /** Without a complete response this also holds the saved sights of other areas, so that no marker disappears. */
   markerSights: Sight[];
   status: NearbyStatus;
+  /** True when the response is full, so that a query for one category can find further sights. */
+  mayHaveMore: boolean;
   /** Fetches the current area again, however recently it was cached. */
   refreshArea: () => void;
 }
 
-export function useNearbySights({ area, region }: MapView): NearbySights {
+export function useNearbySights({ area, region }: MapView, category: Category | null = null): NearbySights {
   const { mapViewStore, nearbyCache, queryClient } = useRuntime();
   const { language } = useSettings();
   const isOnline = useIsOnline();
@@ -36,7 +45,12 @@ export function useNearbySights({ area, region }: MapView): NearbySights {
 
   // An unfocused map sends no request, which would refill the cache during "Delete all data".
   const canFetch = useIsFocused() && isOnline;
-  const queryOptions = area && nearbyCache.getQueryOptions(createNearbyRequest(area, language));
+  const queryOptions =
+    area &&
+    nearbyCache.getQueryOptions({
+      ...createNearbyRequest(area, language),
+      ...(category && { categories: [category] }),
+    });
   const { data, isError, isFetching } = useQuery<SavedArea>(
     queryOptions ? { ...queryOptions, enabled: canFetch } : { queryKey: [], queryFn: skipToken },
   );
@@ -61,8 +75,11 @@ export function useNearbySights({ area, region }: MapView): NearbySights {
   }, [area, isOnline, savedSights, data, isError, language]);
 
   const sights = useMemo(
-    () => markerSights.filter((sight) => isInRegion(sight, region) || (area && isInArea(sight, area))),
-    [markerSights, region, area],
+    () =>
+      markerSights
+        .filter((sight) => !category || sight.category === category)
+        .filter((sight) => isInRegion(sight, region) || (area && isInArea(sight, area))),
+    [markerSights, category, region, area],
   );
 
   function getStatus(): NearbyStatus {
@@ -80,5 +97,6 @@ export function useNearbySights({ area, region }: MapView): NearbySights {
     if (currentArea) nearbyCache.invalidateArea(createNearbyRequest(currentArea, language));
   }
 
-  return { sights, markerSights, status: getStatus(), refreshArea };
+  const mayHaveMore = isOnline && (data?.sights.length ?? 0) >= DEFAULT_NEARBY_LIMIT;
+  return { sights, markerSights, status: getStatus(), mayHaveMore, refreshArea };
 }

@@ -6,12 +6,13 @@ import { Disc } from '../../ui/Disc';
 interface Props {
   stopNumber: number;
   status: WalkStop['status'];
+  size?: number;
 }
 
-export function StopBadge({ stopNumber, status }: Props): ReactElement {
+export function StopBadge({ stopNumber, status, size = 32 }: Props): ReactElement {
   const isPending = status === 'pending';
   return (
-    <Disc size={32} color={isPending ? 'accent' : 'fill'} borderColor="surface">
+    <Disc size={size} color={isPending ? 'accent' : 'fill'} borderColor="surface">
       <AppText variant="label" color={isPending ? 'onAccent' : 'secondaryText'} allowFontScaling={false}>
         {stopNumber}
       </AppText>

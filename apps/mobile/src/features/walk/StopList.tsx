@@ -13,7 +13,7 @@ import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { useAppNavigation } from '../common/routes';
 import { DirectionsButton } from './DirectionsButton';
-import { StopBadge } from './StopBadge';
+import { StopThumbnail } from './StopThumbnail';
 import { useEstimateFormatter } from './useEstimateFormatter';
 
 interface Props {
@@ -31,7 +31,8 @@ export function StopList({ plan, downloadStatuses, onRemove, onRestore }: Props)
   const formatEstimate = useEstimateFormatter();
   const { legs, returnLeg } = estimateWalk(plan);
 
-  const stopRows = plan.stops.map(({ sight, status }, index) => {
+  const stopRows = plan.stops.map((stop, index) => {
+    const { sight, status } = stop;
     const tour = findStopTour(tours, plan, sight);
     const downloadStatus = downloadStatuses?.[index] ?? 'ready';
     return (
@@ -44,7 +45,7 @@ export function StopList({ plan, downloadStatuses, onRemove, onRestore }: Props)
           status === 'pending' ? formatEstimate(legs[index]) : t(`walk.stopStatuses.${status}`),
           downloadStatus === 'ready' ? null : t(`download.statuses.${downloadStatus}`),
         ]}
-        leading={<StopBadge stopNumber={index + 1} status={status} />}
+        leading={<StopThumbnail stop={stop} stopNumber={index + 1} tour={tour} />}
         onPress={tour && (() => navigation.navigate('Tour', { tourId: tour.id }))}
         actions={
           <>

@@ -1,11 +1,14 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { Language, NarrationLength, PlaceDetails } from '@tour-guide/contracts';
+import type { Language, NarrationLength, Place, PlaceDetails } from '@tour-guide/contracts';
 import type { TourRequest } from '../../domain/tour';
+import { getHoursLifetimeMs } from '../../domain/visitorInformation';
 import type { EncodedImage, PlacesService } from '../../services/PlacesService';
 
 const DETAILS_CACHE_TIME_MS = 10 * 60_000;
 /** Shorter because a photo takes up to 1 MB, but longer than a generation, after which the tour needs it. */
 const PHOTO_CACHE_TIME_MS = 60_000;
+/** About what a visitor can see from a sight. */
+const SURROUNDINGS = { radius: 300, limit: 20 };
 
 /** By default TanStack Query retries, and pauses while offline. Both would delay a narration. */
 const SINGLE_ATTEMPT = { retry: false, networkMode: 'always' } as const;
@@ -13,7 +16,7 @@ const SINGLE_ATTEMPT = { retry: false, networkMode: 'always' } as const;
 type SightQuery<T> = typeof SINGLE_ATTEMPT & {
   queryKey: string[];
   queryFn: () => Promise<T>;
-  staleTime: number | ((query: { state: { data: T | undefined } }) => number);
+  staleTime: number | ((query: { state: { data: T | undefined; dataUpdatedAt: number } }) => number);
   gcTime: number;
 };
 
@@ -36,7 +39,10 @@ export class DetailsLoader {
       ...SINGLE_ATTEMPT,
       queryKey: ['sight', sightId, 'details', language, narrationLength],
       queryFn: () => this.placesService.getDetails({ id: sightId, language, narrationLength }),
-      staleTime: ({ state }) => (state.data?.isPartial ? 0 : DETAILS_CACHE_TIME_MS),
+      staleTime: ({ state: { data, dataUpdatedAt } }) =>
+        !data || data.isPartial
+          ? 0
+          : Math.min(DETAILS_CACHE_TIME_MS, getHoursLifetimeMs(data, dataUpdatedAt)),
       gcTime: DETAILS_CACHE_TIME_MS,
     };
   }
@@ -53,6 +59,16 @@ export class DetailsLoader {
 
   fetchDetails({ sight, language, length }: TourRequest): Promise<PlaceDetails> {
     return this.queryClient.query(this.getDetailsQuery(sight.id, language, length));
+  }
+
+  async fetchPlacesAround({ id, lat, lng }: Place, language: Language): Promise<Place[]> {
+    const { places } = await this.queryClient.query({
+      ...SINGLE_ATTEMPT,
+      queryKey: ['sight', id, 'surroundings', language],
+      queryFn: () => this.placesService.nearby({ lat, lng, ...SURROUNDINGS, language }),
+      staleTime: DETAILS_CACHE_TIME_MS,
+    });
+    return places;
   }
 
   /** Resolves to null when the request fails, because a tour can be generated without details. */

@@ -11,6 +11,7 @@ import type { NarrationService } from '../../services/NarrationService';
 import type { NetworkService } from '../../services/NetworkService';
 import { ServiceError } from '../../services/ServiceError';
 import type { DetailsLoader } from './DetailsLoader';
+import { loadSurroundings } from './loadSurroundings';
 
 /**
  * - `listen`: the user waits, so the narration is written even without details.
@@ -54,8 +55,10 @@ export class NarrationClient {
   }
 
   async fetchAnswer(tour: Tour, followUp: FollowUp, signal: AbortSignal): Promise<string> {
-    const { narrationService } = this.dependencies;
-    const { text } = await narrationService.generate(buildFollowUpPrompt(tour, followUp), { signal });
+    const { detailsLoader, narrationService } = this.dependencies;
+    const prompt = buildFollowUpPrompt(tour, followUp, await loadSurroundings(detailsLoader, tour));
+    signal.throwIfAborted();
+    const { text } = await narrationService.generate(prompt, { signal });
     return requireText(convertToPlainText(text));
   }
 

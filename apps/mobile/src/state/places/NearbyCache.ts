@@ -7,12 +7,14 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createSight, type Sight, sightSchema } from '../../domain/sight';
 import type { PlacesService } from '../../services/PlacesService';
+import { ServiceError } from '../../services/ServiceError';
 import type { StorageService } from '../../services/StorageService';
 import type { WriteQueue } from '../storage/WriteQueue';
 
 const STORAGE_KEY = 'places:v1';
 const QUERY_KEY_PREFIX = 'nearby';
 const REFRESH_AGE_MS = 24 * 60 * 60 * 1_000;
+const RETRY_DELAY_MS = 1_000;
 /** Areas are deleted by count, never by age. At about 11 kB each they stay well under Android's 2 MB row limit. */
 const MAX_SAVED_AREA_COUNT = 60;
 
@@ -77,6 +79,13 @@ export class NearbyCache {
     return {
       queryKey,
       staleTime: (query) => (query.state.data?.isPartial ? 0 : REFRESH_AGE_MS),
+      // A town's first query can outlast the backend's deadline, and fills its cache for the second.
+      retry: (failureCount, error) => failureCount === 0 && isUnavailable(error),
+      retryDelay: RETRY_DELAY_MS,
+      refetchInterval: ({ state }) =>
+        state.data?.isPartial && state.dataUpdateCount + state.errorUpdateCount === 1
+          ? RETRY_DELAY_MS
+          : false,
       queryFn: async ({ signal }) => {
         const { places, isPartial } = await this.placesService.nearby(request, signal);
         const sights = places.map(createSight);
@@ -91,7 +100,7 @@ export class NearbyCache {
     };
   }
 
-  /** Fetches an area again when it is next shown, or at once if it is shown now. */
+  /** Fetches an area, and each category of it, again when it is next shown, or at once if it is shown now. */
   invalidateArea(request: NearbyRequest): void {
     void this.queryClient.invalidateQueries({ queryKey: this.getQueryOptions(request).queryKey });
   }
@@ -140,6 +149,10 @@ export class NearbyCache {
       return [];
     }
   }
+}
+
+function isUnavailable(error: Error): boolean {
+  return error instanceof ServiceError && error.failure === 'unavailable';
 }
 
 function isNearbyQuery(query: { queryKey: readonly unknown[] }): boolean {

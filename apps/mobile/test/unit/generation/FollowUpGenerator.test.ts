@@ -99,6 +99,7 @@ test.each([
   progressStore.updateProgress('tour-1', { lastPlayedPositionChar });
 
   followUpGenerator.askQuestion('tour-1', 'Explain that part again');
+  await flushPromises();
 
   expect(narrationService.requests[0].user).toContain(`<current_sentence>\n${expected}\n</current_sentence>`);
 });

@@ -1,0 +1,60 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Separator } from '../../ui/Separator';
+import { FLOATING_SHADOW, SPACING, useColors } from '../../ui/theme';
+
+interface Props {
+  children: ReactNode;
+  /** Stays at the bottom of the screen while the content grows or scrolls. */
+  footer: ReactNode;
+  onClose: () => void;
+}
+
+export function Sheet({ children, footer, onClose }: Props): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <View style={styles.overlay} onAccessibilityEscape={onClose}>
+      {/* By default the library hides the content from screen readers, and labels its background and handle in English. */}
+      <BottomSheet
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        enablePanDownToClose
+        topInset={insets.top}
+        onClose={onClose}
+        style={[styles.sheet, { backgroundColor: colors.surface }]}
+      >
+        <BottomSheetScrollView contentContainerStyle={{ paddingBottom: footerHeight + SPACING.md }}>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+      <View
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={[styles.footer, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+      >
+        <Separator />
+        <View style={styles.footerContent}>{footer}</View>
+      </View>
+    </View>
+  );
+}
+
+function SheetHandle(): ReactElement {
+  const colors = useColors();
+  return <View style={[styles.handle, { backgroundColor: colors.separator }]} />;
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  sheet: { borderTopLeftRadius: SPACING.xl, borderTopRightRadius: SPACING.xl, boxShadow: FLOATING_SHADOW },
+  handle: { alignSelf: 'center', width: 36, height: 5, margin: SPACING.sm, borderRadius: 3 },
+  footer: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  footerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});
