@@ -2,16 +2,27 @@ import { fastify, type FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { ValhallaActor } from './loadValhalla';
 
+const ACTIONS_BY_PATH: Record<string, keyof ValhallaActor> = {
+  '/status': 'status',
+  '/locate': 'locate',
+  '/route': 'route',
+  '/sources_to_targets': 'matrix',
+  '/trace_attributes': 'traceAttributes',
+  '/trace_route': 'traceRoute',
+};
+
 const valhallaErrorSchema = z.object({ code: z.number(), message: z.string(), httpCode: z.number() });
 
 /** Valhalla's HTTP API over the in-process engine, whose package has no server. */
 export function createRoutingServer(actor: ValhallaActor): FastifyInstance {
   const server = fastify();
-  server.get('/status', () => actor.status({}));
-  server.post('/locate', ({ body }) => actor.locate(body));
-  server.post('/route', ({ body }) => actor.route(body));
-  server.post('/sources_to_targets', ({ body }) => actor.matrix(body));
-  server.post('/trace_attributes', ({ body }) => actor.traceAttributes(body));
+  // Valhalla reads JSON from a body of any type, or from the parameter `json`.
+  server.addContentTypeParser('*', { parseAs: 'string' }, (_request, body, done) => done(null, body));
+  for (const [path, action] of Object.entries(ACTIONS_BY_PATH)) {
+    server.all<{ Querystring: { json?: string } }>(path, ({ body, query }) =>
+      actor[action](body ?? query.json ?? {}),
+    );
+  }
 
   server.setErrorHandler((error, _request, reply) => {
     const { data } = valhallaErrorSchema.safeParse(error);

@@ -1,12 +1,14 @@
+import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { StartupError } from '../../src/StartupError';
 
+const PACKAGE_NAME = '@valhallajs/valhallajs';
 export const VALHALLA_DIRECTORY = resolve(import.meta.dirname, '../../../../tools/valhalla');
 
 export type ValhallaActor = Record<
-  'status' | 'locate' | 'route' | 'matrix' | 'traceAttributes',
+  'status' | 'locate' | 'route' | 'matrix' | 'traceAttributes' | 'traceRoute',
   (request: unknown) => Promise<unknown>
 >;
 
@@ -15,16 +17,19 @@ interface Valhalla {
   Actor: { fromConfigFile: (path: string) => Promise<ValhallaActor> };
 }
 
+export const INSTALL_MESSAGE = `${PACKAGE_NAME} is not installed. Run: npm ci --prefix tools/valhalla`;
+
+export function isValhallaInstalled(): boolean {
+  return existsSync(resolve(VALHALLA_DIRECTORY, 'node_modules', PACKAGE_NAME));
+}
+
 export function loadValhalla(): Valhalla {
+  if (!isValhallaInstalled()) throw new StartupError(INSTALL_MESSAGE);
   const requireModule = createRequire(resolve(VALHALLA_DIRECTORY, 'package.json'));
   try {
-    return z.custom<Valhalla>().parse(requireModule('@valhallajs/valhallajs'));
+    return z.custom<Valhalla>().parse(requireModule(PACKAGE_NAME));
   } catch (error) {
-    if (!(error instanceof Error)) throw error;
-    throw new StartupError(
-      'code' in error && error.code === 'MODULE_NOT_FOUND'
-        ? '@valhallajs/valhallajs is not installed. Run: npm ci --prefix tools/valhalla'
-        : `Cannot load @valhallajs/valhallajs: ${error.message}`,
-    );
+    // The package throws on a platform for which it has no binary.
+    throw new StartupError(`Cannot load ${PACKAGE_NAME}: ${String(error)}`);
   }
 }

@@ -129,6 +129,12 @@ test('keeps a round trip from a village out of the next town', async () => {
   expect(getStopNames(plan).sort()).toEqual(['Far', 'Near']);
 });
 
+test('does not lead from a village to a sight 3 km away', async () => {
+  await importPlaces([NEAR, FAR, createSight('Farm', 3_000)]);
+
+  expect(getStopNames(await planWalk({ durationMinutes: 120 }))).toEqual(['Near', 'Far']);
+});
+
 test('marks a stop that is closed indefinitely', async () => {
   await importPlaces([NEAR, { ...FAR, visitorTags: { openingHours: 'off' } }]);
 

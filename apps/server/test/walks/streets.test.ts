@@ -84,6 +84,16 @@ test.each([
   expect(getStopNames(await planWalk({}, await startPalaceRouter(() => [edge])))).toEqual(['Near', 'Far']);
 });
 
+test('leaves out a summit although a path leads there', async () => {
+  await importPlaces([
+    NEAR,
+    FAR,
+    createSight('Summit', 300, 0, { category: 'nature', facts: [{ name: 'elevation', value: '1713 m' }] }),
+  ]);
+
+  expect(getStopNames(await planWalk({}, await startFakeValhalla()))).toEqual(['Near', 'Far']);
+});
+
 test('arrives on a named street that is closed to cars', async () => {
   await importPlaces([NEAR, PALACE]);
   const valhalla = await startPalaceRouter(() => [{ ...PALACE, isPrivate: true, name: 'Schlossgasse' }]);

@@ -1,12 +1,12 @@
 import type { Queryable } from '../../database/runWithPooledClient';
 import type { CatalogPlace } from '../catalogTypes';
 
-/** The area that a place covers, and the one that it lies in. */
-export type PlaceAreas = Pick<CatalogPlace, 'id' | 'outline' | 'city'>;
+/** The area that a place covers, the one that it lies in, and its facts, among which is its elevation. */
+export type PlaceAreas = Pick<CatalogPlace, 'id' | 'outline' | 'city' | 'facts'>;
 
 const SELECT_AREAS = `
   SELECT id, place.* FROM unnest($1::text[]) AS id, LATERAL (
-    SELECT details -> 'outline' AS outline, locality -> 'city' AS city
+    SELECT details -> 'outline' AS outline, details -> 'facts' AS facts, locality -> 'city' AS city
     FROM places JOIN localities USING (region_id, locality_index)
     WHERE object_ids @> ARRAY[id]
     ORDER BY is_duplicate

@@ -12,12 +12,23 @@ export interface Sight {
   /** The distance from the sight's point to the farthest position of `outline`. */
   radiusMeters: number;
   cityName: string | null;
+  hasElevation: boolean;
 }
 
 export function createSight(place: Place, areas: PlaceAreas | null): Sight {
   const outline = areas?.outline ?? [];
   const radiusMeters = Math.max(0, ...outline.map(([lng, lat]) => getDistanceMeters(place, { lat, lng })));
-  return { place, outline, radiusMeters, cityName: areas?.city?.local ?? null };
+  const hasElevation = areas?.facts.some(({ name }) => name === 'elevation') ?? false;
+  return { place, outline, radiusMeters, cityName: areas?.city?.local ?? null, hasElevation };
+}
+
+export function isLandscapeFeature({ place }: Sight): boolean {
+  return place.category === 'nature' || place.category === 'viewpoint';
+}
+
+/** The catalog has no category for summits, but the map records the elevation of nearly every one. */
+export function isSummit(sight: Sight): boolean {
+  return isLandscapeFeature(sight) && sight.hasElevation;
 }
 
 /** True for an area that is larger than a building, such as a park or a palace's grounds. */

@@ -1,5 +1,6 @@
 import { MIN_STOP_COUNT } from '@tour-guide/contracts';
 import { isEqual } from 'es-toolkit';
+import { insertNodes } from './orienteering/insertNodes';
 import { removeExcessStops } from './orienteering/removeExcessStops';
 import {
   EMPTY_ROUTE,
@@ -12,7 +13,10 @@ import {
 } from './orienteering/route';
 import { fitRoute, solveOrienteering } from './orienteering/solveOrienteering';
 
-const MAX_ROUND_COUNT = 12;
+const MAX_ROUND_COUNT = 8;
+const MAX_EXTENSION_COUNT = 8;
+/** An extension this short usually fits, even where its estimate is far too low. */
+const EXTENSION_SECONDS = 600;
 /** The rounds in between adjust the last route, which needs fewer new legs than solving from the beginning. */
 const SOLVING_ROUND_INTERVAL = 3;
 
@@ -45,6 +49,12 @@ function proposeRoute({ route, problem }: MeasuredRoute, roundIndex: number): Ro
   return shouldSolve ? selectBetterRoute(problem, fittedRoute, solveOrienteering(problem)) : fittedRoute;
 }
 
+function extendRoute({ route, problem }: MeasuredRoute): Route {
+  const costLimit = Math.min(problem.costLimit, getRouteCost(problem, route) + EXTENSION_SECONDS);
+  const extendedRoute = insertNodes({ ...problem, costLimit }, route);
+  return extendedRoute === route ? insertNodes(problem, route) : extendedRoute;
+}
+
 function selectBestRoute(attempts: MeasuredRoute[]): Route {
   const walkLists = ACCEPTED_RANGES.map((range) =>
     attempts.filter((attempt) => isWalkInRange(attempt, range)),
@@ -53,19 +63,41 @@ function selectBestRoute(attempts: MeasuredRoute[]): Route {
   return walks.reduce((best, { problem, route }) => selectBetterRoute(problem, best, route), EMPTY_ROUTE);
 }
 
-/** Solves on estimates, routes the result, and tries again with the real legs in the costs. */
+/**
+ * Solves on estimates, routes the result, and tries again with the real legs in the costs. Where every try
+ * overruns, as on a hillside, it cuts the last one down and extends it in small steps.
+ */
 export async function searchRoute(measureRoute: (route: Route) => Promise<MeasuredRoute>): Promise<Route> {
-  const attempts: MeasuredRoute[] = [];
   let attempt = await measureRoute(EMPTY_ROUTE);
-  while (attempts.length < MAX_ROUND_COUNT && !isWalkInRange(attempt, SUFFICIENT_RANGE)) {
-    const route = proposeRoute(attempt, attempts.length);
-    if (isEqual(route, attempt.route)) break;
+  const attempts: MeasuredRoute[] = [];
+
+  async function tryRoute(route: Route): Promise<void> {
     attempt = await measureRoute(route);
     attempts.push(attempt);
   }
-  while (!isFeasible(attempt.problem, attempt.route)) {
-    attempt = await measureRoute(removeExcessStops(attempt.problem, attempt.route));
-    attempts.push(attempt);
+
+  async function removeOverrun(): Promise<void> {
+    while (!isFeasible(attempt.problem, attempt.route)) {
+      await tryRoute(removeExcessStops(attempt.problem, attempt.route));
+    }
+  }
+
+  for (
+    let roundIndex = 0;
+    roundIndex < MAX_ROUND_COUNT && !isWalkInRange(attempt, SUFFICIENT_RANGE);
+    roundIndex++
+  ) {
+    const route = proposeRoute(attempt, roundIndex);
+    if (isEqual(route, attempt.route)) break;
+    await tryRoute(route);
+  }
+  await removeOverrun();
+
+  for (let count = 0; count < MAX_EXTENSION_COUNT && !isWalkInRange(attempt, SUFFICIENT_RANGE); count++) {
+    const route = extendRoute(attempt);
+    if (isEqual(route, attempt.route)) break;
+    await tryRoute(route);
+    await removeOverrun();
   }
   return selectBestRoute(attempts);
 }

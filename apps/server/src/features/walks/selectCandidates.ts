@@ -1,10 +1,9 @@
-import { MIN_STOP_COUNT } from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { difference, groupBy, orderBy, partition, sortBy, union, uniqWith } from 'es-toolkit';
-import { findVillageSights } from './findVillageSights';
 import type { PathNetwork } from './networks/PathNetwork';
 import { removeDuplicateStops } from './removeDuplicateStops';
-import { MIN_STOP_SPACING_METERS, type Sight } from './Sight';
+import { isSummit, MIN_STOP_SPACING_METERS, type Sight } from './Sight';
+import { findVillageSights, isTooFarFromVillage } from './villages';
 import { getRequiredIds, type WalkOptions } from './walkOptions';
 
 /** Each candidate costs a lookup of its arrival point, and a short walk needs fewer. */
@@ -35,10 +34,13 @@ export function matchesInterests({ place }: Sight, { interests }: WalkOptions): 
 }
 
 function isEligible(sight: Sight, villageSights: Sight[], options: WalkOptions): boolean {
-  if (!matchesInterests(sight, options) || options.excludedPlaceIds.includes(sight.place.id)) return false;
-  // Heights are unknown, and the way back from the next town can be a climb of hundreds of meters.
-  const isVillageRoundTrip = options.isRoundTrip && villageSights.length >= MIN_STOP_COUNT;
-  return !isVillageRoundTrip || villageSights.some(({ cityName }) => cityName === sight.cityName);
+  return (
+    matchesInterests(sight, options) &&
+    !options.excludedPlaceIds.includes(sight.place.id) &&
+    // Many mountain trails have no hiking grade on the map, so the router takes them.
+    !isSummit(sight) &&
+    !isTooFarFromVillage(sight, villageSights, options)
+  );
 }
 
 /**

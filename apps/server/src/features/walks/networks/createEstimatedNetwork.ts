@@ -1,17 +1,15 @@
-import type { Category } from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
 import { windowed } from 'es-toolkit';
 import type { RoutedLeg } from '../../../routing/routeLegs';
-import type { Sight } from '../Sight';
+import { isLandscapeFeature, type Sight } from '../Sight';
 import type { PathNetwork } from './PathNetwork';
 
 /** Above the typical factor, with which most walks would overrun. */
 const DETOUR_FACTOR = 1.5;
-/** A straight line says nothing about the climb to a peak or a lookout, or about the way to a cave. */
-const REMOTE_CATEGORIES = new Set<Category>(['nature', 'viewpoint']);
 
 function getArrivalPoints(sights: Sight[]): Map<Sight, Coordinates> {
-  const reachableSights = sights.filter(({ place }) => !REMOTE_CATEGORIES.has(place.category));
+  // A straight line says nothing about the climb to a lookout, or about the way to a cave.
+  const reachableSights = sights.filter((sight) => !isLandscapeFeature(sight));
   return new Map(reachableSights.map((sight) => [sight, { lat: sight.place.lat, lng: sight.place.lng }]));
 }
 
