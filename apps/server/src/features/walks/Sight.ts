@@ -37,7 +37,7 @@ export function isSite({ radiusMeters }: Sight): boolean {
 }
 
 /** Returns the distance to the sight's point or outline, whichever is nearer, and 0 inside the outline. */
-export function getSightDistanceMeters({ place, outline }: Sight, point: Coordinates): number {
+function getSightDistanceMeters({ place, outline }: Sight, point: Coordinates): number {
   return Math.min(getDistanceMeters(place, point), getOutlineDistanceMeters(outline, point));
 }
 

@@ -3,7 +3,7 @@ import { execa } from 'execa';
 const ROOT_DIRECTORY = new URL('../../../../..', import.meta.url);
 
 /** Runs what `npm run dev:routing` runs. */
-export function runRoutingCommand(args: string[]) {
+function runRoutingCommand(args: string[]) {
   return execa(process.execPath, ['--import', 'tsx', 'apps/server/dev/routing/main.ts', ...args], {
     cwd: ROOT_DIRECTORY,
     reject: false,
