@@ -17,7 +17,7 @@ function localizeName(names: Names | null, language: Language): string | null {
   return names && localizeNames(names, language).name;
 }
 
-export function joinAddressParts(parts: (string | null)[], language: Language): string {
+function joinAddressParts(parts: (string | null)[], language: Language): string {
   const distinctParts = uniq(compact(parts));
   return COUNTRY_FIRST_LANGUAGES.includes(language)
     ? distinctParts.reverse().join(' ')

@@ -10,7 +10,7 @@ import { splitWords } from './splitWords';
 const MAX_WORD_COUNT = 32;
 
 /** The reading of a query as a kind of place: "viewpoint", "museums near me" or "churches in Rome". */
-export interface KindQuery {
+interface KindQuery {
   kind: Kind;
   /** The other words, which may say where. Empty when the query asks for those nearby. */
   localityWords: string[];

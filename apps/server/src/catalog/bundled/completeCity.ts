@@ -11,7 +11,7 @@ const CJK_CITY_SUFFIX = /(?:市|都|특별시|광역시|시)$/;
 /** Addresses in a metropolis can give a ward as the city: 渋谷区. */
 const CJK_WARD_SUFFIX = /[区區구]$/;
 
-export function findBundledCityAround(point: Coordinates, countryCode: string | null): Names | null {
+function findBundledCityAround(point: Coordinates, countryCode: string | null): Names | null {
   const cities = findBundledPlacesInCircle(point, CITY_RADIUS_METERS).filter(
     (place) => isSettlement(place) && place.countryCode === countryCode,
   );

@@ -33,7 +33,7 @@ function buildPrefixRange(prefix: string, limits: Limits): KeyRange {
   return { firstKey: stem + first, lastKey: stem + last + LAST_CODE_POINT, ...limits };
 }
 
-export function buildExactRange(words: string[]): KeyRange {
+function buildExactRange(words: string[]): KeyRange {
   const key = buildSearchKey(words);
   return { firstKey: key, lastKey: key, ...EXACT_LIMITS };
 }

@@ -2,6 +2,7 @@ import type { Coordinates } from '@tour-guide/geo';
 import { type SearchQuery, trimStopWords } from '@tour-guide/search';
 import { maxBy, range, uniq, uniqBy } from 'es-toolkit';
 import type { PlaceRecord } from '../../../catalog/catalogTypes';
+import { getSearchCell, getSearchCellsAround } from '../../../catalog/grids';
 import { isSettlement } from '../../../catalog/isSettlement';
 import {
   buildPartRanges,
@@ -48,6 +49,17 @@ function findNamedSettlement(words: string[], places: PlaceRecord[]): NamedSettl
   return maxBy(namedSettlements, ({ settlement }) => settlement.prominence);
 }
 
+/** Omits what the first lookup has read: the worldwide keys, and the parts around `locationBias`. */
+function buildSettlementRanges(
+  variants: string[][],
+  settlement: Coordinates,
+  { locationBias }: SearchQuery,
+): KeyRange[] {
+  const isAtBias = locationBias && getSearchCellsAround(locationBias).includes(getSearchCell(settlement));
+  const ranges = isAtBias ? variants.flatMap(buildPhraseRanges) : buildRanges(variants);
+  return ranges.map((keyRange) => ({ ...keyRange, globalLimit: 0 }));
+}
+
 async function findPlacesOfKind(
   index: PlaceIndex,
   { kindQuery }: SearchQuery,
@@ -72,7 +84,7 @@ async function findFurtherPlaces(
   const { settlement, startIndex, endIndex } = findNamedSettlement(query.words, places) ?? {};
   const nameVariants = query.variants.map((words) => words.slice(startIndex, endIndex));
   const ranges = [
-    ...(settlement ? buildRanges(nameVariants) : []),
+    ...(settlement ? buildSettlementRanges(nameVariants, settlement, query) : []),
     ...(await findCorrectionRanges(index, query, trimStopWords(nameVariants[0]), places)),
   ];
   return [
