@@ -76,10 +76,10 @@ export interface CatalogPlace extends PlaceRecord {
 }
 
 export interface CatalogStreet extends Locality {
-  id: string;
+  wayId: number;
   names: Names;
-  /** A simplified line of [lng, lat]. */
-  line: [number, number][];
+  /** A simplified line, as `encodeLine` returns it. */
+  line: number[];
 }
 
 /** What the import keeps of one .osm.pbf file. */

@@ -1,6 +1,6 @@
 import type { Position } from '@tour-guide/geo';
 import { chunk } from 'es-toolkit';
-import type { CatalogStreet, Names } from './catalogTypes';
+import type { Names } from './catalogTypes';
 
 /** A unit is about 1 m. Integers are half as long in JSON as fractions, and faster to write. */
 const UNITS_PER_DEGREE = 100_000;
@@ -11,11 +11,11 @@ export interface StoredStreet {
   lines: number[][];
 }
 
-export function encodeLine(line: CatalogStreet['line']): number[] {
-  const units: number[] = [];
-  for (const [lng, lat] of line)
-    units.push(Math.round(lng * UNITS_PER_DEGREE), Math.round(lat * UNITS_PER_DEGREE));
-  return units;
+/** Returns longitudes and latitudes in turn. */
+export function encodeLine(line: Position[]): number[] {
+  const values: number[] = [];
+  for (const [lng, lat] of line) values.push(lng, lat);
+  return values.map((degrees) => Math.round(degrees * UNITS_PER_DEGREE));
 }
 
 export function decodeLine(units: number[]): Position[] {

@@ -1,5 +1,6 @@
-import { EARTH_RADIUS_METERS, toDegrees, toRadians } from '@tour-guide/geo';
+import { EARTH_RADIUS_METERS, toDegrees, toPosition, toRadians } from '@tour-guide/geo';
 import type { CatalogPlace, CatalogStreet, PlaceRecord } from '../../src/catalog/catalogTypes';
+import { encodeLine } from '../../src/catalog/storedStreets';
 
 /** In Germany, and far from every bundled city. */
 export const CENTER = { lat: 50.5, lng: 10 };
@@ -59,12 +60,9 @@ export function createStreet(
   overrides: Partial<CatalogStreet> = {},
 ): CatalogStreet {
   return {
-    id: `osm:w${nextObjectId++}`,
+    wayId: nextObjectId++,
     names: { local: name },
-    line: [getPosition(metersNorth, -1_000), getPosition(metersNorth, 1_000)].map(({ lng, lat }) => [
-      lng,
-      lat,
-    ]),
+    line: encodeLine([getPosition(metersNorth, -1_000), getPosition(metersNorth, 1_000)].map(toPosition)),
     district: { local: 'Altstadt' },
     city: { local: 'Lindau' },
     countryCode: 'DE',

@@ -1,4 +1,6 @@
+import { toPosition } from '@tour-guide/geo';
 import { expect, test } from 'vitest';
+import { encodeLine } from '../../src/catalog/storedStreets';
 import { createPlace, createSettlement, createStreet, getPosition } from './catalogFixtures';
 import { useCatalog } from './useCatalog';
 
@@ -9,7 +11,7 @@ async function findDisplayName(body = {}) {
 }
 
 test('names the nearest street, measured to its line and not to its points', async () => {
-  const shortLine = [getPosition(-60), getPosition(-90)].map(({ lng, lat }): [number, number] => [lng, lat]);
+  const shortLine = encodeLine([getPosition(-60), getPosition(-90)].map(toPosition));
   await importPlaces([], {
     streets: [createStreet('Lange Straße', 40), createStreet('Kurze Gasse', 0, { line: shortLine })],
   });
@@ -56,10 +58,10 @@ test('does not name a street that is 200 m away', async () => {
 });
 
 test('finds a street across the antimeridian', async () => {
-  const line: [number, number][] = [
+  const line = encodeLine([
     [179.99, -16.8],
     [179.9999, -16.8],
-  ];
+  ]);
   await importPlaces([], {
     streets: [createStreet('Coast Road', 0, { line, district: null, city: null, countryCode: 'FJ' })],
   });

@@ -1,4 +1,4 @@
-import { copyFile, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdtemp, rm, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
@@ -156,4 +156,15 @@ test('refuses a refresh from a file that ends before its relations', async () =>
     exitCode: 1,
     stderr: expect.stringContaining('The import has 0 relations for region "museum", which had at least 1'),
   });
+});
+
+test('refuses a file that is too large for the memory, before reading it', async () => {
+  await writeFile(join(directory, 'large.osm.pbf'), '');
+  await truncate(join(directory, 'large.osm.pbf'), 500e6);
+
+  const { stderr } = await runImportCommand(createTestDatabaseUrl(), directory, ['large.osm.pbf'], {
+    NODE_OPTIONS: '--max-old-space-size=200',
+  });
+
+  expect(stderr).toMatch(/^Importing 500 MB needs about .* Import smaller extracts.*$/);
 });

@@ -133,12 +133,9 @@ test('imports a street with its simplified line and its town', async () => {
 
   expect((await map.readExtract()).streets).toMatchObject([
     {
-      id: 'osm:w1',
+      wayId: 1,
       names: { local: 'Hauptstraße' },
-      line: [
-        [10, 51],
-        [10, 51.001],
-      ],
+      line: [1_000_000, 5_100_000, 1_000_000, 5_100_100],
       city: { local: 'Burgstadt' },
     },
   ]);

@@ -1,8 +1,8 @@
-import { wrapLongitude } from '@tour-guide/geo';
+import { type Position, wrapLongitude } from '@tour-guide/geo';
 import { appendValue } from '../appendValue';
 import type { CatalogStreet } from '../catalogTypes';
 import { getStreetCell } from '../grids';
-import { encodeLine, type StoredStreet } from '../storedStreets';
+import { decodeLine, type StoredStreet } from '../storedStreets';
 import type { LocalityTable } from './LocalityTable';
 
 /** About 50 m. A street can miss a cell whose corner it cuts, but a lookup there reads the next cell too. */
@@ -14,7 +14,7 @@ interface StreetGroup {
   streets: StoredStreet[];
 }
 
-function getLineCells(line: CatalogStreet['line']): Set<number> {
+function getLineCells(line: Position[]): Set<number> {
   const cells = new Set<number>();
   line.forEach((point, pointIndex) => {
     const [lng, lat] = point;
@@ -38,7 +38,7 @@ function groupLinesByName(streets: CatalogStreet[]): StoredStreet[] {
   for (const street of streets) appendValue(streetsByName, street.names.local, street);
   return [...streetsByName.values()].map((sameNameStreets) => ({
     names: sameNameStreets[0].names,
-    lines: sameNameStreets.map(({ line }) => encodeLine(line)),
+    lines: sameNameStreets.map(({ line }) => line),
   }));
 }
 
@@ -46,7 +46,7 @@ function groupLinesByName(streets: CatalogStreet[]): StoredStreet[] {
 export function* groupStreets(streets: CatalogStreet[], localities: LocalityTable): Generator<StreetGroup> {
   const streetsByCell = new Map<number, CatalogStreet[]>();
   for (const street of streets) {
-    for (const cell of getLineCells(street.line)) appendValue(streetsByCell, cell, street);
+    for (const cell of getLineCells(decodeLine(street.line))) appendValue(streetsByCell, cell, street);
   }
 
   for (const [cell, cellStreets] of [...streetsByCell].sort(([first], [second]) => first - second)) {

@@ -48,7 +48,7 @@ function combineExtracts(extracts: Extract[]): Required<Extract> {
     places: extracts.flatMap(({ places }) => places),
     streets: extracts
       .map(({ streets }) => streets)
-      .reduce((union, streets) => unionBy(union, streets, ({ id }) => id)),
+      .reduce((union, streets) => unionBy(union, streets, ({ wayId }) => wayId)),
     boundaries: extracts.flatMap(({ boundaries = [] }) => boundaries),
     relationCount: sumBy(extracts, ({ relationCount = 0 }) => relationCount),
   };

@@ -4,6 +4,7 @@ import { loadDatabaseUrl, loadWikimediaConfig } from '../../config';
 import { createDatabaseIfMissing } from '../../database/createDatabaseIfMissing';
 import { printLockWait } from '../printLockWait';
 import { runWithCatalog } from '../runWithCatalog';
+import { assertEnoughMemory } from './assertEnoughMemory';
 import type { ImportArguments } from './parseImportArguments';
 import { readExtract } from './readExtract';
 import { runWithProgressBar } from './runWithProgressBar';
@@ -12,6 +13,7 @@ import { addWikidata } from './wikidata/addWikidata';
 export async function importFiles({ files, isForced }: ImportArguments): Promise<void> {
   const databaseUrl = loadDatabaseUrl();
   const wikimediaConfig = loadWikimediaConfig();
+  assertEnoughMemory(files.map(({ path }) => path));
   await createDatabaseIfMissing(databaseUrl);
 
   const summaries = await runWithCatalog(databaseUrl, async (pool) => {

@@ -1,7 +1,7 @@
 import { type Position, wrapLongitude } from '@tour-guide/geo';
 
 /** OpenStreetMap stores coordinates with 7 decimals. */
-const UNITS_PER_DEGREE = 1e7;
+export const UNITS_PER_DEGREE = 1e7;
 
 /** Returns the position as it is stored: rounded, with a longitude from -180 to 180. */
 export function normalizePosition([lng, lat]: Position): Position {

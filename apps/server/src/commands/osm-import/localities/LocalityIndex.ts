@@ -6,7 +6,7 @@ import type { Locality, Names } from '../../../catalog/catalogTypes';
 import { buildCompleteGeometry } from '../geometry/buildBoundaryGeometry';
 import { getBoundingBox, padBoundingBox } from '../geometry/measurements';
 import { SpatialIndex } from '../geometry/SpatialIndex';
-import type { MapObjects } from '../map-objects/mapObjectTypes';
+import type { MapObject, MapObjects } from '../map-objects/mapObjectTypes';
 import { readLocalName, readNames } from '../tags/names';
 import type { Tags } from '../tags/tags';
 import type { Settlement } from './findSettlements';
@@ -31,7 +31,11 @@ export class LocalityIndex {
   );
   private readonly addressNamesByLocalName = new Map<string, Names>();
 
-  constructor(settlements: Settlement[], { territories, addressCounts }: MapObjects) {
+  constructor(
+    settlements: Settlement[],
+    territories: MapObject[],
+    addressCounts: MapObjects['addressCounts'],
+  ) {
     this.jurisdictions = new JurisdictionIndex(settlements, territories);
     this.cities = settlements.filter(({ rule }) => rule.level === 'city');
     this.settlementsInRange = {

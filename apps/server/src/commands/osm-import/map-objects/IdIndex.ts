@@ -1,6 +1,5 @@
 /** With these, every id lies between two entries. */
 const SENTINELS = [-Infinity, Infinity];
-const NEAR_SEARCH_DISTANCE = 8;
 
 /**
  * Gives each of a set of ids an array index. It uses a typed array, because a Map holds at most 2^24
@@ -38,14 +37,6 @@ export class IdIndex {
   private findLowerBound(id: number): number {
     let low = 0;
     let high = this.sortedIds.length;
-    // The nodes of a way often have consecutive ids, so a result is often near the last one.
-    const nearLow = Math.max(low, this.cursor - NEAR_SEARCH_DISTANCE);
-    const nearHigh = Math.min(high - 1, this.cursor + NEAR_SEARCH_DISTANCE);
-    if (this.sortedIds[nearLow] < id && id <= this.sortedIds[nearHigh]) {
-      low = nearLow;
-      high = nearHigh;
-    }
-
     while (low < high) {
       const middle = (low + high) >>> 1;
       if (this.sortedIds[middle] < id) low = middle + 1;

@@ -1,5 +1,5 @@
 import type { Position } from '@tour-guide/geo';
-import { isEqual } from 'es-toolkit';
+import { isEqual, memoize } from 'es-toolkit';
 import { buildShape } from '../geometry/buildShape';
 import type { Shape } from '../geometry/shapeTypes';
 import { AddressCounts } from '../localities/AddressCounts';
@@ -27,6 +27,10 @@ export class MapObjectCollector implements ElementVisitor {
   private readonly wayNodeIdLists: number[][] = [];
   private readonly relationMembers: RelationMembers;
   private readonly relationIds = new Set<number>();
+  /** A street is mapped as many ways with equal tags. */
+  private readonly internTags = memoize((tags: Tags) => tags, {
+    getCacheKey: (tags) => JSON.stringify([...tags]),
+  });
   private nodePositions: NodePositions | undefined;
 
   constructor(relations: SelectedRelation[]) {
@@ -49,7 +53,7 @@ export class MapObjectCollector implements ElementVisitor {
     if (selection) this.elements[selection.listName].push(this.retainWay(way, selection.tags));
     // A famous street is both a sight and a street.
     const streetTags = selectStreetTags(way.tags);
-    if (streetTags) this.streets.push(this.retainWay(way, streetTags));
+    if (streetTags) this.streets.push(this.retainWay(way, this.internTags(streetTags)));
   }
 
   visitNodes(nodes: NodeBatch): void {
@@ -70,24 +74,27 @@ export class MapObjectCollector implements ElementVisitor {
     }
   }
 
+  /** Hands the elements over, so that each is freed once its object is built. */
   buildObjects(): MapObjects {
     return {
-      sights: [...this.generateObjects(this.elements.sights)],
-      streets: this.generateObjects(this.streets),
-      territories: [...this.generateObjects(this.elements.territories)],
+      sights: this.generateObjects(normalizeElements(this.elements.sights.splice(0))),
+      streets: this.generateObjects(normalizeElements(this.streets.splice(0))),
+      territories: this.generateObjects(normalizeElements(this.elements.territories.splice(0))),
       addressCounts: this.addressCounts,
       relationCount: this.relationIds.size,
     };
   }
 
   private retainWay(way: OsmWay, tags: Tags): Element {
-    const nodeIds = way.nodeIds.decodeDeltas();
+    // The copy has no spare capacity, which would take more memory than a street's few ids.
+    const nodeIds = way.nodeIds.decodeDeltas().slice();
     this.wayNodeIdLists.push(nodeIds);
     return { type: 'way', id: way.id, tags, nodeIds };
   }
 
   private *generateObjects(elements: Element[]): Generator<MapObject> {
-    for (const element of normalizeElements(elements)) {
+    elements.reverse();
+    for (let element = elements.pop(); element; element = elements.pop()) {
       const shape = this.buildShape(element);
       if (shape) yield { type: element.type, id: element.id, tags: element.tags, shape };
     }
@@ -105,7 +112,7 @@ export class MapObjectCollector implements ElementVisitor {
 
   private getNodePositions(): NodePositions {
     this.nodePositions ??= new NodePositions([
-      ...this.wayNodeIdLists,
+      ...this.wayNodeIdLists.splice(0),
       ...this.relationMembers.getNodeIdLists(),
     ]);
     return this.nodePositions;

@@ -11,13 +11,12 @@ export interface MapObject {
   shape: Shape;
 }
 
-/** The result of one read of a file. */
+/** The result of one read of a file. Objects are built during iteration, so they need not all stay in memory. */
 export interface MapObjects {
-  sights: MapObject[];
-  /** Each shape is built during iteration, so it need not stay in memory. */
+  sights: Generator<MapObject>;
   streets: Generator<MapObject>;
   /** Settlements and administrative boundaries. */
-  territories: MapObject[];
+  territories: Generator<MapObject>;
   addressCounts: { city: AddressCounts; district: AddressCounts };
   /** Of all relations in the file, kept or not. */
   relationCount: number;

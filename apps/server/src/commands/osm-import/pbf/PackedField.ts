@@ -49,18 +49,4 @@ export class PackedField {
     }
     return values;
   }
-
-  /** Like `decodeDeltas`, for long lists: a typed array is slower to allocate and faster to fill. */
-  decodeDeltaColumn(): Float64Array {
-    const { reader, start, end } = this;
-    // Each value takes at least one byte.
-    const values = new Float64Array(end - start);
-    let valueCount = 0;
-    let value = 0;
-    for (reader.pos = start; reader.pos < end; valueCount++) {
-      value += reader.readSVarint();
-      values[valueCount] = value;
-    }
-    return values.subarray(0, valueCount);
-  }
 }

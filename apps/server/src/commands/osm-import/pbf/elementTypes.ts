@@ -7,7 +7,7 @@ export type ElementType = RelationMember['type'];
 
 /** Nodes as columns, because most only give a way its shape and are not worth an object each. */
 export interface NodeBatch {
-  ids: Float64Array;
+  ids: number[];
   getPoint: (index: number) => Coordinates;
   /** The nodes that have the required key, with their index in the columns. */
   taggedNodes: { index: number; tags: EncodedTags }[];

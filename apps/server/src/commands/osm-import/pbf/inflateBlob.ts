@@ -28,15 +28,27 @@ export async function inflateBlob(blob: Buffer): Promise<Buffer> {
   }
 
   try {
-    return await inflateAsync(compressedBytes, {
+    const block = await inflateAsync(compressedBytes, {
       maxOutputLength: MAX_BLOCK_BYTES,
       // An output buffer larger than the block needs one round trip to the thread pool, not one per 16 kB.
       chunkSize: declaredSize + constants.Z_DEFAULT_CHUNK,
     });
+    return transferBuffer(block);
   } catch (error) {
     if (error instanceof RangeError) {
       throw new PbfFormatError(`a block inflates past the limit of ${MAX_BLOCK_BYTES} bytes`);
     }
     throw error;
   }
+}
+
+/**
+ * A finished zlib stream holds its output until the next full garbage collection, which doubles their number.
+ * This moves the bytes, without copying, to a buffer that is freed when it is dropped.
+ */
+function transferBuffer(source: Buffer<ArrayBuffer>): Buffer {
+  // A small buffer can share its memory with others.
+  if (source.length < Buffer.poolSize) return source;
+  const { buffer, byteOffset, length } = structuredClone(source, { transfer: [source.buffer] });
+  return Buffer.from(buffer, byteOffset, length);
 }

@@ -42,7 +42,7 @@ export function readNode(block: Block): NodeBatch {
 
   const tags = selectTags(strings, node.keys, node.values);
   return {
-    ids: Float64Array.of(node.id),
+    ids: [node.id],
     getPoint: () => convertToPoint(block, node.lat, node.lng),
     taggedNodes: tags ? [{ index: 0, tags }] : [],
   };
@@ -60,9 +60,9 @@ export function readDenseNodes(block: Block): NodeBatch {
     else if (field === NODE_FIELDS.denseTags) taggedNodes = readDenseTags(block);
   }
 
-  const ids = columns.ids.decodeDeltaColumn();
-  const lats = columns.lats.decodeDeltaColumn();
-  const lngs = columns.lngs.decodeDeltaColumn();
+  const ids = columns.ids.decodeDeltas();
+  const lats = columns.lats.decodeDeltas();
+  const lngs = columns.lngs.decodeDeltas();
   if (
     lats.length !== ids.length ||
     lngs.length !== ids.length ||

@@ -23,17 +23,25 @@ const MAX_EXTENT_METERS = 5_000;
 const CATEGORIES_OF_ANY_SIZE: Category[] = ['bridge', 'castle', 'nature', 'park', 'ruins'];
 const MAX_MINOR_PLAQUE_PROMINENCE = 0.3;
 
-export function buildSightPlaces(objects: MapObject[], localities: LocalityIndex): CatalogPlace[] {
+export function buildSightPlaces(objects: Iterable<MapObject>, localities: LocalityIndex): CatalogPlace[] {
+  const groups = groupSights(objects).reverse();
+  const places: CatalogPlace[] = [];
+  // Taking a group off the list frees its shapes and tags, which are larger than its place.
+  for (let duplicates = groups.pop(); duplicates; duplicates = groups.pop()) {
+    const sight = mergeSights(duplicates);
+    if (!exceedsMaxExtent(sight)) places.push(buildPlace(sight, duplicates, localities));
+  }
+  return promoteLocalLandmarks(places);
+}
+
+function groupSights(candidates: Iterable<MapObject>): Sight[][] {
+  const objects = [...candidates];
   const zoos = new AreaIndex(objects.filter(({ tags }) => matchesPattern(tags, { tourism: ['zoo'] })));
   const sights = objects
     .map(createSight)
     .filter((sight) => sight !== null)
     .filter((sight) => !isOnlyNumbered(sight) && !isScattered(sight) && !isZooExhibit(sight, zoos));
-  const places = groupDuplicates(sights).flatMap((duplicates) => {
-    const sight = mergeSights(duplicates);
-    return exceedsMaxExtent(sight) ? [] : [buildPlace(sight, duplicates, localities)];
-  });
-  return promoteLocalLandmarks(places);
+  return groupDuplicates(sights);
 }
 
 /** Boundary stones and milestones are often named with their number. */
@@ -83,7 +91,7 @@ function buildPlace(sight: Sight, duplicates: Sight[], localities: LocalityIndex
     isMinorPlaque: rule.category === 'plaque' && prominence <= MAX_MINOR_PLAQUE_PROMINENCE,
     street: formatStreetAddress(tags, locality.countryCode),
     facts: readFacts(tags),
-    visitorTags: readVisitorTags(tags, localities.findStateNames(marker)?.local),
+    visitorTags: readVisitorTags(tags, () => localities.findStateNames(marker)?.local),
     outline: buildOutline(shape)?.map(normalizePosition) ?? null,
     lat: marker.lat,
     lng: marker.lng,

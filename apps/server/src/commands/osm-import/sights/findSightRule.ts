@@ -1,4 +1,3 @@
-import { appendValue } from '../../../catalog/appendValue';
 import { isListedHeritage, LISTED_HERITAGE } from '../tags/heritage';
 import { countNameLanguages } from '../tags/names';
 import { readWikimediaLinks } from '../tags/readWikimediaLinks';
@@ -15,25 +14,13 @@ export const SIGHT_CANDIDATE_PATTERNS: TagPattern[] = [
   ...SIGHT_RULES.filter((rule) => !rule.requiredNotability).map((rule) => rule.tags),
 ];
 
-/** An object has few of the keys that the rules name, so most rules need no test. */
-const RULE_INDEXES_BY_KEY = new Map<string, number[]>();
-for (const [ruleIndex, { tags }] of SIGHT_RULES.entries()) {
-  for (const key of Object.keys(tags)) appendValue(RULE_INDEXES_BY_KEY, key, ruleIndex);
-}
-
 export function isSight(tags: Tags): boolean {
   return findSightRule(tags) !== undefined && !isExcluded(tags);
 }
 
 /** Returns the first of `SIGHT_RULES` that matches. */
 export function findSightRule(tags: Tags): SightRule | undefined {
-  let firstRuleIndex = SIGHT_RULES.length;
-  for (const key of tags.keys()) {
-    for (const ruleIndex of RULE_INDEXES_BY_KEY.get(key) ?? []) {
-      if (ruleIndex < firstRuleIndex && matchesRule(tags, SIGHT_RULES[ruleIndex])) firstRuleIndex = ruleIndex;
-    }
-  }
-  return SIGHT_RULES.at(firstRuleIndex);
+  return SIGHT_RULES.find((rule) => matchesRule(tags, rule));
 }
 
 function matchesRule(tags: Tags, rule: SightRule): boolean {

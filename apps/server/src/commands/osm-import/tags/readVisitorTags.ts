@@ -8,12 +8,12 @@ const URL_SEPARATOR = /\s*;(?:\s|(?=https?:|www\.))/i;
 /** `$3.50`, `5 €` or `7.00 EUR`. */
 const PRICE = /^\p{Sc} ?[1-9]|^[1-9][\d.,]* ?(\p{Sc}|[A-Z]{3})/u;
 
-/** `stateName` is kept only with opening hours, whose holidays it selects. */
-export function readVisitorTags(tags: Tags, stateName: string | undefined): VisitorTags {
+/** The state is needed only with opening hours, whose holidays it selects. */
+export function readVisitorTags(tags: Tags, findStateName: () => string | undefined): VisitorTags {
   const openingHours = cleanText(tags.get('opening_hours') ?? '') || undefined;
   return {
     openingHours,
-    stateName: openingHours && stateName,
+    stateName: openingHours && findStateName(),
     hasFee: parseFee(tags.get('fee') ?? tags.get('charge') ?? ''),
     wheelchairAccess: WHEELCHAIR_ACCESS_VALUES.find((value) => value === tags.get('wheelchair')),
     website: WEBSITE_KEYS.map((key) => parseWebsite(tags.get(key))).find(Boolean),
