@@ -4,14 +4,13 @@ import { createNarrationReader } from '../../catalog/narrations/NarrationReader'
 import { saveNarration } from '../../catalog/narrations/saveNarration';
 import { assertWikimediaContact, type Config, loadConfig, requireModelConfig } from '../../config';
 import { createDatabaseIfMissing } from '../../database/createDatabaseIfMissing';
-import { createPool } from '../../database/createPool';
-import { migrateDatabase } from '../../database/migrateDatabase';
 import { createLogger } from '../../http/Logger';
 import { createProviderModel } from '../../model/createProviderModel';
 import type { TextModel } from '../../model/TextModel';
 import { runStartup } from '../../runStartup';
 import { StartupError } from '../../StartupError';
 import { createWikimediaForCommand, type Wikimedia } from '../../wikimedia/Wikimedia';
+import { runWithCatalog } from '../runWithCatalog';
 import { generateCheckedText } from './generateCheckedText';
 import { listCandidates } from './listCandidates';
 import { type NarrationOptions, parseNarrationOptions, USAGE } from './parseNarrationOptions';
@@ -82,11 +81,5 @@ await runStartup(async () => {
   const wikimedia = requireWikimedia(config);
 
   await createDatabaseIfMissing(config.databaseUrl);
-  await migrateDatabase(config.databaseUrl);
-  const pool = createPool(config.databaseUrl, logger, { allowsLongStatements: true });
-  try {
-    await generateNarrations({ pool, wikimedia, model }, options);
-  } finally {
-    await pool.end();
-  }
+  await runWithCatalog(config.databaseUrl, (pool) => generateNarrations({ pool, wikimedia, model }, options));
 });

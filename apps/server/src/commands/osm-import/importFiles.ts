@@ -16,7 +16,7 @@ export async function importFiles({ files, isForced }: ImportArguments): Promise
   assertEnoughMemory(files.map(({ path }) => path));
   await createDatabaseIfMissing(databaseUrl);
 
-  const summaries = await runWithCatalog(databaseUrl, async (pool) => {
+  await runWithCatalog(databaseUrl, async (pool) => {
     // Every file is read before the first write, so that one bad file changes nothing.
     const entries = [];
     for (const { path, region } of files) {
@@ -27,12 +27,12 @@ export async function importFiles({ files, isForced }: ImportArguments): Promise
     }
 
     const places = entries.flatMap(({ extract }) => extract.places);
-    console.log(await addWikidata(pool, wikimediaConfig, places));
+    const wikidataSummary = await addWikidata(pool, wikimediaConfig, places);
 
     console.error('Writing the catalog');
-    return writeCatalog(pool, entries, { isForced, onLockWait: printLockWait });
+    const summaries = await writeCatalog(pool, entries, { isForced, onLockWait: printLockWait });
+    console.log([...summaries.map(formatSummary), wikidataSummary].join('\n'));
   });
-  for (const summary of summaries) console.log(formatSummary(summary));
 
   const peakMegabytes = Math.round(process.resourceUsage().maxRSS / 1024);
   console.log(`Finished in ${process.uptime().toFixed(1)} s with ${peakMegabytes} MB of memory`);
