@@ -48,7 +48,7 @@ export function PreviewSightMap({
             fill="none"
             stroke={path.color}
             strokeWidth={3}
-            strokeDasharray="8 6"
+            strokeDasharray={path.isDashed ? '8 6' : undefined}
           />
         </Svg>
       )}

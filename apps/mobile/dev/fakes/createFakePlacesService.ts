@@ -21,6 +21,7 @@ export interface FakePlacesService extends PlacesService, Pick<FakeEndpoint, 'se
     photo: string[];
     thumbnail: string[];
   };
+  getPlaces: (language: Language) => Place[];
   /** Replaces the sample places, in every language. */
   setPlaces: (places: Place[]) => void;
   /** Overrides fields of one sight's details. */
@@ -45,6 +46,7 @@ export function createFakePlacesService(options: FakeEndpointOptions = {}): Fake
   return {
     requests,
     setBehavior,
+    getPlaces: (language) => getPlaces(language),
     setPlaces(places) {
       getPlaces = () => places;
     },

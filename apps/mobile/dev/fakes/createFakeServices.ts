@@ -18,6 +18,7 @@ import {
 } from './createFakeSpeechService';
 import { createFakeStorageService, type FakeStorageService } from './createFakeStorageService';
 import { createFakeSystemService, type FakeSystemService } from './createFakeSystemService';
+import { createFakeWalkService, type FakeWalkService } from './createFakeWalkService';
 
 export interface FakeServices extends Services {
   addressService: FakeAddressService;
@@ -31,6 +32,7 @@ export interface FakeServices extends Services {
   speechService: FakeSpeechService;
   storageService: FakeStorageService;
   systemService: FakeSystemService;
+  walkService: FakeWalkService;
 }
 
 interface FakeServicesOptions {
@@ -47,6 +49,7 @@ export function createFakeServices({
 }: FakeServicesOptions = {}): FakeServices {
   const networkService = createFakeNetworkService();
   const { isOnline } = networkService;
+  const placesService = createFakePlacesService({ isOnline });
 
   return {
     addressService: createFakeAddressService({ isOnline }),
@@ -55,10 +58,11 @@ export function createFakeServices({
     narrationService: createFakeNarrationService({ isOnline }),
     networkService,
     photoFileService: createFakePhotoFileService(),
-    placesService: createFakePlacesService({ isOnline }),
+    placesService,
     screenReaderService: createFakeScreenReaderService(),
     speechService: createFakeSpeechService(speech),
     storageService: createFakeStorageService(),
     systemService: createFakeSystemService(languageTags),
+    walkService: createFakeWalkService(placesService.getPlaces, { isOnline }),
   };
 }

@@ -1,7 +1,10 @@
 import type { Language } from '@tour-guide/contracts';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { i18n } from 'i18next';
 import type { Course } from '../domain/walk/course';
+import type { Side } from '../domain/walk/side';
 import { formatSpokenDistance } from '../i18n/formatDistance';
+import { formatTurn } from '../i18n/formatTurn';
 import type { SettingsStore } from '../state/SettingsStore';
 import type { WalkTexts } from '../state/walk/WalkTexts';
 
@@ -12,6 +15,10 @@ export function createWalkTexts(i18n: i18n, settingsStore: SettingsStore): WalkT
       distance: formatSpokenDistance(i18n, course.distanceMeters, { language, unitSystem }),
       direction: i18n.t(`directions.${course.direction}`, { lng: language }),
     };
+  }
+
+  function formatSide(language: Language, side: Side): string {
+    return i18n.t(`sides.${side}`, { lng: language });
   }
 
   return {
@@ -25,5 +32,15 @@ export function createWalkTexts(i18n: i18n, settingsStore: SettingsStore): WalkT
       courseToStart
         ? i18n.t('spoken.walkEndWithCourse', { lng: language, ...formatCourse(language, courseToStart) })
         : i18n.t('spoken.walkEnd', { lng: language }),
+    formatTurn: (language, turn) => formatTurn(i18n, turn, language),
+    formatSightSide: (language, name, side) =>
+      upperFirst(i18n.t('spoken.sightSide', { lng: language, name, side: formatSide(language, side) })),
+    formatOffRoute: (language, course, side) =>
+      i18n.t('spoken.offRoute', {
+        lng: language,
+        ...formatCourse(language, course),
+        side: formatSide(language, side),
+      }),
+    formatEvent: (language, event) => i18n.t(`spoken.${event}`, { lng: language }),
   };
 }

@@ -9,6 +9,7 @@ import type { ScreenReaderService } from './ScreenReaderService';
 import type { SpeechService } from './SpeechService';
 import type { StorageService } from './StorageService';
 import type { SystemService } from './SystemService';
+import type { WalkService } from './WalkService';
 
 /** Everything outside the app's own logic. An entry point creates these and passes them to `createRuntime`. */
 export interface Services {
@@ -23,4 +24,5 @@ export interface Services {
   speechService: SpeechService;
   storageService: StorageService;
   systemService: SystemService;
+  walkService: WalkService;
 }

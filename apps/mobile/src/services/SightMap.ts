@@ -27,8 +27,7 @@ export interface SightMapProps {
   /** The map starts here, and moves whenever it receives a different object. */
   targetRegion: MapRegion;
   markers: readonly MapMarker[];
-  /** Drawn as a dashed line. */
-  path?: { points: readonly Coordinates[]; color: string };
+  path?: { points: readonly Coordinates[]; color: string; isDashed: boolean };
   showsUserLocation: boolean;
   /** Fires when the map comes to rest, after a gesture or a new `targetRegion`. */
   onRegionChange?: (region: MapRegion) => void;

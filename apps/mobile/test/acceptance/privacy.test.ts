@@ -1,3 +1,4 @@
+import { addGridRoute, createSamplePlan } from '../../dev/fixtures/walks';
 import {
   finishSentences,
   listenToSight,
@@ -10,13 +11,19 @@ import { moveMap } from '../support/app/mapInteractions';
 import { renderMapScreen, renderWalkScreen } from '../support/app/renderApp';
 import { GATE, PALACE, TOWER } from '../support/app/sampleTown';
 import { flushUpdates } from '../support/app/timers';
+import { followPath, startWalk } from '../support/app/walkInteractions';
 import { createStopTour } from '../support/launchWalkRuntime';
 
 const USER_FIX = { lat: 41.899123, lng: 12.476789, accuracyMeters: 5 };
 const ROUNDED_USER_POSITION = ['41.899', '12.477'];
 
-function serializeRequests({ addressService, narrationService, placesService }) {
-  return JSON.stringify([placesService.requests, addressService.requests, narrationService.requests]);
+function serializeRequests({ addressService, narrationService, placesService, walkService }) {
+  return JSON.stringify([
+    placesService.requests,
+    addressService.requests,
+    narrationService.requests,
+    walkService.requests,
+  ]);
 }
 
 /** Returns every decimal number in any request, so that a coordinate is found in any field or prompt. */
@@ -58,6 +65,16 @@ test("an address lookup, a narration and a question add only the sight's coordin
   expect(getSentDecimals(services)).toEqual(new Set([...ROUNDED_USER_POSITION, '41.898', '12.4775']));
 });
 
+test('planning a walk and editing it send its start with 3 decimals', async () => {
+  const services = await renderMapScreen({ location: { fix: USER_FIX }, places: [GATE, TOWER, PALACE] });
+
+  await planWalk();
+  await pressButton('Remove Tower');
+
+  expect(services.walkService.requests).toHaveLength(2);
+  expect(getSentDecimals(services)).toEqual(new Set(ROUNDED_USER_POSITION));
+});
+
 test("planning and downloading a walk add only the stops' coordinates", async () => {
   const places = [
     { ...GATE, lat: 41.9011, lng: 12.4771 },
@@ -85,6 +102,16 @@ describe('during a walk', () => {
     }
 
     expect(services.systemService.calls.vibrationCount).toBe(3);
+    expect(serializeRequests(services)).toBe(earlierRequests);
+  });
+
+  test('sends nothing on or off the route', async () => {
+    const services = await startWalk({ walks: [addGridRoute(createSamplePlan([GATE, TOWER]))] });
+    const earlierRequests = serializeRequests(services);
+
+    const texts = await followPath(services, [0, 20], [-200, 20]);
+
+    expect(texts).toContain('You have left the route.');
     expect(serializeRequests(services)).toBe(earlierRequests);
   });
 

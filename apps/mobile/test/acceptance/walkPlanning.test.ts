@@ -1,49 +1,104 @@
 import { screen } from '@testing-library/react-native';
-import { createSightAt, toCoordinates } from '../../dev/fixtures/walks';
-import { ServiceError } from '../../src/services/ServiceError';
+import { addGridRoute, createSamplePlan } from '../../dev/fixtures/walks';
+import { createOnboardedServices } from '../support/app/createOnboardedServices';
 import { getTextContent, getTexts } from '../support/app/getTexts';
-import {
-  getButton,
-  goBack,
-  planWalk,
-  pressButton,
-  pressButtonTwice,
-  pressLink,
-  queryButton,
-} from '../support/app/interactions';
+import { getButton, planWalk, pressButton, pressLink, queryButton } from '../support/app/interactions';
 import { moveMap } from '../support/app/mapInteractions';
-import { renderMapScreen } from '../support/app/renderApp';
-import { GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
-import { advanceTime } from '../support/app/timers';
-import { createStopTour } from '../support/launchWalkRuntime';
+import { renderApp, renderMapScreen, renderWalkScreen } from '../support/app/renderApp';
+import { GATE, PALACE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
+import { startWalk } from '../support/app/walkInteractions';
 
-function getStopNames() {
-  return getTexts(/^(Gate|Tower|Palace)$/);
+/** Returns the stops, and then the suggestions under their heading. */
+function getListedNames() {
+  return getTexts(/^(Gate|Tower|Palace|Add a sight nearby)$/);
+}
+
+function queryWalkMap() {
+  return screen.queryAllByTestId('map', { includeHiddenElements: true }).find(({ props }) => props.path);
+}
+
+function getDistances() {
+  return getTexts(/^About \d+ min, /).map((estimate) => estimate.split(', ')[1]);
+}
+
+async function renderPlanScreen(responseFields = {}) {
+  const services = await renderMapScreen(SAMPLE_TOWN);
+  services.walkService.setResponse(responseFields);
+  await planWalk('One way');
+  return services;
 }
 
 describe('planning', () => {
-  test('shows numbered markers on a line from the start', async () => {
-    await renderMapScreen(SAMPLE_TOWN);
+  test('sends the options and the map center in one request', async () => {
+    const { walkService } = await renderMapScreen({ ...SAMPLE_TOWN, settings: { narrationLength: 'short' } });
+    await moveMap({ lat: 41.9054, lng: 12.4856 });
 
-    await planWalk('One way');
+    await planWalk('30 min', 'Relaxed', 'One way', 'Avoid stairs', 'Museum');
 
-    const walkMap = screen.getAllByTestId('map', { includeHiddenElements: true }).at(-1);
-    expect(walkMap.children.map(getTextContent)).toEqual(['', '1', '2', '3']);
-    expect(walkMap.props.path.points).toMatchObject([
-      { lat: 41.9, lng: 12.48 },
-      { name: 'Gate' },
-      { name: 'Tower' },
-      { name: 'Palace' },
+    expect(walkService.requests).toEqual([
+      {
+        start: { lat: 41.905, lng: 12.486 },
+        durationMinutes: 30,
+        pace: 'relaxed',
+        isRoundTrip: false,
+        shouldAvoidStairs: true,
+        interests: ['museum'],
+        language: 'en',
+        stopDurationSeconds: 120,
+      },
     ]);
   });
 
-  test('estimates the total and each leg as 1.5 times the straight line', async () => {
-    await renderMapScreen(SAMPLE_TOWN);
+  test.each([
+    ['too-few-sights', /^There are too few sights/],
+    ['too-few-matches', /^Fewer than two sights match/],
+    ['too-little-time', /^Fewer than two stops fit/],
+  ])('says why there is no walk: %s', async (failure, expectedMessage) => {
+    await renderPlanScreen({ failure, stops: [], legs: [] });
 
-    await planWalk('One way');
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
 
-    const distances = getTexts(/^About \d+ min, /).map((estimate) => estimate.split(', ')[1]);
-    expect(distances).toEqual(['2.4 km', '300 m', '900 m', '1.2 km']);
+  test('says that the server is unreachable, and offers no walk', async () => {
+    const { walkService } = await renderMapScreen(SAMPLE_TOWN);
+    walkService.setBehavior({ failure: 'unreachable' });
+
+    await planWalk();
+
+    expect(screen.getByText(/^Couldn't reach the service/)).toBeOnTheScreen();
+    expect(queryButton('Download walk')).toBeNull();
+  });
+});
+
+describe('a plan', () => {
+  test('shows numbered markers on its path', async () => {
+    await renderPlanScreen();
+
+    expect(queryWalkMap().children.map(getTextContent)).toEqual(['', '1', '2', '3']);
+    expect(queryWalkMap().props.path).toMatchObject({ isDashed: false, points: { length: 9 } });
+  });
+
+  test('draws its map only on request where the home screen opens on the list', async () => {
+    await renderApp(await createOnboardedServices(SAMPLE_TOWN), { isListDefault: true });
+    await planWalk();
+    expect(queryWalkMap()).toBeUndefined();
+
+    await pressButton('Map');
+
+    expect(queryWalkMap()).toBeDefined();
+  });
+
+  test('shows the routed distance in total and for each leg', async () => {
+    await renderPlanScreen();
+
+    expect(getDistances()).toEqual(['1.6 km', '200 m', '600 m', '800 m']);
+  });
+
+  test('says when it is estimated, at 1.5 times the straight lines', async () => {
+    await renderPlanScreen({ isRouted: false });
+
+    expect(screen.getByText('Times and distances are estimates.')).toBeOnTheScreen();
+    expect(getDistances()).toEqual(['2.4 km', '300 m', '900 m', '1.2 km']);
   });
 
   test('ends a round trip back at the start', async () => {
@@ -54,60 +109,24 @@ describe('planning', () => {
     expect(screen.getByText('Back to the start')).toBeOnTheScreen();
   });
 
-  test('starts at the map center', async () => {
-    await renderMapScreen(SAMPLE_TOWN);
-    await moveMap(toCoordinates([600, 1_100]));
+  test('marks a closed stop', async () => {
+    const stops = [GATE, TOWER, PALACE].map((place) => ({
+      place,
+      arrivalPoint: place,
+      isClosedIndefinitely: place === TOWER,
+    }));
 
-    await planWalk('One way');
+    await renderPlanScreen({ stops });
 
-    expect(getStopNames()).toEqual(['Palace', 'Tower', 'Gate']);
+    expect(getTexts(/^(Tower|Palace|Closed .*)$/)).toEqual([
+      'Tower',
+      'Closed until further notice',
+      'Palace',
+    ]);
   });
 
-  test('leaves out a stop that does not fit into 30 minutes', async () => {
-    await renderMapScreen(SAMPLE_TOWN);
-
-    await planWalk('One way', '30 min');
-
-    expect(getStopNames()).toEqual(['Gate', 'Tower']);
-  });
-
-  test('keeps to the selected interests', async () => {
-    await renderMapScreen(SAMPLE_TOWN);
-
-    await planWalk('One way', 'Monument', 'Castle or palace');
-
-    expect(getStopNames()).toEqual(['Gate', 'Palace']);
-  });
-
-  test.each([
-    { places: [GATE], optionNames: [], expectedMessage: /^There are too few sights/ },
-    { places: [GATE, TOWER], optionNames: ['Monument'], expectedMessage: /^Fewer than two sights match/ },
-    {
-      places: [createSightAt('East', [900, 0]), createSightAt('West', [-900, 0])],
-      optionNames: ['One way', '30 min'],
-      expectedMessage: /^Fewer than two stops fit/,
-    },
-  ])('says why there is no walk: $expectedMessage', async ({ places, optionNames, expectedMessage }) => {
-    await renderMapScreen({ ...SAMPLE_TOWN, places });
-
-    await planWalk(...optionNames);
-
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  });
-
-  test('removes a stop, down to a minimum of two', async () => {
-    await renderMapScreen(SAMPLE_TOWN);
-    await planWalk('One way');
-
-    await pressButton('Remove Tower');
-
-    expect(getStopNames()).toEqual(['Gate', 'Palace']);
-    expect(queryButton(/^Remove/)).toBeNull();
-  });
-
-  test("opens directions to a stop in the phone's maps app", async () => {
-    const { systemService } = await renderMapScreen(SAMPLE_TOWN);
-    await planWalk('One way');
+  test("opens directions to a stop in the phone's maps app once it runs", async () => {
+    const { systemService } = await startWalk();
 
     await pressLink('Directions to Tower');
 
@@ -115,93 +134,53 @@ describe('planning', () => {
   });
 });
 
-describe('download', () => {
-  async function renderPlanScreen(options = {}) {
-    const services = await renderMapScreen({ ...SAMPLE_TOWN, ...options });
-    await planWalk('One way');
-    return services;
-  }
-
-  test('shows progress, reuses an existing tour, and saves the photos of the others', async () => {
-    const { narrationService, photoFileService } = await renderPlanScreen({ tours: [createStopTour(GATE)] });
-    narrationService.setBehavior({ delayMs: 5_000 });
-
-    await pressButton('Download walk');
-    expect(screen.getByRole('progressbar')).toHaveAccessibleName('Downloaded: 1 of 3');
-
-    await advanceTime(5_000);
-    expect(screen.getByText('Downloaded. This walk works offline.')).toBeOnTheScreen();
-    expect(narrationService.requests).toHaveLength(2);
-    expect(photoFileService.files.size).toBe(2);
-  });
-
-  test('can be cancelled, which aborts its requests', async () => {
-    const { narrationService } = await renderPlanScreen();
-    narrationService.setBehavior({ delayMs: 5_000 });
-    await pressButton('Download walk');
-
-    await pressButton('Cancel download');
-
-    expect(narrationService.requests.map(({ signal }) => signal?.aborted)).toEqual([true, true, true]);
-    expect(getButton('Start walk')).toBeDisabled();
-  });
-
-  test('retries only the stop that failed', async () => {
-    const { narrationService } = await renderPlanScreen();
-    jest.spyOn(narrationService, 'generate').mockRejectedValueOnce(new ServiceError('failed'));
-    await pressButton('Download walk');
-    expect(screen.getByText('Download failed')).toBeOnTheScreen();
-
-    await pressButton('Retry');
-
-    expect(narrationService.generate).toHaveBeenCalledTimes(4);
-    expect(screen.getByText('Downloaded. This walk works offline.')).toBeOnTheScreen();
-  });
-
-  test('retries a stop that came without its sources', async () => {
-    const { placesService } = await renderPlanScreen();
-    placesService.setDetails(TOWER.id, { sources: [], isPartial: true });
-    await pressButton('Download walk');
-    expect(screen.getByText('Sources or photo missing')).toBeOnTheScreen();
-    placesService.setDetails(TOWER.id, {});
-
-    await pressButton('Retry');
-
-    expect(screen.getByText('Downloaded. This walk works offline.')).toBeOnTheScreen();
-  });
-
-  test("waits for the server's rate limit", async () => {
-    const { narrationService } = await renderPlanScreen();
-    narrationService.setBehavior({ failure: 'busy', retryAfterMs: 20_000 });
-    await pressButton('Download walk');
-    expect(screen.getAllByText('Service busy, waiting…')).toHaveLength(3);
-    narrationService.setBehavior({});
-
-    await advanceTime(20_000);
-
-    expect(screen.getByText('Downloaded. This walk works offline.')).toBeOnTheScreen();
-  });
-
-  test('warns first when the language has no offline voice', async () => {
-    const { narrationService, speechService, systemService } = await renderPlanScreen();
-    speechService.setVoiceLanguages([]);
-    systemService.setConfirmationResult(false);
-
-    await pressButton('Download walk');
-
-    expect(systemService.calls.confirmations).toMatchObject([
-      { title: 'No offline voice for this language' },
-    ]);
-    expect(narrationService.requests).toEqual([]);
-  });
-
-  test('creates one walk when pressed twice', async () => {
+describe('editing', () => {
+  test('removes a stop, down to a minimum of two', async () => {
     await renderPlanScreen();
 
-    await pressButtonTwice('Download walk');
-    await goBack();
-    await pressButton('History');
+    await pressButton('Remove Tower');
 
-    expect(getTexts(/^Walk: /)).toEqual(['Walk: Gate']);
+    expect(getListedNames()).toEqual(['Gate', 'Palace', 'Add a sight nearby', 'Tower']);
+    expect(queryButton(/^Remove/)).toBeNull();
+  });
+
+  test('adds a nearby sight', async () => {
+    await renderPlanScreen();
+    await pressButton('Remove Tower');
+
+    await pressButton('Add Tower');
+
+    expect(getListedNames()).toEqual(['Gate', 'Tower', 'Palace']);
+  });
+
+  test('allows no second edit and no download until the new route has arrived', async () => {
+    const { walkService } = await renderPlanScreen();
+    walkService.setBehavior({ delayMs: 2_000 });
+
+    await pressButton('Remove Tower');
+
+    expect(getButton('Remove Gate')).toBeDisabled();
+    expect(getButton('Planning…')).toBeDisabled();
+  });
+
+  test('keeps the plan when an edit fails', async () => {
+    const { walkService } = await renderPlanScreen();
+    walkService.setBehavior({ failure: 'timeout' });
+
+    await pressButton('Remove Tower');
+
+    expect(screen.getByText(/^Couldn't reach the service/)).toBeOnTheScreen();
+    expect(getListedNames()).toEqual(['Gate', 'Tower', 'Palace']);
+  });
+
+  test('routes a stored walk again without a removed stop, and keeps its progress', async () => {
+    const plan = addGridRoute(createSamplePlan([GATE, TOWER, PALACE]));
+    plan.stops[0].status = 'visited';
+    await renderWalkScreen({ walks: [plan] });
+
+    await pressButton('Remove Tower');
+
+    expect(getDistances()).toEqual(['1.6 km', '1.4 km']);
+    expect(screen.getByText('Visited')).toBeOnTheScreen();
   });
 });

@@ -11,9 +11,16 @@ import {
   pressButton,
 } from '../support/app/interactions';
 import { renderMapScreen, restartApp } from '../support/app/renderApp';
-import { GATE, PALACE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
+import { SAMPLE_TOWN } from '../support/app/sampleTown';
 import { flushUpdates } from '../support/app/timers';
-import { moveUser, startWalk } from '../support/app/walkInteractions';
+import {
+  AT_GATE,
+  AT_PALACE,
+  AT_TOWER,
+  moveUser,
+  startWalk,
+  visitStops,
+} from '../support/app/walkInteractions';
 
 test('plans a walk, downloads it, goes offline, restarts, and plays each stop on arrival', async () => {
   const onlineServices = await renderMapScreen(SAMPLE_TOWN);
@@ -26,11 +33,7 @@ test('plans a walk, downloads it, goes offline, restarts, and plays each stop on
   const services = await restartApp(onlineServices, { isOnline: false });
   await openHistoryItem('Walk: Gate');
   await pressButton('Start walk');
-  for (const { lat, lng } of [GATE, TOWER, PALACE]) {
-    await finishSentences(services.speechService, 1);
-    await flushUpdates(() => services.locationService.emitFix({ lat, lng, accuracyMeters: 10 }));
-    await finishSentences(services.speechService, 1);
-  }
+  await visitStops(services, AT_GATE, AT_TOWER, AT_PALACE);
 
   expect(services.speechService.utterances.map(({ text }) => text)).toEqual([
     'Next stop: Gate.',

@@ -5,6 +5,7 @@ import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { describe, expect, test } from 'vitest';
 import { createFixAt, createSamplePlan, createSightAt, createSquareOutline } from '../../dev/fixtures/walks';
+import { createNarrationRequest } from '../../src/state/playback/speechItem';
 import { flushPromises } from '../support/flushPromises';
 import { createStopTour, launchWalkRuntime } from '../support/launchWalkRuntime';
 
@@ -71,6 +72,7 @@ function monitorStops({ arrivalMonitor, tourStore }) {
         tour,
         isReached: heardSightIds.has(tour.sight.id),
       })),
+    createArrivalRequest: ({ tour }) => createNarrationRequest(tour),
     handleArrival: noop,
     handleNarrationEnd: ({ id }) => heardSightIds.add(id),
     handleDeparture: noop,

@@ -15,6 +15,7 @@ const walkTexts: WalkTexts = {
   formatNextStop: (_language, sightName, course) => `Next: ${sightName}${formatCourse(course)}.`,
   formatMissingTour: (_language, sightName) => `${sightName} is not downloaded.`,
   formatWalkEnd: (_language, courseToStart) => `The end${formatCourse(courseToStart)}.`,
+  formatSightSide: (_language, sightName, side) => `${sightName}: ${side}.`,
 };
 
 /** Passing the services of an earlier launch restarts the app on the same storage. */

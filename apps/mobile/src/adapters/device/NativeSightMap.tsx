@@ -66,7 +66,7 @@ export function NativeSightMap({
           strokeColor={path.color}
           strokeWidth={PATH_WIDTH}
           lineCap="butt"
-          lineDashPattern={[DASH_LENGTH, DASH_LENGTH]}
+          lineDashPattern={path.isDashed ? [DASH_LENGTH, DASH_LENGTH] : undefined}
         />
       )}
     </MapView>

@@ -4,14 +4,19 @@ import {
   placeDetailsSchema,
   placesResponseSchema,
   reverseResponseSchema,
+  walkPlanResponseSchema,
 } from '@tour-guide/contracts';
 import type { ZodType } from 'zod';
 import { type EncodedImage, PLACES_TIMEOUT_MS } from '../../services/PlacesService';
 import type { Services } from '../../services/Services';
+import { PLANNING_TIMEOUT_MS } from '../../services/WalkService';
 import { postJson } from './postJson';
 import { readImage, readJson } from './responseReaders';
 
-export type HttpServices = Pick<Services, 'addressService' | 'narrationService' | 'placesService'>;
+export type HttpServices = Pick<
+  Services,
+  'addressService' | 'narrationService' | 'placesService' | 'walkService'
+>;
 
 export function createHttpServices(apiUrl: string): HttpServices {
   const baseUrl = apiUrl.trim().replace(/\/$/, '');
@@ -61,6 +66,14 @@ export function createHttpServices(apiUrl: string): HttpServices {
       getDetails: (request, signal) => postQuery('/places/details', request, placeDetailsSchema, signal),
       getPhoto: (id, signal) => postPhotoQuery({ id }, signal),
       getThumbnail: (id, signal) => postPhotoQuery({ id, size: 'thumbnail' }, signal),
+    },
+    walkService: {
+      planWalk: (request) =>
+        postJson(`${baseUrl}/walks/plan`, {
+          body: request,
+          timeoutMs: PLANNING_TIMEOUT_MS,
+          readResponse: (response) => readJson(response, walkPlanResponseSchema),
+        }),
     },
   };
 }

@@ -14,6 +14,8 @@ const DEPARTURE_RADIUS_METERS = 60;
 export interface ArrivalTarget {
   sight: Sight;
   outline: Outline | null;
+  /** Where the route passes the sight, which can stand behind a fence. */
+  arrivalPoint?: Coordinates;
   isReached: boolean;
 }
 
@@ -46,10 +48,11 @@ export function hasLeftTarget(position: Coordinates, target: ArrivalTarget): boo
   return getTargetDistanceMeters(position, target) > DEPARTURE_RADIUS_METERS;
 }
 
-/** Returns the distance to the sight's point or outline, whichever is nearer, and 0 inside the outline. */
-export function getTargetDistanceMeters(position: Coordinates, { sight, outline }: ArrivalTarget): number {
-  const pointDistanceMeters = getDistanceMeters(position, sight);
-  return outline
-    ? Math.min(pointDistanceMeters, getOutlineDistanceMeters(outline, position))
-    : pointDistanceMeters;
+/** Returns the distance to the nearest of the sight's point, arrival point and outline, and 0 inside the outline. */
+export function getTargetDistanceMeters(position: Coordinates, target: ArrivalTarget): number {
+  return Math.min(
+    getDistanceMeters(position, target.sight),
+    getDistanceMeters(position, target.arrivalPoint ?? target.sight),
+    getOutlineDistanceMeters(target.outline ?? [], position),
+  );
 }

@@ -1,7 +1,7 @@
-import type { NarrationLength } from '@tour-guide/contracts';
-import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
+import type { NarrationLength, WalkPace } from '@tour-guide/contracts';
+import { type Coordinates, getDistanceMeters, toCoordinates } from '@tour-guide/geo';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import type { WalkPace, WalkPlan } from './walk';
+import type { WalkPlan } from './walk';
 
 /** Street distance divided by straight-line distance. With 1.3, most walks on real streets overrun. */
 const DETOUR_FACTOR = 1.5;
@@ -24,29 +24,30 @@ interface WalkEstimate {
 }
 
 export function estimateWalk(plan: WalkPlan): WalkEstimate {
-  const { start, pace, stops } = plan;
-  const points = [start, ...stops.map(({ sight }) => sight)];
-  const legs = stops.map(({ sight }, index) => estimateLeg(points[index], sight, pace));
-  const returnLeg = plan.isRoundTrip ? estimateLeg(points[stops.length], start, pace) : null;
-
-  const allLegs = returnLeg ? [...legs, returnLeg] : legs;
+  const { stops } = plan;
+  const allLegs = plan.route?.legs ?? estimateStraightLegs(plan);
   const total = {
     distanceMeters: sumBy(allLegs, (leg) => leg.distanceMeters),
     durationSeconds: sumBy(allLegs, (leg) => leg.durationSeconds) + stops.length * estimateStopSeconds(plan),
   };
-  return { legs, returnLeg, total };
+  return { legs: allLegs.slice(0, stops.length), returnLeg: allLegs.at(stops.length) ?? null, total };
 }
 
-export function estimateLeg(from: Coordinates, to: Coordinates, pace: WalkPace): Estimate {
-  const distanceMeters = DETOUR_FACTOR * getDistanceMeters(from, to);
-  return { distanceMeters, durationSeconds: distanceMeters / METERS_PER_SECOND[pace] };
+/** Returns the line that a map draws for the walk. */
+export function listPathPoints({ start, stops, isRoundTrip, route }: WalkPlan): Coordinates[] {
+  if (route) return route.legs.flatMap(({ path }) => path.map(toCoordinates));
+  const points = [start, ...stops.map(({ sight }) => sight)];
+  return isRoundTrip ? [...points, start] : points;
+}
+
+function estimateStraightLegs(plan: WalkPlan): Estimate[] {
+  const points = listPathPoints(plan);
+  return points.slice(1).map((point, index) => {
+    const distanceMeters = DETOUR_FACTOR * getDistanceMeters(points[index], point);
+    return { distanceMeters, durationSeconds: distanceMeters / METERS_PER_SECOND[plan.pace] };
+  });
 }
 
 export function estimateStopSeconds(plan: Pick<WalkPlan, 'narrationLength' | 'speechRate'>): number {
   return LISTENING_SECONDS[plan.narrationLength] / plan.speechRate + VIEWING_SECONDS;
-}
-
-/** Returns the straight-line distance covered in `durationSeconds` of walking. */
-export function estimateRangeMeters(durationSeconds: number, pace: WalkPace): number {
-  return (durationSeconds * METERS_PER_SECOND[pace]) / DETOUR_FACTOR;
 }

@@ -6,7 +6,7 @@ const RETREAT_METERS_PER_STOP = 50;
 /** The last stop completes the walk, after which a stop that was passed over by mistake can no longer play. */
 const LAST_STOP_FACTOR = 2;
 
-/** How the visitor has moved relative to the next stop since it became the next one. */
+/** How a visitor who follows no path has moved relative to the next stop, since it became the next one. */
 export interface Approach {
   sightId: string;
   distanceMeters: number;

@@ -1,15 +1,28 @@
-import { coordinatesSchema, languageSchema } from '@tour-guide/contracts';
+import {
+  coordinatesSchema,
+  languageSchema,
+  legSchema,
+  MIN_STOP_COUNT,
+  WALK_PACES,
+} from '@tour-guide/contracts';
 import { z } from 'zod';
 import { settingsSchema } from '../settings';
 import { type Sight, sightSchema } from '../sight';
 
-export const MIN_STOP_COUNT = 2;
-
-export const WALK_PACES = ['normal', 'relaxed'] as const;
-export type WalkPace = (typeof WALK_PACES)[number];
-
-const walkStopSchema = z.object({ sight: sightSchema, status: z.enum(['pending', 'visited', 'skipped']) });
+const walkStopSchema = z.object({
+  sight: sightSchema,
+  status: z.enum(['pending', 'visited', 'skipped']),
+  arrivalPoint: coordinatesSchema.optional(),
+  isClosedIndefinitely: z.boolean().optional(),
+});
 export type WalkStop = z.infer<typeof walkStopSchema>;
+
+/** The legs on streets, and the options for planning them again. */
+const routeSchema = z.object({
+  legs: z.array(legSchema),
+  durationMinutes: z.number(),
+  shouldAvoidStairs: z.boolean(),
+});
 
 /** A stop holds no tour id, which a deletion could invalidate: `findStopTour` looks its tour up. */
 const walkPlanSchema = z.object({
@@ -21,15 +34,18 @@ const walkPlanSchema = z.object({
   /** Only for the time estimate. Playback uses the current setting. */
   speechRate: settingsSchema.shape.speechRate,
   stops: z.array(walkStopSchema).min(MIN_STOP_COUNT),
+  /** Without it the walk runs on straight lines. */
+  route: routeSchema.optional(),
 });
 export type WalkPlan = z.infer<typeof walkPlanSchema>;
-export type WalkParameters = Omit<WalkPlan, 'stops'>;
+export type WalkParameters = Omit<WalkPlan, 'stops' | 'route'>;
 
 export const walkSchema = walkPlanSchema.extend({
   id: z.string(),
   createdAt: z.iso.datetime(),
   /** Started, and neither ended by the user nor completed. The app offers to continue such a walk. */
   isInProgress: z.boolean().optional(),
+  areDirectionsMuted: z.boolean().optional(),
 });
 export type Walk = z.infer<typeof walkSchema>;
 
@@ -57,7 +73,7 @@ export function canRemoveStop({ stops }: WalkPlan): boolean {
   return stops.length > MIN_STOP_COUNT;
 }
 
-/** Keeps the order of the other stops. Changes nothing unless `canRemoveStop`. */
+/** Keeps the order of the other stops, and does not update `route`. Changes nothing unless `canRemoveStop`. */
 export function removeStop<Plan extends WalkPlan>(plan: Plan, sightId: string): Plan {
   if (!canRemoveStop(plan)) return plan;
   return { ...plan, stops: plan.stops.filter(({ sight }) => sight.id !== sightId) };

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { WalkPlanResponse } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
-import type { WalkPlan } from '../../domain/walk/walk';
+import type { WalkOptions } from '../../domain/walk/planning';
 
 export type Routes = {
   Language: undefined;
@@ -13,7 +14,7 @@ export type Routes = {
   LanguageSetting: undefined;
   About: undefined;
   WalkOptions: { start: Coordinates };
-  WalkPlan: { plan: WalkPlan };
+  WalkPlan: { options: WalkOptions; response: WalkPlanResponse };
   Walk: { walkId: string };
 };
 

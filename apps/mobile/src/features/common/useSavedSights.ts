@@ -7,13 +7,8 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSettings } from '../../contexts/stateHooks';
 import type { Sight } from '../../domain/sight';
 
-interface SavedSights {
-  inCurrentLanguage: Sight[];
-  /** Also holds the sights of tours. A copy in the current language is preferred. */
-  inAnyLanguage: Sight[];
-}
-
-export function useSavedSights(): SavedSights {
+/** Returns the sights of cached areas and of tours. A copy in the current language is preferred. */
+export function useSavedSights(): Sight[] {
   const { nearbyCache, tourStore } = useRuntime();
   const { savedAreas } = useStore(nearbyCache.store);
   const { language } = useSettings();
@@ -24,11 +19,7 @@ export function useSavedSights(): SavedSights {
 
   return useMemo(() => {
     const [matchingAreas, otherAreas] = partition(savedAreas, ({ request }) => request.language === language);
-    const inCurrentLanguage = matchingAreas.flatMap(({ sights }) => sights);
-    const otherSights = [...otherAreas.flatMap(({ sights }) => sights), ...tourSights];
-    return {
-      inCurrentLanguage,
-      inAnyLanguage: uniqBy([...inCurrentLanguage, ...otherSights], ({ id }) => id),
-    };
+    const areaSights = [...matchingAreas, ...otherAreas].flatMap(({ sights }) => sights);
+    return uniqBy([...areaSights, ...tourSights], ({ id }) => id);
   }, [savedAreas, language, tourSights]);
 }

@@ -30,7 +30,7 @@ export function SearchResults({ searchField, locationBias, onSelect }: Props): R
   const { placesService } = useRuntime();
   const { language } = useSettings();
   const isOnline = useIsOnline();
-  const savedSights = useSavedSights().inAnyLanguage;
+  const savedSights = useSavedSights();
   const cities = useBundledCities();
   const { search, submitSearch } = searchField;
   const hasQuery = search.query !== '';

@@ -41,7 +41,7 @@ export function useNearbySights({ area, region }: MapView, category: Category | 
   const { mapViewStore, nearbyCache, queryClient } = useRuntime();
   const { language } = useSettings();
   const isOnline = useIsOnline();
-  const savedSights = useSavedSights().inAnyLanguage;
+  const savedSights = useSavedSights();
 
   // An unfocused map sends no request, which would refill the cache during "Delete all data".
   const canFetch = useIsFocused() && isOnline;

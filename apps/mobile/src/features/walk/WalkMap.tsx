@@ -1,14 +1,18 @@
 import { noop } from 'es-toolkit/function/noop';
 import Flag from 'lucide-react-native/icons/flag';
-import { type ReactElement, use, useState } from 'react';
+import MapIcon from 'lucide-react-native/icons/map';
+import { type ReactElement, use, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useColorScheme, View } from 'react-native';
+import { ListByDefaultContext } from '../../contexts/ListByDefaultContext';
 import { SightMapContext } from '../../contexts/SightMapContext';
 import { useIsLocationGranted } from '../../contexts/stateHooks';
 import { createEnclosingRegion } from '../../domain/mapRegion';
+import { listPathPoints } from '../../domain/walk/estimateWalk';
 import type { WalkPlan } from '../../domain/walk/walk';
 import type { MapMarker } from '../../services/SightMap';
 import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
 import { Disc } from '../../ui/Disc';
 import { CORNER_RADIUS, useColors } from '../../ui/theme';
 import { SightMap } from '../common/SightMap';
@@ -19,12 +23,19 @@ export function WalkMap({ plan }: { plan: WalkPlan }): ReactElement | null {
   const colors = useColors();
   const colorScheme = useColorScheme();
   const isLocationGranted = useIsLocationGranted();
-  const points = [plan.start, ...plan.stops.map(({ sight }) => sight)];
-  const [targetRegion] = useState(() => createEnclosingRegion(points));
+  const points = listPathPoints(plan);
+  // The map moves when an edit changes the region, but not when a stop's status does.
+  const { lat, lng, latDelta, lngDelta } = createEnclosingRegion(points);
+  const targetRegion = useMemo(() => ({ lat, lng, latDelta, lngDelta }), [lat, lng, latDelta, lngDelta]);
+  const [isHidden, setIsHidden] = useState(use(ListByDefaultContext));
   if (!use(SightMapContext)) return null;
+  if (isHidden)
+    return (
+      <Button variant="secondary" icon={MapIcon} label={t('map.title')} onPress={() => setIsHidden(false)} />
+    );
 
   const startMarker: MapMarker = {
-    ...plan.start,
+    ...points[0],
     key: ['start', colorScheme].join(),
     icon: (
       <Disc size={28} color="text" borderColor="surface">
@@ -52,12 +63,12 @@ export function WalkMap({ plan }: { plan: WalkPlan }): ReactElement | null {
         <SightMap
           targetRegion={targetRegion}
           markers={[startMarker, ...stopMarkers]}
-          path={{ points: plan.isRoundTrip ? [...points, plan.start] : points, color: colors.accent }}
+          path={{ points, color: colors.accent, isDashed: !plan.route }}
           showsUserLocation={isLocationGranted}
         />
       </View>
       <AppText variant="caption" color="secondaryText">
-        {t('walk.lineHint')}
+        {t(plan.route ? 'walk.timeHint' : 'walk.lineHint')}
       </AppText>
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { estimateWalk } from '../../domain/walk/estimateWalk';
 import type { WalkPlan } from '../../domain/walk/walk';
+import { formatWalkName } from '../../i18n/formatWalkName';
 import { AppText } from '../../ui/AppText';
 import { SPACING } from '../../ui/theme';
 import { useEstimateFormatter } from './useEstimateFormatter';
@@ -14,9 +15,10 @@ export function WalkOverview({ plan }: { plan: WalkPlan }): ReactElement {
   return (
     <View style={styles.overview}>
       <View>
-        <AppText role="heading" variant="title">
-          {t('walk.stopCount', { count: plan.stops.length })}
+        <AppText role="heading" variant="headline">
+          {formatWalkName(t, plan)}
         </AppText>
+        <AppText color="secondaryText">{t('walk.stopCount', { count: plan.stops.length })}</AppText>
         <AppText color="secondaryText">{formatEstimate(estimateWalk(plan).total)}</AppText>
       </View>
       <WalkMap plan={plan} />

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useTours, useWalk } from '../../contexts/stateHooks';
-import type { Sight } from '../../domain/sight';
 import { getDownloadProgress } from '../../domain/walk/downloadProgress';
 import { findStopTour } from '../../domain/walk/stopTour';
-import { findStop, getWalkStatus, removeStop } from '../../domain/walk/walk';
+import { findStop, getWalkStatus } from '../../domain/walk/walk';
 import { Button } from '../../ui/Button';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Notice } from '../common/Notice';
@@ -15,45 +14,49 @@ import type { ScreenProps } from '../common/routes';
 import { Screen } from '../common/Screen';
 import { DownloadStatus } from './DownloadStatus';
 import { NextStopCard } from './NextStopCard';
+import { PlannerNotice } from './PlannerNotice';
 import { StartWalkButtons } from './StartWalkButtons';
 import { StopList } from './StopList';
 import { TrackingNotice } from './TrackingNotice';
+import { TurnCard } from './TurnCard';
 import { useNextStop } from './useNextStop';
+import { useStopRemoval } from './useStopRemoval';
 import { WalkControls } from './WalkControls';
 import { WalkOverview } from './WalkOverview';
 import { WalkSummary } from './WalkSummary';
 
 export function WalkScreen({ navigation, route }: ScreenProps<'Walk'>): ReactElement | null {
   const { t } = useTranslation();
-  const { walkDownloader, walkGuide, walkStore } = useRuntime();
+  const { walkDownloader, walkGuide } = useRuntime();
   const { walkId } = route.params;
   const walk = useWalk(walkId);
   const tours = useTours();
   const download = useStore(walkDownloader.store, (downloads) => downloads[walkId]);
   const { walkId: runningWalkId, currentSight } = useStore(walkGuide.store);
   const nextStop = useNextStop(walk);
+  const { planner, removeWalkStop } = useStopRemoval();
   if (!walk) return null;
 
   const isRunning = runningWalkId === walkId;
-  const isCompleted = getWalkStatus(walk) === 'completed';
+  const isCompleted = !isRunning && getWalkStatus(walk) === 'completed';
   const downloadProgress = getDownloadProgress(walk, tours, download);
   const currentTour =
     currentSight && findStop(walk, currentSight.id) && findStopTour(tours, walk, currentSight);
 
-  function removeWalkStop(sight: Sight): void {
-    walkStore.updateWalk(walkId, (storedWalk) => removeStop(storedWalk, sight.id));
-  }
-
   const footer = isRunning ? (
     <WalkControls walkId={walkId} nextStop={nextStop} />
   ) : (
-    <StartWalkButtons walk={walk} isPlayable={downloadProgress.playableCount > 0} />
+    <>
+      <PlannerNotice planner={planner} />
+      <StartWalkButtons walk={walk} isPlayable={downloadProgress.playableCount > 0 && !planner.isPending} />
+    </>
   );
 
   return (
     <Screen walkId={walkId} footer={footer}>
       {/* The key scrolls back to the top, where the summary appears. */}
       <ScrollContent key={String(isCompleted)}>
+        {isRunning && walk.route && <TurnCard walk={walk} />}
         {isRunning && nextStop && <NextStopCard sight={nextStop.sight} />}
         {isRunning && <TrackingNotice />}
         {!isRunning && walk.isInProgress && (
@@ -75,7 +78,8 @@ export function WalkScreen({ navigation, route }: ScreenProps<'Walk'>): ReactEle
         <StopList
           plan={walk}
           downloadStatuses={downloadProgress.stopStatuses}
-          onRemove={isRunning ? undefined : removeWalkStop}
+          isRemovalDisabled={planner.isPending}
+          onRemove={isRunning ? undefined : (sight) => removeWalkStop(walk, sight.id)}
           onRestore={(sight) => walkGuide.restoreStop(walkId, sight.id)}
         />
       </ScrollContent>

@@ -24,7 +24,7 @@ interface QueueCallbacks {
 interface Playback {
   item: SpeechItem;
   rate: SpeechRate;
-  remainingSentences: Sentence[];
+  remainingSentences: Pick<Sentence, 'text' | 'startIndex'>[];
   sentenceStartTimeMs: number;
 }
 
@@ -101,10 +101,12 @@ export class SpeechPlayer {
 
   private async startPlayback(item: SpeechItem): Promise<void> {
     this.stopPlayback();
+    const introduction = item.hasStarted ? null : item.getIntroduction?.();
+    const sentences = getRemainingSentences(item.text ?? '', item.language, this.getPosition(item));
     const playback = {
       item,
       rate: this.getRate(item.tourId),
-      remainingSentences: getRemainingSentences(item.text ?? '', item.language, this.getPosition(item)),
+      remainingSentences: introduction ? [{ text: introduction, startIndex: 0 }, ...sentences] : sentences,
       sentenceStartTimeMs: Date.now(),
     };
     this.playback = playback;

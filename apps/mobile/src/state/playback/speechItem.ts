@@ -22,6 +22,8 @@ export interface SpeechRequest {
   tourId?: string;
   followUpId?: string;
   startPositionChar?: number;
+  /** Returns a sentence to say before `text`. It is called as the item starts, which can be long after it was added. */
+  getIntroduction?: () => string | null;
 }
 
 export interface SpeechItem extends SpeechRequest {

@@ -11,7 +11,7 @@ import {
 } from '../../domain/walk/detectArrival';
 import type { SystemService } from '../../services/SystemService';
 import type { SpeechEnd } from '../playback/applyQueueEvent';
-import { createNarrationRequest, isNarrationItem, type SpeechRequest } from '../playback/speechItem';
+import { isNarrationItem, type SpeechRequest } from '../playback/speechItem';
 import type { SpeechQueue } from '../playback/SpeechQueue';
 import type { VoiceStore } from '../playback/VoiceStore';
 import type { TourStore } from '../tours/TourStore';
@@ -28,8 +28,7 @@ export interface MonitoredTarget extends ArrivalTarget {
 export interface ArrivalHandler {
   /** Called at each accurate fix. */
   selectTargets: (fix: LocationFix) => MonitoredTarget[];
-  /** Returns what is said on arrival at a target that has no tour. */
-  createMissingTourRequest: (sight: Sight) => SpeechRequest;
+  createArrivalRequest: (target: MonitoredTarget) => SpeechRequest;
   handleArrival: (sight: Sight) => void;
   /** A narration about `sight` has ended, whoever started it. In reading mode it ends as it starts. */
   handleNarrationEnd: (sight: Sight) => void;
@@ -134,14 +133,13 @@ export class ArrivalMonitor {
 
   private openVisit(target: MonitoredTarget, handler: ArrivalHandler): void {
     const { speechQueue, systemService } = this.dependencies;
-    const { sight, tour } = target;
-    const request = tour ? createNarrationRequest(tour) : handler.createMissingTourRequest(sight);
+    const { sight } = target;
     const outdatedItemId = this.visitsBySightId.get(sight.id)?.itemId ?? null;
     // The visit comes first, because adding its item can end another one, and the handler then looks at the visits.
     const visit: Visit = { target, itemId: null, isInRange: true, wasNarrationStarted: false };
     this.visitsBySightId.set(sight.id, visit);
     this.publishVisits();
-    visit.itemId = speechQueue.addItem({ ...request, kind: 'arrival' });
+    visit.itemId = speechQueue.addItem({ ...handler.createArrivalRequest(target), kind: 'arrival' });
     speechQueue.cancelItem(outdatedItemId);
     systemService.vibrateDevice();
     handler.handleArrival(sight);

@@ -1,65 +1,70 @@
-import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
+import { getDistanceMeters } from '@tour-guide/geo';
 import { takeWhile } from 'es-toolkit/array/takeWhile';
 import type { LocationFix } from '../../domain/location';
 import type { Sight } from '../../domain/sight';
-import { getTargetDistanceMeters } from '../../domain/walk/detectArrival';
+import { getTargetDistanceMeters, hasLeftTarget } from '../../domain/walk/detectArrival';
+import { getSide } from '../../domain/walk/side';
 import { type Approach, listWaitingSights, updateApproach } from '../../domain/walk/stopOrder';
 import { findStopTour } from '../../domain/walk/stopTour';
 import { findStop, listPendingSights, setStopStatus, type Walk, type WalkStop } from '../../domain/walk/walk';
-import type { NarrationPlayer } from '../playback/NarrationPlayer';
 import type { SpeechRequest } from '../playback/speechItem';
-import type { TourStore } from '../tours/TourStore';
-import type { ArrivalHandler, ArrivalMonitor, MonitoredTarget } from './ArrivalMonitor';
-import type { WalkAnnouncer } from './WalkAnnouncer';
-import type { WalkStore } from './WalkStore';
-import type { WalkTracker } from './WalkTracker';
+import type { MonitoredTarget } from './ArrivalMonitor';
+import { RouteNavigator } from './RouteNavigator';
+import type { ProgressDependencies, ProgressListener, WalkProgress } from './WalkProgress';
 
 /** A visitor this close to a sight is taken to be looking at it. */
 const VIEWING_DISTANCE_METERS = 100;
 
-export interface RouteDependencies {
-  arrivalMonitor: ArrivalMonitor;
-  narrationPlayer: NarrationPlayer;
-  tourStore: TourStore;
-  walkAnnouncer: WalkAnnouncer;
-  walkStore: WalkStore;
-  walkTracker: WalkTracker;
-}
-
-interface RouteListener {
-  onStopReached: (sight: Sight) => void;
-  onComplete: (position: Coordinates | null) => void;
-}
-
 /** One run along a walk's stops: keeps their order, records their statuses, and announces the next one. */
-export class RouteProgress implements ArrivalHandler {
+export class RouteProgress implements WalkProgress {
   private readonly reachedSightIds = new Set<string>();
   /** Stops that were skipped without the user's say and without being heard. They still play on arrival. */
   private readonly missedSightIds = new Set<string>();
   private approach: Approach | null = null;
   private lastReachedSight: Sight | null = null;
+  /** Undefined for a walk on straight lines. */
+  private readonly navigator: RouteNavigator | undefined;
 
   constructor(
-    private readonly dependencies: RouteDependencies,
+    private readonly dependencies: ProgressDependencies,
     private readonly initialWalk: Walk,
-    private readonly listener: RouteListener,
-  ) {}
+    private readonly listener: ProgressListener,
+  ) {
+    const { route } = initialWalk;
+    this.navigator = route && new RouteNavigator(dependencies, listener, route.legs, initialWalk);
+  }
+
+  startGuiding(): void {
+    this.announceProgress();
+  }
+
+  stopGuiding(): void {
+    this.dependencies.walkAnnouncer.expireDirection();
+  }
+
+  handleFix(fix: LocationFix): void {
+    if (!this.navigator) return;
+    const walk = this.getWalk();
+    const lastStop = this.lastReachedSight && findStop(walk, this.lastReachedSight.id);
+    this.navigator.handleFix(walk, fix, lastStop ? !hasLeftTarget(fix, this.createTarget(lastStop)) : false);
+    if (listPendingSights(walk).length > 0 || this.navigator.isUnderway()) return;
+    this.dependencies.walkAnnouncer.announceEvent(walk, 'backAtStart');
+    this.listener.onComplete(null);
+  }
 
   selectTargets(fix: LocationFix): MonitoredTarget[] {
-    const upcomingSights = this.listUpcomingSights();
-    // Looking around the previous stop says nothing about where the visitor is heading.
-    const isAtPreviousStop =
-      this.lastReachedSight !== null &&
-      getDistanceMeters(fix, this.lastReachedSight) <= VIEWING_DISTANCE_METERS;
-    this.approach = updateApproach(isAtPreviousStop ? null : this.approach, upcomingSights.at(0), fix);
-    const waitingSights = listWaitingSights(upcomingSights, this.approach);
+    const waitingSights = this.updateWaitingSights(fix);
     return this.getWalk()
       .stops.filter(({ sight }) => !waitingSights.includes(sight))
       .map((stop) => this.createTarget(stop));
   }
 
-  createMissingTourRequest(sight: Sight): SpeechRequest {
-    return this.dependencies.walkAnnouncer.createMissingTourRequest(this.getWalk(), sight);
+  createArrivalRequest(target: MonitoredTarget): SpeechRequest {
+    const { walkAnnouncer, walkTracker } = this.dependencies;
+    return walkAnnouncer.createArrivalRequest(this.getWalk(), target, () => {
+      const side = getSide(this.navigator?.getMatch() ?? walkTracker.store.getState().position, target.sight);
+      return side === 'nearby' ? null : side;
+    });
   }
 
   handleArrival(sight: Sight): void {
@@ -114,10 +119,11 @@ export class RouteProgress implements ArrivalHandler {
     this.announceProgress();
   }
 
-  /** Names the next stop, unless the visitor is at one. Completes the walk when none is left. */
-  announceProgress(): void {
+  /** Names the next stop, unless the visitor is at one. Completes the walk when no stop or way back is left. */
+  private announceProgress(): void {
     const { arrivalMonitor, walkAnnouncer, walkTracker } = this.dependencies;
     const walk = this.getWalk();
+    this.navigator?.handleProgress(walk);
     const pendingSights = listPendingSights(walk);
     if (pendingSights.some(({ id }) => arrivalMonitor.hasVisit(id))) return;
 
@@ -127,18 +133,36 @@ export class RouteProgress implements ArrivalHandler {
       walkAnnouncer.announceNextStop(walk, nextSight, origin);
     } else {
       walkAnnouncer.announceWalkEnd(walk, origin);
-      this.listener.onComplete(origin);
+      if (!walk.isRoundTrip || !this.navigator?.isUnderway()) this.listener.onComplete(origin);
     }
+  }
+
+  /** On the path, a stop waits until those before it are passed. Elsewhere, straight lines are all that is known. */
+  private updateWaitingSights(fix: LocationFix): Sight[] {
+    const upcomingSights = this.listUpcomingSights();
+    const passedStopCount = this.navigator?.countPassedStops() ?? null;
+    if (passedStopCount !== null) {
+      this.approach = null;
+      const passedStops = this.getWalk().stops.slice(0, passedStopCount);
+      return upcomingSights.filter((sight) => !passedStops.some((stop) => stop.sight === sight)).slice(1);
+    }
+
+    // Looking around the previous stop says nothing about where the visitor is heading.
+    const isAtPreviousStop =
+      this.lastReachedSight !== null &&
+      getDistanceMeters(fix, this.lastReachedSight) <= VIEWING_DISTANCE_METERS;
+    this.approach = updateApproach(isAtPreviousStop ? null : this.approach, upcomingSights.at(0), fix);
+    return listWaitingSights(upcomingSights, this.approach);
   }
 
   private getWalk(): Walk {
     return this.dependencies.walkStore.getWalk(this.initialWalk.id) ?? this.initialWalk;
   }
 
-  private createTarget({ sight, status }: WalkStop): MonitoredTarget {
+  private createTarget({ sight, status, arrivalPoint }: WalkStop): MonitoredTarget {
     const tour = findStopTour(this.dependencies.tourStore.getTours(), this.getWalk(), sight);
     const isReached = status !== 'pending' && !this.missedSightIds.has(sight.id);
-    return { sight, tour, outline: tour?.outline ?? null, isReached };
+    return { sight, tour, outline: tour?.outline ?? null, arrivalPoint, isReached };
   }
 
   private listUpcomingSights(): Sight[] {

@@ -1,17 +1,21 @@
+import type { Turn } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import type { Sight } from '../../domain/sight';
 import { getCourse } from '../../domain/walk/course';
+import { getSide, type Pose, type Side } from '../../domain/walk/side';
 import type { Walk } from '../../domain/walk/walk';
-import type { SpeechRequest } from '../playback/speechItem';
+import { createNarrationRequest, type SpeechRequest } from '../playback/speechItem';
 import type { SpeechQueue } from '../playback/SpeechQueue';
-import type { WalkTexts } from './WalkTexts';
+import type { MonitoredTarget } from './ArrivalMonitor';
+import type { WalkEvent, WalkTexts } from './WalkTexts';
 
 /**
- * Speaks the guidance between stops, in the walk's language. Each announcement outdates the previous one.
- * `origin` is null while the position is unknown.
+ * Speaks the guidance between stops, in the walk's language. Each announcement outdates the previous one, and so
+ * does each direction, which is said between two sentences. `origin` is null while the position is unknown.
  */
 export class WalkAnnouncer {
-  private itemId: number | null = null;
+  private announcementItemId: number | null = null;
+  private directionItemId: number | null = null;
 
   constructor(
     private readonly speechQueue: SpeechQueue,
@@ -28,12 +32,53 @@ export class WalkAnnouncer {
     this.speakText(walk, this.walkTexts.formatWalkEnd(walk.language, courseToStart));
   }
 
-  cancelGuidance(): void {
-    this.speechQueue.cancelItem(this.itemId);
+  announceEvent(walk: Walk, event: WalkEvent): void {
+    this.speakText(walk, this.walkTexts.formatEvent(walk.language, event));
   }
 
-  createMissingTourRequest(walk: Walk, sight: Sight): SpeechRequest {
-    return this.createRequest(walk, this.walkTexts.formatMissingTour(walk.language, sight.name));
+  cancelGuidance(): void {
+    this.speechQueue.cancelItem(this.announcementItemId);
+  }
+
+  announceTurn(walk: Walk, turn: Turn): void {
+    this.speakDirection(walk, this.walkTexts.formatTurn(walk.language, turn));
+  }
+
+  announceOffRoute(walk: Walk, pose: Pose, routePoint: Coordinates): void {
+    const course = getCourse(pose, routePoint);
+    this.speakDirection(
+      walk,
+      this.walkTexts.formatOffRoute(walk.language, course, getSide(pose, routePoint)),
+    );
+  }
+
+  /** Drops the latest turn or off-route warning, unless it is being spoken. */
+  expireDirection(): void {
+    if (this.directionItemId === null) return;
+    this.speechQueue.dispatchEvent({ type: 'expire', itemId: this.directionItemId });
+    this.directionItemId = null;
+  }
+
+  /** `getSightSide` is called as the narration starts, and returns null to leave the side out. */
+  createArrivalRequest(
+    walk: Walk,
+    { sight, tour }: MonitoredTarget,
+    getSightSide: () => Side | null,
+  ): SpeechRequest {
+    if (!tour) return this.createRequest(walk, this.walkTexts.formatMissingTour(walk.language, sight.name));
+    return {
+      ...createNarrationRequest(tour),
+      getIntroduction: () => {
+        const side = getSightSide();
+        return side && this.walkTexts.formatSightSide(walk.language, sight.name, side);
+      },
+    };
+  }
+
+  private speakDirection(walk: Walk, text: string): void {
+    this.expireDirection();
+    if (walk.areDirectionsMuted) return;
+    this.directionItemId = this.speechQueue.addItem({ ...this.createRequest(walk, text), kind: 'turn' });
   }
 
   private createRequest({ language }: Walk, text: string): SpeechRequest {
@@ -41,9 +86,9 @@ export class WalkAnnouncer {
   }
 
   private speakText(walk: Walk, text: string): void {
-    const outdatedItemId = this.itemId;
+    const outdatedItemId = this.announcementItemId;
     // Adding before cancelling keeps the audio session.
-    this.itemId = this.speechQueue.addItem(this.createRequest(walk, text));
+    this.announcementItemId = this.speechQueue.addItem(this.createRequest(walk, text));
     this.speechQueue.cancelItem(outdatedItemId);
   }
 }

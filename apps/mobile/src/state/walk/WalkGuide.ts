@@ -2,10 +2,11 @@ import type { Coordinates } from '@tour-guide/geo';
 import { createStore } from 'zustand/vanilla';
 import type { LocationFix } from '../../domain/location';
 import type { Sight } from '../../domain/sight';
+import { isAccurateFix } from '../../domain/walk/detectArrival';
 import { getWalkStatus, resetProgress, setStopStatus, type Walk } from '../../domain/walk/walk';
-import type { SpeechQueue } from '../playback/SpeechQueue';
 import { AbandonmentDetector } from './AbandonmentDetector';
-import { type RouteDependencies, RouteProgress } from './RouteProgress';
+import { RouteProgress } from './RouteProgress';
+import type { Guidance, ProgressDependencies } from './WalkProgress';
 import type { WalkTexts } from './WalkTexts';
 
 interface GuideState {
@@ -19,8 +20,7 @@ interface GuideState {
 
 const IDLE_STATE: GuideState = { walkId: null, currentSight: null, completion: null };
 
-interface Dependencies extends RouteDependencies {
-  speechQueue: SpeechQueue;
+interface Dependencies extends ProgressDependencies {
   walkTexts: WalkTexts;
 }
 
@@ -32,6 +32,8 @@ interface WalkRun {
 /** Starts and ends walks, one at a time. It uses no timer, because Android suspends them in the background. */
 export class WalkGuide {
   readonly store = createStore(() => IDLE_STATE);
+  /** Apart from `store`, because it changes with each fix. */
+  readonly guidanceStore = createStore<{ guidance: Guidance | null }>(() => ({ guidance: null }));
 
   private run: WalkRun | null = null;
 
@@ -46,17 +48,21 @@ export class WalkGuide {
     if (!storedWalk || this.isRunning(walkId)) return;
     for (const { id, isInProgress } of walkStore.getWalks()) if (isInProgress) this.endWalk(id);
 
-    const walk = getWalkStatus(storedWalk) === 'completed' ? resetProgress(storedWalk) : storedWalk;
+    // A round trip is still in progress on the way back from its last stop.
+    const isRepeat = getWalkStatus(storedWalk) === 'completed' && !storedWalk.isInProgress;
+    const walk = isRepeat ? resetProgress(storedWalk) : storedWalk;
     walkStore.updateWalk(walkId, () => ({ ...walk, isInProgress: true }));
     this.store.setState({ ...IDLE_STATE, walkId });
     this.run = this.createRun(walk);
     speechQueue.dispatchEvent({ type: 'walkStart' });
     arrivalMonitor.startMonitoring(this.run.progress);
-    this.run.progress.announceProgress();
-    await walkTracker.startTracking({
+    const tracking = walkTracker.startTracking({
       notification: walkTexts.getNotification(),
       onFix: (fix) => this.handleFix(fix),
     });
+    // This can complete the walk, which stops the tracking.
+    this.run.progress.startGuiding();
+    await tracking;
   }
 
   /** Stops a running walk and its speech, or withdraws the reminder of one that has stopped. Keeps the progress. */
@@ -100,6 +106,13 @@ export class WalkGuide {
     else this.dependencies.walkStore.updateWalk(walkId, (walk) => setStopStatus(walk, sightId, 'pending'));
   }
 
+  setDirectionsMuted(areDirectionsMuted: boolean): void {
+    const { walkAnnouncer, walkStore } = this.dependencies;
+    const { walkId } = this.store.getState();
+    if (walkId !== null) walkStore.updateWalk(walkId, (walk) => ({ ...walk, areDirectionsMuted }));
+    walkAnnouncer.expireDirection();
+  }
+
   private saveWalkEnd(walkId: string): void {
     this.dependencies.walkStore.updateWalk(walkId, (walk) => ({ ...walk, isInProgress: false }));
   }
@@ -115,6 +128,7 @@ export class WalkGuide {
         abandonmentDetector.recordStop();
         this.store.setState({ currentSight: sight });
       },
+      onGuidanceChange: (guidance) => this.guidanceStore.setState({ guidance }),
       onComplete: (position) => {
         this.stopRun();
         this.store.setState({ walkId: null, completion: { walkId: walk.id, position } });
@@ -126,7 +140,9 @@ export class WalkGuide {
 
   private stopRun(): void {
     const { arrivalMonitor, speechQueue, walkTracker } = this.dependencies;
+    this.run?.progress.stopGuiding();
     this.run = null;
+    this.guidanceStore.setState({ guidance: null });
     arrivalMonitor.stopMonitoring();
     speechQueue.dispatchEvent({ type: 'walkEnd' });
     void walkTracker.stopTracking();
@@ -135,6 +151,7 @@ export class WalkGuide {
   private handleFix(fix: LocationFix): void {
     this.run?.abandonmentDetector.recordFix(fix);
     this.suspendAbandonedWalk();
+    if (isAccurateFix(fix)) this.run?.progress.handleFix(fix);
     if (this.run) this.dependencies.arrivalMonitor.handleFix(fix);
   }
 

@@ -1,6 +1,9 @@
-import type { Language } from '@tour-guide/contracts';
+import type { Language, Turn } from '@tour-guide/contracts';
 import type { Course } from '../../domain/walk/course';
+import type { Side } from '../../domain/walk/side';
 import type { TrackingOptions } from '../../services/LocationService';
+
+export type WalkEvent = 'backAtStart';
 
 /** The translated texts of a running walk. The `format` functions return complete sentences for speech. */
 export interface WalkTexts {
@@ -12,4 +15,8 @@ export interface WalkTexts {
   formatMissingTour: (language: Language, sightName: string) => string;
   /** `courseToStart` is null for a one-way walk, and while the user's position is unknown. */
   formatWalkEnd: (language: Language, courseToStart: Course | null) => string;
+  formatTurn: (language: Language, turn: Turn) => string;
+  formatSightSide: (language: Language, sightName: string, side: Side) => string;
+  formatOffRoute: (language: Language, courseToRoute: Course, side: Side) => string;
+  formatEvent: (language: Language, event: WalkEvent) => string;
 }

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { isPermissionGranted, type LocationFix } from '../../domain/location';
 import { runExclusively } from '../../domain/runExclusively';
 import { isAccurateFix } from '../../domain/walk/detectArrival';
+import { getHeadingDegrees, type Pose } from '../../domain/walk/side';
 import type { LocationService, TrackingMode, TrackingOptions } from '../../services/LocationService';
 import type { LocationStore } from '../LocationStore';
 
@@ -14,12 +15,14 @@ import type { LocationStore } from '../LocationStore';
 const MANUAL_REASONS = ['denied', 'approximate', 'disabled', 'unavailable'] as const;
 type ManualReason = (typeof MANUAL_REASONS)[number];
 
+const RECENT_FIX_COUNT = 30;
+
 type TrackerStatus = 'stopped' | 'starting' | TrackingMode | ManualReason;
 
 interface TrackerState {
   status: TrackerStatus;
   /** The latest accurate fix. It is never stored or sent. */
-  position: Coordinates | null;
+  position: Pose | null;
 }
 
 interface Dependencies {
@@ -35,6 +38,7 @@ export class WalkTracker {
   private readonly mutex = new Mutex();
   /** Null while no walk is running. */
   private options: TrackingOptions | null = null;
+  private recentFixes: Coordinates[] = [];
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -49,6 +53,7 @@ export class WalkTracker {
 
   stopTracking(): Promise<void> {
     this.options = null;
+    this.recentFixes = [];
     this.store.setState({ status: 'stopped', position: null });
     return this.refreshTracking();
   }
@@ -95,7 +100,10 @@ export class WalkTracker {
 
   private handleFix(fix: LocationFix): void {
     if (!this.options) return;
-    if (isAccurateFix(fix)) this.store.setState({ position: fix });
+    if (isAccurateFix(fix)) {
+      this.store.setState({ position: { ...fix, headingDegrees: getHeadingDegrees(this.recentFixes, fix) } });
+      this.recentFixes = [...this.recentFixes, fix].slice(-RECENT_FIX_COUNT);
+    }
     this.options.onFix(fix);
   }
 }

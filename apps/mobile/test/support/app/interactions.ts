@@ -4,7 +4,6 @@ import type { FakeSpeechService } from '../../../dev/fakes/createFakeSpeechServi
 import { advanceTime, flushUpdates } from './timers';
 
 const TYPING_PAUSE_MS = 500;
-const PLANNING_TIME_MS = 100;
 
 export function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name });
@@ -91,7 +90,6 @@ export async function planWalk(...optionNames: string[]) {
   await pressButton('Plan a walk');
   for (const optionName of optionNames) await pressElement(screen.getByText(optionName));
   await pressButton('Plan my walk');
-  await advanceTime(PLANNING_TIME_MS);
 }
 
 export async function finishSentences(speechService: FakeSpeechService, sentenceCount: number) {

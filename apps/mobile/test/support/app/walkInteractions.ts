@@ -1,4 +1,5 @@
 import { createFixAt } from '../../../dev/fixtures/walks';
+import { interpolateOffsets } from '../interpolateOffsets';
 import { finishSentences, pressButton } from './interactions';
 import { renderWalkScreen } from './renderApp';
 import { flushUpdates } from './timers';
@@ -35,4 +36,14 @@ export async function visitStops(services, ...offsets) {
     await moveUser(services, offset);
     await finishAllSpeech(services);
   }
+}
+
+/** Walks through the offsets with a fix every 20 m, and returns what the app says on the way. */
+export async function followPath(services, ...offsets) {
+  const texts = [];
+  for (const offset of interpolateOffsets(offsets, 20)) {
+    await moveUser(services, offset);
+    texts.push(...(await finishAllSpeech(services)));
+  }
+  return texts;
 }

@@ -20,6 +20,17 @@ export const planTexts = {
       'too-little-time':
         'In diese Zeit passen weniger als zwei Stationen. Plane mehr Zeit ein oder verschiebe die Karte.',
     },
+    stairs: 'Treppen',
+    allowStairs: 'Egal',
+    avoidStairs: 'Treppen meiden',
+    stairsHint: 'Die Route meidet Treppen, wo es geht. Die Karte kennt vielleicht nicht alle.',
+    unreachable: 'Der Dienst ist nicht erreichbar. Versuche es gleich noch einmal.',
+    estimated: 'Zeiten und Entfernungen sind geschätzt.',
+    estimatedHint:
+      'Hier ist keine Straßenroute verfügbar. Es gibt daher keine Wegansagen, und Treppen sind möglich.',
+    suggestions: 'Ort in der Nähe hinzufügen',
+    addStop: '{{name}} hinzufügen',
+    omitted: 'Ein Ort wurde ausgelassen, weil kein öffentlicher Weg dorthin führt.',
   },
   download: {
     start: 'Spaziergang laden',

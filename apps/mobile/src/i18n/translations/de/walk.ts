@@ -1,7 +1,7 @@
 export const walkTexts = {
   walk: {
     title: 'Dein Spaziergang',
-    name: 'Spaziergang: {{name}}',
+    name: 'Spaziergang: {{firstName}} – {{lastName}}',
     stopCount_one: '{{count, number}} Station',
     stopCount_other: '{{count, number}} Stationen',
     estimate: 'Etwa {{minutes, number}} Min., {{distance}}',
@@ -49,6 +49,12 @@ export const walkTexts = {
       unavailable:
         'Dein Standort ist nicht verfügbar, daher können die Geschichten nicht von selbst beginnen.',
     },
+    timeHint: 'Die Gesamtzeit schließt das Zuhören ein.',
+    turnDistance: 'In {{distance}}',
+    followRoute: 'Folge der Route.',
+    offRoute: 'Du hast die Route verlassen. Sie liegt {{distance}} {{direction}}.',
+    mute: 'Wegansagen ausschalten',
+    unmute: 'Wegansagen einschalten',
   },
   spoken: {
     nextStop: 'Nächste Station: {{name}}.',
@@ -66,6 +72,9 @@ export const walkTexts = {
       miles_one: '{{count, number}} Meile',
       miles_other: '{{count, number}} Meilen',
     },
+    sightSide: '{{side}}: {{name}}.',
+    offRoute: 'Du hast die Route verlassen. Sie liegt {{side}}, {{distance}} {{direction}}.',
+    backAtStart: 'Du bist wieder am Startpunkt.',
   },
   directions: {
     north: 'nördlich',
@@ -76,5 +85,21 @@ export const walkTexts = {
     southwest: 'südwestlich',
     west: 'westlich',
     northwest: 'nordwestlich',
+  },
+  sides: {
+    ahead: 'vor dir',
+    left: 'links von dir',
+    right: 'rechts von dir',
+    behind: 'hinter dir',
+    nearby: 'in deiner Nähe',
+  },
+  turns: {
+    left: 'links abbiegen',
+    right: 'rechts abbiegen',
+    back: 'umkehren',
+    plain: '{{turn}}.',
+    withSight: 'Auf Höhe {{sight}} {{turn}}.',
+    withStreet: '{{turn}}, weiter über {{street}}.',
+    withBoth: 'Auf Höhe {{sight}} {{turn}}, weiter über {{street}}.',
   },
 };

@@ -1,7 +1,7 @@
 export const walkTexts = {
   walk: {
     title: 'Your walk',
-    name: 'Walk: {{name}}',
+    name: 'Walk: {{firstName}} to {{lastName}}',
     stopCount_one: '{{count, number}} stop',
     stopCount_other: '{{count, number}} stops',
     estimate: 'About {{minutes, number}} min, {{distance}}',
@@ -45,6 +45,12 @@ export const walkTexts = {
       disabled: "Location is switched off, so stories can't start by themselves.",
       unavailable: "Your location is unavailable, so stories can't start by themselves.",
     },
+    timeHint: 'The total time includes listening.',
+    turnDistance: 'In {{distance}}',
+    followRoute: 'Follow the route.',
+    offRoute: 'You have left the route. It is {{distance}} {{direction}}.',
+    mute: 'Mute directions',
+    unmute: 'Unmute directions',
   },
   spoken: {
     nextStop: 'Next stop: {{name}}.',
@@ -62,6 +68,9 @@ export const walkTexts = {
       miles_one: '{{count, number}} mile',
       miles_other: '{{count, number}} miles',
     },
+    sightSide: '{{side}}, {{name}}.',
+    offRoute: 'You have left the route. It is {{side}}, {{distance}} {{direction}}.',
+    backAtStart: 'You are back at the start.',
   },
   directions: {
     north: 'to the north',
@@ -72,5 +81,21 @@ export const walkTexts = {
     southwest: 'to the south-west',
     west: 'to the west',
     northwest: 'to the north-west',
+  },
+  sides: {
+    ahead: 'ahead of you',
+    left: 'on your left',
+    right: 'on your right',
+    behind: 'behind you',
+    nearby: 'near you',
+  },
+  turns: {
+    left: 'turn left',
+    right: 'turn right',
+    back: 'turn back',
+    plain: '{{turn}}.',
+    withSight: 'At {{sight}}, {{turn}}.',
+    withStreet: '{{turn}} onto {{street}}.',
+    withBoth: 'At {{sight}}, {{turn}} onto {{street}}.',
   },
 };

@@ -1,7 +1,7 @@
 export const walkTexts = {
   walk: {
     title: 'Tu paseo',
-    name: 'Paseo: {{name}}',
+    name: 'Paseo: {{firstName}} – {{lastName}}',
     stopCount_one: '{{count, number}} parada',
     stopCount_other: '{{count, number}} paradas',
     estimate: 'Aprox. {{minutes, number}} min, {{distance}}',
@@ -47,6 +47,12 @@ export const walkTexts = {
       disabled: 'La ubicación está desactivada, así que las historias no pueden empezar solas.',
       unavailable: 'Tu ubicación no está disponible, así que las historias no pueden empezar solas.',
     },
+    timeHint: 'El tiempo total incluye la escucha.',
+    turnDistance: 'A {{distance}}',
+    followRoute: 'Sigue la ruta.',
+    offRoute: 'Te has salido de la ruta. Está a {{distance}} {{direction}}.',
+    mute: 'Silenciar indicaciones',
+    unmute: 'Activar indicaciones',
   },
   spoken: {
     nextStop: 'Próxima parada: {{name}}.',
@@ -64,6 +70,9 @@ export const walkTexts = {
       miles_one: '{{count, number}} milla',
       miles_other: '{{count, number}} millas',
     },
+    sightSide: '{{side}}: {{name}}.',
+    offRoute: 'Te has salido de la ruta. Está {{side}}, a {{distance}} {{direction}}.',
+    backAtStart: 'Has vuelto al punto de partida.',
   },
   directions: {
     north: 'al norte',
@@ -74,5 +83,21 @@ export const walkTexts = {
     southwest: 'al suroeste',
     west: 'al oeste',
     northwest: 'al noroeste',
+  },
+  sides: {
+    ahead: 'delante de ti',
+    left: 'a tu izquierda',
+    right: 'a tu derecha',
+    behind: 'detrás de ti',
+    nearby: 'cerca de ti',
+  },
+  turns: {
+    left: 'gira a la izquierda',
+    right: 'gira a la derecha',
+    back: 'da la vuelta',
+    plain: '{{turn}}.',
+    withSight: 'A la altura de {{sight}}, {{turn}}.',
+    withStreet: '{{turn}} y sigue por {{street}}.',
+    withBoth: 'A la altura de {{sight}}, {{turn}} y sigue por {{street}}.',
   },
 };

@@ -20,6 +20,17 @@ export const planTexts = {
       'too-little-time':
         'Cette durée ne permet pas deux étapes. Prévoyez plus de temps ou déplacez la carte.',
     },
+    stairs: 'Escaliers',
+    allowStairs: 'Peu importe',
+    avoidStairs: 'À éviter',
+    stairsHint: 'L’itinéraire évite les escaliers si possible. La carte ne les indique pas toujours tous.',
+    unreachable: 'Le service est injoignable. Réessayez dans un instant.',
+    estimated: 'Les durées et les distances sont estimées.',
+    estimatedHint:
+      'Aucun itinéraire par les rues n’est disponible ici : pas de guidage, et des escaliers sont possibles.',
+    suggestions: 'Ajouter un lieu proche',
+    addStop: 'Ajouter {{name}}',
+    omitted: 'Un lieu a été écarté, car aucun chemin public n’y mène.',
   },
   download: {
     start: 'Télécharger la balade',

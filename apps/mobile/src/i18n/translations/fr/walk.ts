@@ -1,7 +1,7 @@
 export const walkTexts = {
   walk: {
     title: 'Votre balade',
-    name: 'Balade : {{name}}',
+    name: 'Balade : {{firstName}} – {{lastName}}',
     stopCount_one: '{{count, number}} étape',
     stopCount_other: '{{count, number}} étapes',
     estimate: 'Environ {{minutes, number}} min, {{distance}}',
@@ -47,6 +47,12 @@ export const walkTexts = {
       disabled: 'La localisation est désactivée : les récits ne peuvent pas démarrer seuls.',
       unavailable: 'Votre position est indisponible : les récits ne peuvent pas démarrer seuls.',
     },
+    timeHint: 'La durée totale comprend l’écoute.',
+    turnDistance: 'Dans {{distance}}',
+    followRoute: 'Suivez l’itinéraire.',
+    offRoute: 'Vous avez quitté l’itinéraire. Il est à {{distance}} {{direction}}.',
+    mute: 'Couper le guidage vocal',
+    unmute: 'Activer le guidage vocal',
   },
   spoken: {
     nextStop: 'Prochaine étape : {{name}}.',
@@ -64,6 +70,9 @@ export const walkTexts = {
       miles_one: '{{count, number}} mile',
       miles_other: '{{count, number}} miles',
     },
+    sightSide: '{{side}} : {{name}}.',
+    offRoute: 'Vous avez quitté l’itinéraire. Il est {{side}}, à {{distance}} {{direction}}.',
+    backAtStart: 'Vous voilà de retour au point de départ.',
   },
   directions: {
     north: 'au nord',
@@ -74,5 +83,21 @@ export const walkTexts = {
     southwest: 'au sud-ouest',
     west: 'à l’ouest',
     northwest: 'au nord-ouest',
+  },
+  sides: {
+    ahead: 'devant vous',
+    left: 'sur votre gauche',
+    right: 'sur votre droite',
+    behind: 'derrière vous',
+    nearby: 'près de vous',
+  },
+  turns: {
+    left: 'tournez à gauche',
+    right: 'tournez à droite',
+    back: 'faites demi-tour',
+    plain: '{{turn}}.',
+    withSight: 'Devant {{sight}}, {{turn}}.',
+    withStreet: '{{turn}} : {{street}}.',
+    withBoth: 'Devant {{sight}}, {{turn}} : {{street}}.',
   },
 };

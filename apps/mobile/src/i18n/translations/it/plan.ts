@@ -18,6 +18,17 @@ export const planTexts = {
       'too-few-matches': 'Meno di due luoghi corrispondono ai tuoi interessi. Scegline di più, o nessuno.',
       'too-little-time': 'Questo tempo non basta per due tappe. Scegli più tempo o sposta la mappa.',
     },
+    stairs: 'Scale',
+    allowStairs: 'Indifferente',
+    avoidStairs: 'Evita le scale',
+    stairsHint: 'Il percorso evita le scale dove può. La mappa potrebbe non riportarle tutte.',
+    unreachable: 'Il servizio non è raggiungibile. Riprova tra poco.',
+    estimated: 'Tempi e distanze sono stimati.',
+    estimatedHint:
+      'Qui non è disponibile un percorso stradale: le svolte non sono annunciate e potrebbero esserci scale.',
+    suggestions: 'Aggiungi un luogo vicino',
+    addStop: 'Aggiungi {{name}}',
+    omitted: 'Un luogo è stato escluso perché nessuna via pubblica lo raggiunge.',
   },
   download: {
     start: 'Scarica il percorso',

@@ -1,7 +1,7 @@
 export const walkTexts = {
   walk: {
     title: 'Il tuo percorso',
-    name: 'Percorso: {{name}}',
+    name: 'Percorso: {{firstName}} – {{lastName}}',
     stopCount_one: '{{count, number}} tappa',
     stopCount_other: '{{count, number}} tappe',
     estimate: 'Circa {{minutes, number}} min, {{distance}}',
@@ -47,6 +47,12 @@ export const walkTexts = {
       disabled: 'La localizzazione è disattivata, quindi le storie non possono partire da sole.',
       unavailable: 'La tua posizione non è disponibile, quindi le storie non possono partire da sole.',
     },
+    timeHint: 'Il tempo totale comprende l’ascolto.',
+    turnDistance: 'Tra {{distance}}',
+    followRoute: 'Segui il percorso.',
+    offRoute: 'Hai lasciato il percorso. Si trova {{distance}} {{direction}}.',
+    mute: 'Disattiva le indicazioni vocali',
+    unmute: 'Attiva le indicazioni vocali',
   },
   spoken: {
     nextStop: 'Prossima tappa: {{name}}.',
@@ -64,6 +70,9 @@ export const walkTexts = {
       miles_one: '{{count, number}} miglio',
       miles_other: '{{count, number}} miglia',
     },
+    sightSide: '{{side}}: {{name}}.',
+    offRoute: 'Hai lasciato il percorso. Si trova {{side}}, {{distance}} {{direction}}.',
+    backAtStart: 'Sei di nuovo al punto di partenza.',
   },
   directions: {
     north: 'a nord',
@@ -74,5 +83,21 @@ export const walkTexts = {
     southwest: 'a sud-ovest',
     west: 'a ovest',
     northwest: 'a nord-ovest',
+  },
+  sides: {
+    ahead: 'davanti a te',
+    left: 'alla tua sinistra',
+    right: 'alla tua destra',
+    behind: 'dietro di te',
+    nearby: 'vicino a te',
+  },
+  turns: {
+    left: 'gira a sinistra',
+    right: 'gira a destra',
+    back: 'torna indietro',
+    plain: '{{turn}}.',
+    withSight: 'Quando raggiungi {{sight}}, {{turn}}.',
+    withStreet: '{{turn}} e prendi {{street}}.',
+    withBoth: 'Quando raggiungi {{sight}}, {{turn}} e prendi {{street}}.',
   },
 };

@@ -17,6 +17,17 @@ export const planTexts = {
       'too-few-matches': '興味に合う見どころが2か所未満です。興味を増やすか、選択を外してください。',
       'too-little-time': 'この時間では2か所を回れません。時間を延ばすか、地図を移動してください。',
     },
+    stairs: '階段',
+    allowStairs: 'こだわらない',
+    avoidStairs: '階段を避ける',
+    stairsHint: 'できるだけ階段を避けます。地図に載っていない階段もあります。',
+    unreachable: 'サービスに接続できませんでした。しばらくしてからお試しください。',
+    estimated: '時間と距離は目安です。',
+    estimatedHint:
+      'ここでは道に沿ったルートを利用できないため、曲がり角の案内はなく、階段がある場合もあります。',
+    suggestions: '近くのスポットを追加',
+    addStop: '{{name}}を追加',
+    omitted: '一般の道から行けないスポットは除きました。',
   },
   download: {
     start: 'コースをダウンロード',

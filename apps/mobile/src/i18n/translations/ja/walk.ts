@@ -1,7 +1,7 @@
 export const walkTexts = {
   walk: {
     title: '散策コース',
-    name: '散策：{{name}}',
+    name: '散策：{{firstName}}から{{lastName}}まで',
     stopCount_one: '{{count, number}}スポット',
     stopCount_other: '{{count, number}}スポット',
     estimate: '約{{minutes, number}}分、{{distance}}',
@@ -46,6 +46,12 @@ export const walkTexts = {
       disabled: '位置情報がオフのため、解説は自動で始まりません。',
       unavailable: '現在地を取得できないため、解説は自動で始まりません。',
     },
+    timeHint: '合計時間には解説を聞く時間も含まれます。',
+    turnDistance: '{{distance}}先',
+    followRoute: 'ルートに沿って進んでください。',
+    offRoute: 'ルートから外れました。ルートは{{direction}}{{distance}}です。',
+    mute: '道案内の音声をオフにする',
+    unmute: '道案内の音声をオンにする',
   },
   spoken: {
     nextStop: '次のスポットは{{name}}です。',
@@ -63,6 +69,9 @@ export const walkTexts = {
       miles_one: '{{count, number}}マイル',
       miles_other: '{{count, number}}マイル',
     },
+    sightSide: '{{side}}にあるのが{{name}}です。',
+    offRoute: 'ルートから外れました。ルートは{{side}}、{{direction}}{{distance}}です。',
+    backAtStart: '出発地点に戻りました。',
   },
   directions: {
     north: '北へ',
@@ -73,5 +82,21 @@ export const walkTexts = {
     southwest: '南西へ',
     west: '西へ',
     northwest: '北西へ',
+  },
+  sides: {
+    ahead: '正面',
+    left: '左手',
+    right: '右手',
+    behind: '後ろ',
+    nearby: 'すぐ近く',
+  },
+  turns: {
+    left: '左に曲がって',
+    right: '右に曲がって',
+    back: '引き返して',
+    plain: '{{turn}}ください。',
+    withSight: '{{sight}}のところで{{turn}}ください。',
+    withStreet: '{{turn}}、{{street}}を進んでください。',
+    withBoth: '{{sight}}のところで{{turn}}、{{street}}を進んでください。',
   },
 };

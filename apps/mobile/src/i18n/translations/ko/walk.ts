@@ -1,7 +1,7 @@
 export const walkTexts = {
   walk: {
     title: '산책 코스',
-    name: '산책: {{name}}',
+    name: '산책: {{firstName}}에서 {{lastName}}까지',
     stopCount_one: '장소 {{count, number}}곳',
     stopCount_other: '장소 {{count, number}}곳',
     estimate: '약 {{minutes, number}}분, {{distance}}',
@@ -45,6 +45,12 @@ export const walkTexts = {
       disabled: '위치 서비스가 꺼져 있어 이야기가 자동으로 시작되지 않습니다.',
       unavailable: '위치를 확인할 수 없어 이야기가 자동으로 시작되지 않습니다.',
     },
+    timeHint: '전체 시간에는 듣는 시간이 포함됩니다.',
+    turnDistance: '{{distance}} 앞',
+    followRoute: '경로를 따라가세요.',
+    offRoute: '경로를 벗어났습니다. 경로는 {{direction}} {{distance}}입니다.',
+    mute: '길 안내 음성 끄기',
+    unmute: '길 안내 음성 켜기',
   },
   spoken: {
     nextStop: '다음 장소는 {{name}}입니다.',
@@ -62,6 +68,9 @@ export const walkTexts = {
       miles_one: '{{count, number}}마일',
       miles_other: '{{count, number}}마일',
     },
+    sightSide: '{{side}}에 있는 곳은 {{name}}입니다.',
+    offRoute: '경로를 벗어났습니다. 경로는 {{side}}, {{direction}} {{distance}}입니다.',
+    backAtStart: '출발 지점으로 돌아왔습니다.',
   },
   directions: {
     north: '북쪽으로',
@@ -72,5 +81,21 @@ export const walkTexts = {
     southwest: '남서쪽으로',
     west: '서쪽으로',
     northwest: '북서쪽으로',
+  },
+  sides: {
+    ahead: '앞쪽',
+    left: '왼쪽',
+    right: '오른쪽',
+    behind: '뒤쪽',
+    nearby: '근처',
+  },
+  turns: {
+    left: '왼쪽으로 도세요',
+    right: '오른쪽으로 도세요',
+    back: '되돌아가세요',
+    plain: '{{turn}}.',
+    withSight: '{{sight}}에서 {{turn}}.',
+    withStreet: '{{turn}}. 이어지는 길은 {{street}}입니다.',
+    withBoth: '{{sight}}에서 {{turn}}. 이어지는 길은 {{street}}입니다.',
   },
 };

@@ -17,6 +17,17 @@ export const planTexts = {
       'too-few-matches': 'Minder dan twee plekken passen bij je interesses. Kies meer interesses, of geen.',
       'too-little-time': 'In deze tijd passen minder dan twee stops. Neem meer tijd of verschuif de kaart.',
     },
+    stairs: 'Trappen',
+    allowStairs: 'Geen voorkeur',
+    avoidStairs: 'Trappen mijden',
+    stairsHint: 'De route mijdt trappen waar dat kan. Mogelijk staan ze niet allemaal op de kaart.',
+    unreachable: 'De dienst is niet bereikbaar. Probeer het zo opnieuw.',
+    estimated: 'Tijden en afstanden zijn geschat.',
+    estimatedHint:
+      'Hier is geen route over straten beschikbaar. Je hoort dus geen afslagen en er kunnen trappen zijn.',
+    suggestions: 'Plek in de buurt toevoegen',
+    addStop: '{{name}} toevoegen',
+    omitted: 'Een plek is weggelaten, omdat er geen openbaar pad heen leidt.',
   },
   download: {
     start: 'Wandeling downloaden',

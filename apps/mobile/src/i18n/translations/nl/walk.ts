@@ -1,7 +1,7 @@
 export const walkTexts = {
   walk: {
     title: 'Je wandeling',
-    name: 'Wandeling: {{name}}',
+    name: 'Wandeling: {{firstName}} – {{lastName}}',
     stopCount_one: '{{count, number}} stop',
     stopCount_other: '{{count, number}} stops',
     estimate: 'Ongeveer {{minutes, number}} min, {{distance}}',
@@ -46,6 +46,12 @@ export const walkTexts = {
       disabled: 'Locatie staat uit, dus verhalen kunnen niet vanzelf beginnen.',
       unavailable: 'Je locatie is niet beschikbaar, dus verhalen kunnen niet vanzelf beginnen.',
     },
+    timeHint: 'De totale tijd is inclusief luisteren.',
+    turnDistance: 'Over {{distance}}',
+    followRoute: 'Volg de route.',
+    offRoute: 'Je bent van de route af. Die ligt {{distance}} {{direction}}.',
+    mute: 'Aanwijzingen dempen',
+    unmute: 'Aanwijzingen aanzetten',
   },
   spoken: {
     nextStop: 'Volgende stop: {{name}}.',
@@ -63,6 +69,9 @@ export const walkTexts = {
       miles_one: '{{count, number}} mijl',
       miles_other: '{{count, number}} mijl',
     },
+    sightSide: '{{side}}: {{name}}.',
+    offRoute: 'Je bent van de route af. Die ligt {{side}}, {{distance}} {{direction}}.',
+    backAtStart: 'Je bent terug bij het startpunt.',
   },
   directions: {
     north: 'naar het noorden',
@@ -73,5 +82,21 @@ export const walkTexts = {
     southwest: 'naar het zuidwesten',
     west: 'naar het westen',
     northwest: 'naar het noordwesten',
+  },
+  sides: {
+    ahead: 'recht voor je',
+    left: 'aan je linkerhand',
+    right: 'aan je rechterhand',
+    behind: 'achter je',
+    nearby: 'vlak bij je',
+  },
+  turns: {
+    left: 'linksaf',
+    right: 'rechtsaf',
+    back: 'omkeren',
+    plain: '{{turn}}.',
+    withSight: 'Bij {{sight}} {{turn}}.',
+    withStreet: '{{turn}}, verder via {{street}}.',
+    withBoth: 'Bij {{sight}} {{turn}}, verder via {{street}}.',
   },
 };

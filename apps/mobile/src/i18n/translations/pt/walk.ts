@@ -1,7 +1,7 @@
 export const walkTexts = {
   walk: {
     title: 'O seu passeio',
-    name: 'Passeio: {{name}}',
+    name: 'Passeio: {{firstName}} – {{lastName}}',
     stopCount_one: '{{count, number}} parada',
     stopCount_other: '{{count, number}} paradas',
     estimate: 'Cerca de {{minutes, number}} min, {{distance}}',
@@ -46,6 +46,12 @@ export const walkTexts = {
       disabled: 'A localização está desativada, por isso as histórias não podem começar sozinhas.',
       unavailable: 'A sua localização está indisponível, por isso as histórias não podem começar sozinhas.',
     },
+    timeHint: 'O tempo total inclui ouvir as histórias.',
+    turnDistance: 'Em {{distance}}',
+    followRoute: 'Siga a rota.',
+    offRoute: 'Você saiu da rota. Ela fica {{distance}} {{direction}}.',
+    mute: 'Silenciar instruções',
+    unmute: 'Ativar instruções',
   },
   spoken: {
     nextStop: 'Próxima parada: {{name}}.',
@@ -63,6 +69,9 @@ export const walkTexts = {
       miles_one: '{{count, number}} milha',
       miles_other: '{{count, number}} milhas',
     },
+    sightSide: '{{side}}: {{name}}.',
+    offRoute: 'Você saiu da rota. Ela fica {{side}}, {{distance}} {{direction}}.',
+    backAtStart: 'Você voltou ao ponto de partida.',
   },
   directions: {
     north: 'ao norte',
@@ -73,5 +82,21 @@ export const walkTexts = {
     southwest: 'a sudoeste',
     west: 'a oeste',
     northwest: 'a noroeste',
+  },
+  sides: {
+    ahead: 'à sua frente',
+    left: 'à sua esquerda',
+    right: 'à sua direita',
+    behind: 'atrás de você',
+    nearby: 'perto de você',
+  },
+  turns: {
+    left: 'vire à esquerda',
+    right: 'vire à direita',
+    back: 'dê meia-volta',
+    plain: '{{turn}}.',
+    withSight: 'Ao alcançar {{sight}}, {{turn}}.',
+    withStreet: '{{turn}}: {{street}}.',
+    withBoth: 'Ao alcançar {{sight}}, {{turn}}: {{street}}.',
   },
 };

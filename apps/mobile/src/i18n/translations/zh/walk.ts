@@ -1,7 +1,7 @@
 export const walkTexts = {
   walk: {
     title: '你的路线',
-    name: '步行路线：{{name}}',
+    name: '步行路线：从{{firstName}}到{{lastName}}',
     stopCount_one: '{{count, number}} 站',
     stopCount_other: '{{count, number}} 站',
     estimate: '约 {{minutes, number}} 分钟，{{distance}}',
@@ -44,6 +44,12 @@ export const walkTexts = {
       disabled: '定位服务已关闭，故事无法自动播放。',
       unavailable: '无法获取你的位置，故事无法自动播放。',
     },
+    timeHint: '总时长包含收听时间。',
+    turnDistance: '前方{{distance}}',
+    followRoute: '请沿路线前行。',
+    offRoute: '你已偏离路线。{{direction}}{{distance}}即可返回。',
+    mute: '关闭语音导航',
+    unmute: '开启语音导航',
   },
   spoken: {
     nextStop: '下一站：{{name}}。',
@@ -61,6 +67,9 @@ export const walkTexts = {
       miles_one: '{{count, number}}英里',
       miles_other: '{{count, number}}英里',
     },
+    sightSide: '{{side}}是{{name}}。',
+    offRoute: '你已偏离路线。路线在{{side}}，{{direction}}{{distance}}即可返回。',
+    backAtStart: '你已回到起点。',
   },
   directions: {
     north: '向北',
@@ -71,5 +80,21 @@ export const walkTexts = {
     southwest: '向西南',
     west: '向西',
     northwest: '向西北',
+  },
+  sides: {
+    ahead: '你的前方',
+    left: '你的左侧',
+    right: '你的右侧',
+    behind: '你的身后',
+    nearby: '你的附近',
+  },
+  turns: {
+    left: '左转',
+    right: '右转',
+    back: '往回走',
+    plain: '请{{turn}}。',
+    withSight: '请在{{sight}}处{{turn}}。',
+    withStreet: '请{{turn}}，进入{{street}}。',
+    withBoth: '请在{{sight}}处{{turn}}，进入{{street}}。',
   },
 };

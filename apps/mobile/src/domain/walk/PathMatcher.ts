@@ -1,0 +1,77 @@
+import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
+import { type RoutePath, SAMPLE_INTERVAL_METERS } from './routePath';
+import { getHeadingDegrees, type Pose } from './side';
+
+/** Covers the far sidewalk of a wide street. */
+const ON_PATH_DISTANCE_METERS = 35;
+
+// The unit of a cost is one meter between a fix and its matched sample.
+/** Limits what one fix counts, so that a stray one cannot move the match far. */
+const MAX_FIX_COST = 60;
+const FORWARD_STEP_COST = 0.5 * SAMPLE_INTERVAL_METERS;
+const BACKWARD_STEP_COST = 2 * SAMPLE_INTERVAL_METERS;
+const EXPECTED_LEG_COST = 10;
+
+export interface PathMatch extends Pose {
+  offsetMeters: number;
+}
+
+/**
+ * Finds how far along a path the visitor is. The nearest point does not tell where a path doubles back or crosses
+ * itself, so this is the Viterbi algorithm: it keeps, for each sample, the cost of the best explanation of all fixes
+ * that ends there. A long jump along the path therefore takes many fixes.
+ */
+export class PathMatcher {
+  /** By sample index, relative to the best match. */
+  private costs: number[];
+  private hasReachedPath = false;
+
+  constructor(
+    private readonly path: RoutePath,
+    legIndex: number,
+  ) {
+    this.costs = path.samples.map(() => Infinity);
+    this.expectLeg(legIndex);
+  }
+
+  /** Lets the match jump to any point of the leg. */
+  expectLeg(legIndex: number): void {
+    const [startIndex, endIndex] = this.path.legOffsetsMeters
+      .slice(legIndex, legIndex + 2)
+      .map((offsetMeters) => Math.floor(offsetMeters / SAMPLE_INTERVAL_METERS));
+    for (let index = startIndex; index <= endIndex; index++)
+      this.costs[index] = Math.min(this.costs[index], EXPECTED_LEG_COST);
+  }
+
+  /** Returns null while the visitor is not on the path. */
+  matchPosition(position: Coordinates): PathMatch | null {
+    const { samples } = this.path;
+    const distancesMeters = samples.map((sample) => getDistanceMeters(position, sample));
+    const costs = addMovementCosts(this.costs).map(
+      (cost, index) => cost + Math.min(distancesMeters[index], MAX_FIX_COST),
+    );
+    const minCost = costs.reduce((first, second) => Math.min(first, second));
+    const index = costs.indexOf(minCost);
+    const isOnPath = distancesMeters[index] <= ON_PATH_DISTANCE_METERS;
+
+    // The way to the start can follow a later leg, which is no progress.
+    this.hasReachedPath ||= isOnPath;
+    if (this.hasReachedPath) this.costs = costs.map((cost) => cost - minCost);
+    if (!isOnPath) return null;
+    return {
+      ...samples[index],
+      headingDegrees: getHeadingDegrees(samples.slice(0, index), samples[index]),
+      offsetMeters: index * SAMPLE_INTERVAL_METERS,
+    };
+  }
+}
+
+/** Returns the least cost of being at each sample after moving there from any other. */
+function addMovementCosts(previousCosts: readonly number[]): number[] {
+  const costs = [...previousCosts];
+  for (let index = 1; index < costs.length; index++)
+    costs[index] = Math.min(costs[index], costs[index - 1] + FORWARD_STEP_COST);
+  for (let index = costs.length - 2; index >= 0; index--)
+    costs[index] = Math.min(costs[index], costs[index + 1] + BACKWARD_STEP_COST);
+  return costs;
+}

@@ -1,0 +1,57 @@
+import type { Leg, Turn } from '@tour-guide/contracts';
+import {
+  type Coordinates,
+  findNearestPathPoint,
+  getDistanceAlongPathMeters,
+  getPathLengthMeters,
+  type Position,
+  Projection,
+  toCoordinates,
+} from '@tour-guide/geo';
+
+export const SAMPLE_INTERVAL_METERS = 5;
+
+export interface PathTurn extends Turn {
+  offsetMeters: number;
+  legIndex: number;
+}
+
+/** A walk's legs as one line. An offset is a distance along it from the start. */
+export interface RoutePath {
+  /** The point at each multiple of SAMPLE_INTERVAL_METERS. */
+  samples: Coordinates[];
+  /** Leg `i` runs from offset `i` to offset `i + 1`, where stop `i` is. */
+  legOffsetsMeters: number[];
+  turns: PathTurn[];
+}
+
+export function createRoutePath(legs: readonly Leg[]): RoutePath {
+  const legOffsetsMeters = [0];
+  for (const [index, { path }] of legs.entries())
+    legOffsetsMeters.push(legOffsetsMeters[index] + getPathLengthMeters(path));
+
+  // A leg is a shortest path, so it passes a turn's point only once.
+  const turns = legs.flatMap(({ path, turns: legTurns }, legIndex) =>
+    legTurns.map((turn) => {
+      const alongLegMeters = getDistanceAlongPathMeters(path, findNearestPathPoint(path, turn));
+      return { ...turn, legIndex, offsetMeters: legOffsetsMeters[legIndex] + alongLegMeters };
+    }),
+  );
+  return { samples: samplePath(legs.flatMap(({ path }) => path)), legOffsetsMeters, turns };
+}
+
+function samplePath(path: readonly Position[]): Coordinates[] {
+  const samples = [toCoordinates(path[0])];
+  let alongSegmentMeters = SAMPLE_INTERVAL_METERS;
+  for (let index = 1; index < path.length; index++) {
+    const projection = new Projection(path[index - 1]);
+    const [east, north] = projection.toMeters(path[index]);
+    const lengthMeters = Math.hypot(east, north);
+    for (; alongSegmentMeters <= lengthMeters; alongSegmentMeters += SAMPLE_INTERVAL_METERS) {
+      const fraction = alongSegmentMeters / lengthMeters;
+      samples.push(toCoordinates(projection.toDegrees([east * fraction, north * fraction])));
+    }
+    alongSegmentMeters -= lengthMeters;
+  }
+  return samples;
+}
