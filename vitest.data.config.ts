@@ -8,6 +8,8 @@ const walkTests = {
   name: 'walks',
   include: ['{apps/*,e2e}/test/data/walks/*.test.ts'],
   globalSetup: 'apps/server/test/support/routing/provideWalkBackend.ts',
+  // After the imports of the other tests, beside which a plan could pass its routing timeout.
+  sequence: { groupOrder: 1 },
   ...TIMEOUTS,
 };
 

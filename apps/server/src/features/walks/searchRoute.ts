@@ -1,6 +1,6 @@
 import { MIN_STOP_COUNT } from '@tour-guide/contracts';
 import { isEqual } from 'es-toolkit';
-import { insertNodes } from './orienteering/insertNodes';
+import { extendRoute } from './extendRoute';
 import { removeExcessStops } from './orienteering/removeExcessStops';
 import {
   EMPTY_ROUTE,
@@ -15,18 +15,17 @@ import { fitRoute, solveOrienteering } from './orienteering/solveOrienteering';
 
 const MAX_ROUND_COUNT = 8;
 const MAX_EXTENSION_COUNT = 8;
-/** An extension this short usually fits, even where its estimate is far too low. */
-const EXTENSION_SECONDS = 600;
 /** The rounds in between adjust the last route, which needs fewer new legs than solving from the beginning. */
 const SOLVING_ROUND_INTERVAL = 3;
 
 /** The least and the most of the duration that a walk fills. */
 type ShareRange = [min: number, max: number];
 
+const MIN_SHARE = 0.82;
 const SUFFICIENT_RANGE: ShareRange = [0.9, 1];
 /** In the order of preference: a slight overrun is better than a much shorter walk. */
 const ACCEPTED_RANGES: ShareRange[] = [
-  [0.82, 1],
+  [MIN_SHARE, 1],
   [1, 1.03],
   [0, 1],
 ];
@@ -47,12 +46,6 @@ function proposeRoute({ route, problem }: MeasuredRoute, roundIndex: number): Ro
   const fittedRoute = fitRoute(problem, fitRoute(problem, route));
   const shouldSolve = roundIndex % SOLVING_ROUND_INTERVAL === 0 || isEqual(fittedRoute, route);
   return shouldSolve ? selectBetterRoute(problem, fittedRoute, solveOrienteering(problem)) : fittedRoute;
-}
-
-function extendRoute({ route, problem }: MeasuredRoute): Route {
-  const costLimit = Math.min(problem.costLimit, getRouteCost(problem, route) + EXTENSION_SECONDS);
-  const extendedRoute = insertNodes({ ...problem, costLimit }, route);
-  return extendedRoute === route ? insertNodes(problem, route) : extendedRoute;
 }
 
 function selectBestRoute(attempts: MeasuredRoute[]): Route {
@@ -94,7 +87,7 @@ export async function searchRoute(measureRoute: (route: Route) => Promise<Measur
   await removeOverrun();
 
   for (let count = 0; count < MAX_EXTENSION_COUNT && !isWalkInRange(attempt, SUFFICIENT_RANGE); count++) {
-    const route = extendRoute(attempt);
+    const route = extendRoute(attempt.problem, attempt.route, MIN_SHARE * attempt.problem.costLimit);
     if (isEqual(route, attempt.route)) break;
     await tryRoute(route);
     await removeOverrun();

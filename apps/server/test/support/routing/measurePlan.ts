@@ -1,6 +1,7 @@
 import polyline from '@googlemaps/polyline-codec';
 import type { Leg, WalkPlanResponse } from '@tour-guide/contracts';
 import {
+  findNearestPathPoint,
   getBearingDegrees,
   getDistanceMeters,
   getPathLengthMeters,
@@ -17,8 +18,8 @@ const MIN_ANGLE_DEGREES = 60;
 const MAX_TURN_OFFSET_METERS = 30;
 
 interface Way {
-  name: string | undefined;
-  use: string;
+  name?: string;
+  use?: string;
   path: Position[];
 }
 
@@ -43,11 +44,14 @@ export async function traceWays(routingUrl: string, { path }: Leg): Promise<Way[
     },
   });
   const matchedPath = polyline.decode(shape, 6).map(([lat, lng]) => [lng, lat]);
-  return edges.map((edge) => ({
-    name: edge.names?.[0],
-    use: edge.use,
-    path: matchedPath.slice(edge.begin_shape_index, edge.end_shape_index + 1),
-  }));
+  const isOnLeg = (position) => findNearestPathPoint(path, toCoordinates(position)).distanceMeters < 1;
+  return edges.map((edge) => {
+    const wayPath = matchedPath.slice(edge.begin_shape_index, edge.end_shape_index + 1);
+    // Map matching sometimes strays onto a way beside the leg, whose name and use then say nothing.
+    return wayPath.every(isOnLeg)
+      ? { name: edge.names?.[0], use: edge.use, path: wayPath }
+      : { path: wayPath };
+  });
 }
 
 function joinWaysByName(ways: Way[]) {
