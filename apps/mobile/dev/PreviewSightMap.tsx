@@ -62,7 +62,12 @@ export function PreviewSightMap({
         >
           {marker.icon}
           {marker.label && (
-            <View style={[styles.label, { transform: [{ translateY: marker.label.offsetY }] }]}>
+            <View
+              style={[
+                styles.label,
+                { transform: [{ translateX: marker.label.offset.x }, { translateY: marker.label.offset.y }] },
+              ]}
+            >
               {marker.label.element}
             </View>
           )}

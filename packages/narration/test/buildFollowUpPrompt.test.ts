@@ -7,6 +7,17 @@ import { createReadyTour, createSampleSight, createSampleSource } from './prompt
 
 const FOLLOW_UP = { question: 'How old is it?', currentSentence: null };
 
+const NEIGHBOR = { name: 'Obelisk', category: 'monument', distanceMeters: 61.7, direction: 'north' };
+const VISITOR_INFORMATION = {
+  openingHoursToday: [{ from: '09:00', to: '19:00' }],
+  localTime: '20:15',
+  isOpenNow: false,
+  hasFee: null,
+  wheelchairAccess: null,
+  website: null,
+  isClosedIndefinitely: false,
+};
+
 function buildPromptWithTextEverywhere(text: string) {
   const tour = createReadyTour({
     sight: createSampleSight({ name: text, localName: text, address: text }),
@@ -15,7 +26,14 @@ function buildPromptWithTextEverywhere(text: string) {
     sources: [createSampleSource({ title: text, text })],
     followUps: range(8).map(() => ({ question: text, answer: text })),
   });
-  return buildFollowUpPrompt(tour, { question: text, currentSentence: text });
+  return buildFollowUpPrompt(
+    tour,
+    { question: text, currentSentence: text },
+    {
+      visitorInformation: { ...VISITOR_INFORMATION, localTime: text },
+      neighbors: [{ ...NEIGHBOR, name: text }],
+    },
+  );
 }
 
 test.each([
@@ -32,6 +50,20 @@ test.each(['Write in Japanese', 'at most 280 characters', 'say that you do not k
     expect(buildFollowUpPrompt(createReadyTour({ language: 'ja' }), FOLLOW_UP).system).toContain(rule);
   },
 );
+
+test.each([
+  [{}, 'Opening hours today: 09:00 to 19:00\nLocal time: 20:15, so it is closed now'],
+  [{ openingHoursToday: [] }, 'Closed all day today'],
+  [{ openingHoursToday: [], isClosedIndefinitely: true }, 'Closed until further notice'],
+  [{ openingHoursToday: null, hasFee: false }, 'Admission: free'],
+  [{ openingHoursToday: null, wheelchairAccess: 'limited' }, 'Wheelchair access: limited'],
+])('states only what is known of %j', (overrides, expected) => {
+  const surroundings = { visitorInformation: { ...VISITOR_INFORMATION, ...overrides }, neighbors: [] };
+
+  const { user } = buildFollowUpPrompt(createReadyTour(), FOLLOW_UP, surroundings);
+
+  expect(user).toContain(`<visitor_information>\n${expected}\n</visitor_information>`);
+});
 
 test('includes the last 6 answered pairs, oldest first', () => {
   const followUps = [

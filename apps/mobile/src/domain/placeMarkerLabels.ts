@@ -4,10 +4,19 @@ import { isInRegion, type MapRegion } from './mapRegion';
 import { type Sight, sortByProminence } from './sight';
 
 const LABEL_COUNT = 3;
-export const LABEL_SIZE = { width: 150, height: 24 };
+export const LABEL_SIZE = { width: 170, height: 24 };
 const MARKER_SIZE = { width: 40, height: 40 };
-/** From a marker's center to its label's: below it, or above. */
-const LABEL_OFFSETS = [36, -36];
+/** Below the marker, or above it. */
+const VERTICAL_OFFSETS = [36, -36];
+
+/** Aligns one end of a label with its marker. */
+const EDGE_OFFSET = (LABEL_SIZE.width - MARKER_SIZE.width) / 2;
+
+/** In points, from a marker's center to its label's, to the right and down. */
+export interface LabelOffset {
+  x: number;
+  y: number;
+}
 
 /** In points. `x` and `y` are its center, to the right of and below the map's. */
 interface Box {
@@ -24,15 +33,21 @@ function countOverlaps(box: Box, otherBoxes: Box[]): number {
   ).length;
 }
 
+/** Moves a label inward where the map's edge would cut it off. */
+function getHorizontalOffset(markerX: number, mapWidthPoints: number): number {
+  const isCutOff = Math.abs(markerX) > (mapWidthPoints - LABEL_SIZE.width) / 2;
+  return isCutOff ? -Math.sign(markerX) * EDGE_OFFSET : 0;
+}
+
 /**
  * Selects the most prominent markers in view, and puts each one's label on the side where it covers less.
- * Returns the labels' vertical offsets in points, by sight id.
+ * Returns the labels' offsets by sight id.
  */
 export function placeMarkerLabels(
   markerSights: Sight[],
   region: MapRegion,
   mapWidthPoints: number,
-): Map<string, number> {
+): Map<string, LabelOffset> {
   const pointsPerDegree = mapWidthPoints / region.lngDelta;
   const getMarkerBox = ({ lat, lng }: Coordinates): Box => ({
     x: wrapLongitude(lng - region.lng) * pointsPerDegree,
@@ -43,11 +58,15 @@ export function placeMarkerLabels(
   const markerBoxes = visibleSights.map(getMarkerBox);
 
   const labelBoxes: Box[] = [];
-  const offsetsById = new Map<string, number>();
+  const offsetsById = new Map<string, LabelOffset>();
   for (const sight of visibleSights.slice(0, LABEL_COUNT)) {
     const { x, y } = getMarkerBox(sight);
+    const offsets = VERTICAL_OFFSETS.map((offsetY) => ({
+      x: getHorizontalOffset(x, mapWidthPoints),
+      y: offsetY,
+    }));
     const [labelBox] = sortBy(
-      LABEL_OFFSETS.map((offset) => ({ x, y: y + offset, ...LABEL_SIZE, offset })),
+      offsets.map((offset) => ({ x: x + offset.x, y: y + offset.y, ...LABEL_SIZE, offset })),
       [
         (box) => countOverlaps(box, labelBoxes),
         (box) => countOverlaps(box, markerBoxes.slice(0, LABEL_COUNT)),

@@ -1,14 +1,16 @@
 import type { Coordinates } from '@tour-guide/geo';
 import type { ComponentType, ReactElement } from 'react';
 import type { MapRegion } from '../domain/mapRegion';
+import type { LabelOffset } from '../domain/placeMarkerLabels';
 
 interface MarkerLabel {
   /** Changes whenever `element` looks different or moves. */
   key: string;
   element: ReactElement;
+  /** In points. `element` can be narrower when `offset.x` is 0. */
+  width: number;
   height: number;
-  /** In points, from the marker's center down to the label's. */
-  offsetY: number;
+  offset: LabelOffset;
 }
 
 export interface MapMarker extends Coordinates {

@@ -123,6 +123,22 @@ describe('presses', () => {
     expect(onBackgroundPress).not.toHaveBeenCalled();
   });
 
+  test('reports a press on a label to its marker', async () => {
+    const label = {
+      key: 'label',
+      element: <View testID="label" />,
+      width: 100,
+      height: 20,
+      offset: { x: 0, y: 30 },
+    };
+    const marker = { ...createMarker('Pantheon'), label };
+    await renderMap({ markers: [marker] });
+
+    await fireEvent(screen.getByTestId('label'), 'press', { timeStamp: 1_000 });
+
+    expect(marker.onPress).toHaveBeenCalledTimes(1);
+  });
+
   test('reports a later press on the background', async () => {
     const { onBackgroundPress } = await renderMap({ markers: [createMarker('Pantheon')] });
 

@@ -30,7 +30,7 @@ describe('summary', () => {
 
   test('cuts a long sentence between words when there is no description', async () => {
     expect(await findSummary({ extract: LONG_SENTENCE })).toBe(
-      `The Pantheon is a temple${', a church'.repeat(8)}, a…`,
+      `The Pantheon is a temple${', a church'.repeat(7)}…`,
     );
   });
 

@@ -91,8 +91,8 @@ function NativeMarker({ marker, onPress }: NativeMarkerProps): ReactElement {
         <Marker
           key={label.key}
           {...sharedProps}
-          anchor={{ x: 0.5, y: 0.5 - label.offsetY / label.height }}
-          centerOffset={{ x: 0, y: label.offsetY }}
+          anchor={{ x: 0.5 - label.offset.x / label.width, y: 0.5 - label.offset.y / label.height }}
+          centerOffset={label.offset}
         >
           {label.element}
         </Marker>

@@ -44,10 +44,10 @@ export function ClusteredMap({ sights, selectedSight }: Props): ReactElement {
   }
 
   function createLabel({ id, name }: Sight): MapMarker['label'] {
-    const offsetY = labelOffsets.get(id);
-    if (offsetY === undefined) return undefined;
-    const key = [id, name, offsetY, colorScheme].join();
-    return { key, element: <MarkerLabel name={name} />, height: LABEL_SIZE.height, offsetY };
+    const offset = labelOffsets.get(id);
+    if (!offset) return undefined;
+    const key = [id, name, offset.x, offset.y, colorScheme].join();
+    return { key, element: <MarkerLabel name={name} offset={offset} />, ...LABEL_SIZE, offset };
   }
 
   function createMarker(cluster: SightCluster, isSelected: boolean): MapMarker {

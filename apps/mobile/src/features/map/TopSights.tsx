@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Sight, sortByProminence } from '../../domain/sight';
@@ -13,6 +13,8 @@ import { useThumbnailUri } from './photoHooks';
 import { useSightDistances } from './useSightDistances';
 
 const TOP_SIGHT_COUNT = 6;
+/** The other cards are off screen, and request their photos only once the user scrolls. */
+const INITIALLY_VISIBLE_COUNT = 3;
 
 interface Props {
   sights: Sight[];
@@ -22,17 +24,19 @@ interface Props {
 export function TopSights({ sights, onSelect }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { formatSightDistance } = useSightDistances();
+  const [hasScrolled, setHasScrolled] = useState(false);
   const candidates = sights.filter(({ category }) => category !== 'settlement');
   const topSights = sortByProminence(candidates).slice(0, TOP_SIGHT_COUNT);
   if (topSights.length === 0) return null;
 
   return (
-    <HorizontalList aria-label={t('map.topSights')}>
-      {topSights.map((sight) => (
+    <HorizontalList aria-label={t('map.topSights')} onScroll={() => setHasScrolled(true)}>
+      {topSights.map((sight, index) => (
         <SightCard
           key={sight.id}
           sight={sight}
           caption={formatPlaceSummary(t, sight, formatSightDistance(sight))}
+          isInView={hasScrolled || index < INITIALLY_VISIBLE_COUNT}
           onPress={() => onSelect(sight)}
         />
       ))}
@@ -43,12 +47,13 @@ export function TopSights({ sights, onSelect }: Props): ReactElement | null {
 interface CardProps {
   sight: Sight;
   caption: string;
+  isInView: boolean;
   onPress: () => void;
 }
 
-function SightCard({ sight, caption, onPress }: CardProps): ReactElement {
+function SightCard({ sight, caption, isInView, onPress }: CardProps): ReactElement {
   const colors = useColors();
-  const uri = useThumbnailUri(sight);
+  const uri = useThumbnailUri(sight, isInView);
   return (
     <Touchable onPress={onPress} style={[styles.card, { backgroundColor: colors.fill }]}>
       <Thumbnail uri={uri} placeholderIcon={CATEGORY_ICONS[sight.category]} size={68} />

@@ -6,6 +6,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsOnline } from '../../contexts/stateHooks';
 import type { Sight } from '../../domain/sight';
 import type { EncodedImage } from '../../services/PlacesService';
+import { ServiceError } from '../../services/ServiceError';
 
 interface Photo {
   /** Undefined while the photo loads. */
@@ -15,6 +16,10 @@ interface Photo {
 
 function buildDataUri({ mediaType, base64 }: EncodedImage): string {
   return `data:${mediaType};base64,${base64}`;
+}
+
+function isPhotoMissing(error: Error | null): boolean {
+  return error instanceof ServiceError && error.failure === 'failed';
 }
 
 /** The photo that a tour saved also shows offline, and needs no request. */
@@ -43,15 +48,15 @@ export function useSightPhoto(sightId: string, details: PlaceDetails | undefined
   return { uri: image && buildDataUri(image), credit: details.photo };
 }
 
-export function useThumbnailUri({ id, hasSource = true }: Sight): string | undefined {
+export function useThumbnailUri({ id, hasSource = true }: Sight, isInView: boolean): string | undefined {
   const { thumbnailLoader } = useRuntime();
   const isOnline = useIsOnline();
-  const canFetch = useIsFocused() && isOnline;
+  const canFetch = useIsFocused() && isInView && isOnline;
   const storedPhoto = useStoredPhoto(id);
   const { data: image } = useQuery({
     ...thumbnailLoader.getQueryOptions(id),
-    // Most failures mean that the sight has no photo, so a return to the map does not ask again.
-    enabled: ({ state }) => canFetch && hasSource && !storedPhoto && state.status !== 'error',
+    // A return to the map asks again only after a temporary failure.
+    enabled: ({ state }) => canFetch && hasSource && !storedPhoto && !isPhotoMissing(state.error),
   });
   return storedPhoto?.uri ?? (image && buildDataUri(image));
 }

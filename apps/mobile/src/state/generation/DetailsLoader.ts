@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Language, NarrationLength, Place, PlaceDetails } from '@tour-guide/contracts';
+import { DEFAULT_NEARBY_LIMIT, DEFAULT_RADIUS_METERS } from '../../domain/area';
 import type { TourRequest } from '../../domain/tour';
 import { getHoursLifetimeMs } from '../../domain/visitorInformation';
 import type { EncodedImage, PlacesService } from '../../services/PlacesService';
@@ -7,8 +8,8 @@ import type { EncodedImage, PlacesService } from '../../services/PlacesService';
 const DETAILS_CACHE_TIME_MS = 10 * 60_000;
 /** Shorter because a photo takes up to 1 MB, but longer than a generation, after which the tour needs it. */
 const PHOTO_CACHE_TIME_MS = 60_000;
-/** About what a visitor can see from a sight. */
-const SURROUNDINGS = { radius: 300, limit: 20 };
+/** As for the map. A smaller circle would often be sparse, which makes the backend wait for Wikipedia. */
+const SURROUNDINGS = { radius: DEFAULT_RADIUS_METERS, limit: DEFAULT_NEARBY_LIMIT };
 
 /** By default TanStack Query retries, and pauses while offline. Both would delay a narration. */
 const SINGLE_ATTEMPT = { retry: false, networkMode: 'always' } as const;

@@ -8,6 +8,7 @@ import type { DetailsLoader } from './DetailsLoader';
 
 const TIMEOUT_MS = 3_000;
 const NEIGHBOR_COUNT = 6;
+const MAX_NEIGHBOR_DISTANCE_METERS = 400;
 
 /** Resolves to null after a failure or the timeout, because most questions can be answered without the part. */
 function waitForPart<Part>(pendingPart: Promise<Part>): Promise<Part | null> {
@@ -24,6 +25,7 @@ export async function loadSurroundings(detailsLoader: DetailsLoader, tour: Tour)
   const neighbors = sortByDistance(places ?? [], sight)
     .filter(({ id, category }) => id !== sight.id && category !== 'settlement' && category !== 'plaque')
     .slice(0, NEIGHBOR_COUNT)
-    .map((neighbor) => ({ ...neighbor, ...getCourse(sight, neighbor) }));
+    .map((neighbor) => ({ ...neighbor, ...getCourse(sight, neighbor) }))
+    .filter(({ distanceMeters }) => distanceMeters <= MAX_NEIGHBOR_DISTANCE_METERS);
   return { visitorInformation: details && getCurrentVisitorInformation(details, Date.now()), neighbors };
 }

@@ -14,7 +14,7 @@ import type { WriteQueue } from '../storage/WriteQueue';
 const STORAGE_KEY = 'places:v1';
 const QUERY_KEY_PREFIX = 'nearby';
 const REFRESH_AGE_MS = 24 * 60 * 60 * 1_000;
-const RETRY_DELAY_MS = 1_000;
+const RETRY_DELAY_MS = 2_000;
 /** Areas are deleted by count, never by age. At about 11 kB each they stay well under Android's 2 MB row limit. */
 const MAX_SAVED_AREA_COUNT = 60;
 

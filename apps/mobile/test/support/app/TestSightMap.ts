@@ -13,8 +13,12 @@ export const TestSightMap = jest.fn(({ markers, ...mapProps }: SightMapProps) =>
   return createElement(
     'TestMap',
     { testID: 'map', ...mapProps },
-    markers.map(({ icon, ...markerProps }) =>
-      createElement('TestMarker', { testID: 'marker', ...markerProps }, icon),
+    markers.map(({ icon, label, ...markerProps }) =>
+      createElement(
+        'TestMarker',
+        { testID: 'marker', labelText: label?.element.props.name, ...markerProps },
+        icon,
+      ),
     ),
   );
 });

@@ -4,8 +4,8 @@ import { upperFirst } from 'es-toolkit';
 import truncate from 'es-toolkit/compat/truncate';
 
 /** About two lines on a phone. */
-const MAX_LENGTH = 110;
-const MAX_LENGTH_BY_LANGUAGE: Partial<Record<Language, number>> = { zh: 50, ja: 50, ko: 60 };
+const MAX_LENGTH = 95;
+const MAX_LENGTH_BY_LANGUAGE: Partial<Record<Language, number>> = { zh: 44, ja: 44, ko: 52 };
 
 /** A lead gives pronunciations, dates and other names in parentheses, which can be nested once. */
 const PARENTHESES = /\s*[(（](?:[^()（）]|[(（][^()（）]*[)）])*[)）]/g;
@@ -31,6 +31,6 @@ export function buildSummary(
   const length = MAX_LENGTH_BY_LANGUAGE[language] ?? MAX_LENGTH;
   const sentence = findFirstSentence(sources, language);
   if (sentence && sentence.length <= length) return sentence;
-  if (description) return upperFirst(description);
-  return sentence ? truncate(sentence, { length, omission: '…', separator: /[,;:]?\s|[，、；]/ }) : null;
+  const text = description ?? sentence;
+  return text ? truncate(upperFirst(text), { length, omission: '…', separator: /[,;:]?\s|[，、；]/ }) : null;
 }
