@@ -4,13 +4,15 @@ import { isInRegion, type MapRegion } from './mapRegion';
 import { type Sight, sortByProminence } from './sight';
 
 const LABEL_COUNT = 3;
-export const LABEL_SIZE = { width: 170, height: 24 };
+/** Of the widest label, with its pointer. */
+export const LABEL_SIZE = { width: 170, height: 30 };
+/** From the end of a label that is moved inward to its pointer. */
+export const POINTER_INSET = 14;
 const MARKER_SIZE = { width: 40, height: 40 };
 /** Below the marker, or above it. */
-const VERTICAL_OFFSETS = [36, -36];
+const VERTICAL_OFFSETS = [37, -37];
 
-/** Aligns one end of a label with its marker. */
-const EDGE_OFFSET = (LABEL_SIZE.width - MARKER_SIZE.width) / 2;
+const WIDE_CHARACTERS = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/u;
 
 /** In points, from a marker's center to its label's, to the right and down. */
 export interface LabelOffset {
@@ -26,6 +28,10 @@ interface Box {
   height: number;
 }
 
+interface LabelBox extends Box {
+  offset: LabelOffset;
+}
+
 function countOverlaps(box: Box, otherBoxes: Box[]): number {
   return otherBoxes.filter(
     ({ x, y, width, height }) =>
@@ -33,10 +39,22 @@ function countOverlaps(box: Box, otherBoxes: Box[]): number {
   ).length;
 }
 
-/** Moves a label inward where the map's edge would cut it off. */
-function getHorizontalOffset(markerX: number, mapWidthPoints: number): number {
-  const isCutOff = Math.abs(markerX) > (mapWidthPoints - LABEL_SIZE.width) / 2;
-  return isCutOff ? -Math.sign(markerX) * EDGE_OFFSET : 0;
+function estimateLabelWidth(name: string): number {
+  const characterWidth = WIDE_CHARACTERS.test(name) ? 14 : 7;
+  return Math.min(LABEL_SIZE.width, (name.length + 2) * characterWidth);
+}
+
+/** A label that the map's edge would cut off starts at its marker, and runs inward. */
+function listLabelBoxes({ x, y }: Box, name: string, mapWidthPoints: number): LabelBox[] {
+  const width = estimateLabelWidth(name);
+  const direction = Math.abs(x) > (mapWidthPoints - width) / 2 ? -Math.sign(x) : 0;
+  return VERTICAL_OFFSETS.map((offsetY) => ({
+    x: x + direction * (width / 2 - POINTER_INSET),
+    y: y + offsetY,
+    width,
+    height: LABEL_SIZE.height,
+    offset: { x: direction * (LABEL_SIZE.width / 2 - POINTER_INSET), y: offsetY },
+  }));
 }
 
 /**
@@ -60,19 +78,11 @@ export function placeMarkerLabels(
   const labelBoxes: Box[] = [];
   const offsetsById = new Map<string, LabelOffset>();
   for (const sight of visibleSights.slice(0, LABEL_COUNT)) {
-    const { x, y } = getMarkerBox(sight);
-    const offsets = VERTICAL_OFFSETS.map((offsetY) => ({
-      x: getHorizontalOffset(x, mapWidthPoints),
-      y: offsetY,
-    }));
-    const [labelBox] = sortBy(
-      offsets.map((offset) => ({ x: x + offset.x, y: y + offset.y, ...LABEL_SIZE, offset })),
-      [
-        (box) => countOverlaps(box, labelBoxes),
-        (box) => countOverlaps(box, markerBoxes.slice(0, LABEL_COUNT)),
-        (box) => countOverlaps(box, markerBoxes),
-      ],
-    );
+    const [labelBox] = sortBy(listLabelBoxes(getMarkerBox(sight), sight.name, mapWidthPoints), [
+      (box) => countOverlaps(box, labelBoxes),
+      (box) => countOverlaps(box, markerBoxes.slice(0, LABEL_COUNT)),
+      (box) => countOverlaps(box, markerBoxes),
+    ]);
     if (countOverlaps(labelBox, labelBoxes) > 0) continue;
     labelBoxes.push(labelBox);
     offsetsById.set(sight.id, labelBox.offset);

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { createSightAt } from '../../dev/fixtures/walks';
+import { createOnboardedServices } from '../support/app/createOnboardedServices';
 import { getTexts } from '../support/app/getTexts';
 import { pressButton, selectOption } from '../support/app/interactions';
 import { getMarker, getMarkerLabels } from '../support/app/mapInteractions';
-import { createOnboardedServices } from '../support/app/createOnboardedServices';
 import { renderApp, renderMapScreen, restartApp } from '../support/app/renderApp';
 import { SAMPLE_TOWN } from '../support/app/sampleTown';
 import { advanceTime } from '../support/app/timers';

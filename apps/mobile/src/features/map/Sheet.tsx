@@ -31,8 +31,9 @@ export function Sheet({ children, footer, onClose }: Props): ReactElement {
         onClose={onClose}
         style={[styles.sheet, { backgroundColor: colors.surface }]}
       >
-        <BottomSheetScrollView contentContainerStyle={{ paddingBottom: footerHeight + SPACING.md }}>
+        <BottomSheetScrollView>
           {children}
+          <View style={{ height: footerHeight + SPACING.md }} />
         </BottomSheetScrollView>
       </BottomSheet>
       <View

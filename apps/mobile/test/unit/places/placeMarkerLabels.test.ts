@@ -5,13 +5,13 @@ import { placeMarkerLabels } from '../../../src/domain/placeMarkerLabels';
 /** One point is one meter. The sights are in descending order of prominence. */
 function placeLabels(...positions: [east: number, north: number][]) {
   const sights = positions.map((position, index) =>
-    createSightAt(`Sight ${index}`, position, { prominence: 1 - index / 10 }),
+    createSightAt(`A sight with the long name ${index}`, position, { prominence: 1 - index / 10 }),
   );
   const offsetsById = placeMarkerLabels(sights, createRegion(createSightAt('Center', [0, 0]), 200), 400);
   return sights.map(({ id }) => offsetsById.get(id));
 }
 
-const BELOW = { x: 0, y: 36 };
+const BELOW = { x: 0, y: 37 };
 
 test('labels the three most prominent markers in view', () => {
   const offsets = placeLabels([500, 0], [0, 150], [0, 50], [0, -50], [0, -150]);
@@ -20,13 +20,13 @@ test('labels the three most prominent markers in view', () => {
 });
 
 test('puts a label above its marker when another marker is below', () => {
-  expect(placeLabels([0, 0], [0, -50])).toEqual([{ x: 0, y: -36 }, BELOW]);
+  expect(placeLabels([0, 0], [0, -50])).toEqual([{ x: 0, y: -37 }, BELOW]);
 });
 
 test('moves a label inward at the edge of the map', () => {
-  expect(placeLabels([-180, 0])).toEqual([{ x: 65, y: 36 }]);
+  expect(placeLabels([-180, 0])).toEqual([{ x: 71, y: 37 }]);
 });
 
 test('omits a label that would cover another one on either side', () => {
-  expect(placeLabels([0, 0], [50, 0], [-50, 0])).toEqual([BELOW, { x: 0, y: -36 }, undefined]);
+  expect(placeLabels([0, 0], [50, 0], [-50, 0])).toEqual([BELOW, { x: 0, y: -37 }, undefined]);
 });
