@@ -1,4 +1,3 @@
-export { findUnsupportedYears } from './checks/findUnsupportedYears';
 export { cleanNarration } from './cleanNarration';
 export { convertToPlainText } from './plain-text/convertToPlainText';
 export { buildFollowUpPrompt } from './prompts/buildFollowUpPrompt';

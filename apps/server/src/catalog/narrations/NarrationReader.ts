@@ -4,7 +4,7 @@ import type { Pool } from 'pg';
 import type { CatalogPlace } from '../catalogTypes';
 import type { NarrationMaterial, PhotoImage } from './saveNarration';
 
-export interface StoredDetails {
+interface StoredDetails {
   /** The id that the sight had when it was first narrated. */
   sightId: string;
   surveyedPosition: Coordinates | null;
