@@ -4,8 +4,10 @@ import { getAreaSquareMeters, getBoundingBox, padBoundingBox } from './measureme
 import type { Shape } from './shapeTypes';
 
 const TOLERANCE_METERS = 1;
-/** No point farther outside a boundary than this is mistaken for one inside. It is the radius of a city. */
-const MARGIN_METERS = 15_000;
+/** A reverse address takes its city from a place up to this far away, so a boundary matters that far outside. */
+const MARGIN_METERS = 3_000;
+/** A city without a whole boundary is assumed to reach this far. */
+const CUT_MARGIN_METERS = 15_000;
 
 /** A boundary that the extract's edge cuts has lines, even when one of its islands is whole. */
 export function isCutArea({ lines }: Shape): boolean {
@@ -30,7 +32,7 @@ export function buildCutGeometry(shape: Shape, interiorPoint: Coordinates): Boun
   const lines = shape.lines
     .filter((line) => line.length > 1)
     .map((line) => simplifyPath(line, TOLERANCE_METERS));
-  const box = padBoundingBox(getBoundingBox({ polygons: [], lines }), MARGIN_METERS);
+  const box = padBoundingBox(getBoundingBox({ polygons: [], lines }), CUT_MARGIN_METERS);
   const { west, south, east, north } = box;
   const boxRing: Position[] = [
     [west, south],

@@ -24,7 +24,7 @@ export interface Settlement extends MapObject {
   rule: SettlementRule;
   center: Coordinates;
   mergedIds: string[];
-  /** The part of the boundary that the file holds, when the extract's edge cuts it. */
+  /** The part of a city's boundary that the file holds, when the extract's edge cuts it. */
   cutBoundary: BoundaryGeometry | undefined;
 }
 
@@ -55,7 +55,10 @@ export function findSettlements(territories: MapObject[]): Settlement[] {
     // A province can have the name of its capital, so the Wikidata id decides, and then the smaller area.
     const boundary = ownAreas.find((area) => hasSameWikidataId(object, area)) ?? ownAreas.at(0);
     for (const area of ownAreas) unusedAreas.delete(area);
-    const cutArea = boundary ? undefined : selectCutArea(object, cutAreasByName.get(name) ?? []);
+    const cutArea =
+      boundary || rule.level === 'district'
+        ? undefined
+        : selectCutArea(object, cutAreasByName.get(name) ?? []);
     appendValue(settlementsByName, name, {
       type: object.type,
       id: object.id,
