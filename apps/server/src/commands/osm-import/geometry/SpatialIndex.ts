@@ -21,7 +21,8 @@ export class SpatialIndex<Item> {
   findInBox({ west, south, east, north }: BoundingBox): Item[] {
     const items: Item[] = [];
     for (const shift of LONGITUDE_SHIFTS) {
-      const indexes = this.tree?.search(west + shift, south, east + shift, north) ?? [];
+      if (!this.tree || east + shift < this.tree.minX || west + shift > this.tree.maxX) continue;
+      const indexes = this.tree.search(west + shift, south, east + shift, north);
       for (const index of indexes) items.push(this.items[index]);
     }
     return items;
