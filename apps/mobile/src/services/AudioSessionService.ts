@@ -14,7 +14,7 @@ export interface AudioSessionService {
    * pending when a later method call overtakes it. Never rejects, because speech works without a session.
    */
   activateSession: (options: AudioSessionOptions) => Promise<void>;
-  /** Keeps the lock screen controls, showing "paused". Does not call `onPause`. */
+  /** Keeps the lock screen controls of a session that has started, showing "paused". Does not call `onPause`. */
   pauseSession: () => void;
   /** Removes the lock screen controls and returns audio focus to other apps. */
   deactivateSession: () => void;

@@ -47,12 +47,15 @@ export class SilentAudioSession implements AudioSessionService {
     });
   }
 
+  /** Leaves a player that the system has paused, because Android would no longer resume it after a call. */
   pauseSession(): void {
-    // Pausing a player that the system has paused would stop Android from resuming it after a call.
-    if (!this.isRunning()) return;
-    clearInterval(this.retryTimer);
-    this.status = 'paused';
-    this.player?.pause();
+    if (this.status === 'playing') {
+      this.status = 'paused';
+      this.player?.pause();
+    } else if (this.isRunning()) {
+      // After a call, iOS restarts each player that the call interrupted, even one that was paused meanwhile.
+      this.deactivateSession();
+    }
   }
 
   deactivateSession(): void {

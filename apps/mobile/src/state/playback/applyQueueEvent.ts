@@ -59,7 +59,7 @@ function applyRule(state: QueueState, event: QueueEvent): QueueState {
     case 'sentenceStart':
       return startSentence(state);
     case 'speechError':
-      return failCurrentItem(state);
+      return admitWaitingItems(failCurrentItem(state));
     case 'walkStart':
       return { ...overrideSystemPause(state), isWalkRunning: true };
     case 'walkEnd':

@@ -101,6 +101,8 @@ const RULES = {
     ['add gate, speechError', null, []],
     ['add gate, speechError, resume', 'gate', []],
     ['add gate, speechError, add tower', 'tower', ['gate failed']],
+    ['add gate, add tower, speechError', 'tower', ['gate failed']],
+    ['add gate, sentenceStart, add turn, speechError', 'turn', []],
     ['add guidance, add gate, speechError', 'gate', ['guidance failed']],
   ],
 };
