@@ -7,7 +7,6 @@ import {
   type PlaceDetails,
   sourceSchema,
 } from '@tour-guide/contracts';
-import { compact } from 'es-toolkit/array/compact';
 import { z } from 'zod';
 import { failFollowUp, followUpSchema } from './followUp';
 import { type GenerationFailure, generationFailureSchema } from './generationFailure';
@@ -21,7 +20,7 @@ function isOutline(value: unknown): boolean {
   return Array.isArray(value) && value.every(isPoint);
 }
 
-export const tourSchema = z.object({
+const tourSchema = z.object({
   id: z.string(),
   sight: sightSchema,
   language: languageSchema,
@@ -38,13 +37,27 @@ export const tourSchema = z.object({
   photoCredit: photoCreditSchema.nullable(),
   /** Null until the photo is saved, which happens after the tour is ready. */
   photoFileName: z.string().nullable(),
-  /** An invalid follow-up is left out, so that it does not hide its tour. */
-  followUps: z.array(followUpSchema.nullable().catch(null)).transform(compact),
+  followUps: z.array(followUpSchema),
+  /** As they were stored. They are not shown, and are written back unchanged. */
+  invalidFollowUps: z.array(z.unknown()).optional(),
   /** False while a walk's download has been neither opened nor played, and History does not list it. */
   wasOpened: z.boolean().default(true),
   createdAt: z.iso.datetime(),
 });
 export type Tour = z.infer<typeof tourSchema>;
+
+/** Sets invalid follow-ups aside, so that they do not hide their tour. */
+export const storedTourSchema = tourSchema
+  .extend({ followUps: z.array(z.unknown()) })
+  .transform((storedTour) => {
+    const tour: Tour = { ...storedTour, followUps: [] };
+    for (const value of storedTour.followUps) {
+      const { data: followUp } = followUpSchema.safeParse(value);
+      if (followUp) tour.followUps.push(followUp);
+      else (tour.invalidFollowUps ??= []).push(value);
+    }
+    return tour;
+  });
 
 export type TourRequest = Pick<Tour, 'sight' | 'language' | 'length'>;
 

@@ -4,9 +4,15 @@ import { SAMPLE_PHOTO } from '../../dev/fakes/sampleDetails';
 import { createAnsweredFollowUp, createReadyTour } from '../../dev/fixtures/tours';
 import { createOnboardedServices } from '../support/app/createOnboardedServices';
 import { getTexts } from '../support/app/getTexts';
-import { getButton, goBack, pressButton } from '../support/app/interactions';
+import {
+  getButton,
+  goBack,
+  performAccessibilityAction,
+  pressButton,
+  submitQuestion,
+} from '../support/app/interactions';
 import { renderApp, renderMapScreen, renderTourScreen, restartApp } from '../support/app/renderApp';
-import { GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
+import { DOWNLOADED_WALK, GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { advanceTime } from '../support/app/timers';
 import { createStopTour } from '../support/launchWalkRuntime';
 
@@ -57,10 +63,51 @@ describe('an unreadable record', () => {
     expect(screen.queryByText(READ_FAILURE)).toBeNull();
   });
 
-  test('one bad follow-up hides neither its tour nor the other follow-ups', async () => {
-    await renderTourScreen(createReadyTour({ followUps: [{ id: 7 }, createAnsweredFollowUp()] }));
+  test('is reported again when it has been readable in between', async () => {
+    const services = await renderWithTruncatedRecord('settings:v1:current');
+    await pressButton('Got it');
+    await pressButton('Continue');
+    const restartedServices = await restartApp(services);
+    services.storageService.items.set('settings:v1:current', '');
+
+    await restartApp(restartedServices);
+
+    expect(screen.getByText(READ_FAILURE)).toBeOnTheScreen();
+  });
+});
+
+describe('an invalid follow-up', () => {
+  const tour = createStopTour(GATE, {
+    followUps: [{ question: 'How old is it?' }, createAnsweredFollowUp()],
+  });
+
+  test('hides neither its tour nor the other follow-ups', async () => {
+    await renderTourScreen(tour);
 
     expect(screen.getByText('Who built it?')).toBeOnTheScreen();
+  });
+
+  test('is reported', async () => {
+    await renderMapScreen({ tours: [tour] });
+
+    expect(screen.getByText(READ_FAILURE)).toBeOnTheScreen();
+  });
+
+  test('stays in storage when its tour is written', async () => {
+    const { storageService } = await renderTourScreen(tour);
+
+    await submitQuestion('Why?');
+
+    expect(storageService.items.get('tour:v1:tour-Gate')).toMatch(/Why\?.*How old is it\?/);
+  });
+
+  test('is deleted with the other questions of a tour that a walk keeps', async () => {
+    const { storageService } = await renderMapScreen({ ...DOWNLOADED_WALK, tours: [tour] });
+    await pressButton('History');
+
+    await performAccessibilityAction(getButton(/^Gate January/), 'delete');
+
+    expect(storageService.items.get('tour:v1:tour-Gate')).not.toContain('How old is it?');
   });
 });
 

@@ -14,6 +14,8 @@ export interface RecordFormat<T> {
   name: string;
   version: number;
   schema: z.ZodType<T>;
+  /** Whether `schema` has set an invalid part aside. Such a record opens, and is reported like an unreadable one. */
+  isIncomplete?: (record: T) => boolean;
 }
 
 /** The keys of the unreadable records that the user has been told about. */
@@ -24,7 +26,7 @@ const DISMISSED_FORMAT: RecordFormat<string[]> = {
 };
 const DISMISSED_ID = 'dismissed';
 
-function formatKey({ name, version }: RecordFormat<unknown>, id: string): string {
+function formatKey<T>({ name, version }: RecordFormat<T>, id: string): string {
   return `${name}:v${version}:${id}`;
 }
 
@@ -55,21 +57,21 @@ export class RecordStorage {
     const unreadableKeys: string[] = [];
     for (const [key, value] of entries) {
       const record = parseRecord(format, value);
-      if (record === null) unreadableKeys.push(key);
-      else records.push(record);
+      if (record === null || format.isIncomplete?.(record)) unreadableKeys.push(key);
+      if (record !== null) records.push(record);
     }
-    if (unreadableKeys.length > 0) await this.reportUnreadableKeys(unreadableKeys);
+    await this.reportUnreadableKeys(keyPrefix, unreadableKeys);
     return records;
   }
 
-  /** Stops reporting the current `unreadableKeys`, also at later launches. */
+  /** Stops reporting the current `unreadableKeys`, also at later launches, until a launch can read them. */
   dismissUnreadableKeys(): void {
     const { unreadableKeys } = this.store.getState();
     this.mergeRecord(DISMISSED_FORMAT, DISMISSED_ID, (storedKeys) => union(storedKeys ?? [], unreadableKeys));
     this.store.setState({ unreadableKeys: [] });
   }
 
-  hasFailedWrite(format: RecordFormat<unknown>, id: string): boolean {
+  hasFailedWrite<T>(format: RecordFormat<T>, id: string): boolean {
     return this.writeQueue.store.getState().failedKeys.includes(formatKey(format, id));
   }
 
@@ -91,7 +93,7 @@ export class RecordStorage {
     });
   }
 
-  deleteRecord(format: RecordFormat<unknown>, id: string): void {
+  deleteRecord<T>(format: RecordFormat<T>, id: string): void {
     const key = formatKey(format, id);
     this.writeQueue.enqueueWrite(key, () => this.storageService.removeItem(key));
   }
@@ -120,10 +122,18 @@ export class RecordStorage {
     return this.storageService.getItem(key).catch(() => null);
   }
 
-  private async reportUnreadableKeys(keys: string[]): Promise<void> {
+  /** `keys` are all unreadable keys that start with `keyPrefix`. */
+  private async reportUnreadableKeys(keyPrefix: string, keys: string[]): Promise<void> {
     const dismissedValue = await this.readValue(formatKey(DISMISSED_FORMAT, DISMISSED_ID));
-    const newKeys = difference(keys, parseRecord(DISMISSED_FORMAT, dismissedValue) ?? []);
+    const dismissedKeys = parseRecord(DISMISSED_FORMAT, dismissedValue) ?? [];
+    const newKeys = difference(keys, dismissedKeys);
     this.store.setState(({ unreadableKeys }) => ({ unreadableKeys: union(unreadableKeys, newKeys) }));
+
+    const recoveredKeys = difference(dismissedKeys, keys).filter((key) => key.startsWith(keyPrefix));
+    if (recoveredKeys.length === 0) return;
+    this.mergeRecord(DISMISSED_FORMAT, DISMISSED_ID, (storedKeys) =>
+      difference(storedKeys ?? [], recoveredKeys),
+    );
   }
 
   private async writeValue(key: string, record: unknown): Promise<void> {

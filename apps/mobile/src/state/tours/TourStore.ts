@@ -1,12 +1,17 @@
 import { createStore } from 'zustand/vanilla';
-import { failInterruptedRequests, type Tour, tourSchema } from '../../domain/tour';
+import { failInterruptedRequests, storedTourSchema, type Tour } from '../../domain/tour';
 import type { PhotoFileService } from '../../services/PhotoFileService';
 import type { EncodedImage } from '../../services/PlacesService';
 import type { RecordFormat, RecordStorage } from '../storage/RecordStorage';
 import type { WriteQueue } from '../storage/WriteQueue';
 import type { ProgressStore } from './ProgressStore';
 
-const TOUR_FORMAT: RecordFormat<Tour> = { name: 'tour', version: 1, schema: tourSchema };
+const TOUR_FORMAT: RecordFormat<Tour> = {
+  name: 'tour',
+  version: 1,
+  schema: storedTourSchema,
+  isIncomplete: (tour) => tour.invalidFollowUps !== undefined,
+};
 
 interface Dependencies {
   photoFileService: PhotoFileService;
@@ -86,7 +91,12 @@ export class TourStore {
   resetTour(tourId: string): void {
     this.abortDeletionSignal(tourId);
     this.dependencies.progressStore.deleteProgress(tourId);
-    this.updateTour(tourId, (tour) => ({ ...tour, wasOpened: false, followUps: [] }));
+    this.updateTour(tourId, (tour) => ({
+      ...tour,
+      wasOpened: false,
+      followUps: [],
+      invalidFollowUps: undefined,
+    }));
   }
 
   /** Does nothing for a deleted tour. Resolves when the write has succeeded or failed. */
