@@ -22,7 +22,7 @@ export function Touchable({
       role="button"
       disabled={disabled}
       onPress={(event) => {
-        if (isRepeatable || acceptTap(event)) onPress?.(event);
+        if (acceptTap(event, { isRepeatable })) onPress?.(event);
       }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}

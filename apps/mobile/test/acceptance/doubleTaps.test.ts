@@ -1,15 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createSamplePlan, createSightAt } from '../../dev/fixtures/walks';
 import { getTexts } from '../support/app/getTexts';
-import {
-  finishSentences,
-  getButton,
-  listenToSight,
-  openSightSheet,
-  pressButton,
-} from '../support/app/interactions';
+import { finishSentences, getButton, listenToSight, pressButton } from '../support/app/interactions';
 import { renderApp, renderMapScreen, renderTourScreen, renderWalkScreen } from '../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { flushUpdates } from '../support/app/timers';
@@ -17,16 +10,16 @@ import { createStopTour } from '../support/launchWalkRuntime';
 
 let timeStamp = 0;
 
-async function tapElement(element, { delayMs = 10_000, pageX = 200 } = {}) {
+async function tapElement(element, { delayMs = 10_000, position = { pageX: 200, pageY: 780 } } = {}) {
   timeStamp += delayMs;
-  await fireEvent.press(element, { timeStamp, nativeEvent: { pageX, pageY: 780 } });
+  await fireEvent.press(element, { timeStamp, nativeEvent: position });
   await flushUpdates();
 }
 
 /** `secondName` is the button that is under the finger after the first tap. */
 async function doubleTapButton(firstName, secondName = firstName) {
   await tapElement(getButton(firstName));
-  await tapElement(getButton(secondName), { delayMs: 200, pageX: 210 });
+  await tapElement(getButton(secondName), { delayMs: 200, position: { pageX: 210, pageY: 780 } });
 }
 
 describe('a double tap is one action', () => {
@@ -51,20 +44,22 @@ describe('a double tap is one action', () => {
     expect(speechService.getCurrentText()).toBe('Look up.');
   });
 
-  test('"Listen" does not leave the keyboard open over the story', async () => {
+  test('"Listen" does not focus the question field', async () => {
     await renderMapScreen(SAMPLE_TOWN);
-    await openSightSheet('Gate');
-    const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+    await listenToSight('Gate');
 
-    await tapElement(getButton('Listen'));
-    const field = screen.getByLabelText('Your question');
-    await fireEvent(field, 'pressIn', {
-      timeStamp: timeStamp + 200,
-      nativeEvent: { pageX: 200, pageY: 780 },
-    });
-    await fireEvent(field, 'focus');
+    await userEvent.type(screen.getByLabelText('Your question'), 'Why?');
 
-    expect(dismissSpy).toHaveBeenCalledTimes(1);
+    expect(screen.getByLabelText('Your question')).toHaveDisplayValue('');
+  });
+
+  test('a row of History does not pause the story that it starts', async () => {
+    const { speechService } = await renderMapScreen({ tours: [createStopTour(GATE)] });
+    await pressButton('History');
+
+    await doubleTapButton(/^Gate January/, 'Pause');
+
+    expect(speechService.getCurrentText()).toBe('About Gate.');
   });
 
   test('"Start walk" skips no stop', async () => {
@@ -134,8 +129,19 @@ describe('deliberate quick taps all count', () => {
     expect(speechService.getCurrentText()).toMatch(/^First/);
   });
 
+  test('"Skip" twice through TalkBack, whose presses have no position', async () => {
+    const position = { pageX: undefined, pageY: undefined };
+    await renderWalkScreen();
+    await pressButton('Start walk');
+
+    await tapElement(getButton('Skip: Gate'), { position });
+    await tapElement(getButton('Skip: Tower'), { position, delayMs: 200 });
+
+    expect(screen.getAllByText('Skipped')).toHaveLength(2);
+  });
+
   test.each([
-    ['elsewhere on the screen', { delayMs: 200, pageX: 250 }],
+    ['elsewhere on the screen', { delayMs: 200, position: { pageX: 250, pageY: 780 } }],
     ['half a second later', { delayMs: 500 }],
   ])('a second tap %s', async (_name, secondTap) => {
     await renderApp(createFakeServices());

@@ -39,6 +39,24 @@ test('keeps the player controls above the keyboard at the default text size', as
   expect(getButton('Pause')).toBeOnTheScreen();
 });
 
+describe('the suggested questions', () => {
+  const SUGGESTION_OR_RATE = /^(Explain it more simply|1×)$/;
+
+  test('follow the story, and take no height from the footer', async () => {
+    await renderTourScreen();
+
+    expect(getTexts(SUGGESTION_OR_RATE)).toEqual(['Explain it more simply', '1×']);
+  });
+
+  test('move to the question field while the keyboard is open', async () => {
+    await renderTourScreen();
+
+    await emitKeyboardEvent('keyboardDidShow');
+
+    expect(getTexts(SUGGESTION_OR_RATE)).toEqual(['1×', 'Explain it more simply']);
+  });
+});
+
 describe('at 200% text', () => {
   beforeEach(() => setFontScale(2));
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createReadyTour } from '../../dev/fixtures/tours';
 import { createSightAt } from '../../dev/fixtures/walks';
@@ -140,7 +140,7 @@ test('9. Language set to Japanese: the narration and follow-up answers of a new 
   await pressButton('聴く');
   expect(screen.getByText('これはサンプルの物語です。')).toBeOnTheScreen();
 
-  await userEvent.paste(screen.getByLabelText('質問'), '誰が造りましたか？');
+  await enterQuestion('誰が造りましたか？', '質問');
   await pressButton('送信');
   expect(screen.getByText(/^これはサンプルの回答です。/)).toBeOnTheScreen();
   expect(speechService.utterances).toMatchObject([

@@ -7,29 +7,23 @@ import { useIsOnline } from '../../contexts/stateHooks';
 import { MAX_QUESTION_LENGTH, parseQuestion } from '../../domain/followUp';
 import { hasPendingFollowUp, type Tour } from '../../domain/tour';
 import { AppText } from '../../ui/AppText';
-import { Chip } from '../../ui/Chip';
-import { HorizontalList } from '../../ui/HorizontalList';
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { IconButton } from '../../ui/IconButton';
 import { TextField } from '../../ui/TextField';
 import { SPACING } from '../../ui/theme';
+import { useIsKeyboardVisible } from '../../ui/useIsKeyboardVisible';
 import { Notice } from '../common/Notice';
+import { type QuestionProps, QuestionSuggestions } from './QuestionSuggestions';
 
-const SUGGESTION_KEYS = ['question.simpler', 'question.child', 'question.lookFor', 'question.again'] as const;
 const LENGTH_COUNTER_THRESHOLD = MAX_QUESTION_LENGTH - 50;
 
-interface Props {
-  tour: Tour;
-  /** Returns what the user is hearing or reading now, which their question can refer to. */
-  getCurrentSentence: () => string | null;
-}
-
-export function QuestionForm({ tour, getCurrentSentence }: Props): ReactElement {
+export function QuestionForm({ tour, getCurrentSentence }: QuestionProps): ReactElement {
   const { t } = useTranslation();
   const { followUpGenerator, questionDrafts } = useRuntime();
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [draft, setDraft] = useState(questionDrafts.get(tour.id)?.question ?? '');
   const canAsk = isOnline && !hasPendingFollowUp(tour);
-  const suggestions = SUGGESTION_KEYS.map((key) => t(key, { lng: tour.language }));
 
   function getDraftSentence(): string | null {
     return questionDrafts.get(tour.id)?.currentSentence ?? null;
@@ -51,18 +45,8 @@ export function QuestionForm({ tour, getCurrentSentence }: Props): ReactElement 
   return (
     <>
       {!isOnline && <Notice tone="offline" message={t('common.offline')} />}
-      {isOnline && draft === '' && (
-        <HorizontalList>
-          {suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              accessibilityLanguage={tour.language}
-              disabled={!canAsk}
-              onPress={() => followUpGenerator.askQuestion(tour.id, suggestion, getCurrentSentence())}
-            />
-          ))}
-        </HorizontalList>
+      {isKeyboardVisible && draft === '' && (
+        <QuestionSuggestions tour={tour} getCurrentSentence={getCurrentSentence} />
       )}
       {draft.length >= LENGTH_COUNTER_THRESHOLD && (
         <AppText variant="caption" color="secondaryText">
@@ -70,15 +54,17 @@ export function QuestionForm({ tour, getCurrentSentence }: Props): ReactElement 
         </AppText>
       )}
       <View style={styles.inputRow}>
-        <TextField
-          label={t('question.label')}
-          placeholder={t('question.placeholder')}
-          value={draft}
-          maxLength={MAX_QUESTION_LENGTH}
-          enterKeyHint="send"
-          onChangeText={updateDraft}
-          onSubmitEditing={sendDraft}
-        />
+        <DoubleTapGuard style={styles.field}>
+          <TextField
+            label={t('question.label')}
+            placeholder={t('question.placeholder')}
+            value={draft}
+            maxLength={MAX_QUESTION_LENGTH}
+            enterKeyHint="send"
+            onChangeText={updateDraft}
+            onSubmitEditing={sendDraft}
+          />
+        </DoubleTapGuard>
         <IconButton
           variant="primary"
           icon={ArrowUp}
@@ -93,4 +79,5 @@ export function QuestionForm({ tour, getCurrentSentence }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   inputRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  field: { flex: 1, flexDirection: 'row' },
 });

@@ -19,6 +19,7 @@ import { FollowUpThread } from './FollowUpThread';
 import { NarrationText } from './NarrationText';
 import { PlayerControls } from './PlayerControls';
 import { QuestionForm } from './QuestionForm';
+import { QuestionSuggestions } from './QuestionSuggestions';
 import { RetellButton, RewriteButton } from './RegenerationButtons';
 import { TourPhoto } from './TourPhoto';
 import { TourSources } from './TourSources';
@@ -81,6 +82,7 @@ export function ReadyTour({ tour }: { tour: Tour }): ReactElement {
           lastSentFollowUp={lastSentFollowUp}
           onActivity={scrollToOffset}
         />
+        {!isKeyboardVisible && <QuestionSuggestions tour={tour} getCurrentSentence={getCurrentSentence} />}
       </ScrollContent>
     </Screen>
   );

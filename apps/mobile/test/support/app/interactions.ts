@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { escapeRegExp } from 'es-toolkit';
 import type { FakeSpeechService } from '../../../dev/fakes/createFakeSpeechService';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../src/ui/acceptTap';
 import { advanceTime, flushUpdates } from './timers';
 
 const TYPING_PAUSE_MS = 500;
@@ -77,8 +78,9 @@ export async function typeSearchText(text: string, { submitEditing = false } = {
   await advanceTime(TYPING_PAUSE_MS);
 }
 
-export function enterQuestion(text: string) {
-  return userEvent.paste(screen.getByLabelText('Your question'), text);
+export async function enterQuestion(text: string, label = 'Your question') {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await userEvent.paste(screen.getByLabelText(label), text);
 }
 
 export async function submitQuestion(text: string) {
