@@ -1,5 +1,5 @@
+import { existsSync } from 'node:fs';
 import { defineConfig } from 'vitest/config';
-import { INSTALL_MESSAGE, isValhallaInstalled } from './apps/server/dev/routing/loadValhalla';
 
 const TIMEOUTS = { testTimeout: 300_000, hookTimeout: 600_000 };
 
@@ -20,11 +20,12 @@ const otherTests = {
   ...TIMEOUTS,
 };
 
-if (!isValhallaInstalled()) console.log(`Skipped the walk tests: ${INSTALL_MESSAGE}`);
+const hasValhalla = existsSync(new URL('tools/valhalla/node_modules', import.meta.url));
+if (!hasValhalla) console.log('Skipped the walk tests. They need: npm ci --prefix tools/valhalla');
 
 export default defineConfig({
   test: {
     globalSetup: 'scripts/requireDataDirectory.ts',
-    projects: isValhallaInstalled() ? [{ test: otherTests }, { test: walkTests }] : [{ test: otherTests }],
+    projects: hasValhalla ? [{ test: otherTests }, { test: walkTests }] : [{ test: otherTests }],
   },
 });

@@ -14,6 +14,7 @@ import { postJson } from '../postJson';
 // These measures read only the returned paths, and share no code with the planner's turns.
 
 const MIN_STREET_METERS = 30;
+const MAX_INTERRUPTION_METERS = 50;
 const MIN_ANGLE_DEGREES = 60;
 const MAX_TURN_OFFSET_METERS = 30;
 
@@ -57,8 +58,14 @@ export async function traceWays(routingUrl: string, { path }: Leg): Promise<Way[
 function joinWaysByName(ways: Way[]) {
   const streets: Way[] = [];
   for (const way of ways) {
-    const lastStreet = streets.at(-1);
+    const [previousStreet, lastStreet] = [streets.at(-2), streets.at(-1)];
+    // A roundabout or a bridge with a name of its own does not end the street that continues behind it.
+    const resumesStreet =
+      way.name &&
+      previousStreet?.name === way.name &&
+      getPathLengthMeters(lastStreet.path) < MAX_INTERRUPTION_METERS;
     if (lastStreet && lastStreet.name === way.name) lastStreet.path.push(...way.path);
+    else if (resumesStreet) previousStreet.path.push(...streets.pop().path, ...way.path);
     else streets.push({ ...way, path: [...way.path] });
   }
   return streets;
