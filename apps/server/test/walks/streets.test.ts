@@ -62,6 +62,15 @@ test.each([
   expect(getStopNames(await planWalk({}, valhalla))).toEqual(['Near', 'Far']);
 });
 
+test('does not suggest a sight to which it found no path', async () => {
+  await importPlaces([NEAR, PALACE, FAR]);
+  const valhalla = await startFakeValhalla({
+    findPath: (from, to) => (isAt(to, PALACE) ? null : [from, to]),
+  });
+
+  expect((await planWalk({}, valhalla)).suggestions).toEqual([]);
+});
+
 test('reports an added sight to which there is no path', async () => {
   await importPlaces([NEAR, PALACE, FAR]);
   const valhalla = await startFakeValhalla({

@@ -15,6 +15,8 @@ const MAX_WALK_METERS = 30_000;
 export interface Itinerary {
   stops: Candidate[];
   legs: RoutedLeg[];
+  /** The candidates to which the search found no path. */
+  unreachableCandidates: Candidate[];
 }
 
 /** Chooses and orders the stops. Only those that the user chose can take the walk well beyond its duration. */
@@ -60,5 +62,6 @@ export async function findItinerary(
   return {
     stops: getStopNodes(route).map((node) => candidates[node - 1]),
     legs: legTable.getLegs(getWalkedNodes(route)),
+    unreachableCandidates: [...legTable.unreachableNodes].map((node) => candidates[node - 1]),
   };
 }

@@ -8,9 +8,13 @@ const MAX_SUGGESTION_COUNT = 12;
 /** A sight this far from the path is worth half as much as one beside it. */
 const HALF_VALUE_DISTANCE_METERS = 150;
 
-export function suggestSights(candidates: Candidate[], { stops, legs }: Itinerary): Place[] {
+export function suggestSights(
+  candidates: Candidate[],
+  { stops, legs, unreachableCandidates }: Itinerary,
+): Place[] {
   const path = legs.flatMap((leg) => leg.points).map(toPosition);
-  const suggestions = difference(candidates, stops).map(({ place, score, arrivalPoint }) => {
+  const otherCandidates = difference(candidates, [...stops, ...unreachableCandidates]);
+  const suggestions = otherCandidates.map(({ place, score, arrivalPoint }) => {
     const { distanceMeters } = findNearestPathPoint(path, arrivalPoint);
     return { place, value: score / (1 + (distanceMeters / HALF_VALUE_DISTANCE_METERS) ** 2) };
   });
