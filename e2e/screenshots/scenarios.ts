@@ -9,6 +9,7 @@ export const SCENARIOS = [
   visitTour,
   visitTourFailures,
   visitWalk,
+  visitArea,
   visitSettings,
   visitMapFailures,
 ];
@@ -117,6 +118,16 @@ async function visitWalk(driver: PreviewDriver, captureState: CaptureState): Pro
   await driver.pressControl(t('walk.inProgress'));
   await driver.pressControl(t('walk.end'));
   await driver.goBack();
+  await driver.goBack();
+}
+
+async function visitArea(driver: PreviewDriver, captureState: CaptureState): Promise<void> {
+  const { t } = driver;
+  await driver.controlFakes((fakes) => fakes.locationService.setState({ permission: 'precise' }));
+  await driver.pressControl(t('area.start'));
+  await driver.waitForText(t('spoken.areaStart'));
+  await captureState('area');
+  await driver.pressControl(t('walk.end'));
   await driver.goBack();
 }
 

@@ -12,6 +12,7 @@ interface SystemCalls {
 
 export interface FakeSystemService extends SystemService {
   calls: SystemCalls;
+  isScreenKeptOn: () => boolean;
   /** Sets the user's answer to later dialogs, which is true by default. */
   setConfirmationResult: (isConfirmed: boolean) => void;
 }
@@ -29,6 +30,7 @@ export function createFakeSystemService(languageTags = ['en-US']): FakeSystemSer
     vibrationCount: 0,
   };
   let confirmationResult = true;
+  let wakeLockCount = 0;
 
   return {
     calls,
@@ -59,6 +61,13 @@ export function createFakeSystemService(languageTags = ['en-US']): FakeSystemSer
     openDirections(destination) {
       calls.directions.push(destination);
       return Promise.resolve();
+    },
+    isScreenKeptOn: () => wakeLockCount > 0,
+    keepScreenOn() {
+      wakeLockCount += 1;
+      return () => {
+        wakeLockCount -= 1;
+      };
     },
     vibrateDevice() {
       calls.vibrationCount += 1;

@@ -20,7 +20,7 @@ interface Props {
 }
 
 export function App({ runtime, SightMap, isListDefault = false }: Props): ReactElement | null {
-  const { initialization, locationStore, narrationPlayer, walkGuide, walkTracker } = runtime;
+  const { initialization, locationStore, narrationPlayer, walkDownloader, walkGuide, walkTracker } = runtime;
   const [isInitialized, setIsInitialized] = useState(false);
 
   useEffect(() => {
@@ -29,6 +29,7 @@ export function App({ runtime, SightMap, isListDefault = false }: Props): ReactE
 
   useAppActivation(() => {
     walkGuide.suspendAbandonedWalk();
+    walkDownloader.resumeDownloads();
     // The user can change the location permission in system settings.
     void locationStore.loadPermission();
     void walkTracker.refreshTracking();

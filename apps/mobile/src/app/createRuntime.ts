@@ -49,6 +49,7 @@ export function createRuntime(services: Services): Runtime {
       nearbyCache.loadAreas(),
       locationStore.loadPermission(),
     ]);
+    walkRuntime.walkDownloader.resumeDownloads();
     await mapViewStore.restoreView(findLatestSavedArea(nearbyCache, tourRuntime.tourStore));
   }
 

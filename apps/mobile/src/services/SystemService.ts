@@ -20,6 +20,8 @@ export interface SystemService {
   /** Opens walking directions in the phone's maps app. */
   openDirections: (destination: Coordinates) => Promise<void>;
   vibrateDevice: () => void;
+  /** Keeps the screen from locking until the returned function is called. */
+  keepScreenOn: () => () => void;
   /** Resolves to false when the user cancels or dismisses the dialog. */
   confirmAction: (dialog: ConfirmationDialog) => Promise<boolean>;
 }

@@ -10,21 +10,13 @@ import {
 import { moveMap } from '../support/app/mapInteractions';
 import { renderMapScreen, renderWalkScreen } from '../support/app/renderApp';
 import { GATE, PALACE, TOWER } from '../support/app/sampleTown';
+import { serializeRequests } from '../support/app/serializeRequests';
 import { flushUpdates } from '../support/app/timers';
 import { followPath, startWalk } from '../support/app/walkInteractions';
 import { createStopTour } from '../support/launchWalkRuntime';
 
 const USER_FIX = { lat: 41.899123, lng: 12.476789, accuracyMeters: 5 };
 const ROUNDED_USER_POSITION = ['41.899', '12.477'];
-
-function serializeRequests({ addressService, narrationService, placesService, walkService }) {
-  return JSON.stringify([
-    placesService.requests,
-    addressService.requests,
-    narrationService.requests,
-    walkService.requests,
-  ]);
-}
 
 /** Returns every decimal number in any request, so that a coordinate is found in any field or prompt. */
 function getSentDecimals(services) {
@@ -88,6 +80,19 @@ test("planning and downloading a walk add only the stops' coordinates", async ()
   expect(getSentDecimals(services)).toEqual(
     new Set([...ROUNDED_USER_POSITION, '41.9011', '12.4771', '41.9022', '12.4782']),
   );
+});
+
+test('"Guide me" downloads in the order of distance from the rounded center, not from the user', async () => {
+  const places = [
+    { ...GATE, lat: 41.9, lng: 12.477, hasSource: true },
+    { ...TOWER, lat: 41.8981, lng: 12.477, hasSource: true },
+  ];
+  const services = await renderMapScreen({ location: { fix: USER_FIX }, places });
+
+  await pressButton('Guide me');
+
+  expect(services.placesService.requests.details.map(({ id }) => id)).toEqual([TOWER.id, GATE.id]);
+  expect(getSentDecimals(services)).toEqual(new Set([...ROUNDED_USER_POSITION, '41.9', '41.8981']));
 });
 
 describe('during a walk', () => {

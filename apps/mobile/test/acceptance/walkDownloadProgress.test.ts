@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { ServiceError } from '../../src/services/ServiceError';
+import { activateApp } from '../support/app/appActivation';
 import { getTexts } from '../support/app/getTexts';
 import { getButton, goBack, planWalk, pressButton, pressButtonTwice } from '../support/app/interactions';
-import { renderMapScreen } from '../support/app/renderApp';
+import { renderMapScreen, restartApp } from '../support/app/renderApp';
 import { GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
-import { advanceTime } from '../support/app/timers';
+import { advanceTime, flushUpdates } from '../support/app/timers';
 import { createStopTour } from '../support/launchWalkRuntime';
 
 async function renderPlanScreen(options = {}) {
@@ -92,4 +93,73 @@ test('creates one walk when pressed twice', async () => {
   await pressButton('History');
 
   expect(getTexts(/^Walk: /)).toEqual(['Walk: Gate to Palace']);
+});
+
+describe('a download in progress', () => {
+  async function startSlowDownload() {
+    const services = await renderPlanScreen();
+    services.narrationService.setBehavior({ delayMs: 5_000 });
+    await pressButton('Download walk');
+    return services;
+  }
+
+  test('keeps the screen on until it ends', async () => {
+    const { systemService } = await startSlowDownload();
+    expect(systemService.isScreenKeptOn()).toBe(true);
+
+    await advanceTime(5_000);
+
+    expect(systemService.isScreenKeptOn()).toBe(false);
+  });
+
+  test('continues when the network is back', async () => {
+    const { networkService } = await startSlowDownload();
+    await flushUpdates(() => networkService.setOnline(false));
+    await advanceTime(600_000);
+    expect(screen.getByText('The download will continue by itself.')).toBeOnTheScreen();
+
+    await flushUpdates(() => networkService.setOnline(true));
+    await advanceTime(5_000);
+
+    expect(screen.getByText('Downloaded. This walk works offline.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['shortly after a lost connection', 0, () => advanceTime(10_000)],
+    ['when the phone is unlocked', 600_000, activateApp],
+  ])('continues %s', async (_description, outageDurationMs, triggerRetry) => {
+    const { narrationService } = await renderPlanScreen();
+    narrationService.setBehavior({ failure: 'unreachable' });
+    await pressButton('Download walk');
+    await advanceTime(outageDurationMs);
+    narrationService.setBehavior({});
+
+    await triggerRetry();
+
+    expect(screen.getByText('Downloaded. This walk works offline.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['continues after a kill', true, /Downloaded: 3 of 3 Stops done/],
+    [
+      'is marked in History after a kill, while offline',
+      false,
+      /Downloaded: 0 of 3 Not ready for offline use/,
+    ],
+  ])('%s', async (_description, isOnline, expectedName) => {
+    await restartApp(await startSlowDownload(), { isOnline });
+
+    await pressButton('History');
+
+    expect(getButton(expectedName)).toBeOnTheScreen();
+  });
+
+  test('stays cancelled after a restart', async () => {
+    const services = await startSlowDownload();
+    await pressButton('Cancel download');
+
+    const { narrationService } = await restartApp(services);
+
+    expect(narrationService.requests).toEqual([]);
+  });
 });

@@ -1,5 +1,7 @@
 import type { Coordinates } from '@tour-guide/geo';
+import { noop } from 'es-toolkit/function/noop';
 import { randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { Alert, Linking, Platform, Share, Vibration } from 'react-native';
 import type { ConfirmationDialog, SystemService } from '../../services/SystemService';
@@ -20,8 +22,16 @@ export function createSystemService(): SystemService {
       await Linking.openURL(buildDirectionsUrl(destination));
     },
     vibrateDevice: () => Vibration.vibrate(),
+    keepScreenOn,
     confirmAction,
   };
+}
+
+/** Android rejects both calls while the app has no activity, and so no screen to keep on. */
+function keepScreenOn(): () => void {
+  const tag = randomUUID();
+  const activation = activateKeepAwakeAsync(tag).catch(noop);
+  return () => void activation.then(() => deactivateKeepAwake(tag)).catch(noop);
 }
 
 function buildDirectionsUrl({ lat, lng }: Coordinates): string {

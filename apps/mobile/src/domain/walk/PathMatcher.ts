@@ -4,6 +4,7 @@ import { getHeadingDegrees, type Pose } from './side';
 
 /** Covers the far sidewalk of a wide street. */
 const ON_PATH_DISTANCE_METERS = 35;
+const HEADING_BASELINE_METERS = 20;
 
 // The unit of a cost is one meter between a fix and its matched sample.
 /** Limits what one fix counts, so that a stray one cannot move the match far. */
@@ -60,7 +61,7 @@ export class PathMatcher {
     if (!isOnPath) return null;
     return {
       ...samples[index],
-      headingDegrees: getHeadingDegrees(samples.slice(0, index), samples[index]),
+      headingDegrees: getHeadingDegrees(samples.slice(0, index), samples[index], HEADING_BASELINE_METERS),
       offsetMeters: index * SAMPLE_INTERVAL_METERS,
     };
   }

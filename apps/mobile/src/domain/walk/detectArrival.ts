@@ -5,17 +5,19 @@ import type { LocationFix } from '../location';
 import type { Sight } from '../sight';
 
 const MAX_ACCURACY_METERS = 50;
-const ARRIVAL_RADIUS_METERS = 30;
+export const ARRIVAL_RADIUS_METERS = 30;
 /** Fixes are 10 m apart, so a path that passes a stop at 20 m has one within this radius. */
 const NEIGHBOR_ARRIVAL_RADIUS_METERS = 22;
-/** Wider than the arrival radius, so that a jittering position does not leave and arrive again. */
-const DEPARTURE_RADIUS_METERS = 60;
+/** Added to the arrival radius, so that a jittering position does not leave and arrive again. */
+const DEPARTURE_MARGIN_METERS = 30;
 
 export interface ArrivalTarget {
   sight: Sight;
   outline: Outline | null;
   /** Where the route passes the sight, which can stand behind a fence. */
   arrivalPoint?: Coordinates;
+  /** Replaces ARRIVAL_RADIUS_METERS. */
+  rangeMeters?: number;
   isReached: boolean;
 }
 
@@ -32,8 +34,8 @@ export function detectArrival(fix: LocationFix, targets: readonly ArrivalTarget[
   if (!isAccurateFix(fix)) return null;
 
   const targetsInRange = targets
-    .map((target) => ({ ...target, distanceMeters: getTargetDistanceMeters(fix, target) }))
-    .filter(({ distanceMeters }) => distanceMeters <= ARRIVAL_RADIUS_METERS);
+    .filter((target) => isInRange(fix, target))
+    .map((target) => ({ ...target, distanceMeters: getTargetDistanceMeters(fix, target) }));
   const candidate = minBy(
     targetsInRange.filter(({ isReached }) => !isReached),
     ({ distanceMeters }) => distanceMeters,
@@ -44,8 +46,14 @@ export function detectArrival(fix: LocationFix, targets: readonly ArrivalTarget[
   return isNearest || candidate.distanceMeters <= NEIGHBOR_ARRIVAL_RADIUS_METERS ? candidate.sight : null;
 }
 
+export function isInRange(position: Coordinates, target: ArrivalTarget, marginMeters = 0): boolean {
+  return (
+    getTargetDistanceMeters(position, target) <= (target.rangeMeters ?? ARRIVAL_RADIUS_METERS) + marginMeters
+  );
+}
+
 export function hasLeftTarget(position: Coordinates, target: ArrivalTarget): boolean {
-  return getTargetDistanceMeters(position, target) > DEPARTURE_RADIUS_METERS;
+  return !isInRange(position, target, DEPARTURE_MARGIN_METERS);
 }
 
 /** Returns the distance to the nearest of the sight's point, arrival point and outline, and 0 inside the outline. */

@@ -1,11 +1,9 @@
 import { type Coordinates, getBearingDegrees, getDistanceMeters } from '@tour-guide/geo';
 
-/** Over a shorter distance, position noise decides the bearing. */
-const MIN_BASELINE_METERS = 25;
 /** A longer gap between positions can hide a corner. */
-const MAX_BASELINE_METERS = 80;
+const MAX_BASELINE_METERS = 100;
 const MIN_TARGET_DISTANCE_METERS = 8;
-const MAX_AHEAD_DEGREES = 20;
+const MAX_AHEAD_DEGREES = 25;
 const MIN_BEHIND_DEGREES = 135;
 
 export interface Pose extends Coordinates {
@@ -16,14 +14,13 @@ export interface Pose extends Coordinates {
 /** `nearby` stands for an unknown side. */
 export type Side = 'ahead' | 'left' | 'right' | 'behind' | 'nearby';
 
-/** `earlierPositions` is ordered oldest first. */
+/** Measures from the last of `earlierPositions` that is at least `baselineMeters` away. */
 export function getHeadingDegrees(
   earlierPositions: readonly Coordinates[],
   position: Coordinates,
+  baselineMeters: number,
 ): number | null {
-  const origin = earlierPositions.findLast(
-    (other) => getDistanceMeters(other, position) >= MIN_BASELINE_METERS,
-  );
+  const origin = earlierPositions.findLast((other) => getDistanceMeters(other, position) >= baselineMeters);
   if (!origin || getDistanceMeters(origin, position) > MAX_BASELINE_METERS) return null;
   return getBearingDegrees(origin, position);
 }

@@ -33,12 +33,14 @@ const walkPlanSchema = z.object({
   narrationLength: settingsSchema.shape.narrationLength,
   /** Only for the time estimate. Playback uses the current setting. */
   speechRate: settingsSchema.shape.speechRate,
-  stops: z.array(walkStopSchema).min(MIN_STOP_COUNT),
+  stops: z.array(walkStopSchema).min(1),
   /** Without it the walk runs on straight lines. */
   route: routeSchema.optional(),
+  /** Makes the walk an area around `start`, whose stops have no order. */
+  areaRadiusMeters: z.number().optional(),
 });
 export type WalkPlan = z.infer<typeof walkPlanSchema>;
-export type WalkParameters = Omit<WalkPlan, 'stops' | 'route'>;
+export type WalkParameters = Omit<WalkPlan, 'stops' | 'route' | 'areaRadiusMeters'>;
 
 export const walkSchema = walkPlanSchema.extend({
   id: z.string(),
@@ -46,6 +48,8 @@ export const walkSchema = walkPlanSchema.extend({
   /** Started, and neither ended by the user nor completed. The app offers to continue such a walk. */
   isInProgress: z.boolean().optional(),
   areDirectionsMuted: z.boolean().optional(),
+  /** Its download is running or was interrupted, and continues by itself. */
+  isDownloadPending: z.boolean().optional(),
 });
 export type Walk = z.infer<typeof walkSchema>;
 
@@ -53,6 +57,10 @@ type WalkStatus = 'planned' | 'started' | 'completed';
 
 function isPending({ status }: WalkStop): boolean {
   return status === 'pending';
+}
+
+export function isArea({ areaRadiusMeters }: WalkPlan): boolean {
+  return areaRadiusMeters !== undefined;
 }
 
 export function getWalkStatus({ stops }: WalkPlan): WalkStatus {

@@ -1,10 +1,11 @@
 import Footprints from 'lucide-react-native/icons/footprints';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useSettings, useTours } from '../../contexts/stateHooks';
 import { getDownloadProgress } from '../../domain/walk/downloadProgress';
-import type { Walk } from '../../domain/walk/walk';
+import { isArea, type Walk } from '../../domain/walk/walk';
 import { formatDateTime } from '../../i18n/formatDateTime';
 import { formatWalkName } from '../../i18n/formatWalkName';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
@@ -32,9 +33,10 @@ export const WalkRow = memo(function WalkRow({ walk }: { walk: Walk }): ReactEle
         isSaved
           ? t('download.progress', { done: playableCount, total: walk.stops.length })
           : t('download.unsaved'),
+        playableCount < walk.stops.length ? t('download.incomplete') : null,
         t('walk.progress', { done: completedCount, total: walk.stops.length }),
       ]}
-      leading={<Thumbnail placeholderIcon={Footprints} />}
+      leading={<Thumbnail placeholderIcon={isArea(walk) ? MapPinned : Footprints} />}
       onPress={() => navigation.navigate('Walk', { walkId: walk.id })}
       onDelete={() => walkStore.deleteWalk(walk.id)}
     />

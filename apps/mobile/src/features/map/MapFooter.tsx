@@ -1,4 +1,3 @@
-import Footprints from 'lucide-react-native/icons/footprints';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
@@ -7,8 +6,11 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import type { Sight } from '../../domain/sight';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { IconButton } from '../../ui/IconButton';
 import { useIsTextLarge } from '../../ui/useIsTextLarge';
+import { AreaStartNotice } from '../common/AreaStartNotice';
 import { useAppNavigation } from '../common/routes';
+import { useAreaStart } from '../common/useAreaStart';
 import { CitySuggestions } from './CitySuggestions';
 import { TopSights } from './TopSights';
 import { useMapView } from './useMapView';
@@ -26,6 +28,7 @@ export function MapFooter({ sights, isListVisible, onToggleList }: Props): React
   const isTextLarge = useIsTextLarge();
   const { mapViewStore } = useRuntime();
   const { area, region } = useMapView();
+  const areaStart = useAreaStart();
 
   if (!area) return <CitySuggestions onSelect={(city) => mapViewStore.showSearchResult(city)} />;
 
@@ -34,9 +37,11 @@ export function MapFooter({ sights, isListVisible, onToggleList }: Props): React
       {!isListVisible && !isTextLarge && (
         <TopSights sights={sights} onSelect={(sight) => mapViewStore.revealSight(sight)} />
       )}
+      {areaStart.variables === region && <AreaStartNotice areaStart={areaStart} />}
       <ButtonRow>
         {onToggleList && (
-          <Button
+          <IconButton
+            size={50}
             variant="secondary"
             icon={isListVisible ? MapIcon : List}
             label={t(isListVisible ? 'map.title' : 'map.list')}
@@ -44,9 +49,15 @@ export function MapFooter({ sights, isListVisible, onToggleList }: Props): React
           />
         )}
         <Button
-          icon={Footprints}
+          variant="secondary"
           label={t('plan.title')}
           onPress={() => navigation.navigate('WalkOptions', { start: region })}
+        />
+        <Button
+          label={t('area.start')}
+          aria-busy={areaStart.isPending}
+          disabled={areaStart.isPending}
+          onPress={() => areaStart.mutate(region)}
         />
       </ButtonRow>
     </>

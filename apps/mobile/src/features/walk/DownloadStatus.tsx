@@ -10,7 +10,7 @@ import { Section } from '../../ui/Section';
 import { FailureNotice } from '../common/FailureNotice';
 import { Notice } from '../common/Notice';
 import { useIsWalkSaved } from '../common/useIsWalkSaved';
-import { useVoiceConfirmation } from './useVoiceConfirmation';
+import { useVoiceConfirmation } from '../common/useVoiceConfirmation';
 
 interface Props {
   walk: Walk;
@@ -32,7 +32,10 @@ export function DownloadStatus({ walk, progress }: Props): ReactElement {
   const progressLabel = t('download.progress', { done: playableCount, total: walk.stops.length });
   const isRetry = failure !== null || stopStatuses.includes('incomplete');
   return (
-    <Section title={progressLabel}>
+    <Section
+      title={progressLabel}
+      footnote={walk.isDownloadPending && !isActive ? t('download.willResume') : undefined}
+    >
       <ProgressBar label={progressLabel} fraction={playableCount / walk.stops.length} />
       {failure && !isActive && <FailureNotice failure={failure} defaultMessage={t('download.failed')} />}
       {isActive ? (

@@ -2,29 +2,20 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { getWalkStatus, resetProgress, type Walk } from '../../domain/walk/walk';
+import { getWalkStatus, isArea, resetProgress, type Walk } from '../../domain/walk/walk';
 import { Button } from '../../ui/Button';
+import { useWalkStart } from '../common/useWalkStart';
 
 const START_LABEL_KEYS = { planned: 'walk.start', started: 'walk.resume', completed: 'walk.repeat' } as const;
 
 export function StartWalkButtons({ walk, isPlayable }: { walk: Walk; isPlayable: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { systemService, walkGuide, walkStore } = useRuntime();
+  const { systemService, walkStore } = useRuntime();
+  const startWalk = useWalkStart();
   const status = getWalkStatus(walk);
-  const startLabel = t(START_LABEL_KEYS[walk.isInProgress ? 'started' : status]);
-
-  async function startWalk(): Promise<void> {
-    const isConfirmed =
-      walkGuide.store.getState().walkId === null ||
-      (await systemService.confirmAction({
-        title: t('walk.replaceTitle'),
-        message: t('walk.replaceMessage'),
-        confirmLabel: startLabel,
-        cancelLabel: t('common.cancel'),
-        isDestructive: false,
-      }));
-    if (isConfirmed) await walkGuide.startWalk(walk.id);
-  }
+  const startLabel = t(
+    isArea(walk) ? 'area.start' : START_LABEL_KEYS[walk.isInProgress ? 'started' : status],
+  );
 
   async function restartWalk(): Promise<void> {
     const isConfirmed = await systemService.confirmAction({
@@ -36,12 +27,17 @@ export function StartWalkButtons({ walk, isPlayable }: { walk: Walk; isPlayable:
     });
     if (!isConfirmed) return;
     walkStore.updateWalk(walk.id, resetProgress);
-    await startWalk();
+    await startWalk(walk, startLabel);
   }
 
   return (
     <>
-      <Button icon={Footprints} label={startLabel} disabled={!isPlayable} onPress={() => void startWalk()} />
+      <Button
+        icon={Footprints}
+        label={startLabel}
+        disabled={!isPlayable}
+        onPress={() => void startWalk(walk, startLabel)}
+      />
       {status === 'started' && (
         <Button
           variant="plain"

@@ -7,11 +7,12 @@ import type { Sight } from '../../domain/sight';
 import type { StopDownloadStatus } from '../../domain/walk/downloadProgress';
 import { estimateWalk } from '../../domain/walk/estimateWalk';
 import { findStopTour } from '../../domain/walk/stopTour';
-import { canRemoveStop, type WalkPlan, type WalkStop } from '../../domain/walk/walk';
+import { canRemoveStop, isArea, type WalkPlan, type WalkStop } from '../../domain/walk/walk';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { useAppNavigation } from '../common/routes';
+import { TourThumbnail } from '../common/TourThumbnail';
 import { DirectionsButton } from './DirectionsButton';
 import { StopThumbnail } from './StopThumbnail';
 import { useEstimateFormatter } from './useEstimateFormatter';
@@ -60,6 +61,7 @@ export function StopList({
   const stopRows = plan.stops.map((stop, index) => {
     const { sight, status } = stop;
     const tour = findStopTour(tours, plan, sight);
+    const description = isArea(plan) ? t(`categories.${sight.category}`) : formatEstimate(legs[index]);
     const downloadStatus = downloadStatuses?.[index] ?? 'ready';
     return (
       <Row
@@ -69,10 +71,16 @@ export function StopList({
         details={[
           sight.localName,
           stop.isClosedIndefinitely ? t('sight.closedIndefinitely') : null,
-          status === 'pending' ? formatEstimate(legs[index]) : t(`walk.stopStatuses.${status}`),
+          status === 'pending' ? description : t(`walk.stopStatuses.${status}`),
           downloadStatus === 'ready' ? null : t(`download.statuses.${downloadStatus}`),
         ]}
-        leading={<StopThumbnail stop={stop} stopNumber={index + 1} tour={tour} />}
+        leading={
+          isArea(plan) ? (
+            <TourThumbnail tour={tour} category={sight.category} />
+          ) : (
+            <StopThumbnail stop={stop} stopNumber={index + 1} tour={tour} />
+          )
+        }
         onPress={tour && (() => navigation.navigate('Tour', { tourId: tour.id }))}
         actions={renderAction(stop)}
       />

@@ -6,7 +6,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../common/Notice';
 
 /** Says why a walk is not hands-free, when it is not. */
-export function TrackingNotice(): ReactElement | null {
+export function TrackingNotice({ manualHint }: { manualHint: string }): ReactElement | null {
   const { t } = useTranslation();
   const { systemService, walkTracker } = useRuntime();
   const status = useStore(walkTracker.store, (tracker) => tracker.status);
@@ -20,7 +20,7 @@ export function TrackingNotice(): ReactElement | null {
       return <Notice message={t('walk.keepScreenOn')} />;
     default:
       return (
-        <Notice message={t(`walk.manualReasons.${status}`)} hint={t('walk.manualHint')}>
+        <Notice message={t(`walk.manualReasons.${status}`)} hint={manualHint}>
           <Button
             variant="plain"
             role="link"

@@ -9,13 +9,14 @@ import { SightMapContext } from '../../contexts/SightMapContext';
 import { useIsLocationGranted } from '../../contexts/stateHooks';
 import { createEnclosingRegion } from '../../domain/mapRegion';
 import { listPathPoints } from '../../domain/walk/estimateWalk';
-import type { WalkPlan } from '../../domain/walk/walk';
+import { isArea, type WalkPlan } from '../../domain/walk/walk';
 import type { MapMarker } from '../../services/SightMap';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Disc } from '../../ui/Disc';
 import { CORNER_RADIUS, useColors } from '../../ui/theme';
 import { SightMap } from '../common/SightMap';
+import { AreaSightBadge } from './AreaSightBadge';
 import { StopBadge } from './StopBadge';
 
 export function WalkMap({ plan }: { plan: WalkPlan }): ReactElement | null {
@@ -34,6 +35,7 @@ export function WalkMap({ plan }: { plan: WalkPlan }): ReactElement | null {
       <Button variant="secondary" icon={MapIcon} label={t('map.title')} onPress={() => setIsHidden(false)} />
     );
 
+  const isOrdered = !isArea(plan);
   const startMarker: MapMarker = {
     ...points[0],
     key: ['start', colorScheme].join(),
@@ -50,7 +52,11 @@ export function WalkMap({ plan }: { plan: WalkPlan }): ReactElement | null {
     lat: sight.lat,
     lng: sight.lng,
     key: [sight.id, index, status, colorScheme].join(),
-    icon: <StopBadge stopNumber={index + 1} status={status} />,
+    icon: isOrdered ? (
+      <StopBadge stopNumber={index + 1} status={status} />
+    ) : (
+      <AreaSightBadge stop={{ sight, status }} />
+    ),
     accessibilityLabel: t('walk.stopLabel', { number: index + 1, name: sight.name }),
     zIndex: plan.stops.length - index,
     onPress: noop,
@@ -62,14 +68,16 @@ export function WalkMap({ plan }: { plan: WalkPlan }): ReactElement | null {
       <View aria-hidden style={styles.map}>
         <SightMap
           targetRegion={targetRegion}
-          markers={[startMarker, ...stopMarkers]}
-          path={{ points, color: colors.accent, isDashed: !plan.route }}
+          markers={isOrdered ? [startMarker, ...stopMarkers] : stopMarkers}
+          path={isOrdered ? { points, color: colors.accent, isDashed: !plan.route } : undefined}
           showsUserLocation={isLocationGranted}
         />
       </View>
-      <AppText variant="caption" color="secondaryText">
-        {t(plan.route ? 'walk.timeHint' : 'walk.lineHint')}
-      </AppText>
+      {isOrdered && !plan.route && (
+        <AppText variant="caption" color="secondaryText">
+          {t('walk.lineHint')}
+        </AppText>
+      )}
     </>
   );
 }

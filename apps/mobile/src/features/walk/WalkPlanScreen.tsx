@@ -13,7 +13,7 @@ import { Screen } from '../common/Screen';
 import { PlannerNotice } from './PlannerNotice';
 import { StopList } from './StopList';
 import { SuggestionList } from './SuggestionList';
-import { useVoiceConfirmation } from './useVoiceConfirmation';
+import { useVoiceConfirmation } from '../common/useVoiceConfirmation';
 import { useWalkPlanner } from './useWalkPlanner';
 import { WalkOverview } from './WalkOverview';
 

@@ -6,12 +6,13 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useTours, useWalk } from '../../contexts/stateHooks';
 import { getDownloadProgress } from '../../domain/walk/downloadProgress';
 import { findStopTour } from '../../domain/walk/stopTour';
-import { findStop, getWalkStatus } from '../../domain/walk/walk';
+import { findStop, getWalkStatus, isArea } from '../../domain/walk/walk';
 import { Button } from '../../ui/Button';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { Notice } from '../common/Notice';
 import type { ScreenProps } from '../common/routes';
 import { Screen } from '../common/Screen';
+import { AreaCard } from './AreaCard';
 import { DownloadStatus } from './DownloadStatus';
 import { NextStopCard } from './NextStopCard';
 import { PlannerNotice } from './PlannerNotice';
@@ -22,6 +23,7 @@ import { TurnCard } from './TurnCard';
 import { useNextStop } from './useNextStop';
 import { useStopRemoval } from './useStopRemoval';
 import { WalkControls } from './WalkControls';
+import { WalkMap } from './WalkMap';
 import { WalkOverview } from './WalkOverview';
 import { WalkSummary } from './WalkSummary';
 
@@ -54,11 +56,12 @@ export function WalkScreen({ navigation, route }: ScreenProps<'Walk'>): ReactEle
 
   return (
     <Screen walkId={walkId} footer={footer}>
-      {/* The key scrolls back to the top, where the summary appears. */}
-      <ScrollContent key={String(isCompleted)}>
+      {/* The key scrolls back to the top, where the guidance or the summary appears. */}
+      <ScrollContent key={String(isRunning)}>
+        {isRunning && isArea(walk) && <AreaCard />}
         {isRunning && walk.route && <TurnCard walk={walk} />}
         {isRunning && nextStop && <NextStopCard sight={nextStop.sight} />}
-        {isRunning && <TrackingNotice />}
+        {isRunning && <TrackingNotice manualHint={t(isArea(walk) ? 'area.manualHint' : 'walk.manualHint')} />}
         {!isRunning && walk.isInProgress && (
           <Notice message={t('walk.suspended')} hint={t('walk.suspendedHint')} />
         )}
@@ -74,7 +77,7 @@ export function WalkScreen({ navigation, route }: ScreenProps<'Walk'>): ReactEle
         {!(isRunning && downloadProgress.isComplete) && (
           <DownloadStatus walk={walk} progress={downloadProgress} />
         )}
-        <WalkOverview plan={walk} />
+        {isRunning ? <WalkMap plan={walk} /> : <WalkOverview plan={walk} />}
         <StopList
           plan={walk}
           downloadStatuses={downloadProgress.stopStatuses}

@@ -11,7 +11,7 @@ import {
   type TourRequest,
 } from '../../domain/tour';
 import type { NetworkService } from '../../services/NetworkService';
-import { ServiceError } from '../../services/ServiceError';
+import { ServiceError, type ServiceFailure } from '../../services/ServiceError';
 import type { SystemService } from '../../services/SystemService';
 import type { TourStore } from '../tours/TourStore';
 import type { DetailsLoader } from './DetailsLoader';
@@ -20,9 +20,11 @@ import type { GenerationRegistry } from './GenerationRegistry';
 import type { NarrationClient } from './NarrationClient';
 import { runWithDeadline } from './runWithDeadline';
 
+const TRANSIENT_FAILURES: ServiceFailure[] = ['busy', 'timeout', 'unavailable', 'unreachable'];
+
 type DownloadResult =
   | { status: 'ready'; tourId: string }
-  | { status: 'failed'; failure: GenerationFailure; retryAfterMs: number | null }
+  | { status: 'failed'; failure: GenerationFailure; retryAfterMs: number | null; isTransient: boolean }
   | { status: 'cancelled' };
 
 interface Dependencies {
@@ -56,7 +58,8 @@ export class TourDownloader {
     } catch (error) {
       if (cancelSignal.aborted) return { status: 'cancelled' };
       const retryAfterMs = error instanceof ServiceError ? error.retryAfterMs : null;
-      return { status: 'failed', failure: narrationClient.classifyFailure(error), retryAfterMs };
+      const isTransient = error instanceof ServiceError && TRANSIENT_FAILURES.includes(error.failure);
+      return { status: 'failed', failure: narrationClient.classifyFailure(error), retryAfterMs, isTransient };
     }
   }
 

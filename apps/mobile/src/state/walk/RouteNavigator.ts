@@ -68,10 +68,13 @@ export class RouteNavigator {
     return this.match;
   }
 
-  /** Returns how many stops lie behind the visitor, or null while they are not on the path. */
-  countPassedStops(): number | null {
+  /** Returns the sights whose stops the path has yet to reach, or null while the visitor is not on it. */
+  listSightIdsAhead({ stops }: Walk): string[] | null {
     const { match, path } = this;
-    return match && path.legOffsetsMeters.slice(1).filter((offset) => offset < match.offsetMeters).length;
+    if (!match) return null;
+    return stops
+      .filter((_stop, index) => path.legOffsetsMeters[index + 1] >= match.offsetMeters)
+      .map(({ sight }) => sight.id);
   }
 
   /** Whether the visitor has reached the path and not yet its end. */

@@ -86,8 +86,9 @@ export class RouteProgress implements WalkProgress {
   }
 
   handleDeparture({ id }: Sight, wasNarrationStarted: boolean): void {
+    const isStillAhead = this.navigator?.listSightIdsAhead(this.getWalk())?.includes(id);
     if (wasNarrationStarted) this.saveStatus(id, 'skipped');
-    else this.markMissed(id);
+    else if (!isStillAhead) this.markMissed(id);
     this.announceProgress();
   }
 
@@ -140,11 +141,10 @@ export class RouteProgress implements WalkProgress {
   /** On the path, a stop waits until those before it are passed. Elsewhere, straight lines are all that is known. */
   private updateWaitingSights(fix: LocationFix): Sight[] {
     const upcomingSights = this.listUpcomingSights();
-    const passedStopCount = this.navigator?.countPassedStops() ?? null;
-    if (passedStopCount !== null) {
+    const sightIdsAhead = this.navigator?.listSightIdsAhead(this.getWalk());
+    if (sightIdsAhead) {
       this.approach = null;
-      const passedStops = this.getWalk().stops.slice(0, passedStopCount);
-      return upcomingSights.filter((sight) => !passedStops.some((stop) => stop.sight === sight)).slice(1);
+      return upcomingSights.filter(({ id }) => sightIdsAhead.includes(id)).slice(1);
     }
 
     // Looking around the previous stop says nothing about where the visitor is heading.

@@ -4,20 +4,29 @@ import { createStore } from 'zustand/vanilla';
 import type { GenerationFailure } from '../../domain/generationFailure';
 import type { Sight } from '../../domain/sight';
 import { getRequestKey } from '../../domain/tour';
-import { getStoredStatus, type RequestStatus, type WalkDownload } from '../../domain/walk/downloadProgress';
+import {
+  getDownloadProgress,
+  getStoredStatus,
+  type RequestStatus,
+  type WalkDownload,
+} from '../../domain/walk/downloadProgress';
 import { createStopRequest, findStopTour, getStopRequestKeys } from '../../domain/walk/stopTour';
 import { findStop, type Walk } from '../../domain/walk/walk';
+import type { NetworkService } from '../../services/NetworkService';
+import type { SystemService } from '../../services/SystemService';
 import type { TourDownloader } from '../generation/TourDownloader';
 import type { WriteQueue } from '../storage/WriteQueue';
 import type { TourStore } from '../tours/TourStore';
 import type { WalkStore } from './WalkStore';
 
 const MAX_CONCURRENT_REQUESTS = 4;
-const MAX_ATTEMPT_COUNT = 3;
+const RETRY_DELAYS_MS = [10_000, 30_000, 90_000];
 /** Covers a per-minute limit. A longer `Retry-After` is a daily limit, which fails the remaining stops. */
 const MAX_RATE_LIMIT_WAIT_MS = 90_000;
 
 interface Dependencies {
+  networkService: NetworkService;
+  systemService: SystemService;
   tourDownloader: TourDownloader;
   tourStore: TourStore;
   walkStore: WalkStore;
@@ -30,6 +39,8 @@ interface DownloadContext {
   signal: AbortSignal;
   /** When the server accepts requests again. */
   retryTimeMs: number;
+  /** A stop has failed for a reason that passes, such as a lost connection. */
+  isInterrupted: boolean;
 }
 
 export class WalkDownloader {
@@ -37,34 +48,65 @@ export class WalkDownloader {
   readonly store = createStore<Partial<Record<string, WalkDownload>>>(() => ({}));
 
   private readonly controllersByWalkId = new Map<string, AbortController>();
+  private readonly retryTimersByWalkId = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly semaphore = new Semaphore(MAX_CONCURRENT_REQUESTS);
 
   constructor(private readonly dependencies: Dependencies) {
     dependencies.walkStore.store.subscribe(() => this.cancelDeletedWalks());
+    dependencies.networkService.subscribe(() => this.resumeDownloads());
   }
 
   /** Requests only the stops that are missing or incomplete, so a retry is the same call. */
-  async downloadWalk(walkId: string): Promise<void> {
-    const walk = this.dependencies.walkStore.getWalk(walkId);
+  async downloadWalk(walkId: string, retryDelaysMs = RETRY_DELAYS_MS): Promise<void> {
+    const { systemService, walkStore, writeQueue } = this.dependencies;
+    const walk = walkStore.getWalk(walkId);
     if (!walk || this.controllersByWalkId.has(walkId)) return;
 
     const controller = new AbortController();
     this.controllersByWalkId.set(walkId, controller);
+    this.setPending(walkId, true);
     this.store.setState({ [walkId]: { isActive: true, requestStatuses: {}, failure: null } });
-    const context = { walk, signal: controller.signal, retryTimeMs: 0 };
-    await Promise.all(this.getSightsToDownload(walk).map((sight) => this.downloadStop(context, sight)));
-    await this.dependencies.writeQueue.waitForWrites();
+    const context = { walk, signal: controller.signal, retryTimeMs: 0, isInterrupted: false };
+    const releaseScreen = systemService.keepScreenOn();
+    await Promise.all(
+      this.getSightsToDownload(walk).map((sight) => this.downloadStop(context, sight)),
+    ).finally(releaseScreen);
+    await writeQueue.waitForWrites();
     if (controller.signal.aborted) return;
 
     this.controllersByWalkId.delete(walkId);
+    this.scheduleRetry(context, retryDelaysMs);
     this.updateDownload(context, { isActive: false });
+  }
+
+  /** Continues the interrupted downloads. Call it at launch, and when the app returns to the foreground. */
+  resumeDownloads(): void {
+    const { networkService, walkStore } = this.dependencies;
+    if (!networkService.isOnline()) return;
+    for (const walk of walkStore.getWalks()) if (walk.isDownloadPending) void this.downloadWalk(walk.id);
   }
 
   /** Aborts the requests in flight, and keeps the tours that have arrived. */
   cancelDownload(walkId: string): void {
     this.controllersByWalkId.get(walkId)?.abort();
     this.controllersByWalkId.delete(walkId);
+    this.setPending(walkId, false);
     this.store.setState({ [walkId]: undefined });
+  }
+
+  /** After the last delay, only an interrupted download stays pending. */
+  private scheduleRetry({ walk, isInterrupted }: DownloadContext, delaysMs: number[]): void {
+    const { stopStatuses } = getDownloadProgress(walk, this.dependencies.tourStore.getTours());
+    const shouldRetry = delaysMs.length > 0 && (isInterrupted || stopStatuses.includes('incomplete'));
+    this.setPending(walk.id, isInterrupted || shouldRetry);
+    if (!shouldRetry) return;
+    const timer = setTimeout(() => void this.downloadWalk(walk.id, delaysMs.slice(1)), delaysMs[0]);
+    this.retryTimersByWalkId.set(walk.id, timer);
+  }
+
+  private setPending(walkId: string, isDownloadPending: boolean): void {
+    clearTimeout(this.retryTimersByWalkId.get(walkId));
+    this.dependencies.walkStore.updateWalk(walkId, (walk) => ({ ...walk, isDownloadPending }));
   }
 
   private cancelDeletedWalks(): void {
@@ -102,11 +144,15 @@ export class WalkDownloader {
     sight: Sight,
   ): Promise<GenerationFailure | null> {
     const request = createStopRequest(context.walk, sight);
-    for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
+    // Phones that share an address take turns at its rate limit, so the number of attempts has no bound.
+    for (;;) {
       // Another stop's response can postpone retryTimeMs during the wait.
       while (context.retryTimeMs > Date.now()) {
         const waitMs = context.retryTimeMs - Date.now();
-        if (waitMs > MAX_RATE_LIMIT_WAIT_MS) return 'busy';
+        if (waitMs > MAX_RATE_LIMIT_WAIT_MS) {
+          context.isInterrupted = true;
+          return 'busy';
+        }
         this.setRequestStatus(context, sight, 'waiting');
         await delay(waitMs, { signal: context.signal });
       }
@@ -114,10 +160,12 @@ export class WalkDownloader {
       this.setRequestStatus(context, sight, 'downloading');
       const result = await this.dependencies.tourDownloader.downloadTour(request, context.signal);
       if (result.status !== 'failed') return null;
-      if (result.retryAfterMs === null) return result.failure;
+      if (result.retryAfterMs === null) {
+        context.isInterrupted ||= result.isTransient;
+        return result.failure;
+      }
       context.retryTimeMs = Math.max(context.retryTimeMs, Date.now() + result.retryAfterMs);
     }
-    return 'busy';
   }
 
   /** The stop can have been removed while its request was in flight. */

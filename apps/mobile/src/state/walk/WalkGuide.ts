@@ -3,10 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import type { LocationFix } from '../../domain/location';
 import type { Sight } from '../../domain/sight';
 import { isAccurateFix } from '../../domain/walk/detectArrival';
-import { getWalkStatus, resetProgress, setStopStatus, type Walk } from '../../domain/walk/walk';
+import { getWalkStatus, isArea, resetProgress, setStopStatus, type Walk } from '../../domain/walk/walk';
 import { AbandonmentDetector } from './AbandonmentDetector';
+import { AreaProgress } from './AreaProgress';
 import { RouteProgress } from './RouteProgress';
-import type { Guidance, ProgressDependencies } from './WalkProgress';
+import type { Guidance, ProgressDependencies, ProgressListener, WalkProgress } from './WalkProgress';
 import type { WalkTexts } from './WalkTexts';
 
 interface GuideState {
@@ -25,7 +26,7 @@ interface Dependencies extends ProgressDependencies {
 }
 
 interface WalkRun {
-  progress: RouteProgress;
+  progress: WalkProgress;
   abandonmentDetector: AbandonmentDetector;
 }
 
@@ -91,9 +92,9 @@ export class WalkGuide {
     if (this.run?.abandonmentDetector.isAbandoned()) this.suspendWalk();
   }
 
-  /** Plays a stop of the running walk from its beginning. */
+  /** Plays a stop of the running ordered walk from its beginning. */
   playStop(sightId: string): void {
-    this.run?.progress.playStop(sightId);
+    if (this.run?.progress instanceof RouteProgress) this.run.progress.playStop(sightId);
   }
 
   skipStop(sightId: string): void {
@@ -123,7 +124,7 @@ export class WalkGuide {
 
   private createRun(walk: Walk): WalkRun {
     const abandonmentDetector = new AbandonmentDetector(walk);
-    const progress = new RouteProgress(this.dependencies, walk, {
+    const listener: ProgressListener = {
       onStopReached: (sight) => {
         abandonmentDetector.recordStop();
         this.store.setState({ currentSight: sight });
@@ -134,7 +135,10 @@ export class WalkGuide {
         this.store.setState({ walkId: null, completion: { walkId: walk.id, position } });
         this.saveWalkEnd(walk.id);
       },
-    });
+    };
+    const progress = isArea(walk)
+      ? new AreaProgress(this.dependencies, walk, listener)
+      : new RouteProgress(this.dependencies, walk, listener);
     return { progress, abandonmentDetector };
   }
 

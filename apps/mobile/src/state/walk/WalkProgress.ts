@@ -14,7 +14,8 @@ import type { WalkTracker } from './WalkTracker';
 /** What the Walk screen says about the visitor's way. */
 export type Guidance =
   | { type: 'turn'; turn: Turn; distanceMeters: number }
-  | { type: 'offRoute'; position: Coordinates; routePoint: Coordinates };
+  | { type: 'offRoute'; position: Coordinates; routePoint: Coordinates }
+  | { type: 'outsideArea'; position: Coordinates };
 
 /** One run of a walk: decides what plays, and records the statuses of its stops. */
 export interface WalkProgress extends ArrivalHandler {

@@ -3,7 +3,7 @@ import type { Course } from '../../domain/walk/course';
 import type { Side } from '../../domain/walk/side';
 import type { TrackingOptions } from '../../services/LocationService';
 
-export type WalkEvent = 'backAtStart';
+export type WalkEvent = 'backAtStart' | 'areaStart' | 'areaEdge';
 
 /** The translated texts of a running walk. The `format` functions return complete sentences for speech. */
 export interface WalkTexts {

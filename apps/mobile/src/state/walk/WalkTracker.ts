@@ -16,6 +16,8 @@ const MANUAL_REASONS = ['denied', 'approximate', 'disabled', 'unavailable'] as c
 type ManualReason = (typeof MANUAL_REASONS)[number];
 
 const RECENT_FIX_COUNT = 30;
+/** Over a shorter distance, position noise decides the heading. */
+const HEADING_BASELINE_METERS = 45;
 
 type TrackerStatus = 'stopped' | 'starting' | TrackingMode | ManualReason;
 
@@ -101,7 +103,8 @@ export class WalkTracker {
   private handleFix(fix: LocationFix): void {
     if (!this.options) return;
     if (isAccurateFix(fix)) {
-      this.store.setState({ position: { ...fix, headingDegrees: getHeadingDegrees(this.recentFixes, fix) } });
+      const headingDegrees = getHeadingDegrees(this.recentFixes, fix, HEADING_BASELINE_METERS);
+      this.store.setState({ position: { ...fix, headingDegrees } });
       this.recentFixes = [...this.recentFixes, fix].slice(-RECENT_FIX_COUNT);
     }
     this.options.onFix(fix);

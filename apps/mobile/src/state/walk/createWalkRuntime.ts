@@ -19,7 +19,8 @@ export interface WalkRuntime {
   restoreWalks: () => Promise<void>;
 }
 
-interface Dependencies extends Pick<Services, 'locationService' | 'systemService'>, TourRuntime {
+interface Dependencies
+  extends Pick<Services, 'locationService' | 'networkService' | 'systemService'>, TourRuntime {
   locationStore: LocationStore;
   walkTexts: WalkTexts;
 }

@@ -38,10 +38,11 @@ export async function visitStops(services, ...offsets) {
   }
 }
 
-/** Walks through the offsets with a fix every 20 m, and returns what the app says on the way. */
+/** Walks through the offsets with a fix every 20 m and 16 s, and returns what the app says on the way. */
 export async function followPath(services, ...offsets) {
   const texts = [];
   for (const offset of interpolateOffsets(offsets, 20)) {
+    jest.setSystemTime(Date.now() + 16_000);
     await moveUser(services, offset);
     texts.push(...(await finishAllSpeech(services)));
   }

@@ -50,5 +50,7 @@ export const planTexts = {
       failed: 'Download fehlgeschlagen',
       incomplete: 'Quellen oder Foto fehlen',
     },
+    willResume: 'Der Download geht von selbst weiter.',
+    incomplete: 'Noch nicht offline nutzbar',
   },
 };

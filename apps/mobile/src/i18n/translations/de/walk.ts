@@ -5,8 +5,7 @@ export const walkTexts = {
     stopCount_one: '{{count, number}} Station',
     stopCount_other: '{{count, number}} Stationen',
     estimate: 'Etwa {{minutes, number}} Min., {{distance}}',
-    lineHint:
-      'Die gestrichelte Linie zeigt die Reihenfolge der Stationen, nicht die Straßen. Die Gesamtzeit schließt das Zuhören ein.',
+    lineHint: 'Die gestrichelte Linie zeigt die Reihenfolge der Stationen, nicht die Straßen.',
     startPoint: 'Startpunkt',
     returnLeg: 'Zurück zum Start',
     stopLabel: 'Station {{number, number}}: {{name}}',
@@ -75,6 +74,8 @@ export const walkTexts = {
     sightSide: '{{side}}: {{name}}.',
     offRoute: 'Du hast die Route verlassen. Sie liegt {{side}}, {{distance}} {{direction}}.',
     backAtStart: 'Du bist wieder am Startpunkt.',
+    areaStart: 'Geh, wohin du magst. Die Geschichten beginnen, wenn du an den Orten vorbeikommst.',
+    areaEdge: 'Du verlässt die gespeicherte Gegend. Öffne die App, um die nächste zu laden.',
   },
   directions: {
     north: 'nördlich',
@@ -101,5 +102,13 @@ export const walkTexts = {
     withSight: 'Auf Höhe {{sight}} {{turn}}.',
     withStreet: '{{turn}}, weiter über {{street}}.',
     withBoth: 'Auf Höhe {{sight}} {{turn}}, weiter über {{street}}.',
+  },
+  area: {
+    start: 'Führ mich',
+    name: 'Gegend: {{name}}',
+    empty: 'Hier gibt es keine Geschichten zu erzählen. Versuche es woanders.',
+    outside: 'Du bist außerhalb dieser Gegend.',
+    next: 'Ab hier weiterführen',
+    manualHint: 'Wähle einen Ort in der Liste, um seine Geschichte zu hören.',
   },
 };

@@ -46,5 +46,7 @@ export const planTexts = {
       failed: 'Download failed',
       incomplete: 'Sources or photo missing',
     },
+    willResume: 'The download will continue by itself.',
+    incomplete: 'Not ready for offline use',
   },
 };

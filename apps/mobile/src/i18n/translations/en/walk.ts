@@ -5,8 +5,7 @@ export const walkTexts = {
     stopCount_one: '{{count, number}} stop',
     stopCount_other: '{{count, number}} stops',
     estimate: 'About {{minutes, number}} min, {{distance}}',
-    lineHint:
-      'The dashed line shows the order of the stops, not the streets. The total time includes listening.',
+    lineHint: 'The dashed line shows the order of the stops, not the streets.',
     startPoint: 'Starting point',
     returnLeg: 'Back to the start',
     stopLabel: 'Stop {{number, number}}: {{name}}',
@@ -71,6 +70,8 @@ export const walkTexts = {
     sightSide: '{{side}}, {{name}}.',
     offRoute: 'You have left the route. It is {{side}}, {{distance}} {{direction}}.',
     backAtStart: 'You are back at the start.',
+    areaStart: 'Walk wherever you like. Stories start as you pass the sights.',
+    areaEdge: 'You are leaving the saved area. Open the app to get the next one.',
   },
   directions: {
     north: 'to the north',
@@ -97,5 +98,13 @@ export const walkTexts = {
     withSight: 'At {{sight}}, {{turn}}.',
     withStreet: '{{turn}} onto {{street}}.',
     withBoth: 'At {{sight}}, {{turn}} onto {{street}}.',
+  },
+  area: {
+    start: 'Guide me',
+    name: 'Area: {{name}}',
+    empty: 'There are no stories to tell around here. Try another place.',
+    outside: 'You are outside this area.',
+    next: 'Guide me from here',
+    manualHint: 'Choose a sight in the list to hear its story.',
   },
 };

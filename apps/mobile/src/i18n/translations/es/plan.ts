@@ -46,5 +46,7 @@ export const planTexts = {
       failed: 'Error de descarga',
       incomplete: 'Faltan las fuentes o la foto',
     },
+    willResume: 'La descarga continuará automáticamente.',
+    incomplete: 'Aún no disponible sin conexión',
   },
 };

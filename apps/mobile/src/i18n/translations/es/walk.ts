@@ -5,8 +5,7 @@ export const walkTexts = {
     stopCount_one: '{{count, number}} parada',
     stopCount_other: '{{count, number}} paradas',
     estimate: 'Aprox. {{minutes, number}} min, {{distance}}',
-    lineHint:
-      'La línea discontinua muestra el orden de las paradas, no las calles. El tiempo total incluye la escucha.',
+    lineHint: 'La línea discontinua muestra el orden de las paradas, no las calles.',
     startPoint: 'Punto de partida',
     returnLeg: 'Vuelta al inicio',
     stopLabel: 'Parada {{number, number}}: {{name}}',
@@ -73,6 +72,8 @@ export const walkTexts = {
     sightSide: '{{side}}: {{name}}.',
     offRoute: 'Te has salido de la ruta. Está {{side}}, a {{distance}} {{direction}}.',
     backAtStart: 'Has vuelto al punto de partida.',
+    areaStart: 'Camina por donde quieras. Las historias empiezan al pasar junto a cada lugar.',
+    areaEdge: 'Estás saliendo de la zona guardada. Abre la aplicación para cargar la siguiente.',
   },
   directions: {
     north: 'al norte',
@@ -99,5 +100,13 @@ export const walkTexts = {
     withSight: 'A la altura de {{sight}}, {{turn}}.',
     withStreet: '{{turn}} y sigue por {{street}}.',
     withBoth: 'A la altura de {{sight}}, {{turn}} y sigue por {{street}}.',
+  },
+  area: {
+    start: 'Guíame',
+    name: 'Zona: {{name}}',
+    empty: 'No hay historias que contar por aquí. Prueba en otro lugar.',
+    outside: 'Estás fuera de esta zona.',
+    next: 'Guíame desde aquí',
+    manualHint: 'Elige un lugar de la lista para escuchar su historia.',
   },
 };

@@ -50,5 +50,7 @@ export const planTexts = {
       failed: 'Échec du téléchargement',
       incomplete: 'Sources ou photo manquantes',
     },
+    willResume: 'Le téléchargement reprendra tout seul.',
+    incomplete: 'Pas encore disponible hors ligne',
   },
 };

@@ -5,7 +5,7 @@ export const walkTexts = {
     stopCount_one: '{{count, number}} étape',
     stopCount_other: '{{count, number}} étapes',
     estimate: 'Environ {{minutes, number}} min, {{distance}}',
-    lineHint: 'Les pointillés indiquent l’ordre des étapes, pas les rues. La durée totale comprend l’écoute.',
+    lineHint: 'Les pointillés indiquent l’ordre des étapes, pas les rues.',
     startPoint: 'Point de départ',
     returnLeg: 'Retour au départ',
     stopLabel: 'Étape {{number, number}} : {{name}}',
@@ -73,6 +73,8 @@ export const walkTexts = {
     sightSide: '{{side}} : {{name}}.',
     offRoute: 'Vous avez quitté l’itinéraire. Il est {{side}}, à {{distance}} {{direction}}.',
     backAtStart: 'Vous voilà de retour au point de départ.',
+    areaStart: 'Allez où vous voulez. Les récits démarrent quand vous passez devant un lieu.',
+    areaEdge: 'Vous quittez la zone enregistrée. Ouvrez l’application pour charger la suivante.',
   },
   directions: {
     north: 'au nord',
@@ -99,5 +101,13 @@ export const walkTexts = {
     withSight: 'Devant {{sight}}, {{turn}}.',
     withStreet: '{{turn}} : {{street}}.',
     withBoth: 'Devant {{sight}}, {{turn}} : {{street}}.',
+  },
+  area: {
+    start: 'Guidez-moi',
+    name: 'Zone : {{name}}',
+    empty: 'Il n’y a aucun récit par ici. Essayez ailleurs.',
+    outside: 'Vous êtes en dehors de cette zone.',
+    next: 'Guidez-moi à partir d’ici',
+    manualHint: 'Choisissez un lieu dans la liste pour écouter son récit.',
   },
 };

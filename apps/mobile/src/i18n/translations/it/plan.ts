@@ -48,5 +48,7 @@ export const planTexts = {
       failed: 'Download non riuscito',
       incomplete: 'Mancano le fonti o la foto',
     },
+    willResume: 'Il download riprenderà da solo.',
+    incomplete: 'Non ancora disponibile offline',
   },
 };

@@ -5,8 +5,7 @@ export const walkTexts = {
     stopCount_one: '{{count, number}} tappa',
     stopCount_other: '{{count, number}} tappe',
     estimate: 'Circa {{minutes, number}} min, {{distance}}',
-    lineHint:
-      'La linea tratteggiata indica l’ordine delle tappe, non le strade. Il tempo totale comprende l’ascolto.',
+    lineHint: 'La linea tratteggiata indica l’ordine delle tappe, non le strade.',
     startPoint: 'Punto di partenza',
     returnLeg: 'Ritorno alla partenza',
     stopLabel: 'Tappa {{number, number}}: {{name}}',
@@ -73,6 +72,8 @@ export const walkTexts = {
     sightSide: '{{side}}: {{name}}.',
     offRoute: 'Hai lasciato il percorso. Si trova {{side}}, {{distance}} {{direction}}.',
     backAtStart: 'Sei di nuovo al punto di partenza.',
+    areaStart: 'Vai dove vuoi. Le storie iniziano quando passi accanto ai luoghi.',
+    areaEdge: 'Stai uscendo dalla zona salvata. Apri l’app per scaricare la prossima.',
   },
   directions: {
     north: 'a nord',
@@ -99,5 +100,13 @@ export const walkTexts = {
     withSight: 'Quando raggiungi {{sight}}, {{turn}}.',
     withStreet: '{{turn}} e prendi {{street}}.',
     withBoth: 'Quando raggiungi {{sight}}, {{turn}} e prendi {{street}}.',
+  },
+  area: {
+    start: 'Guidami',
+    name: 'Zona: {{name}}',
+    empty: 'Qui intorno non ci sono storie da raccontare. Prova in un altro posto.',
+    outside: 'Sei fuori da questa zona.',
+    next: 'Guidami da qui',
+    manualHint: 'Scegli un luogo dall’elenco per ascoltarne la storia.',
   },
 };

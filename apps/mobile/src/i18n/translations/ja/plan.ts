@@ -47,5 +47,7 @@ export const planTexts = {
       failed: 'ダウンロード失敗',
       incomplete: '出典または写真がありません',
     },
+    willResume: 'ダウンロードは自動で再開します。',
+    incomplete: 'オフラインの準備ができていません',
   },
 };

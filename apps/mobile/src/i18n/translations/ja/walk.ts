@@ -5,8 +5,7 @@ export const walkTexts = {
     stopCount_one: '{{count, number}}スポット',
     stopCount_other: '{{count, number}}スポット',
     estimate: '約{{minutes, number}}分、{{distance}}',
-    lineHint:
-      '破線は回る順番を示すもので、実際の道順ではありません。合計時間には解説を聴く時間も含まれます。',
+    lineHint: '破線は回る順番を示すもので、実際の道順ではありません。',
     startPoint: '出発地点',
     returnLeg: '出発地点に戻る',
     stopLabel: 'スポット{{number, number}}：{{name}}',
@@ -72,6 +71,8 @@ export const walkTexts = {
     sightSide: '{{side}}にあるのが{{name}}です。',
     offRoute: 'ルートから外れました。ルートは{{side}}、{{direction}}{{distance}}です。',
     backAtStart: '出発地点に戻りました。',
+    areaStart: '自由に歩いてください。スポットのそばを通ると解説が始まります。',
+    areaEdge: '保存したエリアの外に出ます。アプリを開くと次のエリアを取得できます。',
   },
   directions: {
     north: '北へ',
@@ -98,5 +99,13 @@ export const walkTexts = {
     withSight: '{{sight}}のところで{{turn}}ください。',
     withStreet: '{{turn}}、{{street}}を進んでください。',
     withBoth: '{{sight}}のところで{{turn}}、{{street}}を進んでください。',
+  },
+  area: {
+    start: 'おまかせ案内',
+    name: '{{name}}周辺',
+    empty: 'この周辺には解説できるスポットがありません。別の場所でお試しください。',
+    outside: 'このエリアの外にいます。',
+    next: 'ここから案内を続ける',
+    manualHint: 'リストからスポットを選ぶと解説を聞けます。',
   },
 };

@@ -46,5 +46,7 @@ export const planTexts = {
       failed: '다운로드 실패',
       incomplete: '출처 또는 사진 없음',
     },
+    willResume: '다운로드는 자동으로 이어집니다.',
+    incomplete: '아직 오프라인 준비가 되지 않음',
   },
 };

@@ -5,7 +5,7 @@ export const walkTexts = {
     stopCount_one: '장소 {{count, number}}곳',
     stopCount_other: '장소 {{count, number}}곳',
     estimate: '약 {{minutes, number}}분, {{distance}}',
-    lineHint: '점선은 실제 길이 아니라 방문 순서를 나타냅니다. 전체 시간에는 듣는 시간이 포함됩니다.',
+    lineHint: '점선은 실제 길이 아니라 방문 순서를 나타냅니다.',
     startPoint: '출발 지점',
     returnLeg: '출발 지점으로 돌아가기',
     stopLabel: '{{number, number}}번 장소: {{name}}',
@@ -71,6 +71,8 @@ export const walkTexts = {
     sightSide: '{{side}}에 있는 곳은 {{name}}입니다.',
     offRoute: '경로를 벗어났습니다. 경로는 {{side}}, {{direction}} {{distance}}입니다.',
     backAtStart: '출발 지점으로 돌아왔습니다.',
+    areaStart: '자유롭게 걸어 보세요. 명소를 지나면 이야기가 시작됩니다.',
+    areaEdge: '저장한 지역을 벗어나고 있습니다. 앱을 열어 다음 지역을 받으세요.',
   },
   directions: {
     north: '북쪽으로',
@@ -97,5 +99,13 @@ export const walkTexts = {
     withSight: '{{sight}}에서 {{turn}}.',
     withStreet: '{{turn}}. 이어지는 길은 {{street}}입니다.',
     withBoth: '{{sight}}에서 {{turn}}. 이어지는 길은 {{street}}입니다.',
+  },
+  area: {
+    start: '자유 안내',
+    name: '{{name}} 주변',
+    empty: '이 주변에는 들려드릴 이야기가 없습니다. 다른 곳에서 시도해 보세요.',
+    outside: '이 지역 밖에 있습니다.',
+    next: '여기서부터 안내받기',
+    manualHint: '목록에서 명소를 선택하면 이야기를 들을 수 있습니다.',
   },
 };

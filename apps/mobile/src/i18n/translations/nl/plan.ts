@@ -47,5 +47,7 @@ export const planTexts = {
       failed: 'Download mislukt',
       incomplete: 'Bronnen of foto ontbreken',
     },
+    willResume: 'De download gaat vanzelf verder.',
+    incomplete: 'Nog niet offline te gebruiken',
   },
 };

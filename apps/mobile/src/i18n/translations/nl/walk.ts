@@ -5,8 +5,7 @@ export const walkTexts = {
     stopCount_one: '{{count, number}} stop',
     stopCount_other: '{{count, number}} stops',
     estimate: 'Ongeveer {{minutes, number}} min, {{distance}}',
-    lineHint:
-      'De stippellijn toont de volgorde van de stops, niet de straten. De totale tijd is inclusief luisteren.',
+    lineHint: 'De stippellijn toont de volgorde van de stops, niet de straten.',
     startPoint: 'Startpunt',
     returnLeg: 'Terug naar de start',
     stopLabel: 'Stop {{number, number}}: {{name}}',
@@ -72,6 +71,8 @@ export const walkTexts = {
     sightSide: '{{side}}: {{name}}.',
     offRoute: 'Je bent van de route af. Die ligt {{side}}, {{distance}} {{direction}}.',
     backAtStart: 'Je bent terug bij het startpunt.',
+    areaStart: 'Loop waar je wilt. De verhalen beginnen als je langs een plek komt.',
+    areaEdge: 'Je verlaat het opgeslagen gebied. Open de app om het volgende te laden.',
   },
   directions: {
     north: 'naar het noorden',
@@ -98,5 +99,13 @@ export const walkTexts = {
     withSight: 'Bij {{sight}} {{turn}}.',
     withStreet: '{{turn}}, verder via {{street}}.',
     withBoth: 'Bij {{sight}} {{turn}}, verder via {{street}}.',
+  },
+  area: {
+    start: 'Leid me rond',
+    name: 'Gebied: {{name}}',
+    empty: 'Hier zijn geen verhalen te vertellen. Probeer het ergens anders.',
+    outside: 'Je bent buiten dit gebied.',
+    next: 'Leid me vanaf hier rond',
+    manualHint: 'Kies een plek in de lijst om het verhaal te horen.',
   },
 };

@@ -47,5 +47,7 @@ export const planTexts = {
       failed: 'Falha no download',
       incomplete: 'Faltam as fontes ou a foto',
     },
+    willResume: 'O download vai continuar sozinho.',
+    incomplete: 'Ainda não disponível offline',
   },
 };

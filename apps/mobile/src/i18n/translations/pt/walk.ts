@@ -5,8 +5,7 @@ export const walkTexts = {
     stopCount_one: '{{count, number}} parada',
     stopCount_other: '{{count, number}} paradas',
     estimate: 'Cerca de {{minutes, number}} min, {{distance}}',
-    lineHint:
-      'A linha tracejada mostra a ordem das paradas, não as ruas. O tempo total inclui ouvir as histórias.',
+    lineHint: 'A linha tracejada mostra a ordem das paradas, não as ruas.',
     startPoint: 'Ponto de partida',
     returnLeg: 'Volta ao início',
     stopLabel: 'Parada {{number, number}}: {{name}}',
@@ -72,6 +71,8 @@ export const walkTexts = {
     sightSide: '{{side}}: {{name}}.',
     offRoute: 'Você saiu da rota. Ela fica {{side}}, {{distance}} {{direction}}.',
     backAtStart: 'Você voltou ao ponto de partida.',
+    areaStart: 'Ande por onde quiser. As histórias começam quando você passa pelos lugares.',
+    areaEdge: 'Você está saindo da área salva. Abra o app para baixar a próxima.',
   },
   directions: {
     north: 'ao norte',
@@ -98,5 +99,13 @@ export const walkTexts = {
     withSight: 'Ao alcançar {{sight}}, {{turn}}.',
     withStreet: '{{turn}}: {{street}}.',
     withBoth: 'Ao alcançar {{sight}}, {{turn}}: {{street}}.',
+  },
+  area: {
+    start: 'Guie-me',
+    name: 'Área: {{name}}',
+    empty: 'Não há histórias para contar por aqui. Tente em outro lugar.',
+    outside: 'Você está fora desta área.',
+    next: 'Guie-me a partir daqui',
+    manualHint: 'Escolha um lugar na lista para ouvir a história.',
   },
 };

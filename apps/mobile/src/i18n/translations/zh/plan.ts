@@ -45,5 +45,7 @@ export const planTexts = {
       failed: '下载失败',
       incomplete: '缺少资料或照片',
     },
+    willResume: '下载会自动继续。',
+    incomplete: '尚不能离线使用',
   },
 };

@@ -5,7 +5,7 @@ export const walkTexts = {
     stopCount_one: '{{count, number}} 站',
     stopCount_other: '{{count, number}} 站',
     estimate: '约 {{minutes, number}} 分钟，{{distance}}',
-    lineHint: '虚线表示各站的顺序，并非实际街道。总时长包含收听时间。',
+    lineHint: '虚线表示各站的顺序，并非实际街道。',
     startPoint: '起点',
     returnLeg: '返回起点',
     stopLabel: '第 {{number, number}} 站：{{name}}',
@@ -70,6 +70,8 @@ export const walkTexts = {
     sightSide: '{{side}}是{{name}}。',
     offRoute: '你已偏离路线。路线在{{side}}，{{direction}}{{distance}}即可返回。',
     backAtStart: '你已回到起点。',
+    areaStart: '随意走走吧。经过景点时，故事会自动播放。',
+    areaEdge: '你正在离开已保存的区域。打开应用即可获取下一个区域。',
   },
   directions: {
     north: '向北',
@@ -96,5 +98,13 @@ export const walkTexts = {
     withSight: '请在{{sight}}处{{turn}}。',
     withStreet: '请{{turn}}，进入{{street}}。',
     withBoth: '请在{{sight}}处{{turn}}，进入{{street}}。',
+  },
+  area: {
+    start: '边走边听',
+    name: '{{name}}周边',
+    empty: '这附近没有可讲的故事。请换个地方试试。',
+    outside: '你已不在这个区域内。',
+    next: '从这里继续导览',
+    manualHint: '在列表中选择景点即可收听故事。',
   },
 };

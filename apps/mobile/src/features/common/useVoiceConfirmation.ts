@@ -1,7 +1,7 @@
 import type { Language } from '@tour-guide/contracts';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { INSTALL_VOICE_KEY } from '../common/installVoiceKey';
+import { INSTALL_VOICE_KEY } from './installVoiceKey';
 
 /** Returns a function that resolves to true when `language` has a voice or the user accepts that it has none. */
 export function useVoiceConfirmation(): (language: Language) => Promise<boolean> {

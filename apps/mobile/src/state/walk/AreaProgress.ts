@@ -1,0 +1,128 @@
+import { noop } from 'es-toolkit/function/noop';
+import type { LocationFix } from '../../domain/location';
+import type { Sight } from '../../domain/sight';
+import { hasLeftTarget } from '../../domain/walk/detectArrival';
+import { getSide } from '../../domain/walk/side';
+import { findStopTour } from '../../domain/walk/stopTour';
+import { findStop, listPendingSights, setStopStatus, type Walk, type WalkStop } from '../../domain/walk/walk';
+import { getAnnouncementRangeMeters, isInsideArea, selectPassingTarget } from '../../domain/walk/wandering';
+import { findPreparingItem, isSpeaking, listItems, type QueueState } from '../playback/queueState';
+import type { SpeechRequest } from '../playback/speechItem';
+import type { MonitoredTarget } from './ArrivalMonitor';
+import type { ProgressDependencies, ProgressListener, WalkProgress } from './WalkProgress';
+
+/** The silence between two narrations. */
+const COOLDOWN_MS = 15_000;
+
+function hasTourItem(queue: QueueState): boolean {
+  return listItems(queue).some(({ tourId }) => tourId !== undefined);
+}
+
+/** Whether a narration or an answer is being spoken or is about to be. */
+function isBusy(queue: QueueState): boolean {
+  return (isSpeaking(queue) && hasTourItem(queue)) || findPreparingItem(queue) !== undefined;
+}
+
+/** One run through an area. It chooses a sight only when that can play at once, so no narration waits and goes stale. */
+export class AreaProgress implements WalkProgress {
+  private lastTarget: MonitoredTarget | null = null;
+  private edgeState: 'notEntered' | 'entered' | 'announced' = 'notEntered';
+  private cooldownEndTimeMs = 0;
+  private cooldownTimer: ReturnType<typeof setTimeout> | undefined;
+  private unsubscribeFromQueue: () => void = noop;
+
+  constructor(
+    private readonly dependencies: ProgressDependencies,
+    private readonly initialWalk: Walk,
+    private readonly listener: ProgressListener,
+  ) {}
+
+  startGuiding(): void {
+    const { speechQueue, walkAnnouncer } = this.dependencies;
+    this.unsubscribeFromQueue = speechQueue.store.subscribe((queue, previousQueue) => {
+      if (isBusy(previousQueue) && !isBusy(queue)) this.startCooldown();
+    });
+    walkAnnouncer.announceEvent(this.initialWalk, 'areaStart');
+  }
+
+  stopGuiding(): void {
+    this.unsubscribeFromQueue();
+    clearTimeout(this.cooldownTimer);
+  }
+
+  handleFix(fix: LocationFix): void {
+    const isInside = isInsideArea(this.initialWalk, fix);
+    this.listener.onGuidanceChange(isInside ? null : { type: 'outsideArea', position: fix });
+    if (isInside && this.edgeState === 'notEntered') this.edgeState = 'entered';
+    if (isInside || this.edgeState !== 'entered') return;
+    this.edgeState = 'announced';
+    this.dependencies.walkAnnouncer.announceEvent(this.initialWalk, 'areaEdge');
+  }
+
+  selectTargets(): MonitoredTarget[] {
+    const { arrivalMonitor, speechQueue, walkTracker } = this.dependencies;
+    const { position } = walkTracker.store.getState();
+    const queue = speechQueue.store.getState();
+    if (!position || isBusy(queue) || Date.now() < this.cooldownEndTimeMs) return [];
+    const isPausedAtSight =
+      hasTourItem(queue) && this.lastTarget && !hasLeftTarget(position, this.lastTarget);
+    if (isPausedAtSight) return [];
+
+    const targets = listPendingSights(this.getWalk())
+      .map((sight) => this.createTarget(sight))
+      .filter(({ sight, tour }) => tour && !arrivalMonitor.hasVisit(sight.id));
+    const target = selectPassingTarget(targets, position);
+    return target ? [target] : [];
+  }
+
+  createArrivalRequest(target: MonitoredTarget): SpeechRequest {
+    const { walkAnnouncer, walkTracker } = this.dependencies;
+    return walkAnnouncer.createArrivalRequest(this.initialWalk, target, () =>
+      getSide(walkTracker.store.getState().position, target.sight),
+    );
+  }
+
+  handleArrival(sight: Sight): void {
+    this.lastTarget = this.createTarget(sight);
+    this.listener.onStopReached(sight);
+  }
+
+  handleNarrationEnd({ id }: Sight): void {
+    if (findStop(this.getWalk(), id)) this.setStopStatus(id, 'visited');
+  }
+
+  /** A sight that was passed unheard can still play on the way back. */
+  handleDeparture({ id }: Sight, wasNarrationStarted: boolean): void {
+    if (wasNarrationStarted) this.setStopStatus(id, 'skipped');
+  }
+
+  setStopStatus(sightId: string, status: WalkStop['status']): void {
+    const { arrivalMonitor, walkAnnouncer, walkStore, walkTracker } = this.dependencies;
+    walkStore.updateWalk(this.initialWalk.id, (walk) => setStopStatus(walk, sightId, status));
+    arrivalMonitor.closeVisit(sightId);
+    if (listPendingSights(this.getWalk()).length > 0) return;
+    walkAnnouncer.announceWalkEnd(this.initialWalk, null);
+    this.listener.onComplete(walkTracker.store.getState().position);
+  }
+
+  /** Android suspends the timer in the background, where the next fix takes its place. */
+  private startCooldown(): void {
+    this.cooldownEndTimeMs = Date.now() + COOLDOWN_MS;
+    clearTimeout(this.cooldownTimer);
+    this.cooldownTimer = setTimeout(() => {
+      // A timer can fire a millisecond before the clock reaches its time.
+      this.cooldownEndTimeMs = 0;
+      this.dependencies.arrivalMonitor.checkTargets();
+    }, COOLDOWN_MS);
+  }
+
+  private createTarget(sight: Sight): MonitoredTarget {
+    const tour = findStopTour(this.dependencies.tourStore.getTours(), this.initialWalk, sight);
+    const rangeMeters = getAnnouncementRangeMeters(sight);
+    return { sight, tour, outline: tour?.outline ?? null, rangeMeters, isReached: false };
+  }
+
+  private getWalk(): Walk {
+    return this.dependencies.walkStore.getWalk(this.initialWalk.id) ?? this.initialWalk;
+  }
+}

@@ -1,0 +1,23 @@
+import { toCoordinates } from '../../../dev/fixtures/walks';
+import { getHeadingDegrees, getSide } from '../../../src/domain/walk/side';
+
+test.each([
+  [0, [10, 50], 'ahead'],
+  [0, [-30, 30], 'left'],
+  [350, [30, 30], 'right'],
+  [180, [30, 0], 'left'],
+  [90, [-30, 10], 'behind'],
+  [0, [3, 0], 'nearby'],
+  [null, [30, 0], 'nearby'],
+])('with heading %s, offset %j is %s', (headingDegrees, offset, expectedSide) => {
+  expect(getSide({ ...toCoordinates([0, 0]), headingDegrees }, toCoordinates(offset))).toBe(expectedSide);
+});
+
+test.each([
+  ['comes from the latest position beyond the baseline', [0, -60], expect.closeTo(0)],
+  ['is unknown after a long gap', [0, -300], null],
+])('the heading %s', (_description, offset, expectedDegrees) => {
+  const earlierPositions = [[-60, -60], offset, [10, 0]].map(toCoordinates);
+
+  expect(getHeadingDegrees(earlierPositions, toCoordinates([0, 0]), 45)).toEqual(expectedDegrees);
+});
