@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import type { Services } from '../services/Services';
 import { DetailsLoader } from './generation/DetailsLoader';
 import { FollowUpGenerator } from './generation/FollowUpGenerator';
+import { GenerationLimitStore } from './generation/GenerationLimitStore';
 import { GenerationRegistry } from './generation/GenerationRegistry';
 import { NarrationClient } from './generation/NarrationClient';
 import { TourDownloader } from './generation/TourDownloader';
@@ -19,6 +20,7 @@ import { TourStore } from './tours/TourStore';
 export interface TourRuntime {
   detailsLoader: DetailsLoader;
   followUpGenerator: FollowUpGenerator;
+  generationLimitStore: GenerationLimitStore;
   narrationPlayer: NarrationPlayer;
   progressStore: ProgressStore;
   recordStorage: RecordStorage;
@@ -42,12 +44,13 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
   const progressStore = new ProgressStore(recordStorage, (tourId): void => tourStore.markOpened(tourId));
   const tourStore = new TourStore({ ...services, progressStore, recordStorage, writeQueue });
   const voiceStore = new VoiceStore(services.speechService);
-  const stores = { progressStore, settingsStore, tourStore, voiceStore };
+  const generationLimitStore = new GenerationLimitStore(recordStorage);
+  const stores = { generationLimitStore, progressStore, settingsStore, tourStore, voiceStore };
 
   const speechQueue = new SpeechQueue({ ...services, ...stores });
   const narrationPlayer = new NarrationPlayer({ ...stores, speechQueue });
   const detailsLoader = new DetailsLoader(services.placesService, queryClient);
-  const narrationClient = new NarrationClient({ ...services, detailsLoader });
+  const narrationClient = new NarrationClient({ ...services, detailsLoader, generationLimitStore });
   const generationRegistry = new GenerationRegistry(narrationClient);
   const dependencies = {
     ...services,
@@ -59,7 +62,12 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
   };
 
   async function loadStoredData(): Promise<void> {
-    await Promise.all([settingsStore.loadSettings(), progressStore.loadProgress(), tourStore.loadTours()]);
+    await Promise.all([
+      settingsStore.loadSettings(),
+      progressStore.loadProgress(),
+      tourStore.loadTours(),
+      generationLimitStore.loadLimit(),
+    ]);
   }
 
   return {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../contexts/stateHooks';
 import type { GenerationFailure } from '../../domain/generationFailure';
 import { Notice } from './Notice';
+import { useRetryHint } from './useRetryHint';
 
 interface Props {
   failure: GenerationFailure | null;
@@ -16,14 +17,17 @@ interface Props {
 export function FailureNotice({ failure, defaultMessage, onRetry, children }: Props): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const retryHint = useRetryHint();
   if (!isOnline)
     return (
       <Notice tone="offline" message={t('common.offline')}>
         {children}
       </Notice>
     );
+  const texts =
+    failure === 'busy' ? { message: t('common.busy'), hint: retryHint } : { message: defaultMessage };
   return (
-    <Notice tone="error" message={failure === 'busy' ? t('common.busy') : defaultMessage} onRetry={onRetry}>
+    <Notice tone="error" {...texts} onRetry={onRetry}>
       {children}
     </Notice>
   );

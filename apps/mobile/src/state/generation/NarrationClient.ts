@@ -1,3 +1,4 @@
+import type { GenerateRequest, GenerateResponse } from '@tour-guide/contracts';
 import {
   buildFollowUpPrompt,
   buildNarrationPrompt,
@@ -7,10 +8,11 @@ import {
 import type { FollowUp } from '../../domain/followUp';
 import type { GenerationFailure } from '../../domain/generationFailure';
 import { localizeSight, type Tour, type TourContent, type TourRequest } from '../../domain/tour';
-import type { NarrationService } from '../../services/NarrationService';
+import type { GenerateOptions, NarrationService } from '../../services/NarrationService';
 import type { NetworkService } from '../../services/NetworkService';
 import { ServiceError } from '../../services/ServiceError';
 import type { DetailsLoader } from './DetailsLoader';
+import type { GenerationLimitStore } from './GenerationLimitStore';
 import { loadSurroundings } from './loadSurroundings';
 
 /**
@@ -23,6 +25,7 @@ export type GenerationPurpose = 'listen' | 'rewrite' | 'prefetch' | 'download';
 
 interface Dependencies {
   detailsLoader: DetailsLoader;
+  generationLimitStore: GenerationLimitStore;
   narrationService: NarrationService;
   networkService: NetworkService;
 }
@@ -36,7 +39,7 @@ export class NarrationClient {
     purpose: GenerationPurpose,
     signal: AbortSignal,
   ): Promise<TourContent> {
-    const { detailsLoader, narrationService } = this.dependencies;
+    const { detailsLoader } = this.dependencies;
     const details = await (purpose === 'download'
       ? detailsLoader.fetchDetails(request)
       : detailsLoader.loadDetails(request));
@@ -50,15 +53,15 @@ export class NarrationClient {
       sources: details?.sources ?? [],
     };
     const options = { signal, isPrefetch: purpose === 'prefetch' };
-    const { text } = await narrationService.generate(buildNarrationPrompt(input), options);
+    const { text } = await this.generateText(buildNarrationPrompt(input), options);
     return { narration: requireText(cleanNarration(text, input)), details };
   }
 
   async fetchAnswer(tour: Tour, followUp: FollowUp, signal: AbortSignal): Promise<string> {
-    const { detailsLoader, narrationService } = this.dependencies;
+    const { detailsLoader } = this.dependencies;
     const prompt = buildFollowUpPrompt(tour, followUp, await loadSurroundings(detailsLoader, tour));
     signal.throwIfAborted();
-    const { text } = await narrationService.generate(prompt, { signal });
+    const { text } = await this.generateText(prompt, { signal });
     return requireText(convertToPlainText(text));
   }
 
@@ -66,6 +69,13 @@ export class NarrationClient {
     // Both show "Service busy, try again".
     if (error instanceof ServiceError && ['busy', 'content-blocked'].includes(error.failure)) return 'busy';
     return this.dependencies.networkService.isOnline() ? 'other' : 'offline';
+  }
+
+  private generateText(prompt: GenerateRequest, options: GenerateOptions): Promise<GenerateResponse> {
+    const { generationLimitStore, narrationService } = this.dependencies;
+    const sendRequest = (): Promise<GenerateResponse> => narrationService.generate(prompt, options);
+    // The backend refuses prefetches while it still accepts the user's requests.
+    return options.isPrefetch ? sendRequest() : generationLimitStore.trackRequest(sendRequest);
   }
 }
 

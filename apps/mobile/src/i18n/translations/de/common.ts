@@ -9,6 +9,7 @@ export const commonTexts = {
     retry: 'Erneut versuchen',
     offline: 'Du bist offline.',
     busy: 'Dienst ausgelastet, bitte erneut versuchen',
+    busyHint: 'Voraussichtlich {{relativeTime}} wieder verfügbar.',
     saveFailed:
       'Deine letzten Änderungen konnten nicht gespeichert werden. Gib Speicherplatz frei und versuche es erneut.',
     readFailed: 'Einige gespeicherte Einträge ließen sich nicht öffnen. Starte die App neu.',

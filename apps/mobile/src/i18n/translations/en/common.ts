@@ -9,6 +9,7 @@ export const commonTexts = {
     retry: 'Retry',
     offline: "You're offline.",
     busy: 'Service busy, try again',
+    busyHint: 'Expected to be available again {{relativeTime}}.',
     saveFailed: "Couldn't save your latest changes. Free up some space on your phone, then retry.",
     readFailed: "Some saved items couldn't be opened. Restart the app to try again.",
   },

@@ -9,6 +9,7 @@ export const commonTexts = {
     retry: 'Reintentar',
     offline: 'No tienes conexión.',
     busy: 'Servicio ocupado, inténtalo de nuevo',
+    busyHint: 'Debería volver a estar disponible {{relativeTime}}.',
     saveFailed:
       'No se pudieron guardar tus últimos cambios. Libera espacio en el teléfono y vuelve a intentarlo.',
     readFailed: 'No se pudieron abrir algunos elementos guardados. Reinicia la app.',

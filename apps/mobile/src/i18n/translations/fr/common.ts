@@ -9,6 +9,7 @@ export const commonTexts = {
     retry: 'Réessayer',
     offline: 'Vous êtes hors ligne.',
     busy: 'Service surchargé, réessayez',
+    busyHint: 'Il devrait être de nouveau disponible {{relativeTime}}.',
     saveFailed:
       'Vos dernières modifications n’ont pas pu être enregistrées. Libérez de l’espace, puis réessayez.',
     readFailed: 'Certains éléments enregistrés n’ont pas pu être ouverts. Relancez l’application.',

@@ -9,6 +9,7 @@ export const commonTexts = {
     retry: 'Riprova',
     offline: 'Sei offline.',
     busy: 'Servizio occupato, riprova',
+    busyHint: 'Dovrebbe tornare disponibile {{relativeTime}}.',
     saveFailed: 'Impossibile salvare le ultime modifiche. Libera spazio sul telefono e riprova.',
     readFailed: 'Impossibile aprire alcuni elementi salvati. Riavvia l’app.',
   },

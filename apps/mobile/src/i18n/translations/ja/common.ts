@@ -9,6 +9,7 @@ export const commonTexts = {
     retry: '再試行',
     offline: 'オフラインです。',
     busy: '混み合っています。もう一度お試しください',
+    busyHint: '{{relativeTime}}に利用できる見込みです。',
     saveFailed: '最新の変更を保存できませんでした。空き容量を増やしてから再試行してください。',
     readFailed: '保存した項目の一部を開けませんでした。アプリを再起動してください。',
   },

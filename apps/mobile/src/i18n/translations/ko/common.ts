@@ -9,6 +9,7 @@ export const commonTexts = {
     retry: '다시 시도',
     offline: '오프라인 상태입니다.',
     busy: '서비스가 혼잡합니다. 다시 시도해 주세요',
+    busyHint: '{{relativeTime}}에 다시 이용할 수 있을 예정입니다.',
     saveFailed: '최근 변경 사항을 저장하지 못했습니다. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
     readFailed: '저장된 항목 일부를 열지 못했습니다. 앱을 다시 시작해 주세요.',
   },

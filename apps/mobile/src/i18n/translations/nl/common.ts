@@ -9,6 +9,7 @@ export const commonTexts = {
     retry: 'Opnieuw proberen',
     offline: 'Je bent offline.',
     busy: 'Dienst is bezet, probeer het opnieuw',
+    busyHint: 'Naar verwachting {{relativeTime}} weer beschikbaar.',
     saveFailed:
       'Je laatste wijzigingen zijn niet opgeslagen. Maak ruimte vrij op je telefoon en probeer het opnieuw.',
     readFailed: 'Sommige opgeslagen items konden niet worden geopend. Start de app opnieuw.',

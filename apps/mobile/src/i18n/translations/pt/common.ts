@@ -9,6 +9,7 @@ export const commonTexts = {
     retry: 'Tentar de novo',
     offline: 'Você está offline.',
     busy: 'Serviço ocupado, tente de novo',
+    busyHint: 'Deve voltar a ficar disponível {{relativeTime}}.',
     saveFailed: 'Não foi possível salvar as últimas alterações. Libere espaço no telefone e tente de novo.',
     readFailed: 'Não foi possível abrir alguns itens salvos. Reinicie o app.',
   },

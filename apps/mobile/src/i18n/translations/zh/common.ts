@@ -9,6 +9,7 @@ export const commonTexts = {
     retry: '重试',
     offline: '当前没有网络连接。',
     busy: '服务繁忙，请重试',
+    busyHint: '预计{{relativeTime}}恢复。',
     saveFailed: '无法保存最近的更改。请清理手机存储空间后重试。',
     readFailed: '部分已保存的内容无法打开。请重启应用。',
   },
