@@ -7,7 +7,8 @@ import permissionPrompts from './permissionPrompts.json';
 
 const APP_ID = 'app.aitourguide';
 const ACCENT_COLOR = '#0B6E5F';
-const BUILD_VARIABLES = ['EXPO_PUBLIC_API_URL', 'GOOGLE_MAPS_ANDROID_API_KEY'];
+const STORE_VARIABLES = ['EXPO_PUBLIC_REPORT_URL', 'EXPO_PUBLIC_PRIVACY_POLICY_URL'];
+const BUILD_VARIABLES = ['EXPO_PUBLIC_API_URL', 'GOOGLE_MAPS_ANDROID_API_KEY', ...STORE_VARIABLES];
 /** The default of 6 MB fills after a few hundred tours. */
 const ASYNC_STORAGE_SIZE_MB = 500;
 /** In addition to those of Expo's template and, for the language, of expo-localization. */
@@ -78,7 +79,7 @@ const SPLASH_OPTIONS = {
 export default function createAppConfig({ projectRoot }: ConfigContext): ExpoConfig {
   loadBuildVariables(path.join(projectRoot, '../../.env'));
   // Expo sets NODE_ENV to production in an export, a native release build and a build on EAS.
-  if (environment.NODE_ENV === 'production') assertHttpsUrl(environment.EXPO_PUBLIC_API_URL);
+  if (environment.NODE_ENV === 'production') assertReleaseUrls();
   const googleMapsKey = environment.GOOGLE_MAPS_ANDROID_API_KEY;
 
   const config: ExpoConfig = {
@@ -120,9 +121,18 @@ function loadBuildVariables(envPath: string): void {
   }
 }
 
-function assertHttpsUrl(apiUrl = ''): void {
-  if (URL.canParse(apiUrl) && new URL(apiUrl).protocol === 'https:') return;
-  throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL in a release build, received "${apiUrl}"`);
+function assertReleaseUrls(): void {
+  assertHttpsUrl('EXPO_PUBLIC_API_URL');
+  const isStoreBuild = environment.EAS_BUILD_PROFILE === 'production';
+  for (const name of STORE_VARIABLES) {
+    if (isStoreBuild || environment[name]) assertHttpsUrl(name);
+  }
+}
+
+function assertHttpsUrl(variableName: string): void {
+  const url = environment[variableName] ?? '';
+  if (URL.canParse(url) && new URL(url).protocol === 'https:') return;
+  throw new Error(`${variableName} must be an https:// URL in a release build, received "${url}"`);
 }
 
 function declareApiUse(

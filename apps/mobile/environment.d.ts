@@ -1,6 +1,8 @@
 declare namespace NodeJS {
+  /** Expo writes these values into the bundle at build time. */
   interface ProcessEnv {
-    /** Expo writes its value into the bundle at build time. */
     EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_PRIVACY_POLICY_URL?: string;
+    EXPO_PUBLIC_REPORT_URL?: string;
   }
 }

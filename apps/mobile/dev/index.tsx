@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { LogBox, StyleSheet, View } from 'react-native';
 import { createHttpServices } from '../src/adapters/http/createHttpServices';
+import { createOperatorServices } from '../src/adapters/http/createOperatorServices';
 import { App } from '../src/app/App';
 import { createRuntime } from '../src/app/createRuntime';
 import { createFakeServices } from './fakes/createFakeServices';
@@ -16,7 +17,12 @@ fakes.narrationService.setBehavior({ delayMs: 1_500 });
 Object.assign(globalThis, { fakes });
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-const runtime = createRuntime(apiUrl ? { ...fakes, ...createHttpServices(apiUrl) } : fakes);
+const httpServices = apiUrl ? createHttpServices(apiUrl) : {};
+const operatorServices = createOperatorServices({
+  privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+  reportUrl: process.env.EXPO_PUBLIC_REPORT_URL,
+});
+const runtime = createRuntime({ ...fakes, ...httpServices, ...operatorServices });
 
 LogBox.ignoreLogs(['BackHandler is not supported on web']);
 

@@ -59,6 +59,8 @@ export function createFakeServices({
     networkService,
     photoFileService: createFakePhotoFileService(),
     placesService,
+    privacyPolicyUrl: null,
+    reportService: null,
     screenReaderService: createFakeScreenReaderService(),
     speechService: createFakeSpeechService(speech),
     storageService: createFakeStorageService(),

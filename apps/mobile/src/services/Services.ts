@@ -5,6 +5,7 @@ import type { NarrationService } from './NarrationService';
 import type { NetworkService } from './NetworkService';
 import type { PhotoFileService } from './PhotoFileService';
 import type { PlacesService } from './PlacesService';
+import type { ReportService } from './ReportService';
 import type { ScreenReaderService } from './ScreenReaderService';
 import type { SpeechService } from './SpeechService';
 import type { StorageService } from './StorageService';
@@ -20,6 +21,10 @@ export interface Services {
   networkService: NetworkService;
   photoFileService: PhotoFileService;
   placesService: PlacesService;
+  /** Null in a build without that address, which hides the link. */
+  privacyPolicyUrl: string | null;
+  /** Null in a build without a report address, which hides the report buttons. */
+  reportService: ReportService | null;
   screenReaderService: ScreenReaderService;
   speechService: SpeechService;
   storageService: StorageService;

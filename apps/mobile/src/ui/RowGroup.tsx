@@ -6,9 +6,9 @@ import { CORNER_RADIUS } from './theme';
 export function RowGroup({ children, ...viewProps }: ViewProps): ReactElement {
   return (
     <View style={styles.group} {...viewProps}>
-      {Children.map(children, (child, index) => (
+      {Children.map(Children.toArray(children), (child, index) => (
         <>
-          {index > 0 && child && <Separator />}
+          {index > 0 && <Separator />}
           {child}
         </>
       ))}

@@ -16,9 +16,12 @@ function introspectReleaseConfig(variables = {}) {
       env: {
         ...process.env,
         EAS_BUILD: 'true',
+        EAS_BUILD_PROFILE: 'production',
         EXPO_NO_TELEMETRY: '1',
         EXPO_OFFLINE: '1',
         EXPO_PUBLIC_API_URL: 'https://api.example.invalid',
+        EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://example.invalid/privacy',
+        EXPO_PUBLIC_REPORT_URL: 'https://example.invalid/reports',
         GOOGLE_MAPS_ANDROID_API_KEY: 'sample-maps-key',
         ...variables,
       },
@@ -129,4 +132,21 @@ test.each(['', 'http://api.example.invalid'])('a release build fails with the AP
   expect(() => introspectReleaseConfig({ EXPO_PUBLIC_API_URL: apiUrl })).toThrow(
     `EXPO_PUBLIC_API_URL must be an https:// URL in a release build, received "${apiUrl}"`,
   );
+});
+
+test.each(['EXPO_PUBLIC_REPORT_URL', 'EXPO_PUBLIC_PRIVACY_POLICY_URL'])(
+  'a store build fails without %s',
+  (name) => {
+    expect(() => introspectReleaseConfig({ [name]: '' })).toThrow(`${name} must be an https:// URL`);
+  },
+);
+
+test('a build for testers needs no report address and no privacy policy', () => {
+  const variables = {
+    EAS_BUILD_PROFILE: 'preview',
+    EXPO_PUBLIC_REPORT_URL: '',
+    EXPO_PUBLIC_PRIVACY_POLICY_URL: '',
+  };
+
+  expect(introspectReleaseConfig(variables).name).toBe('Ai Tour Guide');
 });

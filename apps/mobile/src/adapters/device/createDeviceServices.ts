@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../../services/Services';
 import type { HttpServices } from '../http/createHttpServices';
+import type { OperatorServices } from '../http/createOperatorServices';
 import { createLocationService } from './createLocationService';
 import { createNetworkService } from './createNetworkService';
 import { createPhotoFileService } from './createPhotoFileService';
@@ -9,7 +10,7 @@ import { createSpeechService } from './createSpeechService';
 import { createSystemService } from './createSystemService';
 import { SilentAudioSession } from './SilentAudioSession';
 
-export function createDeviceServices(): Omit<Services, keyof HttpServices> {
+export function createDeviceServices(): Omit<Services, keyof HttpServices | keyof OperatorServices> {
   const systemService = createSystemService();
 
   return {

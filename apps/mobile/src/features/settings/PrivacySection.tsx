@@ -1,3 +1,4 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
@@ -8,7 +9,7 @@ import { Notice } from '../common/Notice';
 
 export function PrivacySection(): ReactElement {
   const { t } = useTranslation();
-  const { dataDeleter, systemService } = useRuntime();
+  const { dataDeleter, privacyPolicyUrl, systemService } = useRuntime();
   const [hasDeletionFailed, setHasDeletionFailed] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
@@ -25,6 +26,14 @@ export function PrivacySection(): ReactElement {
   return (
     <Section title={t('settings.privacy')} footnote={t('settings.privacyHint')}>
       <RowGroup>
+        {privacyPolicyUrl !== null && (
+          <Row
+            role="link"
+            title={t('settings.privacyPolicy')}
+            trailingIcon={ExternalLink}
+            onPress={() => void systemService.openUrl(privacyPolicyUrl)}
+          />
+        )}
         <Row title={t('settings.deleteAll')} titleColor="danger" onPress={() => void confirmDeletion()} />
       </RowGroup>
       {hasDeletionFailed && <Notice tone="error" message={t('settings.deleteFailed')} />}

@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { CORNER_RADIUS, SPACING, useColors } from '../../ui/theme';
 import { FailureNotice } from '../common/FailureNotice';
 import { LoadingLabel } from '../common/LoadingLabel';
+import { ReportButton } from './ReportButton';
 import { useTourSharing } from './useTourSharing';
 
 interface Props {
@@ -69,6 +70,7 @@ export function FollowUpItem({ tour, followUp, isReadingMode }: Props): ReactEle
           style={styles.readButton}
         />
       )}
+      {answer !== null && <ReportButton kind="answer" tour={tour} text={answer} />}
     </View>
   );
 }

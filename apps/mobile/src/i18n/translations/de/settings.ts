@@ -11,6 +11,7 @@ export const settingsTexts = {
     privacy: 'Datenschutz',
     privacyHint:
       'Kein Konto, kein Tracking. Deine Führungen und Einstellungen sind nur auf diesem Handy gespeichert.',
+    privacyPolicy: 'Datenschutzerklärung',
     deleteAll: 'Alle Daten löschen',
     deleteTitle: 'Alle Daten löschen?',
     deleteMessage:

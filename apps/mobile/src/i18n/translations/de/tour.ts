@@ -32,4 +32,14 @@ export const tourTexts = {
     lookFor: 'Worauf soll ich achten?',
     again: 'Erklär diese Stelle noch einmal',
   },
+  report: {
+    narration: 'Diese Geschichte melden',
+    answer: 'Diese Antwort melden',
+    explanation:
+      'Ist der Text anstößig oder falsch? Wir erhalten den Text der KI, seine Sprache und die Sehenswürdigkeit, um die es geht. Deine Fragen und Angaben über dich werden nicht mitgeschickt.',
+    send: 'Meldung senden',
+    sending: 'Deine Meldung wird gesendet …',
+    sent: 'Meldung gesendet. Danke.',
+    failed: 'Deine Meldung konnte nicht gesendet werden.',
+  },
 };

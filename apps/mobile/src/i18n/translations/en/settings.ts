@@ -10,6 +10,7 @@ export const settingsTexts = {
     unitSystems: { metric: 'Kilometres', imperial: 'Miles' },
     privacy: 'Privacy',
     privacyHint: 'No account and no tracking. Your tours and settings are stored only on this phone.',
+    privacyPolicy: 'Privacy policy',
     deleteAll: 'Delete all data',
     deleteTitle: 'Delete all data?',
     deleteMessage: 'Your tours, walks, saved sights and settings will be deleted from this phone.',

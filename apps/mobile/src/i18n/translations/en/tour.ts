@@ -33,4 +33,14 @@ export const tourTexts = {
     lookFor: 'What should I look for?',
     again: 'Explain that part again',
   },
+  report: {
+    narration: 'Report this story',
+    answer: 'Report this answer',
+    explanation:
+      "Is it offensive or wrong? We'll receive the AI's text, its language and which sight it is about. Your questions and details about you aren't included.",
+    send: 'Send report',
+    sending: 'Sending your report…',
+    sent: 'Report sent. Thank you.',
+    failed: "Couldn't send your report.",
+  },
 };

@@ -10,6 +10,7 @@ export const settingsTexts = {
     unitSystems: { metric: 'Kilómetros', imperial: 'Millas' },
     privacy: 'Privacidad',
     privacyHint: 'Sin cuenta y sin rastreo. Tus visitas y ajustes solo se guardan en este teléfono.',
+    privacyPolicy: 'Política de privacidad',
     deleteAll: 'Eliminar todos los datos',
     deleteTitle: '¿Eliminar todos los datos?',
     deleteMessage: 'Se eliminarán de este teléfono tus visitas, paseos, lugares guardados y ajustes.',

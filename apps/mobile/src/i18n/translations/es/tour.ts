@@ -32,4 +32,14 @@ export const tourTexts = {
     lookFor: '¿En qué debo fijarme?',
     again: 'Explica esa parte otra vez',
   },
+  report: {
+    narration: 'Denunciar esta historia',
+    answer: 'Denunciar esta respuesta',
+    explanation:
+      '¿El texto es ofensivo o incorrecto? Recibiremos el texto de la IA, su idioma y el lugar del que trata. No se incluyen tus preguntas ni datos sobre ti.',
+    send: 'Enviar denuncia',
+    sending: 'Enviando tu denuncia…',
+    sent: 'Denuncia enviada. Gracias.',
+    failed: 'No se pudo enviar tu denuncia.',
+  },
 };

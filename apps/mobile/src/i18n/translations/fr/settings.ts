@@ -10,6 +10,7 @@ export const settingsTexts = {
     unitSystems: { metric: 'Kilomètres', imperial: 'Miles' },
     privacy: 'Confidentialité',
     privacyHint: 'Ni compte ni pistage. Vos visites et réglages ne sont enregistrés que sur ce téléphone.',
+    privacyPolicy: 'Politique de confidentialité',
     deleteAll: 'Supprimer toutes les données',
     deleteTitle: 'Supprimer toutes les données ?',
     deleteMessage: 'Vos visites, balades, lieux enregistrés et réglages seront supprimés de ce téléphone.',

@@ -32,4 +32,14 @@ export const tourTexts = {
     lookFor: 'Que faut-il regarder ?',
     again: 'Réexplique ce passage',
   },
+  report: {
+    narration: 'Signaler ce récit',
+    answer: 'Signaler cette réponse',
+    explanation:
+      'Ce texte est choquant ou inexact ? Nous recevrons le texte de l’IA, sa langue et le lieu dont il parle. Ni vos questions ni aucune information sur vous ne sont jointes.',
+    send: 'Signaler',
+    sending: 'Envoi du signalement…',
+    sent: 'Signalement envoyé. Merci.',
+    failed: 'Impossible d’envoyer votre signalement.',
+  },
 };

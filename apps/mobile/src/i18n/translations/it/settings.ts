@@ -11,6 +11,7 @@ export const settingsTexts = {
     privacy: 'Privacy',
     privacyHint:
       'Nessun account e nessun tracciamento. Visite e impostazioni sono salvate solo su questo telefono.',
+    privacyPolicy: 'Informativa sulla privacy',
     deleteAll: 'Elimina tutti i dati',
     deleteTitle: 'Eliminare tutti i dati?',
     deleteMessage: 'Visite, percorsi, luoghi salvati e impostazioni saranno eliminati da questo telefono.',

@@ -32,4 +32,14 @@ export const tourTexts = {
     lookFor: 'Che cosa devo osservare?',
     again: 'Rispiega quella parte',
   },
+  report: {
+    narration: 'Segnala questa storia',
+    answer: 'Segnala questa risposta',
+    explanation:
+      'Il testo è offensivo o sbagliato? Riceveremo il testo dell’IA, la sua lingua e il luogo di cui parla. Le tue domande e i tuoi dati non sono inclusi.',
+    send: 'Invia segnalazione',
+    sending: 'Invio della segnalazione…',
+    sent: 'Segnalazione inviata. Grazie.',
+    failed: 'Impossibile inviare la segnalazione.',
+  },
 };

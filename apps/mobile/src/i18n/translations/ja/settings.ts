@@ -10,6 +10,7 @@ export const settingsTexts = {
     unitSystems: { metric: 'キロメートル', imperial: 'マイル' },
     privacy: 'プライバシー',
     privacyHint: 'アカウントも追跡もありません。ガイドと設定はこの端末にのみ保存されます。',
+    privacyPolicy: 'プライバシーポリシー',
     deleteAll: 'すべてのデータを削除',
     deleteTitle: 'すべてのデータを削除しますか？',
     deleteMessage: 'ガイド、散策、保存済みの見どころ、設定がこの端末から削除されます。',

@@ -10,6 +10,7 @@ export const settingsTexts = {
     unitSystems: { metric: '킬로미터', imperial: '마일' },
     privacy: '개인정보 보호',
     privacyHint: '계정도 추적도 없습니다. 해설과 설정은 이 휴대폰에만 저장됩니다.',
+    privacyPolicy: '개인정보 처리방침',
     deleteAll: '모든 데이터 삭제',
     deleteTitle: '모든 데이터를 삭제할까요?',
     deleteMessage: '해설, 산책, 저장된 명소, 설정이 이 휴대폰에서 삭제됩니다.',

@@ -11,6 +11,7 @@ export const settingsTexts = {
     privacy: 'Privacy',
     privacyHint:
       'Geen account en geen tracking. Je rondleidingen en instellingen staan alleen op deze telefoon.',
+    privacyPolicy: 'Privacybeleid',
     deleteAll: 'Alle gegevens verwijderen',
     deleteTitle: 'Alle gegevens verwijderen?',
     deleteMessage:

@@ -32,4 +32,14 @@ export const tourTexts = {
     lookFor: 'Waar moet ik op letten?',
     again: 'Leg dat stuk nog eens uit',
   },
+  report: {
+    narration: 'Dit verhaal melden',
+    answer: 'Dit antwoord melden',
+    explanation:
+      'Is de tekst kwetsend of onjuist? We ontvangen de tekst van de AI, de taal en de plek waar hij over gaat. Je vragen en gegevens over jou gaan niet mee.',
+    send: 'Melding versturen',
+    sending: 'Je melding wordt verstuurd…',
+    sent: 'Melding verstuurd. Bedankt.',
+    failed: 'Je melding kon niet worden verstuurd.',
+  },
 };

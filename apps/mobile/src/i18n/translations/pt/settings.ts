@@ -10,6 +10,7 @@ export const settingsTexts = {
     unitSystems: { metric: 'Quilômetros', imperial: 'Milhas' },
     privacy: 'Privacidade',
     privacyHint: 'Sem conta e sem rastreamento. As suas visitas e ajustes ficam apenas neste telefone.',
+    privacyPolicy: 'Política de privacidade',
     deleteAll: 'Apagar todos os dados',
     deleteTitle: 'Apagar todos os dados?',
     deleteMessage: 'As suas visitas, passeios, lugares salvos e ajustes serão apagados deste telefone.',

@@ -32,4 +32,14 @@ export const tourTexts = {
     lookFor: 'O que devo observar?',
     again: 'Explique essa parte de novo',
   },
+  report: {
+    narration: 'Denunciar esta história',
+    answer: 'Denunciar esta resposta',
+    explanation:
+      'O texto é ofensivo ou está errado? Vamos receber o texto da IA, o idioma e o lugar de que ele trata. As suas perguntas e os seus dados não são incluídos.',
+    send: 'Enviar denúncia',
+    sending: 'Enviando a sua denúncia…',
+    sent: 'Denúncia enviada. Obrigado.',
+    failed: 'Não foi possível enviar a sua denúncia.',
+  },
 };

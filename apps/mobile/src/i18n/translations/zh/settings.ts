@@ -10,6 +10,7 @@ export const settingsTexts = {
     unitSystems: { metric: '公里', imperial: '英里' },
     privacy: '隐私',
     privacyHint: '无需账号，没有跟踪。你的讲解和设置只保存在这部手机上。',
+    privacyPolicy: '隐私政策',
     deleteAll: '删除所有数据',
     deleteTitle: '删除所有数据？',
     deleteMessage: '你的讲解、步行路线、已保存的景点和设置都将从这部手机中删除。',

@@ -31,4 +31,14 @@ export const tourTexts = {
     lookFor: '有什么值得留意的？',
     again: '再解释一下刚才那段',
   },
+  report: {
+    narration: '举报这个故事',
+    answer: '举报这个回答',
+    explanation:
+      '内容不当或有误？我们会收到 AI 撰写的文字、所用语言及对应的景点，其中不包含你的问题和个人信息。',
+    send: '发送举报',
+    sending: '正在发送举报…',
+    sent: '举报已发送，谢谢。',
+    failed: '举报未能发送。',
+  },
 };
