@@ -41,9 +41,9 @@ async function registerSightRoutes(
   pool: Pool,
   { config, logger }: AppDependencies,
 ): Promise<void> {
-  await registerLoadShedding(scope, logger);
   const rateLimit = createRateLimit(config.limits.placesPerMinute, 'minute');
   scope.addHook('onRequest', (request) => rateLimit.chargeRequest(identifyClient(request)));
+  await registerLoadShedding(scope, logger);
   scope.addHook('preHandler', attributeRequest);
 
   const wikimedia = createWikimedia(config.wikimedia);

@@ -21,10 +21,10 @@ export class ClientQueues {
     return countTasks(this.queuesByNetwork.get(networkKey));
   }
 
-  /** Counts the tasks of all clients that precede a new one of `client` in round-robin order. */
-  getPrecedingTaskCount(client: Client): number {
-    const roundCount = this.getTaskCount(client) + 1;
-    return sumBy([...this.queuesByNetwork.values()], (queue) => Math.min(countTasks(queue), roundCount));
+  /** Counts the tasks of all clients, but of none more than `client` has, since round-robin runs those later. */
+  getCompetingTaskCount(client: Client): number {
+    const ownCount = this.getTaskCount(client);
+    return sumBy([...this.queuesByNetwork.values()], (queue) => Math.min(countTasks(queue), ownCount));
   }
 
   private addQueue(networkKey: string): PQueue {

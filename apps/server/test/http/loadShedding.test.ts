@@ -29,18 +29,26 @@ async function sendBehindBacklog({ app, postJson }, backlogCount, request) {
   return response;
 }
 
-test.each([
-  [1, 300, 503],
-  [1, 150, 200],
-  [0.5, 300, 200],
-])(
-  'at a utilization of %d, nearby behind %i requests answers %i',
-  async (utilization, backlogCount, expectedStatus) => {
-    const testApp = await createAppAtUtilization(utilization);
+async function sendBurst({ postJson }, requestCount) {
+  const responses = await Promise.all(range(requestCount).map(() => postJson('/places/nearby', {})));
+  return responses.map(({ statusCode }) => statusCode);
+}
 
-    expect((await sendBehindBacklog(testApp, backlogCount, NEARBY_REQUEST)).statusCode).toBe(expectedStatus);
-  },
-);
+test.each([
+  [1, 100, 300],
+  [1, 0, 200],
+  [0.5, 0, 300],
+])('at a utilization of %d, refuses %i of %i requests', async (utilization, expectedCount, requestCount) => {
+  const statuses = await sendBurst(await createAppAtUtilization(utilization), requestCount);
+
+  expect(statuses.filter((status) => status === 503).length).toBeCloseTo(expectedCount, -1);
+});
+
+test('admits the newest requests of an overload, which have waited least', async () => {
+  const statuses = await sendBurst(await createAppAtUtilization(1), 300);
+
+  expect(statuses.slice(-200)).not.toContain(503);
+});
 
 test("does not refuse a client for another client's backlog", async () => {
   const testApp = await createAppAtUtilization(1);
@@ -59,7 +67,7 @@ test('answers /health under overload', async () => {
 test('logs an overload', async () => {
   const testApp = await createAppAtUtilization(1);
 
-  await sendBehindBacklog(testApp, 300, NEARBY_REQUEST);
+  await sendBurst(testApp, 300);
 
   expect(testApp.logLines).toEqual(['The server is overloaded and refuses place requests']);
 });
