@@ -1,10 +1,9 @@
-import type { Allowance } from './Requester';
+import { ALLOWANCES, MAX_CLIENT_SHARE, type Requester } from './Requester';
 import { WikimediaLimitError } from './WikimediaError';
 
 const WINDOW_MS = 60_000;
 
-interface Charge {
-  clientKey: string;
+interface Charge extends Requester {
   /** Infinity until the request has ended, since Wikimedia may count it at any time before that. */
   endTime: number;
 }
@@ -21,20 +20,24 @@ export class Quota {
    * Throws a WikimediaLimitError instead when that would exceed the allowance.
    */
   async runRequest<Result>(
-    clientKey: string,
-    { quotaShare, clientShare }: Allowance,
+    { clientKey, purpose }: Requester,
     sendRequest: (usedShare: number) => Promise<Result>,
   ): Promise<Result> {
     this.assertNotPaused();
     this.charges = this.charges.filter(({ endTime }) => endTime + WINDOW_MS > Date.now());
-    const ownCount = this.charges.filter((charge) => charge.clientKey === clientKey).length;
-    const otherCount = this.charges.length - ownCount;
-    if (ownCount >= clientShare * (quotaShare * this.limit - otherCount)) throw this.createExceededError();
+    const clientCharges = this.charges.filter((charge) => charge.clientKey === clientKey);
+    const purposeCharges = clientCharges.filter((charge) => charge.purpose === purpose);
+    const { clientShare, quotaShare } = ALLOWANCES[purpose];
+    const totalShare = purpose === 'command' ? 1 : MAX_CLIENT_SHARE;
+    const isAllowed =
+      this.isBelowShare(clientCharges.length, totalShare, this.limit) &&
+      this.isBelowShare(purposeCharges.length, clientShare, quotaShare * this.limit);
+    if (!isAllowed) throw this.createExceededError();
 
-    const charge = { clientKey, endTime: Infinity };
+    const charge = { clientKey, purpose, endTime: Infinity };
     this.charges.push(charge);
     try {
-      return await sendRequest(ownCount / this.limit);
+      return await sendRequest(clientCharges.length / this.limit);
     } finally {
       charge.endTime = Date.now();
     }
@@ -50,6 +53,12 @@ export class Quota {
     throw new WikimediaLimitError('RATE_LIMITED', `Retry-After elapses in ${retryAfterMs} ms`, {
       retryAfterMs,
     });
+  }
+
+  /** True when `ownCount` charges are less than `share` of what all other charges have left of `limit`. */
+  private isBelowShare(ownCount: number, share: number, limit: number): boolean {
+    const otherCount = this.charges.length - ownCount;
+    return ownCount < share * (limit - otherCount);
   }
 
   private createExceededError(): WikimediaLimitError {

@@ -1,20 +1,22 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
-export interface Allowance {
+interface Allowance {
   /** Queued requests start in descending order of priority. */
   priority: number;
   /** How many connections this purpose may hold together with all that have the same number or a lower one. */
   maxConnectionCount: 1 | 2 | 3;
   /** The purpose is refused once this share of the quota is used, which reserves the rest for higher shares. */
   quotaShare: number;
-  /** How much one client may use of what the other clients have left of `quotaShare`. */
+  /** How much one client may use for this purpose, of what all other requests have left of `quotaShare`. */
   clientShare: number;
 }
+
+/** Over all purposes. Large, because one phone that saves an area needs the details of 40 sights. */
+export const MAX_CLIENT_SHARE = 0.8;
 
 /** How the purposes share Wikimedia's connections and quota. */
 export const ALLOWANCES = {
   command: { priority: 4, maxConnectionCount: 3, quotaShare: 1, clientShare: 1 },
-  // One client can be a hotel whose guests all download a walk.
   details: { priority: 4, maxConnectionCount: 3, quotaShare: 1, clientShare: 0.8 },
   places: { priority: 3, maxConnectionCount: 2, quotaShare: 0.75, clientShare: 0.4 },
   photo: { priority: 2, maxConnectionCount: 2, quotaShare: 0.9, clientShare: 0.8 },
@@ -23,7 +25,7 @@ export const ALLOWANCES = {
 
 export type Purpose = keyof typeof ALLOWANCES;
 
-interface Requester {
+export interface Requester {
   clientKey: string;
   purpose: Purpose;
 }

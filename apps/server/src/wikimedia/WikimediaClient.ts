@@ -92,11 +92,11 @@ export function createWikimediaClient(
   }
 
   async function downloadResource(request: DownloadRequest): Promise<Download> {
-    const { clientKey, purpose } = getRequester();
-    const allowance = ALLOWANCES[purpose];
+    const requester = getRequester();
+    const allowance = ALLOWANCES[requester.purpose];
     const queues = connectionQueues.filter(({ concurrency }) => concurrency >= allowance.maxConnectionCount);
     try {
-      return await quotas[request.quota].runRequest(clientKey, allowance, (usedShare) =>
+      return await quotas[request.quota].runRequest(requester, (usedShare) =>
         // Within one purpose, the client that has used the least goes first.
         runInQueues(queues, allowance.priority - usedShare, () => sendRequest(request)),
       );

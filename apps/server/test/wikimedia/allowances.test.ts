@@ -81,6 +81,13 @@ describe('the quota', () => {
     expect(await exhaustAllowance('details')).toBe(112);
   });
 
+  test('lets a client move the map after it has downloaded a walk', async () => {
+    const { startRequests, exhaustAllowance } = createTestClient();
+    void startRequests(60, 'details');
+
+    expect(await exhaustAllowance('places')).toBe(36);
+  });
+
   test('counts image downloads apart from API requests', async () => {
     const { exhaustAllowance } = createTestClient();
     await exhaustAllowance('photo', 'first', 'images');
