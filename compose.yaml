@@ -9,8 +9,8 @@ services:
       DATABASE_URL: postgres://tour_guide:${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}@database/tour_guide
       HOST: 0.0.0.0
       PORT: '3000'
-      # The host's proxy arrives from Docker's gateway, whose private address varies. The port is not public.
-      TRUSTED_PROXIES: 10.0.0.0/8,172.16.0.0/12,192.168.0.0/16,${TRUSTED_PROXIES:-}
+      # The host's proxy arrives from the gateway of the network below.
+      TRUSTED_PROXIES: 172.30.87.1,${TRUSTED_PROXIES:-}
     ports:
       # For a reverse proxy on the host, which terminates TLS.
       - 127.0.0.1:3000:3000
@@ -49,6 +49,13 @@ services:
     # Valhalla's log can hold the start of a walk.
     logging:
       driver: none
+
+networks:
+  default:
+    ipam:
+      config:
+        - subnet: 172.30.87.0/24
+          gateway: 172.30.87.1
 
 volumes:
   database:

@@ -7,7 +7,7 @@ import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-
 import { ApiError } from './ApiError';
 import { compileValidator } from './compileValidator';
 import { createErrorHandler, handleNotFound } from './errorHandlers';
-import { isFromUntrustedProxy } from './isFromUntrustedProxy';
+import { findProxyMisconfiguration } from './findProxyMisconfiguration';
 import type { Logger } from './Logger';
 
 /** A Fastify instance whose routes take zod schemas and infer their types from them. */
@@ -57,7 +57,8 @@ export async function createHttpServer(logger: Logger, trustedProxies: string[] 
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(handleNotFound);
   server.addHook('onRequest', (request, _reply, done) => {
-    if (isFromUntrustedProxy(request)) logger.logError('untrusted_proxy');
+    const misconfiguration = findProxyMisconfiguration(request);
+    if (misconfiguration) logger.logError(misconfiguration);
     done();
   });
   await server.register(helmet);

@@ -10,6 +10,8 @@ const EVENT_MESSAGES = {
   daily_limit_reached: 'The daily limit MAX_GENERATIONS_PER_DAY is reached; it resets at 00:00 UTC',
   untrusted_proxy:
     'Forwarded requests come from a private address that is not in TRUSTED_PROXIES, so their users share one limit',
+  forwarded_for_missing:
+    'Requests come from a private address without X-Forwarded-For; if it is a proxy, its users share one limit',
   overloaded: 'The server is overloaded and refuses place requests',
   unexpected_error: 'An unexpected error occurred',
 };

@@ -47,14 +47,21 @@ test.each([
   expect(await isSameClient(firstSender, secondSender, '10.0.0.0/8')).toBe(expected);
 });
 
-test("with compose.yaml, two users behind the host's proxy are two clients", async () => {
-  const composeText = readFileSync(new URL('../../../../compose.yaml', import.meta.url), 'utf8');
-  const trustedProxies = /TRUSTED_PROXIES: ([^$]+)/.exec(composeText)?.[1];
+test.each([
+  ['two users', false, '192.0.2.1', '192.0.2.2'],
+  ['forged entries from a private address', true, '192.0.2.1, 192.168.0.5', '192.0.2.2, 192.168.0.5'],
+])(
+  'behind the proxy of compose.yaml, %s are one client: %s',
+  async (_name, expected, firstHeader, secondHeader) => {
+    const composeText = readFileSync(new URL('../../../../compose.yaml', import.meta.url), 'utf8');
+    const trustedProxies = /TRUSTED_PROXIES: ([^$]+)/.exec(composeText)?.[1];
+    const gateway = /gateway: (.+)/.exec(composeText)?.[1];
 
-  expect(await isSameClient(['172.18.0.1', '192.0.2.1'], ['172.18.0.1', '192.0.2.2'], trustedProxies)).toBe(
-    false,
-  );
-});
+    expect(await isSameClient([gateway, firstHeader], [gateway, secondHeader], trustedProxies)).toBe(
+      expected,
+    );
+  },
+);
 
 test.each([
   ['one /48 prefix', [200, 200, 200, 200, 429], '2001:db8:0:INDEX::1'],
@@ -89,3 +96,15 @@ test.each([
     expect(logLines.filter((line) => line.includes('TRUSTED_PROXIES'))).toHaveLength(expectedCount);
   },
 );
+
+test.each([
+  ['POST', '/generate', 1],
+  ['GET', '/health', 0],
+])('%s %s from a proxy that omits X-Forwarded-For logs %i warnings', async (method, url, expectedCount) => {
+  const environment = { TRUSTED_PROXIES: '10.0.0.1' };
+  const { app, logLines } = await createTestApp({ databaseUrl: database.url, environment });
+
+  await app.inject({ method, url, remoteAddress: '10.0.0.1' });
+
+  expect(logLines.filter((line) => line.includes('without X-Forwarded-For'))).toHaveLength(expectedCount);
+});
