@@ -51,7 +51,7 @@ export class DailyLimit {
     if (newCount === null) {
       throw new RateLimitError(
         'The daily limit on these generations is reached',
-        DAY_MS - (Date.now() % DAY_MS),
+        Date.parse(usage.date) + DAY_MS - Date.now(),
       );
     }
     return () => this.refundStoredCount(usage);
