@@ -1,6 +1,7 @@
 import { noop, range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 import { searchPlaces } from '../../src/features/places/search/searchPlaces';
+import { limitConcurrency } from '../../src/http/limitConcurrency';
 import { createTestApp } from '../support/createTestApp';
 import { REQUEST_BODIES } from '../support/requestBodies';
 import { useTestDatabase } from '../support/useTestDatabase';
@@ -44,4 +45,16 @@ test('answers 120 concurrent details requests of the same client', async () => {
   const responses = await Promise.all(range(120).map(() => postFrom('192.0.2.1', '/places/details')));
 
   expect(responses.filter(({ statusCode }) => statusCode === 200)).toHaveLength(120);
+});
+
+test('skips a queued request whose client has disconnected', async () => {
+  const handleRequest = vi.fn(async () => null);
+  const handleWithLimit = limitConcurrency(handleRequest);
+  const replies = range(5).map(() => ({ raw: { destroyed: false } }));
+  const results = replies.map((reply, index) => handleWithLimit({ ip: '192.0.2.1', body: index }, reply));
+
+  replies[3].raw.destroyed = true;
+  await Promise.allSettled(results);
+
+  expect(handleRequest.mock.calls.flat()).toEqual([0, 1, 2, 4]);
 });
