@@ -21,6 +21,7 @@ import { PlayerControls } from './PlayerControls';
 import { QuestionForm } from './QuestionForm';
 import { QuestionSuggestions } from './QuestionSuggestions';
 import { RetellButton, RewriteButton } from './RegenerationButtons';
+import { ReportButton } from './ReportButton';
 import { TourPhoto } from './TourPhoto';
 import { TourSources } from './TourSources';
 import { TourTitle } from './TourTitle';
@@ -76,6 +77,7 @@ export function ReadyTour({ tour }: { tour: Tour }): ReactElement {
         />
         <TourSources tour={tour} />
         <RewriteButton tour={tour} />
+        <ReportButton kind="narration" tour={tour} text={tour.narration} />
         <FollowUpThread
           tour={tour}
           isReadingMode={isReadingMode}
