@@ -1,7 +1,8 @@
 import type { Extract } from '../../catalog/catalogTypes';
 import { buildSettlementPlace } from './localities/buildSettlementPlace';
-import { findSettlements } from './localities/findSettlements';
+import { findSettlements, type Settlement } from './localities/findSettlements';
 import { LocalityIndex } from './localities/LocalityIndex';
+import type { MapObjects } from './map-objects/mapObjectTypes';
 import { readMapObjects } from './map-objects/readMapObjects';
 import type { ProgressListener } from './runWithProgressBar';
 import { buildSightPlaces } from './sights/buildSightPlaces';
@@ -10,9 +11,7 @@ import { buildStreets } from './streets/buildStreets';
 /** Reads the sights, settlements and streets of an .osm.pbf file. Throws a StartupError when it cannot. */
 export async function readExtract(path: string, onProgress?: ProgressListener): Promise<Extract> {
   const objects = await readMapObjects(path, onProgress);
-  const territories = [...objects.territories];
-  const settlements = findSettlements(territories);
-  const localities = new LocalityIndex(settlements, territories, objects.addressCounts);
+  const { settlements, localities } = indexTerritories(objects);
   return {
     places: [
       ...buildSightPlaces(objects.sights, localities),
@@ -22,4 +21,11 @@ export async function readExtract(path: string, onProgress?: ProgressListener): 
     boundaries: localities.listBoundaries(),
     relationCount: objects.relationCount,
   };
+}
+
+/** The many boundaries that no address needs are freed when this returns. */
+function indexTerritories(objects: MapObjects): { settlements: Settlement[]; localities: LocalityIndex } {
+  const territories = [...objects.territories];
+  const settlements = findSettlements(territories);
+  return { settlements, localities: new LocalityIndex(settlements, territories, objects.addressCounts) };
 }
