@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { delay, range } from 'es-toolkit';
 import { SAMPLE_PHOTO } from '../../dev/fakes/sampleDetails';
 import { createAnsweredFollowUp, createReadyTour } from '../../dev/fixtures/tours';
+import { createSamplePlan, createSightAt } from '../../dev/fixtures/walks';
 import { createOnboardedServices } from '../support/app/createOnboardedServices';
 import { getTexts } from '../support/app/getTexts';
 import {
@@ -14,6 +15,7 @@ import {
 import { renderApp, renderMapScreen, renderTourScreen, restartApp } from '../support/app/renderApp';
 import { DOWNLOADED_WALK, GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { advanceTime } from '../support/app/timers';
+import { AT_GATE, finishAllSpeech, moveUser, startWalk } from '../support/app/walkInteractions';
 import { createStopTour } from '../support/launchWalkRuntime';
 
 const READ_FAILURE = /^Some saved items couldn't be opened/;
@@ -172,6 +174,18 @@ test('Portuguese counts "0 perguntas"', async () => {
   await pressButton('Histórico');
 
   expect(screen.getByText(/· 0 perguntas$/)).toBeOnTheScreen();
+});
+
+test('French says "1,1 kilomètre"', async () => {
+  const sights = [GATE, createSightAt('Well', [0, 1_300])];
+  const services = await startWalk({
+    walks: [createSamplePlan(sights, { language: 'fr' })],
+    tours: sights.map((sight) => createStopTour(sight, { language: 'fr' })),
+  });
+
+  await moveUser(services, AT_GATE);
+
+  expect((await finishAllSpeech(services)).at(-1)).toMatch(/1,1\skilomètre /);
 });
 
 test('German has one term for a walk', async () => {

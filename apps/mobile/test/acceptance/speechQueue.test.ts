@@ -14,6 +14,7 @@ import { SAMPLE_TOWN } from '../support/app/sampleTown';
 import { advanceTime, flushUpdates } from '../support/app/timers';
 import {
   AT_GATE,
+  AT_PALACE,
   AT_TOWER,
   finishAllSpeech,
   moveUser,
@@ -38,6 +39,17 @@ describe('on a walk', () => {
       'About Tower.',
       'Next stop: Palace, 800 metres to the north.',
     ]);
+  });
+
+  test('announces the end after a question at the last stop', async () => {
+    const services = await startWalk();
+    await visitStops(services, AT_GATE, AT_TOWER);
+    await moveUser(services, AT_PALACE);
+    await pressButton('Read: Palace');
+
+    await submitQuestion('Why?');
+
+    expect((await finishAllSpeech(services)).slice(-2)).toEqual(['About Palace.', 'That was the last stop.']);
   });
 
   test('plays a stop in place of a narration that the user paused', async () => {

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useIsOnline } from '../../contexts/stateHooks';
 import { MAX_QUESTION_LENGTH, parseQuestion } from '../../domain/followUp';
-import { hasPendingFollowUp, type Tour } from '../../domain/tour';
+import { hasPendingFollowUp } from '../../domain/tour';
 import { AppText } from '../../ui/AppText';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard';
 import { IconButton } from '../../ui/IconButton';
