@@ -22,8 +22,14 @@ function buildPrompt(overrides: Partial<Parameters<typeof buildNarrationPrompt>[
 }
 
 test("includes the sight's name, category, coordinates and address", () => {
-  expect(buildPrompt().user).toBe(
+  expect(buildPrompt().user).toContain(
     '<sight>\nName: Pantheon\nCategory: landmark\nCoordinates: 41.8986, 12.4769\nAddress: Piazza della Rotonda, Rome\n</sight>',
+  );
+});
+
+test('ends the user message with a request after the data', () => {
+  expect(buildPrompt({ language: 'de' }).user).toMatch(
+    /<\/sight>\nNow tell the visitor about this sight, in German\.$/,
   );
 });
 

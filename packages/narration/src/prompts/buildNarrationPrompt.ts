@@ -1,7 +1,7 @@
 import type { GenerateRequest, Language, NarrationLength, Place } from '@tour-guide/contracts';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { DATA_RULE, type ReferenceMaterial, FORMAT_RULE, formatSightElements } from './promptData';
-import { estimateWordCount, formatLanguageRule, formatLength } from './promptLanguage';
+import { estimateWordCount, formatClosingRequest, formatLanguageRule, formatLength } from './promptLanguage';
 import { getStorytellingRules } from './storytellingRules';
 
 interface NarrationPromptInput extends ReferenceMaterial {
@@ -57,5 +57,9 @@ export function buildNarrationPrompt(input: NarrationPromptInput): GenerateReque
     FORMAT_RULE,
     DATA_RULE,
   ];
-  return { system: rules.join('\n'), user: formatSightElements(input.sight, input).join('\n') };
+  const elements = [
+    ...formatSightElements(input.sight, input),
+    formatClosingRequest('Now tell the visitor about this sight', input.language),
+  ];
+  return { system: rules.join('\n'), user: elements.join('\n') };
 }
