@@ -1,16 +1,14 @@
 import type { Queryable } from '../../database/runWithPooledClient';
 import type { PlaceIndex } from '../search-keys/PlaceIndex';
 import { queryKnownEdits } from './queryKnownEdits';
-import { queryNearbyRecords } from './queryNearbyRecords';
+import { queryRecordsByCategory } from './queryRecordsByCategory';
 import { queryRecordsByKey } from './queryRecordsByKey';
-
-const CATEGORY_LIMIT = 30;
 
 export function createCatalogIndex(client: Queryable): PlaceIndex {
   return {
     findByKey: (ranges, center) => queryRecordsByKey(client, ranges, center),
-    findByCategory: (categories, { lat, lng }, radius) =>
-      queryNearbyRecords(client, { lat, lng, radius, categories, limit: CATEGORY_LIMIT }),
+    findByCategory: (categories, center, radiusMeters) =>
+      queryRecordsByCategory(client, categories, center, radiusMeters),
     findKnownEdits: (groups, maxTier) => queryKnownEdits(client, groups, maxTier),
   };
 }
