@@ -1,7 +1,7 @@
 import type { Queryable } from '../database/runWithPooledClient';
 import { findBundledPlace } from './bundled/bundledPlaces';
 import type { CatalogPlace } from './catalogTypes';
-import { combinePair, queryBundledPairs } from './merging/resolvePlaces';
+import { resolveBundledPlaces } from './merging/resolvePlaces';
 import type { CatalogDependencies } from './PlaceDependencies';
 import type { FindSightRecord } from './PlaceProvider';
 import { ProviderCalls } from './ProviderCalls';
@@ -10,11 +10,11 @@ import { querySightRecord } from './queries/querySightRecord';
 async function queryResolvedRecord(client: Queryable, id: string): Promise<CatalogPlace | null> {
   const record = findBundledPlace(id) ?? (await querySightRecord(client, id));
   if (!record) return null;
-  const pair = (await queryBundledPairs(client, [record])).get(record.id);
-  if (!pair) return record;
+  const { place, catalogId } = (await resolveBundledPlaces(client, [record])).get(record.id) ?? {};
+  if (!catalogId) return { ...record, ...place };
 
-  const mapData = await querySightRecord(client, pair.catalogPlace.id);
-  return mapData && { ...mapData, ...combinePair(pair), mergedIds: [mapData.id, ...mapData.mergedIds] };
+  const mapData = await querySightRecord(client, catalogId);
+  return mapData && { ...mapData, ...place, mergedIds: [mapData.id, ...mapData.mergedIds] };
 }
 
 export function createSightRecordFinder({ pool, logger }: CatalogDependencies): FindSightRecord {

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { saveNarration } from '../../src/catalog/narrations/saveNarration';
 import { createPlace } from '../catalog/catalogFixtures';
 import { COLOSSEUM_POSITION, useNarrationSystem } from './useNarrationSystem';
@@ -22,11 +22,27 @@ test("details prefer the catalog's position to Wikipedia's", async () => {
   expect((await getDetails({ id })).place).toMatchObject({ lat: 41.8905, lng: 12.4925 });
 });
 
-test('details give a narrated bundled sight the position that was stored with it', async () => {
+describe('the position that was stored with a narration', () => {
   const surveyedPosition = { lat: 41.8907, lng: 12.4927 };
-  const narration = { language: 'en', length: 'standard', text: 'Look up.', facts: [], sources: [] };
-  await saveNarration(catalog.pool, { id, wikidataId: null, photo: null, surveyedPosition }, narration);
-  const { getDetails } = await startSystem();
 
-  expect((await getDetails({ id })).place).toMatchObject(surveyedPosition);
+  beforeEach(async () => {
+    const narration = { language: 'en', length: 'standard', text: 'Look up.', facts: [], sources: [] };
+    await saveNarration(catalog.pool, { id, wikidataId: null, photo: null, surveyedPosition }, narration);
+  });
+
+  test('replaces the bundled one in details', async () => {
+    const { getDetails } = await startSystem();
+
+    expect((await getDetails({ id })).place).toMatchObject(surveyedPosition);
+  });
+
+  test('replaces the bundled one in nearby', async () => {
+    expect(await catalog.findNearby({ lat: 41.8902, lng: 12.4922, radius: 120 })).toMatchObject([
+      surveyedPosition,
+    ]);
+  });
+
+  test('replaces the bundled one in search', async () => {
+    expect((await catalog.searchPlaces('Colosseum'))[0]).toMatchObject(surveyedPosition);
+  });
 });

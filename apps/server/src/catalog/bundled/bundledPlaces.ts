@@ -40,13 +40,6 @@ export function findBundledPlace(id: string): CatalogPlace | undefined {
   return placesById.get(id);
 }
 
-/** Moves a place that still has its bundled position, which is model-written. Other places stay where they are. */
-export function applySurveyedPosition(place: PlaceRecord, position?: Coordinates | null): PlaceRecord {
-  const bundledPlace = findBundledPlace(place.id);
-  const hasBundledPosition = bundledPlace?.lat === place.lat && bundledPlace.lng === place.lng;
-  return position && hasBundledPosition ? { ...place, lat: position.lat, lng: position.lng } : place;
-}
-
 /** Returns the bundled sights and cities within `radiusMeters`, in no order. */
 export function findBundledPlacesInCircle(center: Coordinates, radiusMeters: number): PlaceRecord[] {
   const placesInBoxes = getBoundingBoxes(center, radiusMeters)

@@ -1,7 +1,7 @@
 import type { Category } from '@tour-guide/contracts';
 import { getDistanceMeters } from '@tour-guide/geo';
 import { isGenericWord } from '@tour-guide/search';
-import { compact, difference, intersection, isEqual, isSubset, sortBy, uniq } from 'es-toolkit';
+import { compact, difference, intersection, isSubset, sortBy, uniq } from 'es-toolkit';
 import type { ArticleReference, PlaceRecord } from '../catalogTypes';
 import { isExtensive } from '../isExtensive';
 import { isSettlement } from '../isSettlement';
@@ -36,7 +36,9 @@ export function getMaxDuplicateDistanceMeters(place: PlaceRecord): number {
 
 function hasArticle(place: PlaceRecord, article: ArticleReference | null): boolean {
   if (!article) return false;
-  return isEqual(place.article, article) || place.articleTitles?.[article.language] === article.title;
+  const { language, title } = article;
+  const isOwnArticle = place.article?.language === language && place.article.title === title;
+  return isOwnArticle || place.articleTitles?.[language] === title;
 }
 
 /** Returns the words of each name as written, without its other spellings. */

@@ -1,5 +1,6 @@
+import { applySurveyedPosition } from '@tour-guide/bundled-sights';
 import { partition, uniqBy } from 'es-toolkit';
-import { applySurveyedPosition, findBundledPlacesInCircle } from '../bundled/bundledPlaces';
+import { findBundledPlacesInCircle } from '../bundled/bundledPlaces';
 import type { PlaceRecord } from '../catalogTypes';
 import { getMaxDuplicateDistanceMeters, MATCH_STRENGTHS } from './getMatchStrength';
 import { pairDuplicates } from './pairDuplicates';

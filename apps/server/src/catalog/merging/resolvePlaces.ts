@@ -1,5 +1,7 @@
+import { applySurveyedPosition } from '@tour-guide/bundled-sights';
 import { MAX_NEARBY_LIMIT } from '@tour-guide/contracts';
-import { uniq } from 'es-toolkit';
+import type { Coordinates } from '@tour-guide/geo';
+import { compact, difference, uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../../database/runWithPooledClient';
 import { BUNDLED_PLACES, findBundledPlace, findBundledPlacesInCircle } from '../bundled/bundledPlaces';
@@ -12,17 +14,26 @@ import { normalizePlaceNames } from '../search-keys/normalizeNames';
 import { getMatchStrength, getMaxDuplicateDistanceMeters, MATCH_STRENGTHS } from './getMatchStrength';
 import { pairDuplicates } from './pairDuplicates';
 
-/** A bundled place, and the place of the catalog that is the same real one. */
-interface BundledPair {
-  bundledPlace: PlaceRecord;
-  catalogPlace: PlaceRecord;
+/** A bundled place with what the database adds to it. */
+interface ResolvedBundledPlace {
+  place: PlaceRecord;
+  /** The id of the same real place in the catalog. */
+  catalogId: string | null;
 }
 
-const SELECT_CATALOG_CHECKSUM = `
-  SELECT md5(coalesce(string_agg(checksum, '' ORDER BY revision), '')) AS checksum FROM regions`;
+interface CatalogState {
+  checksum: string;
+  /** Wikimedia's positions of the narrated sights. */
+  positionsById: Partial<Record<string, Coordinates | null>> | null;
+}
+
+const SELECT_CATALOG_STATE = `
+  SELECT (SELECT md5(coalesce(string_agg(checksum, '' ORDER BY revision), '')) FROM regions) AS checksum,
+    (SELECT json_object_agg(sight_id, surveyed_position) FROM narrated_sights WHERE sight_id = ANY($1))
+      AS "positionsById"`;
 
 // A pairing reads a hundred places. The key holds the catalog's checksum, so an import takes effect at once.
-const pairsByKey = new LRUCache<string, BundledPair[]>({ max: BUNDLED_PLACES.length });
+const duplicatesByKey = new LRUCache<string, PlaceRecord[]>({ max: BUNDLED_PLACES.length });
 
 function findBundledNeighbors(place: PlaceRecord): PlaceRecord[] {
   return findBundledPlacesInCircle(place, getMaxDuplicateDistanceMeters(place));
@@ -42,46 +53,28 @@ function queryCatalogNeighbors(client: Queryable, place: PlaceRecord): Promise<P
   });
 }
 
-/** Returns one pair or none. All the neighbors compete, so the result does not depend on what a request found. */
-async function queryPair(client: Queryable, bundledPlace: PlaceRecord): Promise<BundledPair[]> {
+/** Returns one place or none. All the neighbors compete, so the result does not depend on what a request found. */
+async function queryCatalogDuplicates(client: Queryable, bundledPlace: PlaceRecord): Promise<PlaceRecord[]> {
   const catalogNeighbors = await queryCatalogNeighbors(client, bundledPlace);
   return pairDuplicates(catalogNeighbors, findBundledNeighbors(bundledPlace))
     .filter(({ second }) => second === bundledPlace)
-    .map(({ first }) => ({ bundledPlace, catalogPlace: first }));
+    .map(({ first }) => first);
 }
 
-function listPossibleBundledDuplicates(place: PlaceRecord): PlaceRecord[] {
-  const bundledPlace = findBundledPlace(place.id);
-  if (bundledPlace) return [bundledPlace];
-  return findBundledNeighbors(place).filter(
-    (neighbor) => getMatchStrength(place, neighbor) !== MATCH_STRENGTHS.none,
+/** Returns the bundled places among `places`, and the others that could be duplicates of one. */
+function listRelatedBundledPlaces(places: PlaceRecord[]): PlaceRecord[] {
+  const bundledPlaces: PlaceRecord[] = compact(places.map(({ id }) => findBundledPlace(id)));
+  const possibleDuplicates = difference(places, bundledPlaces).flatMap((place) =>
+    findBundledNeighbors(place).filter(
+      (neighbor) =>
+        !bundledPlaces.includes(neighbor) && getMatchStrength(place, neighbor) !== MATCH_STRENGTHS.none,
+    ),
   );
-}
-
-/** Returns the pair that each of `places` belongs to, by the ids of both its members. */
-export async function queryBundledPairs(
-  client: Queryable,
-  places: PlaceRecord[],
-): Promise<Map<string, BundledPair>> {
-  const pairsById = new Map<string, BundledPair>();
-  const bundledPlaces = uniq(places.flatMap(listPossibleBundledDuplicates));
-  if (bundledPlaces.length === 0) return pairsById;
-
-  const { rows } = await client.query<{ checksum: string }>({
-    name: 'catalog_checksum',
-    text: SELECT_CATALOG_CHECKSUM,
-  });
-  for (const bundledPlace of bundledPlaces) {
-    const key = `${rows[0].checksum} ${bundledPlace.id}`;
-    const pairs = pairsByKey.get(key) ?? (await queryPair(client, bundledPlace));
-    pairsByKey.set(key, pairs);
-    for (const pair of pairs) pairsById.set(bundledPlace.id, pair).set(pair.catalogPlace.id, pair);
-  }
-  return pairsById;
+  return uniq([...bundledPlaces, ...possibleDuplicates]);
 }
 
 /** The bundled place supplies the id, which phones store, and the translations that the map lacks. */
-export function combinePair({ bundledPlace, catalogPlace }: BundledPair): PlaceRecord {
+function combineDuplicates(bundledPlace: PlaceRecord, catalogPlace: PlaceRecord): PlaceRecord {
   return {
     ...catalogPlace,
     id: bundledPlace.id,
@@ -93,13 +86,42 @@ export function combinePair({ bundledPlace, catalogPlace }: BundledPair): PlaceR
   };
 }
 
-/** Gives each bundled or catalog place its one id, name and position. Both members of a pair become equal. */
-export async function resolvePlaces(client: Queryable, places: PlaceRecord[]): Promise<PlaceRecord[]> {
-  const pairsById = await queryBundledPairs(client, places);
-  return places.map((place) => {
-    const pair = pairsById.get(place.id);
-    return pair ? combinePair(pair) : place;
+/** Resolves the bundled places that relate to `places`, each under its own id and that of its catalog duplicate. */
+export async function resolveBundledPlaces(
+  client: Queryable,
+  places: PlaceRecord[],
+): Promise<Map<string, ResolvedBundledPlace>> {
+  const resultsById = new Map<string, ResolvedBundledPlace>();
+  const bundledPlaces = listRelatedBundledPlaces(places);
+  if (bundledPlaces.length === 0) return resultsById;
+
+  const { rows } = await client.query<CatalogState>({
+    name: 'catalog_state',
+    text: SELECT_CATALOG_STATE,
+    values: [bundledPlaces.map(({ id }) => id)],
   });
+  const [{ checksum, positionsById }] = rows;
+  for (const bundledPlace of bundledPlaces) {
+    const key = `${checksum} ${bundledPlace.id}`;
+    const duplicates = duplicatesByKey.get(key) ?? (await queryCatalogDuplicates(client, bundledPlace));
+    duplicatesByKey.set(key, duplicates);
+
+    const duplicate = duplicates.at(0);
+    if (duplicate) {
+      const result = { place: combineDuplicates(bundledPlace, duplicate), catalogId: duplicate.id };
+      resultsById.set(bundledPlace.id, result).set(duplicate.id, result);
+    } else {
+      const place = applySurveyedPosition(bundledPlace, positionsById?.[bundledPlace.id]);
+      resultsById.set(bundledPlace.id, { place, catalogId: null });
+    }
+  }
+  return resultsById;
+}
+
+/** Gives each bundled or catalog place its one id, name and position, so that duplicates become equal. */
+export async function resolvePlaces(client: Queryable, places: PlaceRecord[]): Promise<PlaceRecord[]> {
+  const resultsById = await resolveBundledPlaces(client, places);
+  return places.map((place) => resultsById.get(place.id)?.place ?? place);
 }
 
 /** Replaces each place from Wikipedia that the catalog has too, perhaps under a name that the query did not match. */

@@ -1,5 +1,5 @@
+import { applySurveyedPosition } from '@tour-guide/bundled-sights';
 import type { DetailsRequest, PlaceDetails, VisitorInformation } from '@tour-guide/contracts';
-import { applySurveyedPosition } from '../../catalog/bundled/bundledPlaces';
 import { localizePlace } from '../../catalog/localizePlace';
 import { ProviderCalls } from '../../catalog/ProviderCalls';
 import { getUtcOffsetMinutes } from '../../catalog/visitor-information/getUtcOffsetMinutes';
@@ -42,9 +42,7 @@ export async function loadDetails(
   const description =
     record?.descriptions?.[language] ?? facts.find(({ name }) => name === DESCRIPTION_FACT_NAME)?.value;
   const now = new Date();
-  const placeRecord = record
-    ? applySurveyedPosition(record, (stored ?? live)?.surveyedPosition)
-    : live?.entityRecord;
+  const placeRecord = record ? applySurveyedPosition(record, live?.surveyedPosition) : live?.entityRecord;
   return {
     // The phone finds its tours by the id that it asked for.
     place: placeRecord ? { ...localizePlace(placeRecord, language), id } : null,
