@@ -25,12 +25,29 @@ describe('a kind of place', () => {
     '附近的博物馆',
     '近くの美術館',
     '근처 박물관',
+    'the best museums near me',
+    'musée le plus proche',
+    'nächstes Museum',
+    'おすすめの美術館',
   ])('%s means those nearby', (query) => {
     expect(searchNames(query, MUSEUMS)).toEqual(['Cavazzen']);
   });
 
-  test('means those of the city that follows it', () => {
-    expect(searchNames('galleries in London', MUSEUMS)).toEqual(['British Museum']);
+  test.each(['things to do', 'Sehenswürdigkeiten', 'o que ver', '景点', '観光スポット'])(
+    '%s means any sight nearby',
+    (query) => {
+      expect(searchNames(query, MUSEUMS)).toEqual(['Cavazzen', 'Kranturm']);
+    },
+  );
+
+  test.each(['galleries in London', 'top museums in London'])('%s means those of that city', (query) => {
+    expect(searchNames(query, MUSEUMS)).toEqual(['British Museum']);
+  });
+
+  test('does not hide a nearby sight of that name in another category', () => {
+    const candidates = [createCandidate('Burg Eck', { category: 'castle' }), createCandidate('The Castle')];
+
+    expect(searchNames('the castle', candidates)).toEqual(['The Castle', 'Burg Eck']);
   });
 
   test('does not hide a distant town of that name', () => {
@@ -69,8 +86,15 @@ describe('a creator', () => {
     expect(searchNames('gaudi', CANDIDATES)).toEqual(['Casa Milà', 'Plaça de Gaudí']);
   });
 
-  test.each(['Gaudi buildings', 'obras de Gaudí'])('is understood in %s', (query) => {
-    expect(searchNames(query, CANDIDATES)).toEqual(['Casa Milà']);
+  test.each(['Gaudi buildings', 'obras de Gaudí', 'Antonio Gaudi', "Gaudi's houses"])(
+    'is understood in %s',
+    (query) => {
+      expect(searchNames(query, CANDIDATES)).toEqual(['Casa Milà']);
+    },
+  );
+
+  test('can be followed by "near me"', () => {
+    expect(searchNames('gaudi near me', CANDIDATES)).toEqual(['Casa Milà', 'Plaça de Gaudí']);
   });
 
   test('does not match by an unfinished word', () => {
@@ -98,6 +122,8 @@ describe('a correction', () => {
     ['dogs', "Doge's Palace", 0.9],
     ['cafe', 'Cape Town', 1],
     ['toilet', 'Tollet Park', 0.2],
+    ['ラーメン', 'ロックフェラーセンター', 0.9],
+    ['World War 1 Memorial', 'World War II Memorial', 0.9],
   ])('from %s to the distant %s is too far-fetched', (query, name, prominence) => {
     expect(searchNames(query, [createCandidate(name, { prominence })], DISTANT_POINT)).toEqual([]);
   });

@@ -9,6 +9,9 @@ test.each([
   ['Sta. Maria del Mar', 'Santa Maria del Mar'],
   ['Ntra. Sra. del Pilar', 'Nuestra Señora del Pilar'],
   ['P.za Navona', 'Piazza Navona'],
+  ['Pg. de Gràcia', 'Passeig de Gràcia'],
+  ['Pte Vecchio', 'Ponte Vecchio'],
+  ['WWII Memorial', 'World War II Memorial'],
   ['Hbf Berlin', 'Berlin Hauptbahnhof'],
   ['Piazza Esquilino', "Piazza dell'Esquilino"],
   ['musee orsay', 'Musée d’Orsay'],
@@ -33,6 +36,15 @@ test.each([
   const candidates = [createCandidate(name)];
 
   expect(queries.split(' ').filter((query) => searchNames(query, candidates).length === 0)).toEqual([]);
+});
+
+test('a word that could be a contraction ranks the name that has it first', () => {
+  const candidates = [
+    createCandidate('Albert Hall', { prominence: 0.7 }),
+    createCandidate('Modern Art Hall'),
+  ];
+
+  expect(searchNames('art hall', candidates)[0]).toBe('Modern Art Hall');
 });
 
 test('a syllable does not match one that further keystrokes cannot make of it', () => {

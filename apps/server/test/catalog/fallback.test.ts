@@ -77,9 +77,11 @@ test.each([
   ['Hamburg', 'Hamburger Bahnhof'],
   ['York', 'New York'],
   ['São Paulo', 'Catedral de São Paulo'],
+  ['Sofia', 'Santa Sofia'],
+  ['Casablanca', 'Casa Blanca'],
 ])('a submitted search puts the city %s from the fallback before %s', async (cityName, sightName) => {
-  await importPlaces([createPlace(sightName)]);
-  const city = createFallbackPlace(cityName, { lat: 0, lng: 0, category: 'settlement', prominence: 0.5 });
+  await importPlaces([createPlace(sightName, { prominence: 0.6 })]);
+  const city = createFallbackPlace(cityName, { lat: 0, lng: 0, category: 'settlement', prominence: 0.55 });
   const client = await createClientWithFallback([city]);
 
   expect((await client.searchNames(cityName, { isSubmitted: true, locationBias: CENTER }))[0]).toBe(cityName);

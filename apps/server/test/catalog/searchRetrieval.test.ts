@@ -26,7 +26,10 @@ test.each([
 });
 
 test('a word that occurs in a name by chance still finds the town that it misspells', async () => {
-  await importPlaces([createPlace('Alte Schanze'), createSettlement('Schaan', { prominence: 0.8 })]);
+  await importPlaces([
+    createPlace('Alte Schanze', { prominence: 0.1 }),
+    createSettlement('Schaan', { prominence: 0.45 }),
+  ]);
 
   expect(await searchNames('schan', AT_CENTER)).toContain('Schaan');
 });
@@ -48,6 +51,8 @@ test.each([
   ['San Francisco, CA', 'bundled:san-francisco'],
   ['Edinburgh, Scotland', 'bundled:edinburgh'],
   ['Sydney NSW AUS', 'bundled:sydney'],
+  ['Seoul, Republic of Korea', 'bundled:seoul'],
+  ['Berlin, Bundesrepublik Deutschland', 'bundled:berlin'],
 ])('%s finds %s first', async (query, expectedId) => {
   expect((await searchPlaces(query))[0].id).toBe(expectedId);
 });

@@ -27,19 +27,31 @@ function matchesShortName({ names }: Candidate, phrase: string): boolean {
   return scoreMistypedPhrase(shortNames, phrase) === PHRASE_SCORES.wholeName;
 }
 
+/** A lone digit is no typo: "World War 1" does not mean the second. */
+function hasEveryDigit({ names }: Candidate, words: string[]): boolean {
+  return words
+    .filter((word) => /^\d$/.test(word))
+    .every((digit) => names.some(({ text }) => text.includes(digit)));
+}
+
 /** Matches the query with one typo. Returns null when that fails, or is likely to be a coincidence. */
 export function findCorrection(
   candidate: Candidate,
   { words, locationBias }: SearchQuery,
 ): Correction | null {
   const segments = splitIntoSegments(candidate, words, { allowsTypo: true });
-  const phrase = segments.flatMap((segment) => (segment.field === 'name' ? segment.words : [])).join('');
-  if (phrase === '') return null;
+  const phraseWords = segments
+    .filter(({ field }) => field === 'name' || field === 'creator')
+    .flatMap((segment) => segment.words);
+  if (phraseWords.length === 0 || !hasEveryDigit(candidate, phraseWords)) return null;
 
+  const phrase = phraseWords.join('');
   const isWholeName = scoreMistypedPhrase(candidate.names, phrase) === PHRASE_SCORES.wholeName;
   const isCompleteName = isWholeName || matchesShortName(candidate, phrase);
   const hasLocality = segments.some(({ field }) => field === 'locality');
-  let letterCount = phrase.length * (hasCjkCharacter(phrase) ? LETTERS_PER_CJK_CHARACTER : 1);
+  // Inside a CJK name, a match can start at any character, and so is more often a coincidence.
+  const isCjkNameStart = hasCjkCharacter(phrase) && segments[0].score >= PHRASE_SCORES.leadingWords;
+  let letterCount = phrase.length * (isCjkNameStart ? LETTERS_PER_CJK_CHARACTER : 1);
   if (isWholeName) letterCount += LETTER_CREDITS.wholeName;
   else if (isCompleteName) letterCount += LETTER_CREDITS.shortName;
   if (isLandmark(candidate.place)) letterCount += LETTER_CREDITS.landmark;

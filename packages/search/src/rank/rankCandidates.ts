@@ -3,6 +3,7 @@ import { orderBy } from 'es-toolkit/array/orderBy';
 import type { SearchQuery } from '../normalize/normalizeQuery';
 import type { Candidate } from '../normalize/searchNames';
 import { findCorrection } from './findCorrection';
+import { getMinCorrectionProminence } from './getMinCorrectionProminence';
 import { isOfKind } from './placeKinds';
 import { isNearby, scoreProximity } from './proximity';
 import { PHRASE_SCORES } from './scorePhrase';
@@ -22,18 +23,22 @@ export interface Match<Item> {
   place: Item;
   /** The sum of how well the query matches, the place's prominence, and its proximity to `locationBias`. */
   score: number;
-  /** True when the query is exactly one of the place's names. */
+  /** True when the query is one of the place's names, word for word: "Sofia" is not "Santa Sofia". */
   isExact: boolean;
 }
 
 type RankedPlace = Candidate['place'];
 
+function areWordsEqual(first: string[], second: string[]): boolean {
+  return first.length === second.length && first.every((word, index) => word === second[index]);
+}
+
 function createMatch<Item extends RankedPlace>(
-  place: Item,
-  { locationBias }: SearchQuery,
+  { place, names }: Candidate<Item>,
+  { variants, locationBias }: SearchQuery,
   matchScore: number,
-  isExact = false,
 ): Match<Item> {
+  const isExact = variants.some((words) => names.some((name) => areWordsEqual(name.words, words)));
   return { place, score: matchScore + place.prominence + scoreProximity(place, locationBias), isExact };
 }
 
@@ -57,15 +62,15 @@ function listNearbyKindMatches<Item extends RankedPlace>(
   return candidates.flatMap((candidate) => {
     const { place } = candidate;
     const nameScore = scoreName(candidate, query);
-    const isExact = nameScore === PHRASE_SCORES.wholeName;
+    const isWholeName = nameScore === PHRASE_SCORES.wholeName;
     if (!isNearby(place, query.locationBias)) {
       const isWellKnown = isLandmark(place) || place.category === 'settlement';
-      return isExact && isWellKnown ? createMatch(place, query, nameScore, isExact) : [];
+      return isWholeName && isWellKnown ? createMatch(candidate, query, nameScore) : [];
     }
-    const kindScore = query.kindQuery && isOfKind(candidate, query.kindQuery.kind) ? NEARBY_KIND_SCORE : 0;
+    const hasKind = isWholeName || (query.kindQuery !== null && isOfKind(candidate, query.kindQuery.kind));
     // A park that is named only "Park" is no better an answer than "Central Park".
-    const matchScore = kindScore + Math.min(nameScore, PHRASE_SCORES.innerPrefix);
-    return matchScore > 0 ? createMatch(place, query, matchScore, isExact) : [];
+    const matchScore = (hasKind ? NEARBY_KIND_SCORE : 0) + Math.min(nameScore, PHRASE_SCORES.innerPrefix);
+    return matchScore > 0 ? createMatch(candidate, query, matchScore) : [];
   });
 }
 
@@ -75,29 +80,27 @@ function listLiteralMatches<Item extends RankedPlace>(
 ): Match<Item>[] {
   return candidates.flatMap((candidate) => {
     const nameScore = scoreName(candidate, query);
-    if (nameScore > 0)
-      return createMatch(candidate.place, query, nameScore, nameScore === PHRASE_SCORES.wholeName);
-    return isKindInLocality(candidate, query)
-      ? createMatch(candidate.place, query, KIND_IN_LOCALITY_SCORE)
-      : [];
+    if (nameScore > 0) return createMatch(candidate, query, nameScore);
+    return isKindInLocality(candidate, query) ? createMatch(candidate, query, KIND_IN_LOCALITY_SCORE) : [];
   });
 }
 
-/** An exact name rules out a typo. Beside weaker literal matches, only the name of a city or landmark is guessed. */
+/** An exact name rules out a typo. Beside weaker literal matches, only a complete name is guessed. */
 function listCorrectedMatches<Item extends RankedPlace>(
   candidates: Candidate<Item>[],
   query: SearchQuery,
   literalMatches: Match<Item>[],
 ): Match<Item>[] {
   if (literalMatches.some(({ isExact }) => isExact)) return [];
-  const matchedPlaces = new Set(literalMatches.map(({ place }) => place));
-  const hasLiteralMatch = matchedPlaces.size > 0;
+  const literalPlaces = literalMatches.map(({ place }) => place);
+  const hasLiteralMatch = literalPlaces.length > 0;
+  const minProminence = getMinCorrectionProminence(literalPlaces);
   return candidates
-    .filter(({ place }) => !matchedPlaces.has(place) && (!hasLiteralMatch || isLandmark(place)))
+    .filter(({ place }) => place.prominence >= minProminence && !literalPlaces.includes(place))
     .flatMap((candidate) => {
       const correction = findCorrection(candidate, query);
       if (!correction || (hasLiteralMatch && !correction.isCompleteName)) return [];
-      return createMatch(candidate.place, query, correction.matchScore - TYPO_PENALTY);
+      return createMatch(candidate, query, correction.matchScore - TYPO_PENALTY);
     });
 }
 

@@ -2,7 +2,8 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 import type { Candidate, SearchName } from '../normalize/searchNames';
 import { canHaveTypo, hasCjkCharacter } from '../normalize/splitWords';
 import { findKind } from '../vocabulary/kinds';
-import { isPossessiveParticle, isStopWord, isWordForWorks } from '../vocabulary/stopWords';
+import { isPossessiveParticle, isStopWord } from '../vocabulary/stopWords';
+import { isOptionalWord } from './isOptionalWord';
 import { canBeOfKind } from './placeKinds';
 import { PHRASE_SCORES, scoreMistypedPhrase, scorePhrase, scoreUnfinishedSyllable } from './scorePhrase';
 
@@ -99,6 +100,7 @@ function findNextSegment(
     segments.push(
       ...listMistypedSegments('name', candidate.names, words),
       ...listMistypedSegments('locality', candidate.localityNames, words),
+      ...listMistypedSegments('creator', candidate.creatorNames, words),
     );
   }
   return maxBy(
@@ -109,9 +111,9 @@ function findNextSegment(
   );
 }
 
-function isOptional(word: string, { creatorNames }: Candidate, earlierSegments: Segment[]): boolean {
+function canOmitWord(word: string, candidate: Candidate, earlierSegments: Segment[]): boolean {
   if (isPossessiveParticle(word)) return earlierSegments.at(-1)?.field === 'locality';
-  return isStopWord(word) || (isWordForWorks(word) && creatorNames.length > 0);
+  return isOptionalWord(word, candidate);
 }
 
 /**
@@ -128,7 +130,7 @@ export function splitIntoSegments(
   while (wordIndex < words.length) {
     const segment = findNextSegment(candidate, words.slice(wordIndex), segments, allowsTypo);
     if (segment) segments.push(segment);
-    else if (!isOptional(words[wordIndex], candidate, segments)) return [];
+    else if (!canOmitWord(words[wordIndex], candidate, segments)) return [];
     wordIndex += segment?.words.length ?? 1;
   }
   return segments;

@@ -18,6 +18,40 @@ function listWords(text: string): string[] {
 
 export const KINDS: Kind[] = [
   {
+    categories: [
+      'landmark',
+      'museum',
+      'worship',
+      'castle',
+      'ruins',
+      'monument',
+      'square',
+      'park',
+      'viewpoint',
+    ],
+    words:
+      listWords(`sight sightseeing attraction landmark pointofinterest pointsofinterest thingstodo thingstosee
+      placestovisit historicsite quéver quéhacer atracciones lugaresdeinterés quevoir quefaire sitestouristiques sehenswürdigkeit
+      sehenswürdigkeiten cosavedere attrazioni quefazer atrações pontosturísticos bezienswaardigheden
+      景点 名胜 名所 观光地 観光地 观光スポット 観光スポット 명소 관광지 볼거리 가볼만한곳`),
+  },
+  {
+    categories: ['worship'],
+    words:
+      listWords(`placeofworship placesofworship lugardeculto lugaresdeculto lieudeculte lieuxdeculte sakralbau
+      luogodiculto luoghidiculto localdeculto locaisdeculto gebedshuis 宗教场所 寺社 종교시설`),
+  },
+  {
+    categories: ['nature'],
+    words:
+      listWords(`nature mountain naturaleza montaña montagne natur berge natura montagna natureza montanha natuur 自然
+      自然景观 자연`),
+  },
+  {
+    categories: ['plaque'],
+    words: listWords('plaque gedenktafel gedenktafeln targa targhe gedenkplaat 纪念牌 铭板 銘板 명판'),
+  },
+  {
     categories: ['museum'],
     words:
       listWords(`museum museen musea museo musei musée museu gallery galleries artgallery artgalleries galería
@@ -65,7 +99,7 @@ export const KINDS: Kind[] = [
   {
     categories: ['monument'],
     words: listWords(
-      `monument memorial monumento monumenti monumenten denkmal denkmäler 纪念碑 记念碑 記念碑 기념비`,
+      `monument memorial monumento monumenti monumenten denkmal denkmäler 纪念碑 记念碑 記念碑 기념비 기념물`,
     ),
   },
   {
@@ -76,7 +110,9 @@ export const KINDS: Kind[] = [
   },
   {
     categories: ['artwork'],
-    words: listWords('artwork publicart streetart kunstwerk kunstwerke kunstwerken'),
+    words:
+      listWords(`artwork publicart streetart obradearte obrasdearte œuvredart œuvresdart kunstwerk kunstwerke
+      operadarte operedarte kunstwerken 艺术品 アート作品 예술작품`),
   },
   {
     categories: ['theater'],
@@ -92,7 +128,7 @@ export const KINDS: Kind[] = [
   },
   {
     categories: ['bridge'],
-    words: listWords('bridge puente pont brücke brücken ponte ponti brug bruggen 桥 橋 다리'),
+    words: listWords('bridge puente pont brücke brücken ponte ponti brug bruggen 桥 桥梁 橋 다리'),
   },
   {
     categories: ['park'],
@@ -103,9 +139,9 @@ export const KINDS: Kind[] = [
   {
     categories: ['viewpoint'],
     words:
-      listWords(`viewpoint lookout overlook observationdeck mirador miradores pointdevue pointsdevue belvédère
+      listWords(`viewpoint view lookout overlook observationdeck mirador miradores pointdevue pointsdevue belvédère
       aussichtspunkt aussichtspunkte puntopanoramico puntipanoramici miradouro mirante uitzichtpunt uitzichtpunten
-      uitkijkpunt uitkijkpunten 观景台 观景点 展望台 전망대`),
+      uitkijkpunt uitkijkpunten 观景台 观景点 展望台 展望スポット 전망대 전망명소`),
   },
   {
     categories: [],
@@ -144,15 +180,19 @@ export const KINDS: Kind[] = [
     needsName: true,
     words: listWords('zoo zoológico tierpark dierentuin 动物园 動物園 동물원'),
   },
+  {
+    categories: [],
+    needsName: true,
+    words: listWords('windmill molino moulin windmühle mulino moinho molen 风车 風車 풍차'),
+  },
+  {
+    categories: [],
+    needsName: true,
+    words: listWords('lighthouse faro phare leuchtturm farol vuurtoren 灯塔 灯台 등대'),
+  },
+  {
+    categories: [],
+    needsName: true,
+    words: listWords('waterfall cascada cascade wasserfall cascata cachoeira waterval 瀑布 滝 泷 폭포'),
+  },
 ];
-
-/** What people add to a kind to ask for those around them, without inner spaces. */
-export const NEARBY_PHRASES = listWords(`nearme nearby nearest closest nearhere aroundme aroundhere closetome
-  cerca cercademí cercadeaquí cercano cercana cercanos cercanas
-  prèsdemoi prèsdici prèsdechezmoi autourdemoi àproximité proche proches
-  indernähe inmeinernähe inderumgebung
-  vicino vicini vicine vicinoame quivicino nellevicinanze neidintorni
-  perto pertodemim pertodaqui próximo próxima próximos próximas
-  indebuurt inmijnbuurt bijmijindebuurt dichtbij
-  附近 附近的 我附近的 周边 周边的 周边の 周辺 周辺の 近く 近くの 付近 付近の
-  근처 내근처 주변 내주변 가까운`);

@@ -2,7 +2,8 @@ import type { Category } from '@tour-guide/contracts';
 import { once } from 'es-toolkit/function/once';
 import type { SearchName } from '../normalize/searchNames';
 import { hasCjkCharacter, splitWords } from '../normalize/splitWords';
-import { type Kind, KINDS, NEARBY_PHRASES } from './kindTable';
+import { FILLER_PHRASES, NEARBY_PHRASES } from './fillerPhrases';
+import { type Kind, KINDS } from './kindTable';
 import { isStopWord } from './stopWords';
 
 function normalizePhrase(phrase: string): string {
@@ -11,6 +12,7 @@ function normalizePhrase(phrase: string): string {
 
 // Each is built on its first use, so that it adds nothing to the app's start-up time.
 const getNearbyPhrases = once(() => new Set(NEARBY_PHRASES.map(normalizePhrase)));
+const getFillerPhrases = once(() => new Set(FILLER_PHRASES.map(normalizePhrase)));
 const getKindsByWord = once(
   () => new Map(KINDS.flatMap((kind) => kind.words.map((word) => [normalizePhrase(word), kind]))),
 );
@@ -24,6 +26,10 @@ const getNamePatterns = once(() =>
 
 export function isNearbyPhrase(phrase: string): boolean {
   return getNearbyPhrases().has(phrase);
+}
+
+export function isFillerPhrase(phrase: string): boolean {
+  return getFillerPhrases().has(phrase);
 }
 
 export function findKind(phrase: string): Kind | undefined {

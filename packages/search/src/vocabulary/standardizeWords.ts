@@ -18,6 +18,8 @@ const CONTRACTIONS = [
   'great gt',
   'national natl',
   'international intl',
+  'worldwar1 ww1 wwi',
+  'worldwar2 ww2 wwii',
   'doctor dr',
   'junior jr',
   'hauptbahnhof hbf',

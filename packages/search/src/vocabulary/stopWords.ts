@@ -17,14 +17,33 @@ const ELIDED_WORDS = new Set(['l', 'd', 'dell', 'all', 'dall', 'nell', 'sull', '
 
 const STOP_WORDS = new Set([...Object.values(STOP_WORDS_BY_LANGUAGE).join(' ').split(' '), ...ELIDED_WORDS]);
 
+const ARTICLES = new Set('the el la los las le les l der die das il lo i gli o a os as de het'.split(' '));
+
 /** の (normalized), 的 and 의. They are no stop words, because the same characters occur inside names. */
 const POSSESSIVE_PARTICLES = ['ノ', '的', '의'];
 
 /** As in "Gaudí buildings" and "obras de Gaudí". */
 const WORKS_WORDS = new Set(
-  `works buildings architecture obras edificios arquitectura oeuvres batiments werke bauten gebaude architektur opere
-  edifici architettura arquitetura werken gebouwen architectuur`.split(/\s+/),
+  `works buildings houses architecture architect artist obras edificios casas arquitectura arquitecto oeuvres batiments
+  maisons architecte werke bauten gebaude hauser architektur architekt opere edifici architettura architetto arquitetura
+  arquiteto werken gebouwen huizen architectuur`.split(/\s+/),
 );
+
+/** As in "Republic of Korea" and "Kyoto Prefecture". */
+const TERRITORY_WORDS = new Set(
+  `republic peoples federal kingdom principality state province prefecture region county district republica popular reino
+  principado estado provincia republique populaire royaume principaute etat republik bundesrepublik volksrepublik
+  konigreich furstentum provinz repubblica popolare regno principato regione republiek koninkrijk vorstendom
+  provincie city center downtown ciudad centro ville stadt zentrum citta cidade stad centrum`.split(/\s+/),
+);
+
+export function isWordForTerritory(word: string): boolean {
+  return TERRITORY_WORDS.has(word);
+}
+
+export function isArticle(word: string): boolean {
+  return ARTICLES.has(word);
+}
 
 export function isWordForWorks(word: string): boolean {
   return WORKS_WORDS.has(word);

@@ -1,5 +1,10 @@
-import { LANDMARK_PROMINENCE } from '@tour-guide/contracts';
-import { canHaveTypo, hasCjkCharacter, isGenericWord, type SearchQuery } from '@tour-guide/search';
+import {
+  canHaveTypo,
+  getMinCorrectionProminence,
+  hasCjkCharacter,
+  isGenericWord,
+  type SearchQuery,
+} from '@tour-guide/search';
 import { uniq } from 'es-toolkit';
 import type { PlaceRecord } from '../../../catalog/catalogTypes';
 import { buildPartRanges, type KeyRange } from '../../../catalog/search-keys/keyRanges';
@@ -94,5 +99,6 @@ export async function findCorrectionRanges(
 
   // One word can occur in a name by chance, as "Pris" does in "Prison".
   if (words.length > 1) return [];
-  return findRanges(index, { textBefore: '', mistypedText: text, textAfter: '' }, LANDMARK_PROMINENCE);
+  const phrase = { textBefore: '', mistypedText: text, textAfter: '' };
+  return findRanges(index, phrase, getMinCorrectionProminence(places));
 }

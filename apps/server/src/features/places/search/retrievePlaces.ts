@@ -28,6 +28,10 @@ function buildRanges(variants: string[][]): KeyRange[] {
   return [...variants.flatMap(buildPhraseRanges), ...buildPartRanges(uniq(variants.flatMap(listParts)))];
 }
 
+function omitWorldwideKeys(ranges: KeyRange[]): KeyRange[] {
+  return ranges.map((keyRange) => ({ ...keyRange, globalLimit: 0 }));
+}
+
 /** Returns the most prominent settlement among `places` whose name starts or ends the query. */
 function findNamedSettlement(words: string[], places: PlaceRecord[]): NamedSettlement | undefined {
   const splits = range(1, words.length).flatMap((index) => [
@@ -56,8 +60,7 @@ function buildSettlementRanges(
   { locationBias }: SearchQuery,
 ): KeyRange[] {
   const isAtBias = locationBias && getSearchCellsAround(locationBias).includes(getSearchCell(settlement));
-  const ranges = isAtBias ? variants.flatMap(buildPhraseRanges) : buildRanges(variants);
-  return ranges.map((keyRange) => ({ ...keyRange, globalLimit: 0 }));
+  return omitWorldwideKeys(isAtBias ? variants.flatMap(buildPhraseRanges) : buildRanges(variants));
 }
 
 async function findPlacesOfKind(
@@ -69,7 +72,7 @@ async function findPlacesOfKind(
   const { categories, needsName, words } = kindQuery.kind;
   return [
     ...(categories.length > 0 ? await index.findByCategory(categories, center, KIND_RADIUS_METERS) : []),
-    ...(needsName ? await index.findByKey(buildPhraseRanges([words[0]]), center) : []),
+    ...(needsName ? await index.findByKey(omitWorldwideKeys(buildPhraseRanges([words[0]])), center) : []),
   ];
 }
 
@@ -95,7 +98,9 @@ async function findFurtherPlaces(
 
 /** Returns the places that could match the query, in no order. Their number does not grow with the catalog. */
 export async function retrievePlaces(index: PlaceIndex, query: SearchQuery): Promise<PlaceRecord[]> {
-  const places = await index.findByKey(buildRanges(query.variants), query.locationBias);
+  // The parts of "things to do" name nothing.
+  const ranges = query.isNearbyKind ? buildPhraseRanges(query.words) : buildRanges(query.variants);
+  const places = await index.findByKey(ranges, query.locationBias);
   const furtherPlaces = await findFurtherPlaces(index, query, places);
   return uniqBy([...places, ...furtherPlaces], ({ id }) => id);
 }
