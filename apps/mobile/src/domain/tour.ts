@@ -1,3 +1,4 @@
+import { applySurveyedPosition } from '@tour-guide/bundled-sights';
 import {
   factSchema,
   languageSchema,
@@ -82,11 +83,16 @@ export function getRequestKey({ sight, language, length }: TourRequest): string 
   return `${language}:${length}:${sight.id}`;
 }
 
-/** `sight` can come from another language, whereas `details.place` is in the language of the request. */
+/** `sight` can have another language's names and a bundled position, which `details.place` corrects. */
 export function localizeSight(sight: Sight, details: PlaceDetails | null): Sight {
   if (!details?.place) return sight;
   const { name, localName, address } = details.place;
-  return { ...sight, name, localName, address: address ?? sight.address };
+  return {
+    ...applySurveyedPosition(sight, details.place),
+    name,
+    localName,
+    address: address ?? sight.address,
+  };
 }
 
 export function createTour(id: string, { sight, language, length }: TourRequest): Tour {

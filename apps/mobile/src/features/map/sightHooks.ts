@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { applySurveyedPosition } from '@tour-guide/bundled-sights';
 import type { PlaceDetails } from '@tour-guide/contracts';
 import type { CurrentVisitorInformation } from '@tour-guide/narration';
 import { useEffect, useMemo, useState } from 'react';
@@ -37,10 +38,11 @@ export function useVisitorInformation(query: UseQueryResult<PlaceDetails>): Curr
   return getCurrentVisitorInformation(details, dataUpdatedAt, Math.max(clockTime, dataUpdatedAt));
 }
 
-/** Takes the names from the sight's details, since it may have been selected or saved in another language. */
+/** The sight may have been selected or saved in another language, or with its bundled position. */
 export function useLocalizedSight(sight: Sight, details: PlaceDetails | undefined): Sight {
   const { name, localName } = details?.place ?? sight;
-  return useMemo(() => ({ ...sight, name, localName }), [sight, name, localName]);
+  const { lat, lng } = applySurveyedPosition(sight, details?.place);
+  return useMemo(() => ({ ...sight, name, localName, lat, lng }), [sight, name, localName, lat, lng]);
 }
 
 export function useSightWithAddress(sight: Sight): Sight {
