@@ -81,6 +81,14 @@ test("uses the item's coordinates when the article has none", async () => {
   expect(candidates).toMatchObject([{ lat: 49.93, lng: 10.88 }]);
 });
 
+test('keeps the article of a bundled sight whose class is no sight', async () => {
+  const avenue = { language: 'en', title: 'Champs-Élysées', classIds: ['Q79007'] };
+
+  const candidates = await searchPlaces([{ ...avenue, coordinates: { lat: 48.87, lng: 2.308 } }], 'Champs');
+
+  expect(candidates).toMatchObject([{ lat: 48.87, lng: 2.308 }]);
+});
+
 test('drops a mountain on the Moon', async () => {
   const claims = { P625: [createClaim(createCoordinatesValue(GERMANY, 'Q405'))] };
 

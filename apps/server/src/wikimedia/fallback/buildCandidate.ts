@@ -1,6 +1,7 @@
 import { type Category, LANGUAGES } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import { clamp, round, upperFirst } from 'es-toolkit';
+import { BUNDLED_PLACES } from '../../catalog/bundled/bundledPlaces';
 import type { Names, PlaceRecord } from '../../catalog/catalogTypes';
 import { findLocalEdition } from '../editions';
 import { type Entity, getCoordinates, getPopulation, hasClaim } from '../Entity';
@@ -44,10 +45,15 @@ function buildNames(page: Page, entity: Entity, point: Coordinates): Names {
   return names;
 }
 
+/** A street or a café is no sight by its class, but a bundled one needs its article's position. */
+function findBundledCategory({ articleTitles }: Entity): Category | undefined {
+  return BUNDLED_PLACES.find(({ article }) => article?.title === articleTitles.en)?.category;
+}
+
 /** Returns null when the page is not about a sight or a settlement on Earth. */
 export function buildCandidate(page: Page, entity: Entity, classes: EntitiesById): PlaceRecord | null {
   const point = page.coordinates ?? getCoordinates(entity);
-  const category = findCategory(entity, classes);
+  const category = findCategory(entity, classes) ?? findBundledCategory(entity);
   if (!point || !category) return null;
   return {
     id: `wikidata:${entity.id}`,
