@@ -6,12 +6,11 @@ import {
   rankCandidates,
   type SearchQuery,
 } from '@tour-guide/search';
-import { difference, orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 import type { Pool } from 'pg';
 import { BUNDLED_INDEX } from '../../../catalog/bundled/bundledIndex';
 import type { PlaceRecord } from '../../../catalog/catalogTypes';
 import { formatFullAddress } from '../../../catalog/formatAddress';
-import { isSettlement } from '../../../catalog/isSettlement';
 import { localizePlace } from '../../../catalog/localizePlace';
 import { mergeDuplicates } from '../../../catalog/merging/mergeDuplicates';
 import { resolveFallbackPlaces, resolvePlaces } from '../../../catalog/merging/resolvePlaces';
@@ -22,12 +21,11 @@ import { simplifyHanCharacters } from '../../../catalog/search-keys/normalizeNam
 import { combineIndexes } from '../../../catalog/search-keys/PlaceIndex';
 import { buildPlacesResponse } from '../buildPlacesResponse';
 import { normalizePlace } from './normalizePlace';
+import { rankFallbackPlaces } from './rankFallbackPlaces';
 import { retrievePlaces } from './retrievePlaces';
 
 /** A place matches at most twice: in the catalog and among the bundled sights. */
 const MAX_MATCH_COUNT = 2 * MAX_RESULT_COUNT;
-/** Wikipedia's settlements have about this much less prominence than the catalog's, yet York must precede New York. */
-const FALLBACK_SETTLEMENT_BONUS = 0.5;
 
 type PlaceMatch = Match<PlaceRecord>;
 
@@ -46,22 +44,6 @@ async function searchCatalog(pool: Pool, calls: ProviderCalls, query: SearchQuer
 
   const places = matches.map(({ place }) => place);
   return replacePlaces(matches, await calls.queryCatalog(pool, (client) => resolvePlaces(client, places)));
-}
-
-/** Wikipedia also matches redirects and article text. Those results follow every match of a name. */
-function rankFallbackPlaces(places: PlaceRecord[], query: SearchQuery): PlaceMatch[] {
-  const nameMatches = rankCandidates(places.map(normalizePlace), query).map((match) =>
-    match.isExact && isSettlement(match.place)
-      ? { ...match, score: match.score + FALLBACK_SETTLEMENT_BONUS }
-      : match,
-  );
-  const otherPlaces = query.isNearbyKind
-    ? []
-    : difference(
-        places,
-        nameMatches.map(({ place }) => place),
-      );
-  return [...nameMatches, ...otherPlaces.map((place) => ({ place, score: 0, isExact: false }))];
 }
 
 async function searchFallback(
