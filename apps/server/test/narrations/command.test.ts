@@ -26,6 +26,15 @@ test('stores the narration as plain text, with its source and photo', async () =
   expect((await postJson('/places/photo', { id: GATE.id })).rawPayload).toEqual(THUMBNAIL_BYTES);
 });
 
+test('stores a thumbnail beside the photo', async () => {
+  const { runCommand, postJson, wikimedia } = await startSystem();
+
+  await runCommand();
+  wikimedia.setInterceptor(() => 'server-error');
+
+  expect((await postJson('/places/photo', { id: GATE.id, size: 'thumbnail' })).rawPayload).toHaveLength(20);
+});
+
 test('--limit counts the most prominent sights that have a source', async () => {
   const { runCommand } = await startSystem();
 

@@ -23,7 +23,7 @@ const WIKIMEDIA_FIXTURES = {
     { ...PAGE, title: 'Well' },
     { ...PAGE, title: 'Colosseum', coordinates: COLOSSEUM_POSITION },
   ]),
-  images: [{ fileName: 'Gate.jpg' }],
+  images: [{ fileName: 'Gate.jpg', byteLengths: { 330: 20 } }],
 };
 
 function createLinkedPlace(title, overrides) {

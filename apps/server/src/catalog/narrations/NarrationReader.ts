@@ -1,4 +1,4 @@
-import type { Language, NarrationLength, PhotoCredit } from '@tour-guide/contracts';
+import type { Language, NarrationLength, PhotoCredit, PhotoRequest } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import type { Pool } from 'pg';
 import type { CatalogPlace } from '../catalogTypes';
@@ -23,7 +23,10 @@ export interface NarrationReader {
     language: Language,
     length: NarrationLength,
   ) => Promise<StoredDetails | null>;
-  findPhoto: (record: CatalogPlace) => Promise<{ image: PhotoImage | null } | null>;
+  findPhoto: (
+    record: CatalogPlace,
+    size: PhotoRequest['size'],
+  ) => Promise<{ image: PhotoImage | null } | null>;
 }
 
 const SELECT_SIGHT_ID = `SELECT min(sight_id) AS "sightId" FROM narrated_sights WHERE wikidata_id = $1 GROUP BY wikidata_id`;
@@ -43,6 +46,11 @@ const SELECT_DETAILS = `
   ) best_narration ON true`;
 
 const SELECT_PHOTO = `SELECT photo_content_type AS "contentType", photo_body AS body FROM (${SELECT_SIGHT}) sight`;
+
+const SELECT_THUMBNAIL = `
+  SELECT coalesce(thumbnail_content_type, photo_content_type) AS "contentType",
+    coalesce(thumbnail_body, photo_body) AS body
+  FROM (${SELECT_SIGHT}) sight`;
 
 /** A later import can pair the sight with a bundled one, or merge its map object into another. */
 function listSightIds(record: CatalogPlace): string[] {
@@ -66,8 +74,9 @@ export function createNarrationReader(pool: Pool): NarrationReader {
       return rows.at(0) ?? null;
     },
 
-    async findPhoto(record) {
-      const { rows } = await pool.query<PhotoImage | { body: null }>(SELECT_PHOTO, [listSightIds(record)]);
+    async findPhoto(record, size) {
+      const query = size === 'thumbnail' ? SELECT_THUMBNAIL : SELECT_PHOTO;
+      const { rows } = await pool.query<PhotoImage | { body: null }>(query, [listSightIds(record)]);
       const row = rows.at(0);
       return row ? { image: row.body ? row : null } : null;
     },

@@ -15,7 +15,7 @@ export interface NarratedSight {
   id: string;
   wikidataId: string | null;
   surveyedPosition: Coordinates | null;
-  photo: (PhotoImage & { credit: PhotoCredit }) | null;
+  photo: (PhotoImage & { credit: PhotoCredit; thumbnail: PhotoImage | null }) | null;
 }
 
 interface Narration extends NarrationMaterial {
@@ -27,22 +27,25 @@ interface Narration extends NarrationMaterial {
 /** One statement, so a killed command leaves no sight without its narration. */
 const UPSERT_NARRATION = `
   WITH sight AS (
-    INSERT INTO narrated_sights (sight_id, wikidata_id, photo_credit, photo_content_type, photo_body, surveyed_position)
-    VALUES ($1, $2, $3, $4, $5, $6)
+    INSERT INTO narrated_sights (sight_id, wikidata_id, surveyed_position, photo_credit,
+      photo_content_type, photo_body, thumbnail_content_type, thumbnail_body)
+    VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
     ON CONFLICT (sight_id) DO UPDATE
-    SET wikidata_id = $2, photo_credit = $3, photo_content_type = $4, photo_body = $5, surveyed_position = $6
+    SET wikidata_id = $2, surveyed_position = $3, photo_credit = $4,
+      photo_content_type = $5, photo_body = $6, thumbnail_content_type = $7, thumbnail_body = $8
     WHERE narrated_sights IS DISTINCT FROM excluded
   )
   INSERT INTO narrations (sight_id, language, narration_length, narration, facts, sources)
-  VALUES ($1, $7, $8, $9, $10, $11)
-  ON CONFLICT (sight_id, language, narration_length) DO UPDATE SET narration = $9, facts = $10, sources = $11`;
+  VALUES ($1, $9, $10, $11, $12, $13)
+  ON CONFLICT (sight_id, language, narration_length) DO UPDATE SET narration = $11, facts = $12, sources = $13`;
 
 export async function saveNarration(
   pool: Pool,
   { id, wikidataId, photo, surveyedPosition }: NarratedSight,
   { language, length, text, facts, sources }: Narration,
 ): Promise<void> {
-  const sightValues = [id, wikidataId, photo?.credit, photo?.contentType, photo?.body, surveyedPosition];
+  const sightValues = [id, wikidataId, surveyedPosition, photo?.credit];
+  const imageValues = [photo, photo?.thumbnail].flatMap((image) => [image?.contentType, image?.body]);
   const narrationValues = [language, length, text, JSON.stringify(facts), JSON.stringify(sources)];
-  await pool.query(UPSERT_NARRATION, [...sightValues, ...narrationValues]);
+  await pool.query(UPSERT_NARRATION, [...sightValues, ...imageValues, ...narrationValues]);
 }

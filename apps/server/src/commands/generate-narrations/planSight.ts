@@ -46,8 +46,12 @@ async function downloadPhoto(
 ): Promise<NarratedSight['photo']> {
   const fileName = await findPhotoFileName(wikipedia, topics);
   if (fileName === null) return null;
-  const [credit, image] = await Promise.all([commons.findCredit(fileName), commons.findImage(fileName)]);
-  return credit && image && { ...image, credit };
+  const [credit, image, thumbnail] = await Promise.all([
+    commons.findCredit(fileName),
+    commons.findImage(fileName),
+    commons.findImage(fileName, 'thumbnail'),
+  ]);
+  return credit && image && { ...image, credit, thumbnail };
 }
 
 async function loadMaterial(

@@ -18,7 +18,7 @@ async function findPhoto(
   const { wikimedia, narrationReader, logger } = dependencies;
   const calls = new ProviderCalls(logger);
   const record = await findMapData(dependencies, calls, id);
-  const stored = record && (await calls.callCatalog(() => narrationReader.findPhoto(record)));
+  const stored = record && (await calls.callCatalog(() => narrationReader.findPhoto(record, size)));
   if (stored) return stored.image;
   if (!wikimedia) return null;
 
