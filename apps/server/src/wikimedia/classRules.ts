@@ -103,7 +103,7 @@ export const CLASS_RULES: ClassRule[] = [
     classes: { Q24354: 'theatre building', Q153562: 'opera house' },
     nouns: ['theatre', 'theater', 'theater building', 'amphitheatre', 'concert hall'],
   },
-  { kind: 'bridge', classes: { Q12280: 'bridge' }, nouns: ['footbridge', 'viaduct', 'aqueduct'] },
+  { kind: 'bridge', classes: { Q12280: 'bridge' }, nouns: ['footbridge', 'skyway', 'viaduct', 'aqueduct'] },
   { kind: 'square', classes: { Q174782: 'square' }, nouns: ['plaza', 'piazza'] },
   { kind: 'market', classes: { Q330284: 'marketplace' }, nouns: ['market', 'market hall', 'bazaar'] },
   {

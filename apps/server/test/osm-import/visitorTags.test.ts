@@ -35,6 +35,7 @@ test.each([
   [{ website: 'https://example.org;https://example.com' }, 'https://example.org/'],
   [{ website: '02-436-6080', 'contact:website': 'Https://example.org' }, 'https://example.org/'],
   [{ website: 'javascript:alert(document.title)' }, undefined],
+  [{ url: 'https://commons.wikimedia.org/wiki/File:Gate.jpg' }, undefined],
   [{ website: 'mailto:info@example.org' }, undefined],
 ])('reads the website of %j as %j', async (tags, expectedWebsite) => {
   expect((await readVisitorTags(tags)).website).toBe(expectedWebsite);

@@ -14,6 +14,8 @@ test.each([
   ['en', 'Old Mill (Lindau)', 'Old Mill'],
   ['en', 'Old Mill, Lindau', 'Old Mill'],
   ['en', 'Mill, Forge and Barn', 'Mill, Forge and Barn'],
+  ['en', 'Old Mill - State Institute for the History of Flour', 'Old Mill'],
+  ['en', 'Old Mill - East Wing', 'Old Mill - East Wing'],
   ['ja', '古い水車（リンダウ）', '古い水車'],
   ['zh', '舊磨坊', '旧磨坊'],
   ['de', 'Mühlgasse 3', 'Alte Mühle'],

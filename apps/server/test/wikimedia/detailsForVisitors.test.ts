@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { createDetailsApp } from '../support/wikimedia/createTestWikimedia';
 
-const LONG_SENTENCE = `The Pantheon is a temple${', a church'.repeat(12)}.`;
+const LONG_SENTENCE = `The Pantheon is a temple${', church'.repeat(12)}.`;
 
 async function findSummary({ extract, edition = 'en', language = edition, descriptions = {} }) {
   const { getDetails } = await createDetailsApp({
@@ -22,6 +22,19 @@ describe('summary', () => {
     expect(await findSummary({ edition, extract })).toBe(expectedSummary);
   });
 
+  test.each([
+    ['en', `The Pantheon${', or Rotunda'.repeat(7)}, is a temple.`, 'A temple.'],
+    ['it', `Il Pantheon${', o Rotonda'.repeat(7)}, è l'unico tempio.`, "L'unico tempio."],
+  ])('omits the subject of a long %s sentence', async (edition, extract, expectedSummary) => {
+    expect(await findSummary({ edition, extract })).toBe(expectedSummary);
+  });
+
+  test('keeps the subject of a sentence in the past tense', async () => {
+    const extract = LONG_SENTENCE.replace(' is ', ' was ');
+
+    expect(await findSummary({ extract })).toMatch(/^The Pantheon was a temple/);
+  });
+
   test("is the item's description when the first sentence is too long", async () => {
     const descriptions = { en: 'temple in Rome' };
 
@@ -29,9 +42,7 @@ describe('summary', () => {
   });
 
   test('cuts a long sentence between words when there is no description', async () => {
-    expect(await findSummary({ extract: LONG_SENTENCE })).toBe(
-      `The Pantheon is a temple${', a church'.repeat(7)}…`,
-    );
+    expect(await findSummary({ extract: LONG_SENTENCE })).toBe(`A temple${', church'.repeat(9)}…`);
   });
 
   test('is null when nothing is in the requested language', async () => {

@@ -56,6 +56,14 @@ test.each([
   expect(await findSourceTitles(BRIDGE, articles.map(createArticle))).toEqual([]);
 });
 
+test("takes no article that only a translation of the sight's name leads to", async () => {
+  const wing = { names: { local: 'Ala Nord', es: 'Palacio Braschi' }, category: 'museum' };
+  const labels = { es: 'Palacio Braschi' };
+  const article = createArticle({ title: 'Palazzo Braschi', labels, classIds: [CLASS_IDS.building] });
+
+  expect(await findSourceTitles(wing, [article])).toEqual([]);
+});
+
 test('does not search for a plaque', async () => {
   const { getDetails, server } = await createDetailsApp({ record: { category: 'plaque' } });
 

@@ -1,6 +1,6 @@
 import type { Category } from '@tour-guide/contracts';
 import { sortByDistance } from '@tour-guide/geo';
-import { compact, union } from 'es-toolkit';
+import { compact, pick, union } from 'es-toolkit';
 import type { PlaceRecord } from '../../catalog/catalogTypes';
 import { getMatchStrength, MATCH_STRENGTHS } from '../../catalog/merging/getMatchStrength';
 import { getUnlistedClassIds } from '../classifyEntity';
@@ -28,7 +28,9 @@ function hasSameName(sight: PlaceRecord, { lat, lng, title }: LocatedPage, entit
   const otherNames = entity ? [...Object.values(entity.labels), ...Object.values(entity.articleTitles)] : [];
   const names = { local: formatName(title) };
   const aliases = compact(otherNames).map(formatName);
-  return getMatchStrength(sight, { ...sight, lat, lng, names, aliases }) >= MATCH_STRENGTHS.name;
+  // Few mappers check the other translations, so a palace's wing can have the name of the palace in one.
+  const checkedSight = { ...sight, names: pick(sight.names, ['local', 'en']) };
+  return getMatchStrength(checkedSight, { ...sight, lat, lng, names, aliases }) >= MATCH_STRENGTHS.name;
 }
 
 /** A statue can have the name of the church behind it, and a station that of its square. */

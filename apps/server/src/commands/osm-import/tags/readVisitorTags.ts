@@ -5,6 +5,8 @@ import { cleanText, type Tags } from './tags';
 const WEBSITE_KEYS = ['website', 'contact:website', 'url'];
 /** A semicolon also occurs inside URLs. */
 const URL_SEPARATOR = /\s*;(?:\s|(?=https?:|www\.))/i;
+/** An article or a photo is not the sight's own website. */
+const WIKIMEDIA_HOST = /\.wiki[pm]edia\.org$/;
 /** `$3.50`, `5 €` or `7.00 EUR`. */
 const PRICE = /^\p{Sc} ?[1-9]|^[1-9][\d.,]* ?(\p{Sc}|[A-Z]{3})/u;
 
@@ -30,5 +32,6 @@ function parseWebsite(value: string | undefined): string | undefined {
   if (!value) return undefined;
   const [address] = cleanText(value).split(URL_SEPARATOR);
   const url = URL.parse(/^https?:\/\//i.test(address) ? address : `http://${address}`);
-  return url && /\.[a-z][a-z\d-]+$/.test(url.hostname) && !url.username ? url.href : undefined;
+  if (!url || WIKIMEDIA_HOST.test(url.hostname)) return undefined;
+  return /\.[a-z][a-z\d-]+$/.test(url.hostname) && !url.username ? url.href : undefined;
 }

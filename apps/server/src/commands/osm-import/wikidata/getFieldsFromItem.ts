@@ -12,6 +12,8 @@ const MAX_ALIASES_PER_LANGUAGE = 5;
 const CJK_LANGUAGES: Language[] = ['zh', 'ja', 'ko'];
 const LATIN_TEXT = /^[\p{Script=Latin}\P{L}]+$/u;
 const TRAILING_PARENTHESES = /(?<=\S)\s*[(（][^()（）]*[)）]$/;
+/** Unlike the second part of "Vilnius - Old Town", this is too long to be part of a name. */
+const SUBTITLE = / [-–] .{35,}$/;
 
 type ItemFields = Pick<CatalogPlace, 'names' | 'aliases' | 'descriptions' | 'articleCount' | 'prominence'>;
 
@@ -41,7 +43,7 @@ export function getFieldsFromItem(place: CatalogPlace, item: WikidataItem): Item
 
 /** A label can be written as in a sentence, "piazza Venezia", or as an article's title, "Nikolaikirche (Berlin)". */
 function convertToName(label: string, { city }: CatalogPlace): string {
-  const title = cleanText(label).replace(TRAILING_PARENTHESES, '');
+  const title = cleanText(label).replace(TRAILING_PARENTHESES, '').replace(SUBTITLE, '');
   const citySuffix = (city ? Object.values(city) : [])
     .map((name) => `, ${name}`)
     .find((suffix) => title.endsWith(suffix));
