@@ -3,6 +3,7 @@ import { dehydrate, type QueryClient, type UseQueryOptions } from '@tanstack/rea
 import { type NearbyRequest, nearbyRequestSchema } from '@tour-guide/contracts';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { orderBy } from 'es-toolkit/array/orderBy';
+import { partition } from 'es-toolkit/array/partition';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createSight, type Sight, sightSchema } from '../../domain/sight';
@@ -17,6 +18,8 @@ const REFRESH_AGE_MS = 24 * 60 * 60 * 1_000;
 const RETRY_DELAY_MS = 2_000;
 /** Areas are deleted by count, never by age. At about 11 kB each they stay well under Android's 2 MB row limit. */
 const MAX_SAVED_AREA_COUNT = 60;
+/** Counted apart, so that browsing the categories of one area deletes no other area. */
+const MAX_SAVED_CATEGORY_COUNT = 20;
 
 const savedAreaSchema = z.object({
   request: nearbyRequestSchema,
@@ -127,7 +130,11 @@ export class NearbyCache {
     const queryCache = this.queryClient.getQueryCache();
     const queriesWithData = queryCache.findAll({ predicate: isNearbyQueryWithData });
     const queries = orderBy(queriesWithData, [(query) => query.state.dataUpdatedAt], ['desc']);
-    for (const query of queries.slice(MAX_SAVED_AREA_COUNT)) queryCache.remove(query);
+    const [categoryQueries, areaQueries] = partition(queries, ({ queryKey }) =>
+      Boolean(this.queryClient.getQueryData<SavedArea>(queryKey)?.request.categories),
+    );
+    for (const query of areaQueries.slice(MAX_SAVED_AREA_COUNT)) queryCache.remove(query);
+    for (const query of categoryQueries.slice(MAX_SAVED_CATEGORY_COUNT)) queryCache.remove(query);
 
     const savedAreas = queries.flatMap(
       ({ queryKey }) => this.queryClient.getQueryData<SavedArea>(queryKey) ?? [],

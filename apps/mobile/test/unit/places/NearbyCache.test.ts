@@ -100,6 +100,15 @@ test('keeps the 60 most recent areas', async () => {
   expect(savedAreas.map(({ request }) => request.lat)).toEqual(range(61, 1, -1));
 });
 
+test('deletes no area to make room for the results of categories', async () => {
+  const { fetchArea, nearbyCache } = await startCache();
+  await fetchArea();
+
+  for (const lat of range(62)) await fetchArea({ lat, categories: ['park'] });
+
+  expect(nearbyCache.store.getState().savedAreas.map(({ request }) => request)).toContainEqual(REQUEST);
+});
+
 test.each(['{"clientState":', 'null', '{"clientState":{"queries":7}}'])(
   'starts empty when storage holds %s',
   async (value) => {
