@@ -47,6 +47,19 @@ export function isInRegion({ lat, lng }: Coordinates, region: MapRegion): boolea
   );
 }
 
+/** Returns how far to the right of and below the map's center a position is drawn. */
+export function projectToPoints(
+  { lat, lng }: Coordinates,
+  region: MapRegion,
+  mapWidthPoints: number,
+): { x: number; y: number } {
+  const pointsPerDegree = mapWidthPoints / region.lngDelta;
+  return {
+    x: wrapLongitude(lng - region.lng) * pointsPerDegree,
+    y: ((region.lat - lat) * pointsPerDegree) / Math.cos(toRadians(region.lat)),
+  };
+}
+
 function getMidrange(values: number[]): number {
   return (Math.min(...values) + Math.max(...values)) / 2;
 }

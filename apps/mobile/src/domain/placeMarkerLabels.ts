@@ -1,16 +1,19 @@
-import { type Coordinates, toRadians, wrapLongitude } from '@tour-guide/geo';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import { isInRegion, type MapRegion } from './mapRegion';
+import { clamp } from 'es-toolkit/math/clamp';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { isInRegion, type MapRegion, projectToPoints } from './mapRegion';
 import { type Sight, sortByProminence } from './sight';
 
 const LABEL_COUNT = 3;
 /** Of the widest label, with its pointer. */
 export const LABEL_SIZE = { width: 170, height: 30 };
-/** From the end of a label that is moved inward to its pointer. */
+/** From the end of a label that is not centered to its pointer. */
 export const POINTER_INSET = 14;
 const MARKER_SIZE = { width: 40, height: 40 };
 /** Below the marker, or above it. */
 const VERTICAL_OFFSETS = [37, -37];
+/** Centered on the marker, or running from it to the right or to the left. */
+const DIRECTIONS = [0, 1, -1];
 
 const WIDE_CHARACTERS = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/u;
 
@@ -32,11 +35,12 @@ interface LabelBox extends Box {
   offset: LabelOffset;
 }
 
-function countOverlaps(box: Box, otherBoxes: Box[]): number {
-  return otherBoxes.filter(
-    ({ x, y, width, height }) =>
-      Math.abs(x - box.x) < (width + box.width) / 2 && Math.abs(y - box.y) < (height + box.height) / 2,
-  ).length;
+function getOverlapArea(box: Box, otherBoxes: Box[]): number {
+  return sumBy(otherBoxes, ({ x, y, width, height }) => {
+    const overlapWidth = (width + box.width) / 2 - Math.abs(x - box.x);
+    const overlapHeight = (height + box.height) / 2 - Math.abs(y - box.y);
+    return clamp(overlapWidth, 0, width) * clamp(overlapHeight, 0, height);
+  });
 }
 
 function estimateLabelWidth(name: string): number {
@@ -44,17 +48,21 @@ function estimateLabelWidth(name: string): number {
   return Math.min(LABEL_SIZE.width, (name.length + 2) * characterWidth);
 }
 
-/** A label that the map's edge would cut off starts at its marker, and runs inward. */
-function listLabelBoxes({ x, y }: Box, name: string, mapWidthPoints: number): LabelBox[] {
+function listLabelBoxes({ x, y }: Box, name: string): LabelBox[] {
   const width = estimateLabelWidth(name);
-  const direction = Math.abs(x) > (mapWidthPoints - width) / 2 ? -Math.sign(x) : 0;
-  return VERTICAL_OFFSETS.map((offsetY) => ({
-    x: x + direction * (width / 2 - POINTER_INSET),
-    y: y + offsetY,
-    width,
-    height: LABEL_SIZE.height,
-    offset: { x: direction * (LABEL_SIZE.width / 2 - POINTER_INSET), y: offsetY },
-  }));
+  return DIRECTIONS.flatMap((direction) =>
+    VERTICAL_OFFSETS.map((offsetY) => ({
+      x: x + direction * (width / 2 - POINTER_INSET),
+      y: y + offsetY,
+      width,
+      height: LABEL_SIZE.height,
+      offset: { x: direction * (LABEL_SIZE.width / 2 - POINTER_INSET), y: offsetY },
+    })),
+  );
+}
+
+function getClippedWidth({ x, width }: Box, mapWidthPoints: number): number {
+  return Math.max(0, Math.abs(x) + (width - mapWidthPoints) / 2);
 }
 
 /**
@@ -66,10 +74,8 @@ export function placeMarkerLabels(
   region: MapRegion,
   mapWidthPoints: number,
 ): Map<string, LabelOffset> {
-  const pointsPerDegree = mapWidthPoints / region.lngDelta;
-  const getMarkerBox = ({ lat, lng }: Coordinates): Box => ({
-    x: wrapLongitude(lng - region.lng) * pointsPerDegree,
-    y: ((region.lat - lat) * pointsPerDegree) / Math.cos(toRadians(region.lat)),
+  const getMarkerBox = (sight: Sight): Box => ({
+    ...projectToPoints(sight, region, mapWidthPoints),
     ...MARKER_SIZE,
   });
   const visibleSights = sortByProminence(markerSights.filter((sight) => isInRegion(sight, region)));
@@ -78,12 +84,13 @@ export function placeMarkerLabels(
   const labelBoxes: Box[] = [];
   const offsetsById = new Map<string, LabelOffset>();
   for (const sight of visibleSights.slice(0, LABEL_COUNT)) {
-    const [labelBox] = sortBy(listLabelBoxes(getMarkerBox(sight), sight.name, mapWidthPoints), [
-      (box) => countOverlaps(box, labelBoxes),
-      (box) => countOverlaps(box, markerBoxes.slice(0, LABEL_COUNT)),
-      (box) => countOverlaps(box, markerBoxes),
+    const [labelBox] = sortBy(listLabelBoxes(getMarkerBox(sight), sight.name), [
+      (box) => getClippedWidth(box, mapWidthPoints),
+      (box) => getOverlapArea(box, labelBoxes),
+      (box) => getOverlapArea(box, markerBoxes.slice(0, LABEL_COUNT)),
+      (box) => getOverlapArea(box, markerBoxes),
     ]);
-    if (countOverlaps(labelBox, labelBoxes) > 0) continue;
+    if (getOverlapArea(labelBox, labelBoxes) > 0) continue;
     labelBoxes.push(labelBox);
     offsetsById.set(sight.id, labelBox.offset);
   }

@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { configureReanimatedLogger, getAnimatedStyle, ReanimatedLogLevel } from 'react-native-reanimated';
 import { getButton, pressButton } from '../support/app/interactions';
 import { pressMarker } from '../support/app/mapInteractions';
@@ -10,6 +10,7 @@ import { advanceTime } from '../support/app/timers';
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 
 const CONTAINER_HEIGHT = 800;
+const MAP_SIZE = { width: 390, height: 640 };
 const HANDLE_HEIGHT = 20;
 const ANIMATION_TIME_MS = 2_000;
 
@@ -32,6 +33,14 @@ function getSheetTop() {
   return getAnimatedStyle(getSheet()).transform[0].translateY;
 }
 
+function getMapFrame() {
+  return screen.getByTestId('map').parent;
+}
+
+function getMapOffset() {
+  return getAnimatedStyle(getMapFrame()).transform[0].translateY;
+}
+
 async function setContentHeight(height: number) {
   const [scrollView] = getSheet().queryAll(({ type }) => type === 'RCTScrollView');
   await fireEvent(scrollView, 'contentSizeChange', 390, height);
@@ -41,6 +50,7 @@ async function setContentHeight(height: number) {
 /** Reports the sizes that a phone would measure. */
 async function openSheet(contentHeight: number) {
   const services = await renderMapScreen(SAMPLE_TOWN);
+  await fireEvent(getMapFrame(), 'layout', { nativeEvent: { layout: MAP_SIZE } });
   await pressMarker('Gate');
   const handle = getSheet()
     .queryAll(({ props }) => props.onLayout)
@@ -69,6 +79,27 @@ test('grows when a photo makes its content taller', async () => {
   await setContentHeight(430);
 
   expect(getSheetTop()).toBe(350);
+});
+
+test.each([
+  { contentHeight: 180, expectedOffset: 0 },
+  { contentHeight: 780, expectedOffset: -202 },
+])(
+  'moves the map by $expectedOffset to keep the marker above $contentHeight points of content',
+  async ({ contentHeight, expectedOffset }) => {
+    await openSheet(contentHeight);
+
+    expect(getMapOffset()).toBeCloseTo(expectedOffset, 0);
+  },
+);
+
+test('moves the map back on "Close"', async () => {
+  await openSheet(780);
+
+  await pressButton('Close');
+  await advanceTime(ANIMATION_TIME_MS);
+
+  expect(getMapOffset()).toBe(0);
 });
 
 test('keeps "Listen" out of the part that grows and scrolls', async () => {

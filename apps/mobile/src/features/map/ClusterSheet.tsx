@@ -3,21 +3,24 @@ import { useTranslation } from 'react-i18next';
 import type { Sight } from '../../domain/sight';
 import { Button } from '../../ui/Button';
 import { PlaceRow } from './PlaceRow';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetProps } from './Sheet';
 import { useSightDistances } from './useSightDistances';
 
-interface Props {
+interface Props extends SheetProps {
   sights: Sight[];
   onSelect: (sight: Sight) => void;
-  onClose: () => void;
 }
 
 /** Lists sights that share a position, which no zoom would separate. */
-export function ClusterSheet({ sights, onSelect, onClose }: Props): ReactElement {
+export function ClusterSheet({ sights, sheetTop, onSelect, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatSightDistance } = useSightDistances();
   return (
-    <Sheet onClose={onClose} footer={<Button variant="plain" label={t('common.close')} onPress={onClose} />}>
+    <Sheet
+      sheetTop={sheetTop}
+      onClose={onClose}
+      footer={<Button variant="plain" label={t('common.close')} onPress={onClose} />}
+    >
       {sights.map((sight) => (
         <PlaceRow
           key={sight.id}

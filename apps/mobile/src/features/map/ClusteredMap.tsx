@@ -32,11 +32,9 @@ export function ClusteredMap({ sights, selectedSight }: Props): ReactElement {
     .getClusters(region, width)
     .map((cluster) => cluster.filter(({ id }) => id !== selectedSight?.id))
     .filter((cluster) => cluster.length > 0);
-  const labelOffsets = placeMarkerLabels(
-    clusters.map(([sight]) => sight),
-    region,
-    width,
-  );
+  // Other names would crowd the strip of map above the sheet.
+  const labelCandidates = selectedSight ? [] : clusters.map(([sight]) => sight);
+  const labelOffsets = placeMarkerLabels(labelCandidates, region, width);
 
   function openCluster(cluster: SightCluster): void {
     if (canSeparateByZooming(cluster)) mapViewStore.moveToRegion(createEnclosingRegion(cluster));

@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { ListByDefaultContext } from '../../contexts/ListByDefaultContext';
 import { useRuntime } from '../../contexts/RuntimeContext';
@@ -16,6 +17,7 @@ import { SPACING, useColors } from '../../ui/theme';
 import { Screen } from '../common/Screen';
 import { ClusteredMap } from './ClusteredMap';
 import { ClusterSheet } from './ClusterSheet';
+import { MapAboveSheet } from './MapAboveSheet';
 import { MapFooter } from './MapFooter';
 import { MapNotices } from './MapNotices';
 import { PlaceSearch } from './PlaceSearch';
@@ -39,6 +41,7 @@ export function MapScreen(): ReactElement {
   const userLocation = useUserLocation();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [prefersList, setPrefersList] = useState<boolean | null>(null);
+  const sheetTop = useSharedValue(Infinity);
 
   const isSheetOpen = selectedSights.length > 0;
   const isListVisible = !hasMap || (prefersList ?? (isListDefault || isScreenReaderEnabled));
@@ -90,7 +93,9 @@ export function MapScreen(): ReactElement {
       <View collapsable={false} style={styles.fill} aria-hidden={isSheetOpen && isScreenReaderEnabled}>
         <Screen background="surface" footer={!isSearchOpen && footer}>
           <View collapsable={false} style={StyleSheet.absoluteFill} aria-hidden={isMapCovered}>
-            <ClusteredMap sights={nearby.markerSights} selectedSight={selectedSights.at(0)} />
+            <MapAboveSheet selectedSight={selectedSights.at(0)} sheetTop={sheetTop}>
+              <ClusteredMap sights={nearby.markerSights} selectedSight={selectedSights.at(0)} />
+            </MapAboveSheet>
           </View>
           <View style={[styles.fill, isMapCovered ? { backgroundColor: colors.surface } : styles.overlay]}>
             <PlaceSearch
@@ -104,7 +109,7 @@ export function MapScreen(): ReactElement {
               <>
                 <MapNotices nearby={nearby} userLocation={userLocation} />
                 {isListVisible && view.area && <SightList nearby={nearby} />}
-                {!isListVisible && canSearchRegion(view) && nearby.status !== 'offline' && (
+                {!isListVisible && !isSheetOpen && canSearchRegion(view) && nearby.status !== 'offline' && (
                   <Button
                     variant="floating"
                     icon={Search}
@@ -126,10 +131,13 @@ export function MapScreen(): ReactElement {
           </View>
         </Screen>
       </View>
-      {selectedSights.length === 1 && <SightSheet sight={selectedSights[0]} onClose={closeSheet} />}
+      {selectedSights.length === 1 && (
+        <SightSheet sight={selectedSights[0]} sheetTop={sheetTop} onClose={closeSheet} />
+      )}
       {selectedSights.length > 1 && (
         <ClusterSheet
           sights={selectedSights}
+          sheetTop={sheetTop}
           onSelect={(sight) => mapViewStore.selectSights([sight])}
           onClose={closeSheet}
         />

@@ -1,20 +1,31 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Separator } from '../../ui/Separator';
 import { FLOATING_SHADOW, SPACING, useColors } from '../../ui/theme';
+import { useIsTextLarge } from '../../ui/useIsTextLarge';
 
-interface Props {
-  children: ReactNode;
-  /** Stays at the bottom of the screen while the content grows or scrolls. */
-  footer: ReactNode;
+/** Holds the search field and the selected marker. Large text needs the whole screen. */
+const MIN_MAP_HEIGHT = 136;
+
+export interface SheetProps {
+  /** Receives the sheet's distance from the top of the screen. */
+  sheetTop: SharedValue<number>;
   onClose: () => void;
 }
 
-export function Sheet({ children, footer, onClose }: Props): ReactElement {
+interface Props extends SheetProps {
+  children: ReactNode;
+  /** Stays at the bottom of the screen while the content grows or scrolls. */
+  footer: ReactNode;
+}
+
+export function Sheet({ children, footer, sheetTop, onClose }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -27,7 +38,8 @@ export function Sheet({ children, footer, onClose }: Props): ReactElement {
         backgroundComponent={null}
         handleComponent={SheetHandle}
         enablePanDownToClose
-        topInset={insets.top}
+        topInset={insets.top + (isTextLarge ? 0 : MIN_MAP_HEIGHT)}
+        animatedPosition={sheetTop}
         onClose={onClose}
         style={[styles.sheet, { backgroundColor: colors.surface }]}
       >

@@ -12,7 +12,7 @@ import { SightPhoto } from '../common/SightPhoto';
 import { useAnnouncement } from '../common/useAnnouncement';
 import { formatPlaceSummary } from './formatPlaceSummary';
 import { useSightPhoto } from './photoHooks';
-import { Sheet } from './Sheet';
+import { Sheet, type SheetProps } from './Sheet';
 import { SightActions } from './SightActions';
 import {
   useLocalizedSight,
@@ -21,19 +21,19 @@ import {
   useTourPrefetch,
   useVisitorInformation,
 } from './sightHooks';
-import { SightSummary } from './SightSummary';
 import { useSightDistances } from './useSightDistances';
 import { VisitorFacts } from './VisitorFacts';
 
 /** Wider than on the Tour screen, which leaves some of the map in view. */
 const PHOTO_ASPECT_RATIO = 2.2;
+/** A longer name would take more than two lines as a title. */
+const MAX_TITLE_LENGTH = 32;
 
-interface Props {
+interface Props extends SheetProps {
   sight: Sight;
-  onClose: () => void;
 }
 
-export function SightSheet({ sight: selectedSight, onClose }: Props): ReactElement {
+export function SightSheet({ sight: selectedSight, sheetTop, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const isTextLarge = useIsTextLarge();
   const { formatSightDistance, formatDistanceFromUser } = useSightDistances();
@@ -50,12 +50,19 @@ export function SightSheet({ sight: selectedSight, onClose }: Props): ReactEleme
   );
 
   return (
-    <Sheet onClose={onClose} footer={<SightActions key={sight.id} sight={sight} onListen={onClose} />}>
+    <Sheet
+      sheetTop={sheetTop}
+      onClose={onClose}
+      footer={<SightActions key={sight.id} sight={sight} onListen={onClose} />}
+    >
       <View key={sight.id} style={styles.content}>
         <View style={styles.header}>
           {!isTextLarge && <SightIcon place={sight} />}
           <View style={styles.names}>
-            <AppText role="heading" variant={isTextLarge ? 'headline' : 'title'}>
+            <AppText
+              role="heading"
+              variant={isTextLarge || sight.name.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}
+            >
               {sight.name}
             </AppText>
             {sight.localName !== null && <AppText color="secondaryText">{sight.localName}</AppText>}
@@ -66,13 +73,21 @@ export function SightSheet({ sight: selectedSight, onClose }: Props): ReactEleme
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </View>
         {!isTextLarge && photoElement}
-        {details && <SightSummary details={details} />}
+        {details?.summary && (
+          <AppText variant="detail" numberOfLines={isTextLarge ? undefined : 2}>
+            {details.summary}
+          </AppText>
+        )}
         {details && isLittleKnown(sight, details) && (
           <AppText variant="detail" color="secondaryText">
             {t('sight.littleKnown')}
           </AppText>
         )}
-        <VisitorFacts information={visitorInformation} address={sight.address} />
+        <VisitorFacts
+          information={visitorInformation}
+          address={sight.address}
+          articleUrl={details?.sources.at(0)?.url}
+        />
         {isTextLarge && photoElement}
       </View>
     </Sheet>

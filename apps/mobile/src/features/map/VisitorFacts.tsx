@@ -1,6 +1,7 @@
 import type { CurrentVisitorInformation } from '@tour-guide/narration';
 import type { LucideIcon } from 'lucide-react-native';
 import Accessibility from 'lucide-react-native/icons/accessibility';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -16,12 +17,13 @@ import { Touchable } from '../../ui/Touchable';
 interface Props {
   information: CurrentVisitorInformation | null;
   address: string | null;
+  /** The link also credits the article, from which the summary can be taken. */
+  articleUrl: string | undefined;
 }
 
 /** Shows only what is known. */
-export function VisitorFacts({ information, address }: Props): ReactElement {
+export function VisitorFacts({ information, address, articleUrl }: Props): ReactElement {
   const { t } = useTranslation();
-  const { systemService } = useRuntime();
   const { hasFee = null, wheelchairAccess = null, website = null } = information ?? {};
   const hasHours = information?.isClosedIndefinitely === true || Boolean(information?.openingHoursToday);
   const hasMapFacts = hasHours || [hasFee, wheelchairAccess, website].some((fact) => fact !== null);
@@ -33,21 +35,16 @@ export function VisitorFacts({ information, address }: Props): ReactElement {
         {hasFee !== null && <Fact icon={Ticket}>{t(hasFee ? 'sight.fee' : 'sight.noFee')}</Fact>}
         {wheelchairAccess && <Fact icon={Accessibility}>{t(`sight.wheelchair.${wheelchairAccess}`)}</Fact>}
         {address !== null && <Fact icon={MapPin}>{address}</Fact>}
-      </View>
-      {hasMapFacts && (
-        <View style={styles.lastRow}>
-          {website !== null && (
-            <Touchable role="link" onPress={() => void systemService.openUrl(website)} style={styles.link}>
-              <Fact icon={Globe} color="accent">
-                {t('sight.website')}
-              </Fact>
-            </Touchable>
-          )}
-          <AppText variant="caption" color="secondaryText" style={styles.attribution}>
+        {hasMapFacts && (
+          <AppText variant="caption" color="secondaryText">
             {t('sight.mapAttribution')}
           </AppText>
-        </View>
-      )}
+        )}
+      </View>
+      <View style={styles.links}>
+        {website !== null && <Link icon={Globe} label={t('sight.website')} url={website} />}
+        {articleUrl !== undefined && <Link icon={BookOpen} label="Wikipedia" url={articleUrl} />}
+      </View>
     </View>
   );
 }
@@ -95,19 +92,28 @@ function Fact({ icon: Icon, color, children }: FactProps): ReactElement {
   );
 }
 
+function Link({ icon, label, url }: { icon: LucideIcon; label: string; url: string }): ReactElement {
+  const { systemService } = useRuntime();
+  return (
+    <Touchable role="link" onPress={() => void systemService.openUrl(url)} style={styles.link}>
+      <Fact icon={icon} color="accent">
+        {label}
+      </Fact>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, columnGap: SPACING.lg },
-  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  icon: { flexShrink: 0 },
-  text: { flexShrink: 1 },
-  lastRow: {
+  facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    rowGap: SPACING.sm,
     columnGap: SPACING.lg,
-    marginBottom: -SPACING.sm,
   },
-  link: { justifyContent: 'center' },
-  attribution: { paddingVertical: SPACING.sm },
+  fact: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  icon: { flexShrink: 0 },
+  text: { flexShrink: 1 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg },
+  link: { justifyContent: 'center', marginBottom: -SPACING.sm },
 });

@@ -105,7 +105,9 @@ export class MapViewStore {
   revealSight(sight: Sight): void {
     const { region } = this.getView();
     if (!isInRegion(sight, scaleRegion(region, UNOBSTRUCTED_REGION_SCALE))) {
-      this.moveToRegion({ ...region, lat: sight.lat, lng: sight.lng });
+      const targetRegion = { ...region, lat: sight.lat, lng: sight.lng };
+      // The sheet opens while the map moves, and makes room for the marker where it will be.
+      this.store.setState(({ view }) => ({ view: { ...view, region: targetRegion, targetRegion } }));
     }
     this.selectSights([sight]);
   }

@@ -27,6 +27,10 @@ test('moves a label inward at the edge of the map', () => {
   expect(placeLabels([-180, 0])).toEqual([{ x: 71, y: 37 }]);
 });
 
-test('omits a label that would cover another one on either side', () => {
+test('moves a label aside when markers are above and below it', () => {
+  expect(placeLabels([0, 0], [-60, 40], [-60, -40]).at(0)).toEqual({ x: 71, y: 37 });
+});
+
+test('omits a label that would cover another one on every side', () => {
   expect(placeLabels([0, 0], [50, 0], [-50, 0])).toEqual([BELOW, { x: 0, y: -37 }, undefined]);
 });
