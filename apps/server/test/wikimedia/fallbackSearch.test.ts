@@ -82,11 +82,11 @@ test("uses the item's coordinates when the article has none", async () => {
 });
 
 test('keeps the article of a bundled sight whose class is no sight', async () => {
-  const avenue = { language: 'en', title: 'Champs-Élysées', classIds: ['Q79007'] };
+  const street = { language: 'en', title: 'Lombard Street (San Francisco)', classIds: ['Q79007'] };
 
-  const candidates = await searchPlaces([{ ...avenue, coordinates: { lat: 48.87, lng: 2.308 } }], 'Champs');
+  const candidates = await searchPlaces([{ ...street, coordinates: { lat: 37.8, lng: -122.42 } }], 'Lombard');
 
-  expect(candidates).toMatchObject([{ lat: 48.87, lng: 2.308 }]);
+  expect(candidates).toMatchObject([{ lat: 37.8, lng: -122.42 }]);
 });
 
 test('drops a mountain on the Moon', async () => {
