@@ -1,7 +1,7 @@
 export { findSyllableRange } from './normalize/hangul';
 export { normalizeQuery, type SearchQuery } from './normalize/normalizeQuery';
 export { type Candidate, listSpellings, type SearchName } from './normalize/searchNames';
-export { canHaveTypo, hasCjkCharacter, splitWords } from './normalize/splitWords';
+export { canHaveTypo, hasCjkCharacter } from './normalize/splitWords';
 export { getMinCorrectionProminence } from './rank/getMinCorrectionProminence';
 export { type Match, MAX_RESULT_COUNT, rankCandidates } from './rank/rankCandidates';
 export { listCountryAliases } from './vocabulary/countryAliases';

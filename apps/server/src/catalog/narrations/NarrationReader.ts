@@ -1,5 +1,4 @@
 import type { Language, NarrationLength, PhotoCredit, PhotoRequest } from '@tour-guide/contracts';
-import type { Coordinates } from '@tour-guide/geo';
 import type { Pool } from 'pg';
 import type { CatalogPlace } from '../catalogTypes';
 import type { NarrationMaterial, PhotoImage } from './saveNarration';
@@ -7,7 +6,6 @@ import type { NarrationMaterial, PhotoImage } from './saveNarration';
 interface StoredDetails {
   /** The id that the sight had when it was first narrated. */
   sightId: string;
-  surveyedPosition: Coordinates | null;
   photo: PhotoCredit | null;
   /** Null when the sight has no narration in the language. */
   material: NarrationMaterial | null;
@@ -35,7 +33,7 @@ const SELECT_SIGHT = `
   SELECT * FROM narrated_sights WHERE sight_id = ANY($1) ORDER BY array_position($1, sight_id) LIMIT 1`;
 
 const SELECT_DETAILS = `
-  SELECT sight_id AS "sightId", surveyed_position AS "surveyedPosition", photo_credit AS photo, material, narration
+  SELECT sight_id AS "sightId", photo_credit AS photo, material, narration
   FROM (${SELECT_SIGHT}) sight LEFT JOIN LATERAL (
     SELECT json_build_object('facts', facts, 'sources', sources) AS material,
       CASE WHEN narration_length = $3 THEN narration END AS narration
