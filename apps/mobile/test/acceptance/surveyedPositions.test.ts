@@ -1,5 +1,6 @@
 import { findBundledPlacesNearby } from '@tour-guide/bundled-sights';
 import { pressButton, pressLink, pressRow, typeSearchText } from '../support/app/interactions';
+import { getMarker } from '../support/app/mapInteractions';
 import { renderMapScreen } from '../support/app/renderApp';
 import { SAMPLE_TOWN } from '../support/app/sampleTown';
 import { advanceTime } from '../support/app/timers';
@@ -22,6 +23,15 @@ test('Directions lead to the surveyed position of a bundled sight', async () => 
   await pressLink('Directions');
 
   expect(systemService.calls.directions).toMatchObject([SURVEYED_POSITION]);
+});
+
+test('the selected marker moves to the position that nearby gives', async () => {
+  const { placesService } = await searchColosseum();
+  placesService.setPlaces([{ ...COLOSSEUM, ...SURVEYED_POSITION }]);
+
+  await pressRow('Colosseum');
+
+  expect(getMarker('Colosseum').props).toMatchObject(SURVEYED_POSITION);
 });
 
 test('a tour that starts before the details arrive is stored with the surveyed position', async () => {

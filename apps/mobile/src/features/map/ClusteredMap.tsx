@@ -1,3 +1,4 @@
+import { applySurveyedPosition } from '@tour-guide/bundled-sights';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme, useWindowDimensions } from 'react-native';
@@ -63,12 +64,18 @@ export function ClusteredMap({ sights, selectedSight }: Props): ReactElement {
     };
   }
 
+  /** A search result can have its bundled position, which the area's copy of it corrects. */
+  function createSelectedMarker(sight: Sight): MapMarker {
+    const areaSight = sights.find(({ id }) => id === sight.id);
+    return createMarker([applySurveyedPosition(sight, areaSight)], true);
+  }
+
   const markers = clusters.map((cluster) => createMarker(cluster, false));
 
   return (
     <SightMap
       targetRegion={targetRegion}
-      markers={selectedSight ? [...markers, createMarker([selectedSight], true)] : markers}
+      markers={selectedSight ? [...markers, createSelectedMarker(selectedSight)] : markers}
       showsUserLocation={isLocationGranted}
       onRegionChange={(visibleRegion) => mapViewStore.setRegion(visibleRegion)}
       onBackgroundPress={() => mapViewStore.selectSights([])}
