@@ -30,6 +30,15 @@ test.each([
   expect(await findSourceTitles(BRIDGE, [createArticle(article)])).toEqual([article.title]);
 });
 
+test('says that a sight has a source once its article is found', async () => {
+  const { getDetails } = await createDetailsApp({
+    record: BRIDGE,
+    ...createPlaceFixtures([createArticle()]),
+  });
+
+  expect((await getDetails()).place.hasSource).toBe(true);
+});
+
 test('finds the article on the building of a museum', async () => {
   const museum = { names: { local: 'Palazzo Braschi' }, category: 'museum' };
   const article = createArticle({ title: 'Palazzo Braschi', classIds: [CLASS_IDS.building] });

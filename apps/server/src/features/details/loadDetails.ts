@@ -43,9 +43,10 @@ export async function loadDetails(
     record?.descriptions?.[language] ?? facts.find(({ name }) => name === DESCRIPTION_FACT_NAME)?.value;
   const now = new Date();
   const placeRecord = record ? applySurveyedPosition(record, live?.surveyedPosition) : live?.entityRecord;
+  const place = placeRecord && localizePlace(placeRecord, language);
   return {
     // The phone finds its tours by the id that it asked for.
-    place: placeRecord ? { ...localizePlace(placeRecord, language), id } : null,
+    place: place ? { ...place, id, hasSource: sources.length > 0 || place.hasSource } : null,
     summary: buildSummary(sources, description, language),
     visitorInformation: record ? getVisitorInformation(record, now) : NO_VISITOR_INFORMATION,
     utcOffsetMinutes: record && getUtcOffsetMinutes(record, now),
