@@ -2,11 +2,13 @@ import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { Sight } from '../../domain/sight';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { IconButton } from '../../ui/IconButton';
+import { SPACING } from '../../ui/theme';
 import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { AreaStartNotice } from '../common/AreaStartNotice';
 import { useAppNavigation } from '../common/routes';
@@ -38,7 +40,7 @@ export function MapFooter({ sights, isListVisible, onToggleList }: Props): React
         <TopSights sights={sights} onSelect={(sight) => mapViewStore.revealSight(sight)} />
       )}
       {areaStart.variables === region && <AreaStartNotice areaStart={areaStart} />}
-      <ButtonRow>
+      <View style={styles.actions}>
         {onToggleList && (
           <IconButton
             size={50}
@@ -48,18 +50,27 @@ export function MapFooter({ sights, isListVisible, onToggleList }: Props): React
             onPress={onToggleList}
           />
         )}
-        <Button
-          variant="secondary"
-          label={t('plan.title')}
-          onPress={() => navigation.navigate('WalkOptions', { start: region })}
-        />
-        <Button
-          label={t('area.start')}
-          aria-busy={areaStart.isPending}
-          disabled={areaStart.isPending}
-          onPress={() => areaStart.mutate(region)}
-        />
-      </ButtonRow>
+        <View style={styles.buttons}>
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={t('plan.title')}
+              onPress={() => navigation.navigate('WalkOptions', { start: region })}
+            />
+            <Button
+              label={t('area.start')}
+              aria-busy={areaStart.isPending}
+              disabled={areaStart.isPending}
+              onPress={() => areaStart.mutate(region)}
+            />
+          </ButtonRow>
+        </View>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  buttons: { flex: 1 },
+});
