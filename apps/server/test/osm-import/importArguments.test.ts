@@ -9,6 +9,11 @@ test.each([
   [['zürich-latest.osm (2).pbf']],
   [['zürich-latest.osm(1).pbf']],
   [['zürich-latest-2.osm.pbf']],
+  [['zürich-latest.osm.1.pbf']],
+  [['zürich-latest.osm_1.pbf']],
+  [['zürich-latest.osm.pbf copy']],
+  [['zürich-latest[1].osm.pbf']],
+  [['zürich-latest - Kopie.osm.pbf']],
   [['zürich - Copy.osm.pbf']],
   [['zürich-2027-01-01.osm.pbf']],
   [['Zu\u0308rich-270101.OSM.PBF']],
@@ -31,6 +36,7 @@ test('puts every file in the region that --region names', () => {
 test.each([
   [[], 'At least one FILE is required. Usage:'],
   [['--region', ' ', 'a.pbf'], '--region must not be empty. Usage:'],
+  [['a-latest.osm.pbf', 'a-latest (1).osm.pbf'], 'are downloads of one region, "a". Pass only the newest'],
   [['--froce', 'a.pbf'], "Unknown option '--froce'. Usage:"],
 ])('refuses %j', (args, expectedMessage) => {
   expect(() => parseImportArguments(args, '/home')).toThrow(expectedMessage);

@@ -1,5 +1,6 @@
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { groupBy, uniq } from 'es-toolkit';
 import { normalizeRegionName } from '../../catalog/normalizeRegionName';
 import { StartupError } from '../../StartupError';
 
@@ -11,10 +12,11 @@ const OPTIONS = {
   help: { type: 'boolean', short: 'h', default: false },
 } as const;
 
-/** A download tool can put its counter between or after them: `.osm (1).pbf`, `.osm.pbf.1`. */
-const EXTENSIONS = /(?<=.)(\.osm\b[^.]*)?\.pbf[^a-z]*$/i;
+/** A download tool can put its counter between or after them: `.osm (1).pbf`, `.osm.1.pbf`, `.osm.pbf.1`. */
+const EXTENSIONS = /(?<=.)(\.osm[^.]*(\.\d+)?)?\.pbf.*/i;
 const COPY_SUFFIXES = /(?<=.)( ?\((\d+|copy)\)| (- )?copy( \d+)?)+$/i;
-const VERSION_SUFFIX = /(?<=.)-(latest|\d{6}|\d{4}-?\d\d-?\d\d)([-_ .]\d+)?$/i;
+/** With what a browser or a file manager has appended to it: `-2`, `[1]`, ` - Kopie`. */
+const VERSION_SUFFIX = /(?<=.)-(latest|\d{6}|\d{4}-?\d\d-?\d\d)([-_ .]\d+|\[\d+\]| - .+)?$/i;
 
 export interface ImportArguments {
   files: { path: string; region: string }[];
@@ -27,6 +29,7 @@ export function parseImportArguments(args: string[], workingDirectory: string): 
     const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
     if (positionals.length === 0 && !values.help) throw new TypeError('At least one FILE is required');
     if (values.region?.trim() === '') throw new TypeError('--region must not be empty');
+    if (values.region === undefined) assertOneDownloadPerRegion(positionals);
 
     const files = positionals.map((path) => ({
       path: resolve(workingDirectory, path),
@@ -36,6 +39,18 @@ export function parseImportArguments(args: string[], workingDirectory: string): 
   } catch (error) {
     if (error instanceof TypeError) throw new StartupError(`${error.message.split(/\.\s/)[0]}. ${USAGE}`);
     throw error;
+  }
+}
+
+/** `*.pbf` can match an old and a new download. Together they would keep the old names and the deleted sights. */
+function assertOneDownloadPerRegion(paths: string[]): void {
+  const fileNames = uniq(paths.map((path) => basename(path)));
+  for (const [region, downloads] of Object.entries(groupBy(fileNames, getDefaultRegionName))) {
+    if (downloads.length === 1) continue;
+    throw new StartupError(
+      `"${downloads.join('" and "')}" are downloads of one region, "${region}". ` +
+        'Pass only the newest, or combine them with --region.',
+    );
   }
 }
 
