@@ -158,13 +158,16 @@ test('refuses a refresh from a file that ends before its relations', async () =>
   });
 });
 
-test('refuses a file that is too large for the memory, before reading it', async () => {
-  await writeFile(join(directory, 'large.osm.pbf'), '');
-  await truncate(join(directory, 'large.osm.pbf'), 500e6);
+test.each(['--max-old-space-size=200', '--max_old_space_size=200'])(
+  'refuses a file that is too large for %s, before reading it',
+  async (nodeOption) => {
+    await writeFile(join(directory, 'large.osm.pbf'), '');
+    await truncate(join(directory, 'large.osm.pbf'), 500e6);
 
-  const { stderr } = await runImportCommand(createTestDatabaseUrl(), directory, ['large.osm.pbf'], {
-    NODE_OPTIONS: '--max-old-space-size=200',
-  });
+    const { stderr } = await runImportCommand(createTestDatabaseUrl(), directory, ['large.osm.pbf'], {
+      NODE_OPTIONS: nodeOption,
+    });
 
-  expect(stderr).toMatch(/^Importing 500 MB needs about .* Import smaller extracts.*$/);
-});
+    expect(stderr).toMatch(/^Importing 500 MB needs about .* Import smaller extracts.*$/);
+  },
+);

@@ -15,7 +15,7 @@ function formatMegabytes(byteCount: number): string {
 /** V8's own figure includes up to 200 MB that only short-lived objects can use, so the option comes first. */
 function getHeapLimitBytes(): number {
   const options = [process.env.NODE_OPTIONS, ...process.execArgv].join(' ');
-  const mebibytes = options.match(/(?<=--max-old-space-size=)\d+/g)?.at(-1);
+  const mebibytes = options.match(/(?<=--max[-_]old[-_]space[-_]size=)\d+/g)?.at(-1);
   return mebibytes ? Number(mebibytes) * 2 ** 20 : getHeapStatistics().heap_size_limit;
 }
 
