@@ -15,6 +15,9 @@ import {
   type StoredRegion,
 } from './storedRegions';
 
+/** What osmium and Osmosis put in every block of relations but the last. */
+const RELATIONS_PER_BLOCK = 8_000;
+
 interface RegionExtract {
   region: string;
   extract: Extract;
@@ -64,8 +67,9 @@ async function planUpdate(client: ClientBase, name: string, extracts: Extract[])
 /** The format has no end marker, but relations come last, so a file that is cut between two blocks loses them. */
 function assertRelationsRemain({ name, extract, stored }: RegionUpdate, extracts: Extract[]): void {
   const previousCount = stored?.relationCount ?? 0;
-  const hasFileWithoutRelations = extracts.some(({ relationCount }) => relationCount === 0);
-  if (extract.relationCount >= (hasFileWithoutRelations ? previousCount : previousCount / 2)) return;
+  const lacksLastBlock = extracts.some(({ relationCount = 0 }) => relationCount % RELATIONS_PER_BLOCK === 0);
+  const minRelationCount = lacksLastBlock ? previousCount : previousCount / 2;
+  if (extract.relationCount >= minRelationCount) return;
   throw new StartupError(
     `The import has ${extract.relationCount} relations for region "${name}", which had at least ${previousCount}, ` +
       'so a file is probably truncated. Download it again, or pass --force.',
