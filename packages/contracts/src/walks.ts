@@ -40,14 +40,14 @@ export const walkPlanRequestSchema = z
   );
 export type WalkPlanRequest = z.input<typeof walkPlanRequestSchema>;
 
-export const plannedStopSchema = z.object({
+const plannedStopSchema = z.object({
   place: placeSchema,
   arrivalPoint: coordinatesSchema.describe("On a public path; the sight's own point in an estimated plan"),
   isClosedIndefinitely: z.boolean(),
 });
 export type PlannedStop = z.infer<typeof plannedStopSchema>;
 
-export const turnSchema = z.object({
+const turnSchema = z.object({
   ...coordinatesSchema.shape,
   turnDirection: z.enum(['left', 'right', 'back']),
   streetName: z.string().nullable().describe('The street that the path follows after the turn'),

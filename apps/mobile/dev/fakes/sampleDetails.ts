@@ -2,7 +2,7 @@ import type { Language, Outline, Place, PlaceDetails } from '@tour-guide/contrac
 import type { EncodedImage } from '../../src/services/PlacesService';
 
 /** Less prominent sights have only a name, as many real ones do. */
-const MIN_DOCUMENTED_PROMINENCE = 0.3;
+export const MIN_DOCUMENTED_PROMINENCE = 0.3;
 /** Enough material for a narration of standard length. */
 const SOURCE_SENTENCE_COUNT = 40;
 const OUTLINE_HALF_SIZE_DEGREES = 0.0002;

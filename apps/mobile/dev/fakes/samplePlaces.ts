@@ -1,5 +1,6 @@
 import { categorySchema, type Language, type Place } from '@tour-guide/contracts';
 import records from './places.json';
+import { MIN_DOCUMENTED_PROMINENCE } from './sampleDetails';
 
 /** Returns real sights of central Rome, and the city itself. The ids are not real OpenStreetMap ids. */
 export function getSamplePlaces(language: Language = 'en'): Place[] {
@@ -7,7 +8,8 @@ export function getSamplePlaces(language: Language = 'en'): Place[] {
     const translations: Partial<Record<Language, string>> = names;
     const name = translations[language] ?? names.it;
     const localName = name === names.it ? null : names.it;
-    return { ...fields, name, localName, category: categorySchema.parse(category) };
+    const hasSource = fields.prominence >= MIN_DOCUMENTED_PROMINENCE;
+    return { ...fields, name, localName, hasSource, category: categorySchema.parse(category) };
   });
 }
 

@@ -7,6 +7,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { AreaStartNotice } from '../common/AreaStartNotice';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { useAreaStart } from '../common/useAreaStart';
 import { WalkCard } from './WalkCard';
 
@@ -15,6 +16,7 @@ export function AreaCard(): ReactElement {
   const { t } = useTranslation();
   const { guidance } = useStore(useRuntime().walkGuide.guidanceStore);
   const areaStart = useAreaStart();
+  useAnnouncement(guidance?.type === 'outsideArea' ? t('area.outside') : null);
 
   if (guidance?.type !== 'outsideArea') {
     return (

@@ -10,10 +10,10 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { Notice } from '../common/Notice';
 import type { ScreenProps } from '../common/routes';
 import { Screen } from '../common/Screen';
+import { useVoiceConfirmation } from '../common/useVoiceConfirmation';
 import { PlannerNotice } from './PlannerNotice';
 import { StopList } from './StopList';
 import { SuggestionList } from './SuggestionList';
-import { useVoiceConfirmation } from '../common/useVoiceConfirmation';
 import { useWalkPlanner } from './useWalkPlanner';
 import { WalkOverview } from './WalkOverview';
 
