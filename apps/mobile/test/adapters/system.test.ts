@@ -1,11 +1,24 @@
 import { Alert, Linking, Platform, Share } from 'react-native';
 import { getSamplePlace } from '../../dev/fakes/samplePlaces';
 import { createSystemService } from '../../src/adapters/device/createSystemService';
+import { flushPromises } from '../support/flushPromises';
+import { nativeKeepAwake } from '../support/native/nativeKeepAwake';
 
 const service = createSystemService();
 
 test("lists the user's language tags", () => {
   expect(service.getLanguageTags()).toEqual(['en-US']);
+});
+
+test('keeps the screen on until it is released', async () => {
+  const releaseScreen = service.keepScreenOn();
+  await flushPromises();
+  expect(nativeKeepAwake.isActive()).toBe(true);
+
+  releaseScreen();
+  await flushPromises();
+
+  expect(nativeKeepAwake.isActive()).toBe(false);
 });
 
 test('shares the message, with the title as its subject', async () => {
