@@ -1,3 +1,4 @@
+import '../support/native/installNativeMocks';
 import { Alert, Linking, Platform, Share } from 'react-native';
 import { getSamplePlace } from '../../dev/fakes/samplePlaces';
 import { createSystemService } from '../../src/adapters/device/createSystemService';

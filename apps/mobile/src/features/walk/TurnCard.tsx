@@ -21,13 +21,15 @@ import { WalkCard } from './WalkCard';
 const TURN_ICONS = { left: CornerUpLeft, right: CornerUpRight, back: Undo };
 
 /** Shows the next turn of the running walk or the way back to its route, and mutes the spoken directions. */
-export function TurnCard({ walk: { areDirectionsMuted } }: { walk: Walk }): ReactElement {
+export function TurnCard({ walk: { areDirectionsMuted } }: { walk: Walk }): ReactElement | null {
   const { t, i18n } = useTranslation();
   const { language } = useSettings();
-  const { walkGuide } = useRuntime();
+  const { walkGuide, walkTracker } = useRuntime();
   const formatCourse = useCourseFormatter();
   const formatDistance = useRoundedDistanceFormatter();
   const { guidance } = useStore(walkGuide.guidanceStore);
+  const isManual = useStore(walkTracker.store, () => walkTracker.isManual());
+  if (isManual) return null;
 
   const muteButton = (
     <IconButton
