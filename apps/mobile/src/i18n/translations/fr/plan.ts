@@ -1,6 +1,6 @@
 export const planTexts = {
   plan: {
-    title: 'Créer une balade',
+    title: 'Balade',
     introduction:
       'Chaque récit démarre à votre arrivée, téléphone en poche. La balade part du centre de la carte.',
     duration: 'Durée',

@@ -101,11 +101,11 @@ export const walkTexts = {
     withBoth: 'Bij {{sight}} {{turn}}, verder via {{street}}.',
   },
   area: {
-    start: 'Leid me rond',
+    start: 'Gids me',
     name: 'Gebied: {{name}}',
     empty: 'Hier zijn geen verhalen te vertellen. Probeer het ergens anders.',
     outside: 'Je bent buiten dit gebied.',
-    next: 'Leid me vanaf hier rond',
+    next: 'Gids me vanaf hier',
     manualHint: 'Kies een plek in de lijst om het verhaal te horen.',
   },
 };
