@@ -1,5 +1,5 @@
 import type { Language } from '@tour-guide/contracts';
-import { findUnsupportedYears, type YearEvidence } from './checks/findUnsupportedYears';
+import { findUnsupportedYears, type YearEvidence } from './checks/years/findUnsupportedYears';
 import { convertToPlainText } from './plain-text/convertToPlainText';
 import { splitSentences } from './sentences';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { findUnsupportedYears } from '../src/checks/findUnsupportedYears';
+import { findUnsupportedYears } from '../src/checks/years/findUnsupportedYears';
 
 const EVIDENCE = {
   sight: { name: 'Stadel von 1813', address: null },
@@ -19,6 +19,15 @@ test.each([
   ['It reopened in the 1980s.', [1980]],
   ['It was sold in the 1600s.', [1600]],
   ['它建于公元前27年。', [27]],
+  ['它建于二零零八年。', [2008]],
+  ['It was founded in 987.', [987]],
+  ['Nel 609 divenne una chiesa.', [609]],
+  ['778年に創建されました。', [778]],
+  ['它建于652年。', [652]],
+  ['751년에 창건되었습니다.', [751]],
+  ['It was built in 1584–93.', [1593]],
+  ['Am 3.5.1620 brannte es.', [1620]],
+  ['In 1620 Tony sold it.', [1620]],
 ])('reports the invented years of %j', (text, expectedYears) => {
   expect(findUnsupportedYears(text, EVIDENCE)).toEqual(expectedYears);
 });
@@ -39,6 +48,38 @@ test.each([
   'It has 1500 seats.',
   'Its name recalls 1813.',
   '它建于公元2世纪。',
+  'Look at the 2000-year-old dome and the 1200-metre wall.',
+  'Der Saal hat 1200 Quadratmeter.',
+  'Plus de 1000 ouvriers y travaillaient.',
+  'It broke in 300 pieces.',
+  '1000体の観音像と1200年の歴史があります。',
+  '260年にわたり続きました。',
+  '它有2000多年的历史。',
+  '2000명이 왔습니다.',
 ])('reports nothing in %j', (text) => {
   expect(findUnsupportedYears(text, EVIDENCE)).toEqual([]);
+});
+
+test.each([
+  ['Built in 1791 – 93.', 'in 1793'],
+  ['Built in 1791–3.', 'in 1793'],
+  ['1791~93년에 지었다.', 'in 1793'],
+  ['Es stammt aus dem 17. Jahrhundert.', 'in the 1600s'],
+  ['Il date du XVIIe siècle.', 'in the 1600s'],
+  ['建于20世纪60年代。', 'in the 1960s'],
+  ["Fu costruito negli anni '60.", 'in the 1960s'],
+  ['昭和39年に開業した。', 'in 1964'],
+  ['明治元年に開業した。', 'in 1868'],
+  ['สร้างเมื่อ พ.ศ. ๒๓๒๕', 'in 1782'],
+  ['افتتح عام ١٨٦٩', 'in 1869'],
+  ['सन् १६३२ में बना', 'in 1632'],
+  ['0778-01-01', 'in 778'],
+])('the source %j supports "%s"', (text, date) => {
+  expect(findUnsupportedYears(`It opened ${date}.`, { ...EVIDENCE, sources: [{ text }] })).toEqual([]);
+});
+
+test.each(['localName', 'address'])("the sight's %s supports its year", (field) => {
+  const sight = { name: 'Fountain', [field]: 'Place du 8-Mai-1945' };
+
+  expect(findUnsupportedYears('It recalls 1945.', { ...EVIDENCE, sight })).toEqual([]);
 });

@@ -3,8 +3,8 @@ import { franc } from 'franc-min';
 import { convertToPlainText } from '../plain-text/convertToPlainText';
 import { getTargetWordCount } from '../prompts/buildNarrationPrompt';
 import { estimateWordCount } from '../prompts/promptLanguage';
-import { findUnsupportedYears } from './findUnsupportedYears';
 import { hasRepetitionLoop } from './hasRepetitionLoop';
+import { findUnsupportedYears } from './years/findUnsupportedYears';
 
 const CHECK_NAMES = ['language', 'length', 'markup', 'repetition', 'years'] as const;
 export type CheckName = (typeof CHECK_NAMES)[number];
