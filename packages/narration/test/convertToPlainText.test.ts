@@ -64,6 +64,19 @@ test.each([
   ['hard wrapping in Japanese', 'この寺は、\nとても古\nいです。', 'この寺は、とても古いです。'],
   ['a bold title', '**The dome**\nIt is old.', 'The dome\n\nIt is old.'],
   ['the numbers of a list', '1. Look up.\n2. Walk on.\n   - Slowly.', 'Look up.\n\nWalk on.\n\nSlowly.'],
+  ['full-width citations', '很老［2］。很大【1，2】。很高【注1】。', '很老。很大。很高。'],
+  ["Wikipedia's notes", 'Old.[a] Big.[note 1] Tall.[123][citation needed]', 'Old. Big. Tall.'],
+  ['a list of citations', 'It is old [1], \\[2\\], [[3]](https://example.org).', 'It is old.'],
+  ['a superscript citation', 'Since 1791<sup>1</sup> it has 20 m<sup>2</sup>.', 'Since 1791 it has 20 m2.'],
+  ['a footnote', 'It is old.[^age]\n\n[^age]: Wikipedia, Pantheon.', 'It is old.'],
+  ['a formula with spaces', 'It spans $ 43.3 \\text{ m} $.', 'It spans 43.3 m.'],
+  ['displayed formulas', 'It is\n$$\n43\\,\\text{m}\n$$\nby \\[9\\,\\text{m}\\].', 'It is 43 m by 9 m.'],
+  ['a URL with a Korean path', '큽니다. https://ko.wikipedia.org/wiki/경복궁 보세요.', '큽니다. 보세요.'],
+  ['an emoji before a period', 'Mira la cúpula 🏛.', 'Mira la cúpula.'],
+  ['a table without a header', '| 1731 | Fire |\n| 1800 | Flood |', '1731, Fire\n\n1800, Flood'],
+  ['unclosed HTML', '<TABLE><TR><TD>1731<TD><b>Fire</TABLE>', '1731, Fire'],
+  ['the reading of a Japanese word', '<ruby>金閣<rt>きんかく</rt></ruby>です。', '金閣です。'],
+  ['hard wrapping after a hyphen', 'Voici Notre-\nDame.', 'Voici Notre-Dame.'],
 ])('removes %s', (_name, markup, expected) => {
   expect(convertToPlainText(markup)).toBe(expected);
 });
@@ -89,6 +102,12 @@ test.each([
   'It reads <<pax>>.',
   '그림 <Mona Lisa>를 보세요.',
   'It costs $5, or US$10 with the tower.',
+  'Voici la <<Table ronde>>.',
+  '>>Friede<< steht über dem Tor.',
+  '시인 <Li Bai>를 보세요.',
+  '5*ホテルと4*ホテルがあります。',
+  'Un hôtel *** et un hôtel **** se font face.',
+  'The * marks a birth.',
   '【1603年】江戸幕府が開かれました。',
 ])('keeps prose that resembles markup: %s', (text) => {
   expect(convertToPlainText(text)).toBe(text);

@@ -1,26 +1,28 @@
 import { removePromptEchoes } from '../prompts/promptData';
 import { splitSentences } from '../sentences';
 import { convertFormulas } from './convertFormulas';
+import { removeCitations, removeUrls } from './references';
 import { renderMarkdown } from './renderMarkdown';
 
-/** Markdown would pair two of these: Besucher*innen, 20*30 m, l`église, 1395~1398. */
-const LITERAL_SYMBOL = /(?<=[\p{Lu}\p{Ll}\d])[*`](?=[\p{Lu}\p{Ll}\d])|(?<![~\\])~(?!~)/gu;
-const BULLET_CHARACTER = /^ *• */gm;
+/** Markdown would take these for markup: Besucher*innen, 20*30 m, l`église, 5*ホテル, 1395~1398, >>Friede<<. */
+const LITERAL_SYMBOL =
+  /(?<=[\p{Lu}\p{Ll}\d])[*`](?=[\p{Lu}\p{Ll}\d])|(?<=(?<![\d*])\d)\*(?=\p{L})|(?<![~\\])~(?!~)|(?<=<)<|^>(?=>.+<<)/gmu;
+const BULLET_CHARACTER = /^ *[•●・] */gm;
 const BOLD_LINE = /^\*\*[^*\n]+\*\*:? *$/gm;
-/** [1], [^1], [1-3], [1](https://example.org), 【1】 and 【1†source】. */
-const CITATION = / ?[[【]\^?\d{1,2}(?:[,:–-] ?\d{1,2})*(?:†[^\s】\]]*)?[\]】](?:\(http\S*\))?/g;
+/** The parser finds a table only below a header. */
+const TABLE_ROW = /^\|(.+)\| *$/gm;
 
-const BARE_URL = / ?(?:https?:\/\/|\bwww\.)(?:[!#-'*-~À-ž]|\(\w*\))*(?:[\w/À-ž]|\(\w*\))/g;
+const EMOJI =
+  /(?:(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Presentation}|\u200D|\uFE0F|\u20E3|[\u{E0020}-\u{E007F}])+/u;
+const EMOJI_WITH_SPACE = new RegExp(` ?${EMOJI.source}(?=[.,])|${EMOJI.source}`, 'gu');
 const EMPTY_PARENTHESES = / ?[(（][)）]/g;
-const EMOJI = /(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Presentation}|\u200D|\uFE0F|\u20E3/gu;
-/** Chinese and Japanese, with their punctuation, have no spaces. */
-const UNSPACED_LINE_BREAK = /(?<=[、-ヿ一-鿿！-～])\n(?=[、-ヿ一-鿿！-～])/g;
+/** After the hyphen of "Notre-Dame", and beside Chinese and Japanese, which have no spaces. */
+const UNSPACED_LINE_BREAK = /(?<=\p{L}-|[、-ヿ一-鿿！-～])\n|\n(?=[、-ヿ一-鿿！-～])/gu;
 
 /** Rewrites what models mean as markup, or as text, and a Markdown parser would take for the other. */
 function normalizeMarkdown(modelText: string): string {
-  return convertFormulas(removePromptEchoes(modelText))
+  return convertFormulas(removeCitations(removePromptEchoes(modelText)))
     .replaceAll('\t', ' ')
-    .replace(CITATION, '')
     .replace(BULLET_CHARACTER, '- ')
     .replace(BOLD_LINE, '# $&')
     .replace(LITERAL_SYMBOL, '\\$&');
@@ -37,9 +39,9 @@ function splitBlock(block: string): string[] {
 
 /** Removes the markup, links and emoji that a voice would read aloud, and puts a blank line between paragraphs. */
 export function convertToPlainText(modelText: string): string {
-  return renderMarkdown(normalizeMarkdown(modelText))
-    .replace(BARE_URL, '')
-    .replace(EMOJI, '')
+  return removeUrls(renderMarkdown(normalizeMarkdown(modelText)))
+    .replace(TABLE_ROW, (_row, cells: string) => `\n${cells.replaceAll('|', '\t')}\n`)
+    .replace(EMOJI_WITH_SPACE, '')
     .replace(EMPTY_PARENTHESES, '')
     .split(/\n\s*\n/)
     .flatMap((block) => splitBlock(block.trim().replace(/\s*\t\s*/g, ', ')))

@@ -1,13 +1,18 @@
 import { decodeHTMLStrict } from 'entities/decode';
 import { Marked, type MarkedToken, type Token, type Tokens } from 'marked';
 
-const BLOCK_TAG = /^<\/?(?:p|br|hr|div|h\d|[uo]l|li|table|caption|tr|blockquote)\b/i;
 const PROSE_FENCE_LANGUAGE = /^(?:te?xt|plain(?:text)?|markdown|md|html|xml)?$/i;
-const CELL_END_TAG = /^<\/t[dh]>/i;
+
+/** `rt` and `rp` hold the reading of a Japanese word, which would be spoken twice. */
+const UNSPOKEN_ELEMENT = /<(head|script|style|rt|rp)>.*?<\/\1>/gis;
+const BLOCK_TAG = /^<\/?(?:p|br|hr|div|section|h\d|[uod]l|li|d[td]|table|caption|tr|blockquote)\b/i;
+const CELL_TAG = /^<\/?t[dh]\b/i;
+/** A tag that HTML, or a careless model, leaves unclosed. */
+const UNPAIRED_TAG = /^<(?:p|br|hr|li|t[rdh]|b|i|em|strong) ?>$/i;
 const OPENING_TAG_WITHOUT_VALUES = /^<([a-z][\w-]*)[^=/]*>$/i;
 
-/** Markers that the parser could not pair. It spares "5* hotel", "Grade II*" and "(* 1781)". */
-const UNPAIRED_EMPHASIS = /\*{2,}|_{2,}|(?<![\p{Lu}\p{Ll}\d(])\*(?! ?\d)/gu;
+/** Markers that the parser could not pair. It spares "5* hotel", "Grade II*", "(* 1781)" and "hôtel *** à Nice". */
+const UNPAIRED_EMPHASIS = /(?<!\*)\*\*(?!\*)|_{2,}|(?<![\p{Lu}\p{Ll}\d(*])\*(?! ?\d|\*|(?<= \*) )/gu;
 
 // Disabled rules: an HTML block hides the Markdown inside it, indented prose is not code, and a bare URL would
 // extend over the Chinese or Japanese that follows it.
@@ -20,12 +25,16 @@ function isBuiltInToken(token: Token): token is MarkedToken {
   return 'type' in token;
 }
 
-function renderTag(tag: string, markdown: string): string {
-  if (BLOCK_TAG.test(tag)) return '\n\n';
-  if (CELL_END_TAG.test(tag)) return '\t';
-  // What is never closed is a quotation, as in "<<pax>>" or "<Mona Lisa>".
+/** What is never closed is a title in angle brackets, as in "<Mona Lisa>". */
+function isQuotation(tag: string, markdown: string): boolean {
   const tagName = OPENING_TAG_WITHOUT_VALUES.exec(tag)?.[1];
-  return tagName !== undefined && !markdown.includes(`</${tagName}>`) ? tag : '';
+  return tagName !== undefined && !UNPAIRED_TAG.test(tag) && !markdown.includes(`</${tagName}>`);
+}
+
+function renderTag(tag: string, markdown: string): string {
+  if (isQuotation(tag, markdown)) return tag;
+  if (BLOCK_TAG.test(tag)) return '\n\n';
+  return CELL_TAG.test(tag) ? '\t' : '';
 }
 
 function renderList({ ordered, start, items }: Tokens.List, markdown: string): string {
@@ -89,5 +98,5 @@ function renderTokens(tokens: Token[], markdown: string): string {
 
 /** Returns the text of `markdown` and of its HTML, with a blank line after a block and a tab between cells. */
 export function renderMarkdown(markdown: string): string {
-  return renderTokens(parser.lexer(markdown), markdown);
+  return renderTokens(parser.lexer(markdown.replace(UNSPOKEN_ELEMENT, '')), markdown);
 }
