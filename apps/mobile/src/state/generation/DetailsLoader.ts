@@ -62,6 +62,12 @@ export class DetailsLoader {
     return this.queryClient.query(this.getDetailsQuery(sight.id, language, length));
   }
 
+  /** Requests the details again when their sources missed the backend's deadline, after which it caches them. */
+  async fetchDetailsWithRetry(request: TourRequest): Promise<PlaceDetails> {
+    const details = await this.fetchDetails(request);
+    return details.isPartial && details.sources.length === 0 ? this.fetchDetails(request) : details;
+  }
+
   async fetchPlacesAround({ id, lat, lng }: Place, language: Language): Promise<Place[]> {
     const { places } = await this.queryClient.query({
       ...SINGLE_ATTEMPT,

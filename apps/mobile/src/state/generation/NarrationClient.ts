@@ -41,7 +41,7 @@ export class NarrationClient {
   ): Promise<TourContent> {
     const { detailsLoader } = this.dependencies;
     const details = await (purpose === 'download'
-      ? detailsLoader.fetchDetails(request)
+      ? detailsLoader.fetchDetailsWithRetry(request)
       : detailsLoader.loadDetails(request));
     if (details?.narration && purpose !== 'rewrite') return { narration: details.narration, details };
 

@@ -123,6 +123,17 @@ describe('during a download that takes 5 s', () => {
   });
 });
 
+test('writes from the sources when only the first details response lacks them', async () => {
+  const { placesService, tourDownloader, tourStore } = await startTourRuntime();
+  jest
+    .spyOn(placesService, 'getDetails')
+    .mockResolvedValueOnce({ ...createSampleDetails(), sources: [], isPartial: true });
+
+  await tourDownloader.downloadTour(REQUEST, signal);
+
+  expect(tourStore.getTours()).toMatchObject([{ detailsStatus: 'complete' }]);
+});
+
 test('generates a tour again when its missing sources are available', async () => {
   const { tourDownloader, tourStore } = await startTourRuntime({ tours: [UNSOURCED_TOUR] });
 
