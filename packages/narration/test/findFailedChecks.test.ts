@@ -53,6 +53,13 @@ describe('language', () => {
     ]);
   });
 
+  test('rejects a narration that ends in another language', () => {
+    const opening = 'Mit dem Balken dort wurde das Salz aus den Booten gehoben. '.repeat(25);
+    const ending = 'The beam that you see there lifted the salt from the boats. '.repeat(15);
+
+    expect(passesCheck('language', opening + ending, 'de')).toBe(false);
+  });
+
   test('rejects an empty narration', () => {
     expect(passesCheck('language', '', 'en')).toBe(false);
   });
@@ -107,7 +114,7 @@ describe('repetition', () => {
 
   test.each([
     ['a Japanese sentence', 'この寺は京都でとても有名な寺です。'.repeat(5)],
-    ['a long passage told twice', `${createWords(200)} ${createWords(100)}`],
+    ['a paragraph told twice', `${createWords(270)} ${createWords(30)}`],
   ])('detects %s', (_description, text) => {
     expect(passesCheck('repetition', text)).toBe(false);
   });

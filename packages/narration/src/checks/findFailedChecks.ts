@@ -14,6 +14,8 @@ type PromptInput = Parameters<typeof getTargetWordCount>[0];
 const MIN_LENGTH_RATIO = 0.5;
 const MAX_LENGTH_RATIO = 1.5;
 
+const LANGUAGE_SAMPLE_LENGTH = 800;
+
 const ISO_639_3_CODES: Record<Language, string> = {
   en: 'eng',
   es: 'spa',
@@ -33,8 +35,11 @@ const CHARACTER_COUNT_LANGUAGES: Language[] = ['zh', 'ja', 'ko'];
 /** The remains of a broken table, formula or link, or of JSON, which `convertToPlainText` keeps. */
 const UNCONVERTED_MARKUP = /[|{}\\]|\]\(/;
 
+/** Checks both ends, because a model can drift into the language of its source. */
 function isWrittenInLanguage(text: string, language: Language): boolean {
-  return franc(text, { only: Object.values(ISO_639_3_CODES) }) === ISO_639_3_CODES[language];
+  return [text.slice(0, LANGUAGE_SAMPLE_LENGTH), text.slice(-LANGUAGE_SAMPLE_LENGTH)].every(
+    (sample) => franc(sample, { only: Object.values(ISO_639_3_CODES) }) === ISO_639_3_CODES[language],
+  );
 }
 
 /** Returns the length of `plainText` as a multiple of the length that the prompt requested. */

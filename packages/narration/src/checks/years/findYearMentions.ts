@@ -12,7 +12,7 @@ const YEAR_PATTERNS = [
   /(?<!\d[.,]?)\d{1,4}(?=\s?(?:B\.?C|A\.?D\b|C\.?E\b|[ad]\.\s?C|(?:av|apr)\.\s?J|[vn]\.\s?Chr))/g,
   /(?<=(?:\bA\.?D\.?|公元前?|紀元前?|西暦|기원전|서기)\s?)\d{1,4}(?!\d)/g,
   // "in 987" and "778年に", but not "in 300 pieces" or "260年にわたり"
-  /(?<=\b(?:[ie]n|em|nel|year|Jahre?|añ?o|ann?o|jaar) )\d(?!00)\d\d(?![., ]?\d)/gi,
+  /(?<=\b(?:[ie]n|em|nel|year|Jahre?|año|ann?o|jaar) )\d(?!00)\d\d(?![., ]?\d)/gi,
   /(?<=于)\d{3}(?=年)|(?<!\d,?)\d{3}(?=年に(?!わた|渡|及|近)|년에(?! 걸| 가까| 이르))/g,
 ];
 
