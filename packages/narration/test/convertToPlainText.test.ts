@@ -6,6 +6,7 @@ test.each([
   ['emphasis', 'The **dome** is *very* _old_.', 'The dome is very old.'],
   ['emphasis without spaces', 'これは**「清水の舞台」**です。', 'これは「清水の舞台」です。'],
   ['unpaired emphasis', '**The dome is old.', 'The dome is old.'],
+  ['triple emphasis without spaces', 'これは***「舞台」***です。', 'これは「舞台」です。'],
   ['adjacent emphasis', '__The__ _dome_', 'The dome'],
   ['a heading', '## The dome\nIt is old.', 'The dome\n\nIt is old.'],
   ['bullets', '- The dome\n* The door\n• The floor', 'The dome\n\nThe door\n\nThe floor'],
@@ -111,6 +112,12 @@ test.each([
   '【1603年】江戸幕府が開かれました。',
 ])('keeps prose that resembles markup: %s', (text) => {
   expect(convertToPlainText(text)).toBe(text);
+});
+
+test('does not join an unmarked heading to its paragraph', () => {
+  const paragraph = 'Look up at the dome. '.repeat(6).trim();
+
+  expect(convertToPlainText(`The Pantheon\n${paragraph}`)).toBe(`The Pantheon\n\n${paragraph}`);
 });
 
 test('keeps every word, whatever emphasis surrounds it', () => {

@@ -9,6 +9,8 @@ const LITERAL_SYMBOL =
   /(?<=[\p{Lu}\p{Ll}\d])[*`](?=[\p{Lu}\p{Ll}\d])|(?<=(?<![\d*])\d)\*(?=\p{L})|(?<![~\\])~(?!~)|(?<=<)<|^>(?=>.+<<)/gmu;
 const BULLET_CHARACTER = /^ *[•●・] */gm;
 const BOLD_LINE = /^\*\*[^*\n]+\*\*:? *$/gm;
+/** A line that is followed by one twice as long is not wrapped. */
+const UNMARKED_HEADING = /^\p{L}.{0,49}(?=\n[\p{Lu}\p{Lo}\d].{100})/gmu;
 /** The parser finds a table only below a header. */
 const TABLE_ROW = /^\|(.+)\| *$/gm;
 
@@ -25,6 +27,7 @@ function normalizeMarkdown(modelText: string): string {
     .replaceAll('\t', ' ')
     .replace(BULLET_CHARACTER, '- ')
     .replace(BOLD_LINE, '# $&')
+    .replace(UNMARKED_HEADING, '# $&')
     .replace(LITERAL_SYMBOL, '\\$&');
 }
 

@@ -11,8 +11,11 @@ const CELL_TAG = /^<\/?t[dh]\b/i;
 const UNPAIRED_TAG = /^<(?:p|br|hr|li|t[rdh]|b|i|em|strong) ?>$/i;
 const OPENING_TAG_WITHOUT_VALUES = /^<([a-z][\w-]*)[^=/]*>$/i;
 
-/** Markers that the parser could not pair. It spares "5* hotel", "Grade II*", "(* 1781)" and "hôtel *** à Nice". */
-const UNPAIRED_EMPHASIS = /(?<!\*)\*\*(?!\*)|_{2,}|(?<![\p{Lu}\p{Ll}\d(*])\*(?! ?\d|\*|(?<= \*) )/gu;
+/**
+ * Markers that the parser could not pair. It spares "5* hotel", "Grade II*" and "(* 1781)", and captures the
+ * asterisks of "hôtel *** à Nice", which are kept too.
+ */
+const UNPAIRED_EMPHASIS = /( \*| \*{3,})(?=[ ,.])|\*{2,}|_{2,}|(?<![\p{Lu}\p{Ll}\d(])\*(?! ?\d)/gu;
 
 // Disabled rules: an HTML block hides the Markdown inside it, indented prose is not code, and a bare URL would
 // extend over the Chinese or Japanese that follows it.
@@ -58,7 +61,7 @@ function renderToken(token: MarkedToken, markdown: string): string {
     case 'text':
       return token.tokens
         ? renderTokens(token.tokens, markdown)
-        : decodeHTMLStrict(token.raw.replace(UNPAIRED_EMPHASIS, ''));
+        : decodeHTMLStrict(token.raw.replace(UNPAIRED_EMPHASIS, '$1'));
     case 'escape':
       return token.text;
     case 'codespan':
