@@ -1,5 +1,5 @@
-const OPENING_TAG = /<think(?:ing)?>|\[THINK\]/i;
-const CLOSING_TAG = /<\/think(?:ing)?>|\[\/THINK\]/i;
+const OPENING_TAG = /<(?:think|thinking|thought|reasoning)>|\[THINK\]/i;
+const CLOSING_TAG = /<\/(?:think|thinking|thought|reasoning)>|\[\/THINK\]/i;
 
 /** Removes the reasoning that local models write into their answer. Returns null when it is never closed. */
 export function removeReasoning(text: string): string | null {

@@ -158,6 +158,8 @@ test.each([
   ['The user wants a story.</think>Look up.', 'Look up.'],
   ['Look up.<think>Add a detail.</think>See the dome.', 'Look up.\nSee the dome.'],
   ['<thinking>Plan it.</thinking>\nLook up.', 'Look up.'],
+  ['<thought>Plan it.</thought>Look up.', 'Look up.'],
+  ['<reasoning>Plan it.</reasoning>Look up.', 'Look up.'],
   ['[THINK]Plan it.[/THINK]Look up.', 'Look up.'],
 ])('removes the reasoning from %j', async (text, expectedText) => {
   const { postPrompt } = await createModelTestApp(database.url, { behavior: { text } });
