@@ -38,7 +38,7 @@ test('a failure reports retryAfterMs and leaves no tour', async () => {
 
   const result = await tourDownloader.downloadTour(REQUEST, signal);
 
-  expect(result).toEqual({ status: 'failed', failure: 'busy', retryAfterMs: 20_000 });
+  expect(result).toEqual({ status: 'failed', failure: 'busy', retryAfterMs: 20_000, isTransient: true });
   expect(tourStore.getTours()).toEqual([]);
 });
 
