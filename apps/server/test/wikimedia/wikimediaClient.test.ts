@@ -152,6 +152,7 @@ test('reads an entity whose empty maps are arrays', async () => {
   expect(await wikimedia.wikidata.findEntity('Q1')).toEqual({
     id: 'Q1',
     labels: {},
+    descriptions: {},
     claims: {},
     articleTitles: {},
   });
