@@ -28,7 +28,7 @@ void runtime.initialization.then(() => SplashScreen.hide());
 /** Ends the foreground services, which would keep a process alive that can no longer speak. */
 function stopBackgroundWork(): void {
   runtime.walkGuide.suspendWalk();
-  runtime.narrationPlayer.stopPlayback();
+  runtime.playbackController.stopPlayback();
 }
 
 function Root(): ReactElement {

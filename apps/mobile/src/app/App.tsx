@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ListByDefaultContext } from '../contexts/ListByDefaultContext';
+import { IsListDefaultContext } from '../contexts/IsListDefaultContext';
 import { RuntimeContext } from '../contexts/RuntimeContext';
 import { SightMapContext } from '../contexts/SightMapContext';
 import { useAppActivation } from '../features/common/useAppActivation';
@@ -20,7 +20,8 @@ interface Props {
 }
 
 export function App({ runtime, SightMap, isListDefault = false }: Props): ReactElement | null {
-  const { initialization, locationStore, narrationPlayer, walkDownloader, walkGuide, walkTracker } = runtime;
+  const { initialization, locationStore, playbackController, walkDownloader, walkGuide, walkTracker } =
+    runtime;
   const [isInitialized, setIsInitialized] = useState(false);
 
   useEffect(() => {
@@ -41,11 +42,11 @@ export function App({ runtime, SightMap, isListDefault = false }: Props): ReactE
       <SightMapContext value={SightMap}>
         <QueryClientProvider client={runtime.queryClient}>
           <I18nextProvider i18n={runtime.i18n}>
-            <GestureHandlerRootView onMagicTap={() => narrationPlayer.togglePlayback()}>
+            <GestureHandlerRootView onMagicTap={() => playbackController.togglePlayback()}>
               <SafeAreaProvider>
-                <ListByDefaultContext value={isListDefault}>
+                <IsListDefaultContext value={isListDefault}>
                   <Navigation />
-                </ListByDefaultContext>
+                </IsListDefaultContext>
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </I18nextProvider>

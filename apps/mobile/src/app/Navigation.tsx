@@ -14,8 +14,8 @@ import { AboutScreen } from '../features/settings/AboutScreen';
 import { LanguageSettingScreen } from '../features/settings/LanguageSettingScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { TourScreen } from '../features/tour/TourScreen';
-import { WalkOptionsScreen } from '../features/walk/WalkOptionsScreen';
-import { WalkPlanScreen } from '../features/walk/WalkPlanScreen';
+import { WalkOptionsScreen } from '../features/walk/planning/WalkOptionsScreen';
+import { WalkPlanScreen } from '../features/walk/planning/WalkPlanScreen';
 import { WalkScreen } from '../features/walk/WalkScreen';
 import { DARK_COLORS, useColors } from '../ui/theme';
 

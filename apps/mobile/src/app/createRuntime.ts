@@ -6,7 +6,7 @@ import { createTourRuntime } from '../state/createTourRuntime';
 import { DataDeleter } from '../state/DataDeleter';
 import { LocationStore } from '../state/LocationStore';
 import { AddressLoader } from '../state/places/AddressLoader';
-import { findLatestSavedArea } from '../state/places/findLatestSavedArea';
+import { findFallbackArea } from '../state/places/findFallbackArea';
 import { MapViewStore } from '../state/places/MapViewStore';
 import { NearbyCache } from '../state/places/NearbyCache';
 import { ThumbnailLoader } from '../state/places/ThumbnailLoader';
@@ -50,7 +50,7 @@ export function createRuntime(services: Services): Runtime {
       locationStore.loadPermission(),
     ]);
     walkRuntime.walkDownloader.resumeDownloads();
-    await mapViewStore.restoreView(findLatestSavedArea(nearbyCache, tourRuntime.tourStore));
+    await mapViewStore.restoreView(findFallbackArea(nearbyCache, tourRuntime.tourStore));
   }
 
   function clearCaches(): void {

@@ -7,7 +7,7 @@ import type { WalkStore } from './walk/WalkStore';
 
 interface Dependencies extends Pick<
   TourRuntime,
-  | 'narrationPlayer'
+  | 'playbackController'
   | 'progressStore'
   | 'recordStorage'
   | 'settingsStore'
@@ -60,11 +60,11 @@ export class DataDeleter {
 
   /** Empties History in memory, which ends its requests and its speech, and discards pending writes. */
   private discardChanges(matchesKey: (key: string) => boolean): void {
-    const { narrationPlayer, tourPrefetcher, tourStore, walkStore, writeQueue } = this.dependencies;
+    const { playbackController, tourPrefetcher, tourStore, walkStore, writeQueue } = this.dependencies;
     tourPrefetcher.cancelPrefetch();
     tourStore.clearTours();
     walkStore.clearWalks();
-    narrationPlayer.stopPlayback();
+    playbackController.stopPlayback();
     writeQueue.discardWrites(matchesKey);
   }
 

@@ -8,7 +8,7 @@ import { NarrationClient } from './generation/NarrationClient';
 import { TourDownloader } from './generation/TourDownloader';
 import { TourGenerator } from './generation/TourGenerator';
 import { TourPrefetcher } from './generation/TourPrefetcher';
-import { NarrationPlayer } from './playback/NarrationPlayer';
+import { PlaybackController } from './playback/PlaybackController';
 import { SpeechQueue } from './playback/SpeechQueue';
 import { VoiceStore } from './playback/VoiceStore';
 import { SettingsStore } from './SettingsStore';
@@ -21,7 +21,7 @@ export interface TourRuntime {
   detailsLoader: DetailsLoader;
   followUpGenerator: FollowUpGenerator;
   generationLimitStore: GenerationLimitStore;
-  narrationPlayer: NarrationPlayer;
+  playbackController: PlaybackController;
   progressStore: ProgressStore;
   recordStorage: RecordStorage;
   settingsStore: SettingsStore;
@@ -48,7 +48,7 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
   const stores = { generationLimitStore, progressStore, settingsStore, tourStore, voiceStore };
 
   const speechQueue = new SpeechQueue({ ...services, ...stores });
-  const narrationPlayer = new NarrationPlayer({ ...stores, speechQueue });
+  const playbackController = new PlaybackController({ ...stores, speechQueue });
   const detailsLoader = new DetailsLoader(services.placesService, queryClient);
   const narrationClient = new NarrationClient({ ...services, detailsLoader, generationLimitStore });
   const generationRegistry = new GenerationRegistry(narrationClient);
@@ -58,7 +58,7 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
     detailsLoader,
     generationRegistry,
     narrationClient,
-    narrationPlayer,
+    playbackController,
   };
 
   async function loadStoredData(): Promise<void> {
@@ -74,7 +74,7 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
     ...stores,
     detailsLoader,
     followUpGenerator: new FollowUpGenerator(dependencies),
-    narrationPlayer,
+    playbackController,
     recordStorage,
     speechQueue,
     tourDownloader: new TourDownloader(dependencies),

@@ -6,7 +6,7 @@ import { finishSentences, getButton, listenToSight, pressButton } from '../suppo
 import { renderApp, renderMapScreen, renderTourScreen, renderWalkScreen } from '../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { flushUpdates } from '../support/app/timers';
-import { createStopTour } from '../support/launchWalkRuntime';
+import { createStopTour } from '../support/launchRuntime';
 
 let timeStamp = 0;
 

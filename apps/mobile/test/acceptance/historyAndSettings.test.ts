@@ -17,7 +17,7 @@ import {
 import { renderApp, renderMapScreen, restartApp } from '../support/app/renderApp';
 import { DOWNLOADED_WALK, GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { flushUpdates } from '../support/app/timers';
-import { createStopTour } from '../support/launchWalkRuntime';
+import { createStopTour } from '../support/launchRuntime';
 
 const TOURS = [
   createStopTour(GATE, { createdAt: '2027-01-03T12:00:00.000Z' }),

@@ -16,7 +16,7 @@ import { renderApp, renderMapScreen, renderTourScreen, restartApp } from '../sup
 import { DOWNLOADED_WALK, GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { advanceTime } from '../support/app/timers';
 import { AT_GATE, finishAllSpeech, moveUser, startWalk } from '../support/app/walkInteractions';
-import { createStopTour } from '../support/launchWalkRuntime';
+import { createStopTour } from '../support/launchRuntime';
 
 const READ_FAILURE = /^Some saved items couldn't be opened/;
 

@@ -20,7 +20,7 @@ import { getMapProps, getMarkerLabels, pressMarker } from '../support/app/mapInt
 import { renderApp, renderMapScreen, renderTourScreen, restartApp } from '../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { advanceTime } from '../support/app/timers';
-import { createStopTour } from '../support/launchWalkRuntime';
+import { createStopTour } from '../support/launchRuntime';
 
 test('1. Fresh install, device language French: French is preselected, and confirming shows the permission screen', async () => {
   await renderApp(createFakeServices({ languageTags: ['fr-FR'] }));

@@ -18,7 +18,7 @@ import { getMarkerLabels } from '../support/app/mapInteractions';
 import { renderApp, renderMapScreen, renderTourScreen, restartApp } from '../support/app/renderApp';
 import { GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { advanceTime, flushUpdates } from '../support/app/timers';
-import { createStopTour } from '../support/launchWalkRuntime';
+import { createStopTour } from '../support/launchRuntime';
 
 const DAY_MS = 24 * 60 * 60 * 1_000;
 

@@ -7,7 +7,7 @@ import { describe, expect, test } from 'vitest';
 import { createFixAt, createSamplePlan, createSightAt, createSquareOutline } from '../../dev/fixtures/walks';
 import { createNarrationRequest } from '../../src/state/playback/speechItem';
 import { flushPromises } from '../support/flushPromises';
-import { createStopTour, launchWalkRuntime } from '../support/launchWalkRuntime';
+import { createStopTour, launchRuntime } from '../support/launchRuntime';
 
 const TRACE_DIRECTORY = join(process.env.DATA_DIRECTORY, 'traces');
 const NEAR_STOPS = { namePrefix: 'Near', minMeters: 0, maxMeters: 20 };
@@ -87,7 +87,7 @@ async function walkAlongStops({ locationService, walkGuide, walkStore }, stops) 
 
 /** Returns the spoken narrations. One fix in 20 is followed by an inaccurate jump onto a stop. */
 async function replayTrace(samples, stops, random, startGuiding) {
-  const runtime = await launchWalkRuntime();
+  const runtime = await launchRuntime();
   const { speechService, tourStore } = runtime;
   for (const { sight, outline } of stops) tourStore.addTour(createStopTour(sight, { outline }));
   const emitFix = await startGuiding(runtime, stops);

@@ -7,7 +7,7 @@ import { startTourRuntime } from './startTourRuntime';
 /** Returns a runtime that is speaking the first sentence of `tour-1`. */
 export async function startPlayback(overrides: Partial<Tour> = {}) {
   const runtime = await startTourRuntime({ tours: [createReadyTour(overrides)] });
-  runtime.narrationPlayer.playTour('tour-1');
+  runtime.playbackController.playTour('tour-1');
   await flushPromises();
   return runtime;
 }

@@ -1,7 +1,7 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createFixAt, createSamplePlan, createSightAt } from '../../dev/fixtures/walks';
 import { flushPromises } from './flushPromises';
-import { createStopTour, launchWalkRuntime } from './launchWalkRuntime';
+import { createStopTour, launchRuntime } from './launchRuntime';
 
 export const GATE = createSightAt('Gate', [0, 200]);
 export const TOWER = createSightAt('Tower', [300, 200]);
@@ -9,7 +9,7 @@ export const PALACE = createSightAt('Palace', [300, 800]);
 
 /** Starts a downloaded walk to GATE, TOWER and PALACE. Its first announcement is being spoken. */
 export async function startSampleWalk({ location = {}, plan = {} } = {}) {
-  const runtime = await launchWalkRuntime(createFakeServices({ location }));
+  const runtime = await launchRuntime(createFakeServices({ location }));
   const sights = [GATE, TOWER, PALACE];
   for (const sight of sights) runtime.tourStore.addTour(createStopTour(sight));
   const walkId = runtime.walkStore.createWalk(createSamplePlan(sights, plan)).id;

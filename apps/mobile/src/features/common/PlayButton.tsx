@@ -12,7 +12,7 @@ interface Props {
 
 export function PlayButton({ isPlaying, onPlay }: Props): ReactElement {
   const { t } = useTranslation();
-  const { narrationPlayer } = useRuntime();
+  const { playbackController } = useRuntime();
   return (
     <IconButton
       variant="primary"
@@ -20,7 +20,7 @@ export function PlayButton({ isPlaying, onPlay }: Props): ReactElement {
       isRepeatable
       icon={isPlaying ? Pause : Play}
       label={t(isPlaying ? 'player.pause' : 'player.play')}
-      onPress={isPlaying ? () => narrationPlayer.pausePlayback() : onPlay}
+      onPress={isPlaying ? () => playbackController.pausePlayback() : onPlay}
     />
   );
 }

@@ -10,7 +10,7 @@ import type { Sight } from '../../domain/sight';
 /** Returns the sights of cached areas and of tours. A copy in the current language is preferred. */
 export function useSavedSights(): Sight[] {
   const { nearbyCache, tourStore } = useRuntime();
-  const { savedAreas } = useStore(nearbyCache.store);
+  const { cachedAreas } = useStore(nearbyCache.store);
   const { language } = useSettings();
   const tourSights = useStore(
     tourStore.store,
@@ -18,8 +18,11 @@ export function useSavedSights(): Sight[] {
   );
 
   return useMemo(() => {
-    const [matchingAreas, otherAreas] = partition(savedAreas, ({ request }) => request.language === language);
+    const [matchingAreas, otherAreas] = partition(
+      cachedAreas,
+      ({ request }) => request.language === language,
+    );
     const areaSights = [...matchingAreas, ...otherAreas].flatMap(({ sights }) => sights);
     return uniqBy([...areaSights, ...tourSights], ({ id }) => id);
-  }, [savedAreas, language, tourSights]);
+  }, [cachedAreas, language, tourSights]);
 }

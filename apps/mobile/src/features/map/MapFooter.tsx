@@ -13,7 +13,7 @@ import { useIsTextLarge } from '../../ui/useIsTextLarge';
 import { AreaStartNotice } from '../common/AreaStartNotice';
 import { useAppNavigation } from '../common/routes';
 import { useAreaStart } from '../common/useAreaStart';
-import { CitySuggestions } from './CitySuggestions';
+import { CitySuggestions } from './search/CitySuggestions';
 import { TopSights } from './TopSights';
 import { useMapView } from './useMapView';
 

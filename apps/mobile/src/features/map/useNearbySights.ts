@@ -16,7 +16,7 @@ import {
 import { isInRegion } from '../../domain/mapRegion';
 import type { MapView } from '../../domain/mapView';
 import { createSight, type Sight } from '../../domain/sight';
-import type { SavedArea } from '../../state/places/NearbyCache';
+import type { CachedArea } from '../../state/places/NearbyCache';
 import { useAppActivation } from '../common/useAppActivation';
 import { useSavedSights } from '../common/useSavedSights';
 
@@ -51,7 +51,7 @@ export function useNearbySights({ area, region }: MapView, category: Category | 
       ...createNearbyRequest(area, language),
       ...(category && { categories: [category] }),
     });
-  const { data, isError, isFetching } = useQuery<SavedArea>(
+  const { data, isError, isFetching } = useQuery<CachedArea>(
     queryOptions ? { ...queryOptions, enabled: canFetch } : { queryKey: [], queryFn: skipToken },
   );
 

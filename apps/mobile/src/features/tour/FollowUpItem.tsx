@@ -22,7 +22,7 @@ interface Props {
 export function FollowUpItem({ tour, followUp, isReadingMode }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { followUpGenerator, narrationPlayer } = useRuntime();
+  const { followUpGenerator, playbackController } = useRuntime();
   const shareText = useTourSharing(tour);
   const { id, question, answer, status, failure } = followUp;
 
@@ -66,7 +66,7 @@ export function FollowUpItem({ tour, followUp, isReadingMode }: Props): ReactEle
           variant="plain"
           icon={Volume2}
           label={t('question.readAloud')}
-          onPress={() => narrationPlayer.playAnswer(tour.id, id)}
+          onPress={() => playbackController.playAnswer(tour.id, id)}
           style={styles.readButton}
         />
       )}

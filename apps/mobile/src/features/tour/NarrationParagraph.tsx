@@ -28,7 +28,7 @@ export function NarrationParagraph({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { narrationPlayer } = useRuntime();
+  const { playbackController } = useRuntime();
   const shareText = useTourSharing(tour);
   const [layout, setLayout] = useState<VerticalRange | null>(null);
   const hasLayout = layout !== null;
@@ -44,7 +44,7 @@ export function NarrationParagraph({
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === 'share') shareText(paragraph.text);
-    else narrationPlayer.playFromPosition(tour.id, paragraph.startIndex);
+    else playbackController.playFromPosition(tour.id, paragraph.startIndex);
   }
 
   return (
@@ -67,7 +67,7 @@ export function NarrationParagraph({
           key={startIndex}
           role="none"
           onPress={(event) => {
-            if (acceptTap(event)) narrationPlayer.playFromPosition(tour.id, startIndex);
+            if (acceptTap(event)) playbackController.playFromPosition(tour.id, startIndex);
           }}
           onLongPress={() => shareText(paragraph.text)}
           style={startIndex === highlightStartIndex && { backgroundColor: colors.accentFill }}

@@ -19,7 +19,7 @@ import { PlayButton } from '../common/PlayButton';
 export function PlayerControls({ tour }: { tour: Tour }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { narrationPlayer, progressStore, speechQueue } = useRuntime();
+  const { playbackController, progressStore, speechQueue } = useRuntime();
   const defaultRate = useSettings().speechRate;
   const item = useStore(speechQueue.store, findControlledItem);
   const progress = useStore(progressStore.getStore(tour.id));
@@ -27,8 +27,8 @@ export function PlayerControls({ tour }: { tour: Tour }): ReactElement {
   const isPlaying = useIsSpeaking() && isLoaded && item.pauseReason === null;
 
   function startPlayback(): void {
-    if (isLoaded) narrationPlayer.resumePlayback();
-    else narrationPlayer.playTour(tour.id);
+    if (isLoaded) playbackController.resumePlayback();
+    else playbackController.playTour(tour.id);
   }
 
   return (
@@ -44,7 +44,7 @@ export function PlayerControls({ tour }: { tour: Tour }): ReactElement {
         <Touchable
           isRepeatable
           aria-label={t('player.skipBack')}
-          onPress={() => narrationPlayer.skipBack(tour.id)}
+          onPress={() => playbackController.skipBack(tour.id)}
           style={styles.skipButton}
         >
           <RotateCcw size={40} strokeWidth={1.3} color={colors.accent} />
@@ -59,7 +59,7 @@ export function PlayerControls({ tour }: { tour: Tour }): ReactElement {
             options={SPEECH_RATES}
             value={progress.speechRate ?? defaultRate}
             getOptionLabel={(rate) => t('player.rate', { rate })}
-            onChange={(rate) => narrationPlayer.setRate(tour.id, rate)}
+            onChange={(rate) => playbackController.setRate(tour.id, rate)}
           />
         </View>
       </View>

@@ -4,7 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactElement, use, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useColorScheme, View } from 'react-native';
-import { ListByDefaultContext } from '../../contexts/ListByDefaultContext';
+import { IsListDefaultContext } from '../../contexts/IsListDefaultContext';
 import { SightMapContext } from '../../contexts/SightMapContext';
 import { useIsLocationGranted } from '../../contexts/stateHooks';
 import { createEnclosingRegion } from '../../domain/mapRegion';
@@ -28,7 +28,7 @@ export function WalkMap({ plan }: { plan: WalkPlan }): ReactElement | null {
   // The map moves when an edit changes the region, but not when a stop's status does.
   const { lat, lng, latDelta, lngDelta } = createEnclosingRegion(points);
   const targetRegion = useMemo(() => ({ lat, lng, latDelta, lngDelta }), [lat, lng, latDelta, lngDelta]);
-  const [isHidden, setIsHidden] = useState(use(ListByDefaultContext));
+  const [isHidden, setIsHidden] = useState(use(IsListDefaultContext));
   if (!use(SightMapContext)) return null;
   if (isHidden)
     return (

@@ -10,7 +10,7 @@ import { getRemainingSentences } from '../../domain/playbackPosition';
 import { hasPendingFollowUp, type Tour } from '../../domain/tour';
 import type { NetworkService } from '../../services/NetworkService';
 import type { SystemService } from '../../services/SystemService';
-import type { NarrationPlayer } from '../playback/NarrationPlayer';
+import type { PlaybackController } from '../playback/PlaybackController';
 import type { ProgressStore } from '../tours/ProgressStore';
 import type { TourStore } from '../tours/TourStore';
 import type { NarrationClient } from './NarrationClient';
@@ -21,7 +21,7 @@ type AskResult = 'sent' | 'offline' | 'rejected';
 
 interface Dependencies {
   narrationClient: NarrationClient;
-  narrationPlayer: NarrationPlayer;
+  playbackController: PlaybackController;
   networkService: NetworkService;
   progressStore: ProgressStore;
   systemService: SystemService;
@@ -81,8 +81,8 @@ export class FollowUpGenerator {
   }
 
   private async generateAnswer(tour: Tour, followUp: FollowUp): Promise<void> {
-    const { narrationClient, narrationPlayer, tourStore } = this.dependencies;
-    narrationPlayer.playAnswer(tour.id, followUp.id);
+    const { narrationClient, playbackController, tourStore } = this.dependencies;
+    playbackController.playAnswer(tour.id, followUp.id);
     try {
       const answer = await runWithDeadline(
         (signal) => narrationClient.fetchAnswer(tour, followUp, signal),

@@ -15,7 +15,7 @@ import {
 } from '../../domain/tour';
 import type { NetworkService } from '../../services/NetworkService';
 import type { SystemService } from '../../services/SystemService';
-import type { NarrationPlayer } from '../playback/NarrationPlayer';
+import type { PlaybackController } from '../playback/PlaybackController';
 import type { SettingsStore } from '../SettingsStore';
 import type { TourStore } from '../tours/TourStore';
 import type { DetailsLoader } from './DetailsLoader';
@@ -30,7 +30,7 @@ interface Dependencies {
   detailsLoader: DetailsLoader;
   generationRegistry: GenerationRegistry;
   narrationClient: NarrationClient;
-  narrationPlayer: NarrationPlayer;
+  playbackController: PlaybackController;
   networkService: NetworkService;
   settingsStore: SettingsStore;
   systemService: SystemService;
@@ -92,7 +92,7 @@ export class TourGenerator {
   }
 
   private openTour(tourId: string): ListenResult {
-    this.dependencies.narrationPlayer.playTour(tourId);
+    this.dependencies.playbackController.playTour(tourId);
     return { status: 'opened', tourId };
   }
 

@@ -17,26 +17,26 @@ const QUERY_KEY_PREFIX = 'nearby';
 const REFRESH_AGE_MS = 24 * 60 * 60 * 1_000;
 const RETRY_DELAY_MS = 2_000;
 /** Areas are deleted by count, never by age. At about 11 kB each they stay well under Android's 2 MB row limit. */
-const MAX_SAVED_AREA_COUNT = 60;
+const MAX_CACHED_AREA_COUNT = 60;
 /** Counted apart, so that browsing the categories of one area deletes no other area. */
-const MAX_SAVED_CATEGORY_COUNT = 20;
+const MAX_CACHED_CATEGORY_COUNT = 20;
 
-const savedAreaSchema = z.object({
+const cachedAreaSchema = z.object({
   request: nearbyRequestSchema,
   sights: z.array(sightSchema),
   isPartial: z.boolean(),
 });
-export type SavedArea = z.infer<typeof savedAreaSchema>;
+export type CachedArea = z.infer<typeof cachedAreaSchema>;
 
 const persistedClientSchema = z.object({ clientState: z.object({ queries: z.array(z.unknown()) }) });
 const persistedQuerySchema = z.object({
-  state: z.object({ data: savedAreaSchema, dataUpdatedAt: z.number() }),
+  state: z.object({ data: cachedAreaSchema, dataUpdatedAt: z.number() }),
 });
 
 /** Caches nearby queries per rounded area, and saves them for offline use. */
 export class NearbyCache {
   /** The most recently fetched area comes first. */
-  readonly store = createStore<{ savedAreas: SavedArea[] }>(() => ({ savedAreas: [] }));
+  readonly store = createStore<{ cachedAreas: CachedArea[] }>(() => ({ cachedAreas: [] }));
 
   private readonly persister: ReturnType<typeof createAsyncStoragePersister>;
 
@@ -62,7 +62,7 @@ export class NearbyCache {
     queryClient.getQueryCache().subscribe((event) => {
       const isFetched = event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
       if (!isFetched || !isNearbyQuery(event.query)) return;
-      this.updateSavedAreas();
+      this.updateCachedAreas();
       void this.writeAreas();
     });
   }
@@ -74,10 +74,10 @@ export class NearbyCache {
       const { queryKey } = this.getQueryOptions(state.data.request);
       this.queryClient.setQueryData(queryKey, state.data, { updatedAt: state.dataUpdatedAt });
     }
-    this.updateSavedAreas();
+    this.updateCachedAreas();
   }
 
-  getQueryOptions(request: NearbyRequest): UseQueryOptions<SavedArea> {
+  getQueryOptions(request: NearbyRequest): UseQueryOptions<CachedArea> {
     const queryKey = [QUERY_KEY_PREFIX, request];
     return {
       queryKey,
@@ -92,7 +92,7 @@ export class NearbyCache {
       queryFn: async ({ signal }) => {
         const { places, isPartial } = await this.placesService.nearby(request, signal);
         const sights = places.map(createSight);
-        const previousSights = this.queryClient.getQueryData<SavedArea>(queryKey)?.sights ?? [];
+        const previousSights = this.queryClient.getQueryData<CachedArea>(queryKey)?.sights ?? [];
         const missingSights = differenceBy(previousSights, sights, ({ id }) => id);
         // A partial response lacks sights that still exist.
         if (isPartial) return { request, sights: [...sights, ...missingSights], isPartial };
@@ -111,35 +111,35 @@ export class NearbyCache {
   /** Empties the memory, and writes nothing. */
   clearAreas(): void {
     this.queryClient.removeQueries({ predicate: isNearbyQuery });
-    this.updateSavedAreas();
+    this.updateCachedAreas();
   }
 
   /** Overlapping areas hold copies of a sight, which would bring it back offline and in walks. */
   private removeSights(removedSights: Sight[]): void {
     if (removedSights.length === 0) return;
-    for (const savedArea of this.store.getState().savedAreas) {
-      const { queryKey } = this.getQueryOptions(savedArea.request);
-      const sights = differenceBy(savedArea.sights, removedSights, ({ id }) => id);
-      if (sights.length === savedArea.sights.length) continue;
+    for (const cachedArea of this.store.getState().cachedAreas) {
+      const { queryKey } = this.getQueryOptions(cachedArea.request);
+      const sights = differenceBy(cachedArea.sights, removedSights, ({ id }) => id);
+      if (sights.length === cachedArea.sights.length) continue;
       const updatedAt = this.queryClient.getQueryState(queryKey)?.dataUpdatedAt;
-      this.queryClient.setQueryData(queryKey, { ...savedArea, sights }, { updatedAt });
+      this.queryClient.setQueryData(queryKey, { ...cachedArea, sights }, { updatedAt });
     }
   }
 
-  private updateSavedAreas(): void {
+  private updateCachedAreas(): void {
     const queryCache = this.queryClient.getQueryCache();
     const queriesWithData = queryCache.findAll({ predicate: isNearbyQueryWithData });
     const queries = orderBy(queriesWithData, [(query) => query.state.dataUpdatedAt], ['desc']);
     const [categoryQueries, areaQueries] = partition(queries, ({ queryKey }) =>
-      Boolean(this.queryClient.getQueryData<SavedArea>(queryKey)?.request.categories),
+      Boolean(this.queryClient.getQueryData<CachedArea>(queryKey)?.request.categories),
     );
-    for (const query of areaQueries.slice(MAX_SAVED_AREA_COUNT)) queryCache.remove(query);
-    for (const query of categoryQueries.slice(MAX_SAVED_CATEGORY_COUNT)) queryCache.remove(query);
+    for (const query of areaQueries.slice(MAX_CACHED_AREA_COUNT)) queryCache.remove(query);
+    for (const query of categoryQueries.slice(MAX_CACHED_CATEGORY_COUNT)) queryCache.remove(query);
 
-    const savedAreas = queries.flatMap(
-      ({ queryKey }) => this.queryClient.getQueryData<SavedArea>(queryKey) ?? [],
+    const cachedAreas = queries.flatMap(
+      ({ queryKey }) => this.queryClient.getQueryData<CachedArea>(queryKey) ?? [],
     );
-    this.store.setState({ savedAreas });
+    this.store.setState({ cachedAreas });
   }
 
   private async writeAreas(): Promise<void> {

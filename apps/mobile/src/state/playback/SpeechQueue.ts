@@ -4,7 +4,7 @@ import type { AudioSessionService } from '../../services/AudioSessionService';
 import { applyQueueEvent, type QueueEvent, type SpeechEnd } from './applyQueueEvent';
 import { EMPTY_QUEUE, findPreparingItem, isSpeaking, type QueueState } from './queueState';
 import { createSpeechItem, type SpeechItem, type SpeechRequest } from './speechItem';
-import { type PlayerDependencies, SpeechPlayer } from './SpeechPlayer';
+import { type PlayerDependencies, SentencePlayer } from './SentencePlayer';
 
 interface Dependencies extends PlayerDependencies {
   audioSessionService: AudioSessionService;
@@ -13,14 +13,14 @@ interface Dependencies extends PlayerDependencies {
 /** Decides what is spoken, by the rules in `applyQueueEvent`, and holds the audio session. */
 export class SpeechQueue {
   readonly store = createStore(() => EMPTY_QUEUE);
-  readonly player: SpeechPlayer;
+  readonly player: SentencePlayer;
 
   private readonly endListeners: ((end: SpeechEnd) => void)[] = [];
   private pendingEvents: QueueEvent[] = [];
   private lastItemId = 0;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.player = new SpeechPlayer(dependencies, {
+    this.player = new SentencePlayer(dependencies, {
       activateSession: (item) => this.activateSession(item),
       dispatchEvent: (event) => this.dispatchEvent(event),
     });

@@ -1,6 +1,6 @@
 import type { SpeechItem } from './speechItem';
 
-/** Does not change when a sentence advances: `SpeechPlayer` has the positions. */
+/** Does not change when a sentence advances: `SentencePlayer` has the positions. */
 export interface QueueState {
   /** The item that is being spoken or is paused. */
   current: SpeechItem | null;

@@ -94,7 +94,7 @@ export class RouteProgress implements WalkProgress {
 
   /** "Play now". An earlier stop whose narration it replaces is skipped. */
   playStop(sightId: string): void {
-    const { arrivalMonitor, narrationPlayer, walkAnnouncer } = this.dependencies;
+    const { arrivalMonitor, playbackController, walkAnnouncer } = this.dependencies;
     const walk = this.getWalk();
     const stop = findStop(walk, sightId);
     if (!stop) return;
@@ -102,7 +102,7 @@ export class RouteProgress implements WalkProgress {
     if (!tour) return;
 
     const earlierSights = this.listEarlierSights(sight);
-    narrationPlayer.playFromPosition(tour.id, 0);
+    playbackController.playFromPosition(tour.id, 0);
     for (const earlierStop of walk.stops.filter((other) => earlierSights.includes(other.sight))) {
       if (this.hasSeenStop(earlierStop)) this.saveStatus(earlierStop.sight.id, 'skipped');
       arrivalMonitor.closeVisit(earlierStop.sight.id);

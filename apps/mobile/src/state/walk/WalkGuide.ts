@@ -70,7 +70,7 @@ export class WalkGuide {
   endWalk(walkId: string): void {
     if (this.isRunning(walkId)) {
       this.suspendWalk();
-      this.dependencies.narrationPlayer.stopPlayback();
+      this.dependencies.playbackController.stopPlayback();
     }
     this.dismissCompletion(walkId);
     this.saveWalkEnd(walkId);

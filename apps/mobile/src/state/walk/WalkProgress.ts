@@ -3,7 +3,7 @@ import type { Coordinates } from '@tour-guide/geo';
 import type { LocationFix } from '../../domain/location';
 import type { Sight } from '../../domain/sight';
 import type { WalkStop } from '../../domain/walk/walk';
-import type { NarrationPlayer } from '../playback/NarrationPlayer';
+import type { PlaybackController } from '../playback/PlaybackController';
 import type { SpeechQueue } from '../playback/SpeechQueue';
 import type { TourStore } from '../tours/TourStore';
 import type { ArrivalHandler, ArrivalMonitor } from './ArrivalMonitor';
@@ -34,7 +34,7 @@ export interface ProgressListener {
 
 export interface ProgressDependencies {
   arrivalMonitor: ArrivalMonitor;
-  narrationPlayer: NarrationPlayer;
+  playbackController: PlaybackController;
   speechQueue: SpeechQueue;
   tourStore: TourStore;
   walkAnnouncer: WalkAnnouncer;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createSampleSight } from '../../../dev/fixtures/sights';
-import { createSightAt, toCoordinates } from '../../../dev/fixtures/walks';
+import { createSightAt, createCoordinatesAt } from '../../../dev/fixtures/walks';
 import { createEnclosingRegion, createRegion, WORLD_REGION } from '../../../src/domain/mapRegion';
 import { canSeparateByZooming, SightClusterIndex } from '../../../src/domain/SightClusterIndex';
 import { nearbyPointsArbitrary } from '../../support/nearbyPointsArbitrary';
@@ -22,7 +22,7 @@ function getClusterNames(sights, region) {
 }
 
 test('clusters neighboring sights, the most prominent first', () => {
-  expect(getClusterNames(SIGHTS, createRegion(toCoordinates([0, 0]), 1_500))).toEqual([
+  expect(getClusterNames(SIGHTS, createRegion(createCoordinatesAt([0, 0]), 1_500))).toEqual([
     ['Bridge'],
     ['Cathedral', 'Plaque'],
   ]);
@@ -33,7 +33,7 @@ test('makes one cluster of a town on the world map', () => {
 });
 
 test('leaves out sights far outside the region', () => {
-  expect(getClusterNames(SIGHTS, createRegion(toCoordinates([0, 0]), 100))).toEqual([
+  expect(getClusterNames(SIGHTS, createRegion(createCoordinatesAt([0, 0]), 100))).toEqual([
     ['Cathedral'],
     ['Plaque'],
   ]);

@@ -1,10 +1,10 @@
 import { getDistanceMeters } from '@tour-guide/geo';
 import fc from 'fast-check';
-import { createSightAt, toCoordinates } from '../../../dev/fixtures/walks';
+import { createSightAt, createCoordinatesAt } from '../../../dev/fixtures/walks';
 import { createNearbyRequest, getSearchRadiusMeters, selectSightsInArea } from '../../../src/domain/area';
 import { createRegion } from '../../../src/domain/mapRegion';
 
-const AREA = { center: toCoordinates([0, 0]), radiusMeters: 1_500 };
+const AREA = { center: createCoordinatesAt([0, 0]), radiusMeters: 1_500 };
 
 describe('createNearbyRequest', () => {
   test('keeps only the rounded coordinates of the center', () => {

@@ -23,8 +23,8 @@ async function startCache(services = createFakeServices()) {
       void queryClient.prefetchQuery(nearbyCache.getQueryOptions({ ...REQUEST, ...overrides }));
       await jest.advanceTimersByTimeAsync(10);
     },
-    getSavedNames: () =>
-      nearbyCache.store.getState().savedAreas.map(({ sights }) => sights.map(({ name }) => name)),
+    getCachedNames: () =>
+      nearbyCache.store.getState().cachedAreas.map(({ sights }) => sights.map(({ name }) => name)),
   };
 }
 
@@ -60,7 +60,7 @@ test('restores an area a year later', async () => {
   await fetchArea();
   await jest.advanceTimersByTimeAsync(365 * DAY_MS);
 
-  expect((await startCache(services)).getSavedNames()).toEqual([['Gate']]);
+  expect((await startCache(services)).getCachedNames()).toEqual([['Gate']]);
 });
 
 test('still stores an area whose refresh failed', async () => {
@@ -73,14 +73,14 @@ test('still stores an area whose refresh failed', async () => {
   placesService.setBehavior({});
   await fetchArea({ lat: 0 });
 
-  expect((await startCache(services)).getSavedNames()).toEqual([[], ['Gate']]);
+  expect((await startCache(services)).getCachedNames()).toEqual([[], ['Gate']]);
 });
 
 test.each([
   { isPartial: false, expectedNames: ['Tower'] },
   { isPartial: true, expectedNames: ['Tower', 'Gate'] },
 ])('holds $expectedNames after a refresh with isPartial $isPartial', async ({ isPartial, expectedNames }) => {
-  const { fetchArea, getSavedNames, placesService } = await startCache();
+  const { fetchArea, getCachedNames, placesService } = await startCache();
   await fetchArea();
   await jest.advanceTimersByTimeAsync(DAY_MS);
   placesService.setPlaces([TOWER]);
@@ -88,7 +88,7 @@ test.each([
 
   await fetchArea();
 
-  expect(getSavedNames()).toEqual([expectedNames]);
+  expect(getCachedNames()).toEqual([expectedNames]);
 });
 
 test('keeps the 60 most recent areas', async () => {
@@ -96,8 +96,8 @@ test('keeps the 60 most recent areas', async () => {
 
   for (const lat of range(62)) await fetchArea({ lat });
 
-  const { savedAreas } = (await startCache(services)).nearbyCache.store.getState();
-  expect(savedAreas.map(({ request }) => request.lat)).toEqual(range(61, 1, -1));
+  const { cachedAreas } = (await startCache(services)).nearbyCache.store.getState();
+  expect(cachedAreas.map(({ request }) => request.lat)).toEqual(range(61, 1, -1));
 });
 
 test('deletes no area to make room for the results of categories', async () => {
@@ -106,7 +106,7 @@ test('deletes no area to make room for the results of categories', async () => {
 
   for (const lat of range(62)) await fetchArea({ lat, categories: ['park'] });
 
-  expect(nearbyCache.store.getState().savedAreas.map(({ request }) => request)).toContainEqual(REQUEST);
+  expect(nearbyCache.store.getState().cachedAreas.map(({ request }) => request)).toContainEqual(REQUEST);
 });
 
 test.each(['{"clientState":', 'null', '{"clientState":{"queries":7}}'])(
@@ -115,7 +115,7 @@ test.each(['{"clientState":', 'null', '{"clientState":{"queries":7}}'])(
     const services = createFakeServices();
     services.storageService.items.set(STORAGE_KEY, value);
 
-    expect((await startCache(services)).getSavedNames()).toEqual([]);
+    expect((await startCache(services)).getCachedNames()).toEqual([]);
   },
 );
 
@@ -127,11 +127,11 @@ test('restores the other areas when one is invalid', async () => {
 
   storageService.items.set(STORAGE_KEY, storageService.items.get(STORAGE_KEY).replace('"Tower"', 'null'));
 
-  expect((await startCache(services)).getSavedNames()).toEqual([['Gate']]);
+  expect((await startCache(services)).getCachedNames()).toEqual([['Gate']]);
 });
 
 test('stores nothing from a response that arrives after clearAreas', async () => {
-  const { fetchArea, getSavedNames, nearbyCache, placesService, storageService } = await startCache();
+  const { fetchArea, getCachedNames, nearbyCache, placesService, storageService } = await startCache();
   await fetchArea();
   placesService.setBehavior({ delayMs: 1_000 });
   await fetchArea({ lat: 41.901 });
@@ -140,6 +140,6 @@ test('stores nothing from a response that arrives after clearAreas', async () =>
   nearbyCache.clearAreas();
   await jest.advanceTimersByTimeAsync(5_000);
 
-  expect(getSavedNames()).toEqual([]);
+  expect(getCachedNames()).toEqual([]);
   expect(storageService.items.size).toBe(0);
 });

@@ -13,13 +13,13 @@ test("shows the sight's name on the lock screen", async () => {
 });
 
 test("the iPhone's silent switch is on: speech waits for the audio session that makes it audible", async () => {
-  const { audioSessionService, narrationPlayer, speechService } = await startTourRuntime({
+  const { audioSessionService, playbackController, speechService } = await startTourRuntime({
     tours: [createReadyTour()],
   });
   jest
     .spyOn(audioSessionService, 'activateSession')
     .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 100)));
-  narrationPlayer.playTour('tour-1');
+  playbackController.playTour('tour-1');
 
   await jest.advanceTimersByTimeAsync(99);
   expect(speechService.getCurrentText()).toBeNull();
@@ -38,9 +38,9 @@ test('a call arrives, or the headphones are unplugged: it pauses and does not co
 });
 
 test("the lock screen's play button resumes at the paused sentence", async () => {
-  const { audioSessionService, narrationPlayer, speechService } = await startPlayback();
+  const { audioSessionService, playbackController, speechService } = await startPlayback();
   speechService.finishUtterance();
-  narrationPlayer.pausePlayback();
+  playbackController.pausePlayback();
 
   audioSessionService.emitPlay();
   await flushPromises();
@@ -144,10 +144,10 @@ describe('while a request takes 5 s', () => {
   });
 
   test('a failed answer pauses the session of a paused narration', async () => {
-    const { audioSessionService, narrationPlayer } = await requestAnswerDuringNarration({
+    const { audioSessionService, playbackController } = await requestAnswerDuringNarration({
       failure: 'failed',
     });
-    narrationPlayer.pausePlayback();
+    playbackController.pausePlayback();
 
     await jest.advanceTimersByTimeAsync(5_000);
 

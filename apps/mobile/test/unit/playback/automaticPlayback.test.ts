@@ -38,12 +38,12 @@ describe('narrations', () => {
   );
 
   test('a tour that becomes ready does not interrupt one that the user played since', async () => {
-    const { narrationPlayer, speechService, tourGenerator } = await startTourRuntime({
+    const { playbackController, speechService, tourGenerator } = await startTourRuntime({
       tours: [createReadyTour()],
     });
     tourGenerator.listenToSight(FOUNTAIN);
 
-    narrationPlayer.playTour('tour-1');
+    playbackController.playTour('tour-1');
     await flushPromises();
 
     expect(speechService.utterances).toMatchObject([{ text: 'This is sample text.' }]);
@@ -74,10 +74,10 @@ describe('an answer arrives while the story plays', () => {
   });
 
   test('the story keeps its position', async () => {
-    const { narrationPlayer, speechService } = await receiveAnswerDuringSecondSentence();
+    const { playbackController, speechService } = await receiveAnswerDuringSecondSentence();
     finishSpeech(speechService);
 
-    narrationPlayer.resumePlayback();
+    playbackController.resumePlayback();
     await flushPromises();
 
     expect(speechService.getCurrentText()).toBe('Look up at the dome.');
@@ -109,23 +109,23 @@ test.each<[string, (runtime: TourRuntime) => unknown]>([
 });
 
 test('an answer does not interrupt another tour that the user played since', async () => {
-  const { followUpGenerator, narrationPlayer, speechService, tourStore } = await startPlayback();
+  const { followUpGenerator, playbackController, speechService, tourStore } = await startPlayback();
   tourStore.addTour(createReadyTour({ id: 'tour-2' }));
   followUpGenerator.askQuestion('tour-1', 'Why?');
 
-  narrationPlayer.playTour('tour-2');
+  playbackController.playTour('tour-2');
   await flushPromises();
 
   expect(speechService.queue).toMatchObject([{ text: 'This is sample text.' }]);
 });
 
 test('an answer is read although the user replayed an earlier one while waiting', async () => {
-  const { followUpGenerator, narrationPlayer, speechService } = await startPlayback({
+  const { followUpGenerator, playbackController, speechService } = await startPlayback({
     followUps: [createAnsweredFollowUp({ answer: 'Hadrian did.' })],
   });
   followUpGenerator.askQuestion('tour-1', 'Why?');
 
-  narrationPlayer.playAnswer('tour-1', 'follow-up-1');
+  playbackController.playAnswer('tour-1', 'follow-up-1');
   await flushPromises();
 
   expect(speechService.queue).toMatchObject([{ text: 'This is a sample answer.' }]);

@@ -19,15 +19,15 @@ test.each([
 ] as const)(
   'in $language at rate $rate, $elapsedMs ms into the sentence at $positionChar, plays from $expected',
   async ({ language, rate, positionChar, elapsedMs, expected }) => {
-    const { narrationPlayer, progressStore } = await startPlayback({
+    const { playbackController, progressStore } = await startPlayback({
       language,
       narration: NARRATIONS[language],
     });
-    narrationPlayer.setRate('tour-1', rate);
-    narrationPlayer.playFromPosition('tour-1', positionChar);
+    playbackController.setRate('tour-1', rate);
+    playbackController.playFromPosition('tour-1', positionChar);
     await jest.advanceTimersByTimeAsync(elapsedMs);
 
-    narrationPlayer.skipBack('tour-1');
+    playbackController.skipBack('tour-1');
     await flushPromises();
 
     expect(progressStore.getProgress('tour-1').lastPlayedPositionChar).toBe(expected);
@@ -35,22 +35,24 @@ test.each([
 );
 
 test('while paused, moves the position that playback resumes from', async () => {
-  const { narrationPlayer, speechService } = await startPlayback();
+  const { playbackController, speechService } = await startPlayback();
   speechService.finishUtterance();
-  narrationPlayer.pausePlayback();
+  playbackController.pausePlayback();
 
-  narrationPlayer.skipBack('tour-1');
-  narrationPlayer.resumePlayback();
+  playbackController.skipBack('tour-1');
+  playbackController.resumePlayback();
   await flushPromises();
 
   expect(speechService.getCurrentText()).toBe('This is sample text.');
 });
 
 test('after the end, moves into the last 15 s without playing', async () => {
-  const { narrationPlayer, progressStore, speechService } = await startPlayback({ narration: NARRATIONS.en });
+  const { playbackController, progressStore, speechService } = await startPlayback({
+    narration: NARRATIONS.en,
+  });
   finishSpeech(speechService);
 
-  narrationPlayer.skipBack('tour-1');
+  playbackController.skipBack('tour-1');
   await flushPromises();
 
   expect(progressStore.getProgress('tour-1').lastPlayedPositionChar).toBe(360);

@@ -9,7 +9,7 @@ jest.useFakeTimers();
 async function playWithoutVoice() {
   const runtime = await startTourRuntime({ tours: [createReadyTour()] });
   runtime.speechService.setVoiceLanguages([]);
-  runtime.narrationPlayer.playTour('tour-1');
+  runtime.playbackController.playTour('tour-1');
   await flushPromises();
   return runtime;
 }
@@ -23,21 +23,21 @@ test('a missing voice gives reading mode, with no speech or audio session', asyn
 });
 
 test('installing the voice ends reading mode at the next play', async () => {
-  const { narrationPlayer, speechService, voiceStore } = await playWithoutVoice();
+  const { playbackController, speechService, voiceStore } = await playWithoutVoice();
   speechService.setVoiceLanguages(['en']);
 
-  narrationPlayer.playTour('tour-1');
+  playbackController.playTour('tour-1');
   await flushPromises();
 
   expect(voiceStore.store.getState()).toEqual({ en: true });
 });
 
 test('the voice list is empty at launch and full a second later: speech works, with no reading mode', async () => {
-  const { narrationPlayer, speechService, voiceStore } = await startTourRuntime({
+  const { playbackController, speechService, voiceStore } = await startTourRuntime({
     tours: [createReadyTour()],
   });
   jest.spyOn(speechService, 'hasVoice').mockImplementation(() => delay(1_000).then(() => true));
-  narrationPlayer.playTour('tour-1');
+  playbackController.playTour('tour-1');
 
   await jest.advanceTimersByTimeAsync(999);
   expect(voiceStore.store.getState()).toEqual({});
@@ -47,11 +47,11 @@ test('the voice list is empty at launch and full a second later: speech works, w
 });
 
 test('play after an engine error repeats the sentence and clears the error', async () => {
-  const { narrationPlayer, speechQueue, speechService } = await startPlayback();
+  const { playbackController, speechQueue, speechService } = await startPlayback();
   speechService.finishUtterance();
   speechService.failUtterance();
 
-  narrationPlayer.playTour('tour-1');
+  playbackController.playTour('tour-1');
   await flushPromises();
 
   expect(speechService.getCurrentText()).toBe('Look up at the dome.');

@@ -26,10 +26,10 @@ describe('deleting a tour', () => {
   });
 
   test('stops its playback', async () => {
-    const { narrationPlayer, speechService, tourStore } = await startTourRuntime({
+    const { playbackController, speechService, tourStore } = await startTourRuntime({
       tours: [createReadyTour()],
     });
-    narrationPlayer.playTour('tour-1');
+    playbackController.playTour('tour-1');
     await flushPromises();
 
     tourStore.deleteTour('tour-1');
@@ -95,10 +95,10 @@ describe('"Delete all data"', () => {
   );
 
   test('during playback leaves no position in storage', async () => {
-    const { dataDeleter, narrationPlayer, storageService } = await startTourRuntime({
+    const { dataDeleter, playbackController, storageService } = await startTourRuntime({
       tours: [createReadyTour()],
     });
-    narrationPlayer.playTour('tour-1');
+    playbackController.playTour('tour-1');
     await flushPromises();
 
     await dataDeleter.deleteAllData();

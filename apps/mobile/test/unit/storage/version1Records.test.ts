@@ -48,5 +48,5 @@ test('version 1 saved sights open whole', async () => {
   const { nearbyCache } = await startWithVersion1Records();
   const [savedQuery] = records['places:v1'].clientState.queries;
 
-  expect(nearbyCache.store.getState().savedAreas).toMatchObject([savedQuery.state.data]);
+  expect(nearbyCache.store.getState().cachedAreas).toMatchObject([savedQuery.state.data]);
 });

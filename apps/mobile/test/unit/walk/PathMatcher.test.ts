@@ -1,6 +1,6 @@
 import { toPosition } from '@tour-guide/geo';
 import fc from 'fast-check';
-import { toCoordinates } from '../../../dev/fixtures/walks';
+import { createCoordinatesAt } from '../../../dev/fixtures/walks';
 import { PathMatcher } from '../../../src/domain/walk/PathMatcher';
 import { createRoutePath } from '../../../src/domain/walk/routePath';
 import { interpolateOffsets } from '../../support/interpolateOffsets';
@@ -12,14 +12,14 @@ function parseOffsets(text) {
 
 function createMatcher(...legTexts) {
   const legs = legTexts.map((text) => ({
-    path: parseOffsets(text).map(toCoordinates).map(toPosition),
+    path: parseOffsets(text).map(createCoordinatesAt).map(toPosition),
     turns: [],
   }));
   return new PathMatcher(createRoutePath(legs), 0);
 }
 
 function matchOffsets(matcher, offsets) {
-  return offsets.map((offset) => matcher.matchPosition(toCoordinates(offset))?.offsetMeters);
+  return offsets.map((offset) => matcher.matchPosition(createCoordinatesAt(offset))?.offsetMeters);
 }
 
 function matchTrack(matcher, text) {

@@ -4,13 +4,13 @@ import { getDownloadProgress } from '../../../src/domain/walk/downloadProgress';
 import { findStopTour } from '../../../src/domain/walk/stopTour';
 import { removeStop } from '../../../src/domain/walk/walk';
 import { ServiceError } from '../../../src/services/ServiceError';
-import { createStopTour, launchWalkRuntime } from '../../support/launchWalkRuntime';
+import { createStopTour, launchRuntime } from '../../support/launchRuntime';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 async function createPlannedWalk(stopCount = 2) {
-  const runtime = await launchWalkRuntime();
+  const runtime = await launchRuntime();
   const { tourStore, walkDownloader, walkStore } = runtime;
   const sights = range(stopCount).map((index) => createSightAt(`Sight ${index}`, [0, 100 * index]));
   runtime.placesService.setPlaces(sights);

@@ -1,24 +1,24 @@
 import { createSamplePlan } from '../../../dev/fixtures/walks';
 import { resetProgress } from '../../../src/domain/walk/walk';
-import { createStopTour, launchWalkRuntime } from '../../support/launchWalkRuntime';
+import { createStopTour, launchRuntime } from '../../support/launchRuntime';
 import { GATE, TOWER } from '../../support/startSampleWalk';
 
 const PLAN = createSamplePlan([GATE, TOWER]);
 
 test('loads the walks after a restart, newest first', async () => {
-  const { services, walkStore, writeQueue } = await launchWalkRuntime();
+  const { services, walkStore, writeQueue } = await launchRuntime();
   const olderWalk = { ...walkStore.createWalk(PLAN), createdAt: '2020-01-01T10:00:00.000Z' };
   walkStore.updateWalk(olderWalk.id, () => olderWalk);
   const newerWalk = walkStore.createWalk(PLAN);
   await writeQueue.waitForWrites();
 
-  const restartedRuntime = await launchWalkRuntime(services);
+  const restartedRuntime = await launchRuntime(services);
 
   expect(restartedRuntime.walkStore.getWalks()).toEqual([newerWalk, olderWalk]);
 });
 
 test('reads a version 1 record', async () => {
-  const { services } = await launchWalkRuntime();
+  const { services } = await launchRuntime();
   const record = {
     id: 'walk-1',
     createdAt: '2027-01-05T10:00:00.000Z',
@@ -35,13 +35,13 @@ test('reads a version 1 record', async () => {
   };
   services.storageService.items.set('walk:v1:walk-1', JSON.stringify(record));
 
-  const restartedRuntime = await launchWalkRuntime(services);
+  const restartedRuntime = await launchRuntime(services);
 
   expect(restartedRuntime.walkStore.getWalks()).toEqual([record]);
 });
 
 test("deletes a walk's record and keeps its tours", async () => {
-  const { storageService, tourStore, walkStore, writeQueue } = await launchWalkRuntime();
+  const { storageService, tourStore, walkStore, writeQueue } = await launchRuntime();
   tourStore.addTour(createStopTour(GATE));
 
   walkStore.deleteWalk(walkStore.createWalk(PLAN).id);
@@ -51,7 +51,7 @@ test("deletes a walk's record and keeps its tours", async () => {
 });
 
 test('writes nothing for an update after the walk was deleted', async () => {
-  const { storageService, walkStore, writeQueue } = await launchWalkRuntime();
+  const { storageService, walkStore, writeQueue } = await launchRuntime();
   const { id } = walkStore.createWalk(PLAN);
   await writeQueue.waitForWrites();
 

@@ -1,5 +1,5 @@
 import { flushPromises } from '../../support/flushPromises';
-import { launchWalkRuntime } from '../../support/launchWalkRuntime';
+import { launchRuntime } from '../../support/launchRuntime';
 import { GATE, PALACE, startSampleWalk, TOWER } from '../../support/startSampleWalk';
 
 test.each([
@@ -61,7 +61,7 @@ describe('stops tracking', () => {
     ['the walk is deleted', ({ walkId, walkStore }) => walkStore.deleteWalk(walkId)],
     ['all walks are deleted', ({ walkStore }) => walkStore.clearWalks()],
     ['the last stop is skipped', ({ skipStops }) => skipStops(PALACE)],
-    ['a new process launches', ({ services }) => launchWalkRuntime(services)],
+    ['a new process launches', ({ services }) => launchRuntime(services)],
   ])('when %s', async (_title, performAction) => {
     const runtime = await startSampleWalk();
     await runtime.skipStops(GATE, TOWER);
@@ -83,7 +83,7 @@ describe('stops tracking', () => {
   });
 
   test('when the stop request arrives while the platform is starting updates', async () => {
-    const { locationService, walkTracker } = await launchWalkRuntime();
+    const { locationService, walkTracker } = await launchRuntime();
     const { startTracking } = locationService;
     jest.spyOn(locationService, 'startTracking').mockImplementation(async (options) => {
       walkTracker.stopTracking();

@@ -1,4 +1,4 @@
-import { toCoordinates } from '../../../dev/fixtures/walks';
+import { createCoordinatesAt } from '../../../dev/fixtures/walks';
 import { getHeadingDegrees, getSide } from '../../../src/domain/walk/side';
 
 test.each([
@@ -10,14 +10,16 @@ test.each([
   [0, [3, 0], 'nearby'],
   [null, [30, 0], 'nearby'],
 ])('with heading %s, offset %j is %s', (headingDegrees, offset, expectedSide) => {
-  expect(getSide({ ...toCoordinates([0, 0]), headingDegrees }, toCoordinates(offset))).toBe(expectedSide);
+  expect(getSide({ ...createCoordinatesAt([0, 0]), headingDegrees }, createCoordinatesAt(offset))).toBe(
+    expectedSide,
+  );
 });
 
 test.each([
   ['comes from the latest position beyond the baseline', [0, -60], expect.closeTo(0)],
   ['is unknown after a long gap', [0, -300], null],
 ])('the heading %s', (_description, offset, expectedDegrees) => {
-  const earlierPositions = [[-60, -60], offset, [10, 0]].map(toCoordinates);
+  const earlierPositions = [[-60, -60], offset, [10, 0]].map(createCoordinatesAt);
 
-  expect(getHeadingDegrees(earlierPositions, toCoordinates([0, 0]), 45)).toEqual(expectedDegrees);
+  expect(getHeadingDegrees(earlierPositions, createCoordinatesAt([0, 0]), 45)).toEqual(expectedDegrees);
 });

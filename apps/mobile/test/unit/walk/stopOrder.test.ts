@@ -1,4 +1,4 @@
-import { createSightAt, toCoordinates } from '../../../dev/fixtures/walks';
+import { createSightAt, createCoordinatesAt } from '../../../dev/fixtures/walks';
 import { listWaitingSights, updateApproach } from '../../../src/domain/walk/stopOrder';
 
 const SIGHTS = ['Gate', 'Tower', 'Well', 'Palace'].map((name, index) =>
@@ -15,7 +15,7 @@ test.each([
   'after fixes $metersNorth m north of the next stop, $expectedNames wait',
   ({ metersNorth, expectedNames }) => {
     const approach = metersNorth.reduce(
-      (previous, north) => updateApproach(previous, SIGHTS[0], toCoordinates([0, north])),
+      (previous, north) => updateApproach(previous, SIGHTS[0], createCoordinatesAt([0, north])),
       null,
     );
 

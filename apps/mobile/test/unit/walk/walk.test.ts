@@ -1,4 +1,4 @@
-import { createSamplePlan, createSightAt, toCoordinates } from '../../../dev/fixtures/walks';
+import { createSamplePlan, createSightAt, createCoordinatesAt } from '../../../dev/fixtures/walks';
 import { getCourse } from '../../../src/domain/walk/course';
 import { estimateWalk } from '../../../src/domain/walk/estimateWalk';
 import { getWalkStatus, removeStop } from '../../../src/domain/walk/walk';
@@ -66,7 +66,9 @@ describe('getCourse', () => {
     [[-100, 100], 'northwest'],
     [[-10, 100], 'north'],
   ])('maps offset %j to %s', (offset, expectedDirection) => {
-    expect(getCourse(toCoordinates([0, 0]), toCoordinates(offset)).direction).toBe(expectedDirection);
+    expect(getCourse(createCoordinatesAt([0, 0]), createCoordinatesAt(offset)).direction).toBe(
+      expectedDirection,
+    );
   });
 
   test('points east across the antimeridian', () => {

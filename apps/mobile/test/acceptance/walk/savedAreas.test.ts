@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { createCoordinatesAt } from '../../../dev/fixtures/walks';
+import { findAccessibilityViolations } from '../../support/app/findAccessibilityViolations';
+import { getTexts } from '../../support/app/getTexts';
+import { goBack, listenToSight, pressButton, pressButtonTwice } from '../../support/app/interactions';
+import { moveMap } from '../../support/app/mapInteractions';
+import { restartApp } from '../../support/app/renderApp';
+import { createSourcedSight, renderAreaMap, startArea, STREET_SIGHTS } from '../../support/app/startArea';
+import { advanceTime } from '../../support/app/timers';
+import { followPath, moveUser } from '../../support/app/walkInteractions';
+
+/** Each is 20 m farther north and less prominent than the one before. */
+function createSights(count) {
+  return range(count).map((index) =>
+    createSourcedSight(`Sight ${index}`, [0, 20 * index], { prominence: 0.5 - index / 100 }),
+  );
+}
+
+async function saveDistantArea() {
+  const services = await renderAreaMap([createSourcedSight('Mill', [0, 5_000])]);
+  await moveMap(createCoordinatesAt([0, 5_000]));
+  await pressButton('Guide me');
+  return services;
+}
+
+test('an area holds the 40 most prominent sights that have a source', async () => {
+  const [firstSight, ...otherSights] = createSights(42);
+
+  await startArea([{ ...firstSight, hasSource: false }, ...otherSights]);
+
+  expect(getTexts(/^Sight \d+$/)).toEqual(range(1, 41).map((index) => `Sight ${index}`));
+});
+
+test('a story plays before the last download has ended', async () => {
+  const services = await renderAreaMap(createSights(6));
+  services.narrationService.setBehavior({ delayMs: 5_000 });
+  await pressButton('Guide me');
+  await followPath(services, [0, 0]);
+
+  await advanceTime(5_000);
+
+  expect(screen.getByText('Downloaded: 4 of 6')).toBeOnTheScreen();
+  expect(services.speechService.getCurrentText()).toBe('Near you, Sight 0.');
+});
+
+test('an area elsewhere is saved for later', async () => {
+  const { locationService } = await saveDistantArea();
+
+  expect(screen.getByText('Downloaded. This walk works offline.')).toBeOnTheScreen();
+  expect(locationService.isTracking()).toBe(false);
+});
+
+test("a saved area's sight plays from its sheet offline", async () => {
+  const { speechService } = await restartApp(await saveDistantArea(), { isOnline: false });
+  await moveMap(createCoordinatesAt([0, 5_000]));
+
+  await listenToSight('Mill');
+
+  expect(speechService.getCurrentText()).toBe('About Mill.');
+});
+
+test('"Guide me" inside a saved area starts it offline', async () => {
+  const { locationService } = await restartApp(await startArea(), { isOnline: false });
+  await moveMap(createCoordinatesAt([0, 600]));
+
+  await pressButton('Guide me');
+
+  expect(locationService.isTracking()).toBe(true);
+});
+
+test('pregenerated narrations need no generation', async () => {
+  const { narrationService, placesService } = await renderAreaMap();
+  for (const { id } of STREET_SIGHTS) placesService.setDetails(id, { narration: 'A stored story.' });
+
+  await pressButton('Guide me');
+
+  expect(placesService.requests.details).toHaveLength(4);
+  expect(narrationService.requests).toEqual([]);
+});
+
+test('pressing "Guide me" twice, and again later, saves one area', async () => {
+  await renderAreaMap();
+
+  await pressButtonTwice('Guide me');
+  await goBack();
+  await pressButton('Guide me');
+
+  await goBack();
+  await pressButton('History');
+  expect(getTexts(/^Area: /)).toEqual(['Area: Gate']);
+});
+
+test.each([
+  ['no sight has a source', {}, /^There are no stories to tell/],
+  ['the server is unreachable', { failure: 'unreachable' }, /^Couldn't reach the service/],
+])('says so when %s', async (_description, behavior, expectedMessage) => {
+  const { placesService } = await renderAreaMap([createSourcedSight('Bench', [0, 50], { hasSource: false })]);
+  placesService.setBehavior(behavior);
+
+  await pressButton('Guide me');
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a running area and its offer of the next one are accessible', async () => {
+  await moveUser(await startArea(), [0, 1_200]);
+
+  expect(findAccessibilityViolations()).toEqual([]);
+});

@@ -1,0 +1,106 @@
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { pressButton, openHistoryItem } from '../../support/app/interactions';
+import { restartApp } from '../../support/app/renderApp';
+import { serializeRequests } from '../../support/app/serializeRequests';
+import { createSourcedSight, startArea, STREET_SIGHTS } from '../../support/app/startArea';
+import { advanceTime } from '../../support/app/timers';
+import { finishAllSpeech, followPath, moveUser, visitStops } from '../../support/app/walkInteractions';
+
+const SQUARE_SIGHTS = [
+  createSourcedSight('Fountain', [10, 200]),
+  createSourcedSight('Church', [-40, 200], { prominence: 0.5 }),
+  createSourcedSight('Palace', [0, 900]),
+];
+
+test('saves an area, goes offline, restarts, and tells each passed sight once with no request', async () => {
+  const services = await restartApp(await startArea(), { isOnline: false });
+  await openHistoryItem('Area: Gate');
+  await pressButton('Guide me');
+  await finishAllSpeech(services);
+
+  const texts = await followPath(services, [0, 0], [0, 340], [0, 80]);
+
+  expect(texts).toEqual([
+    'On your left, Gate.',
+    'About Gate.',
+    'On your right, Tower.',
+    'About Tower.',
+    'Ahead of you, Well.',
+    'About Well.',
+  ]);
+  expect(serializeRequests(services)).toBe(serializeRequests(createFakeServices()));
+});
+
+test.each([
+  ['a landmark', { prominence: 0.9 }, 95, 105],
+  ['a building', {}, 45, 55],
+  ['a plaque', { category: 'plaque', prominence: 0.9 }, 25, 35],
+])('announces %s from its own distance', async (_description, fields, nearMeters, farMeters) => {
+  const services = await startArea([createSourcedSight('Sight', [0, 0], fields)]);
+  expect(await followPath(services, [0, farMeters])).toEqual([]);
+
+  expect(await followPath(services, [0, nearMeters])).toContain('About Sight.');
+});
+
+describe('between two sights', () => {
+  test('the more prominent one comes first, and the other after some quiet', async () => {
+    const services = await startArea(SQUARE_SIGHTS);
+    expect(await followPath(services, [0, 200])).toEqual(['Near you, Church.', 'About Church.']);
+
+    await advanceTime(15_000);
+
+    expect(await finishAllSpeech(services)).toEqual(['Near you, Fountain.', 'About Fountain.']);
+  });
+
+  test('the other is dropped once the visitor has left it behind', async () => {
+    const services = await startArea(SQUARE_SIGHTS);
+    await moveUser(services, [0, 190], [0, 240]);
+    await finishAllSpeech(services);
+
+    await advanceTime(15_000);
+
+    expect(await finishAllSpeech(services)).toEqual([]);
+  });
+
+  test('the other does not end a pause', async () => {
+    const services = await startArea(SQUARE_SIGHTS);
+    await moveUser(services, [0, 200]);
+
+    await pressButton('Pause');
+
+    expect(await followPath(services, [0, 190], [0, 210])).toEqual([]);
+  });
+});
+
+test('does not repeat a story that the user has stopped', async () => {
+  const services = await startArea();
+  await moveUser(services, [0, 100]);
+
+  await pressButton('Stop playing');
+
+  expect(await followPath(services, [0, 80], [0, 0], [0, 100])).toEqual([]);
+});
+
+describe('at the edge of the area', () => {
+  const places = [...STREET_SIGHTS, createSourcedSight('Mill', [0, 1_500])];
+
+  test('says so once, and sends nothing', async () => {
+    const services = await startArea(places);
+    const earlierRequests = serializeRequests(services);
+
+    const texts = await followPath(services, [0, 1_080], [0, 1_120], [0, 1_080], [0, 1_120]);
+
+    expect(texts).toEqual(['You are leaving the saved area.', 'Open the app to get the next one.']);
+    expect(serializeRequests(services)).toBe(earlierRequests);
+  });
+
+  test('one tap starts the next area, which repeats no story', async () => {
+    const services = await startArea(places);
+    await visitStops(services, [0, 900], [0, 1_120]);
+
+    await pressButton('Guide me from here');
+
+    expect(await followPath(services, [0, 900])).not.toContain('About Palace.');
+    expect(await followPath(services, [0, 1_500])).toContain('About Mill.');
+  });
+});
