@@ -158,16 +158,17 @@ test('refuses a refresh from a file that ends before its relations', async () =>
   });
 });
 
-test.each(['--max-old-space-size=200', '--max_old_space_size=200'])(
-  'refuses a file that is too large for %s, before reading it',
-  async (nodeOption) => {
-    await writeFile(join(directory, 'large.osm.pbf'), '');
-    await truncate(join(directory, 'large.osm.pbf'), 500e6);
+test.each([
+  [500, '--max-old-space-size=200'],
+  [500, '--max_old_space_size=200'],
+  [16, '--max-old-space-size=64'],
+])('refuses a file of %i MB under %s, before reading it', async (fileMegabytes, nodeOption) => {
+  await writeFile(join(directory, 'large.osm.pbf'), '');
+  await truncate(join(directory, 'large.osm.pbf'), fileMegabytes * 1e6);
 
-    const { stderr } = await runImportCommand(createTestDatabaseUrl(), directory, ['large.osm.pbf'], {
-      NODE_OPTIONS: nodeOption,
-    });
+  const { stderr } = await runImportCommand(createTestDatabaseUrl(), directory, ['large.osm.pbf'], {
+    NODE_OPTIONS: nodeOption,
+  });
 
-    expect(stderr).toMatch(/^Importing 500 MB needs about .* Import smaller extracts.*$/);
-  },
-);
+  expect(stderr).toMatch(/^Importing \d+ MB needs about .* Import smaller extracts.*$/);
+});

@@ -5,7 +5,7 @@ import { sumBy } from 'es-toolkit';
 import { StartupError } from '../../StartupError';
 
 /** Measured on extracts of inner cities without metadata, which have more sights for their size than most. */
-const HEAP_BYTES = { base: 50e6, perFileByte: 0.9 };
+const HEAP_BYTES = { base: 80e6, perFileByte: 0.9 };
 const PROCESS_BYTES = { base: 250e6, perFileByte: 1.2 };
 
 function formatMegabytes(byteCount: number): string {
