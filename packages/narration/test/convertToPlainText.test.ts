@@ -49,6 +49,7 @@ test.each([
   ['an emoji in text style', '🏛 Look up.', 'Look up.'],
   ['a bare URL', 'It is old. https://example.org/Pantheon_(Rome) It is big.', 'It is old. It is big.'],
   ['a URL in parentheses', 'It is old (https://example.org/a?b=1).', 'It is old.'],
+  ['parentheses without a word', 'The church (, ) is new.', 'The church is new.'],
   ['a URL before Japanese', '古い寺ですhttps://example.org。大きいです。', '古い寺です。大きいです。'],
   [
     'an HTML table',

@@ -17,7 +17,8 @@ const TABLE_ROW = /^\|(.+)\| *$/gm;
 const EMOJI =
   /(?:(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Presentation}|\u200D|\uFE0F|\u20E3|[\u{E0020}-\u{E007F}])+/u;
 const EMOJI_WITH_SPACE = new RegExp(` ?${EMOJI.source}(?=[.,])|${EMOJI.source}`, 'gu');
-const EMPTY_PARENTHESES = / ?[(（][)）]/g;
+/** A Wikipedia extract has "(, )" in place of pronunciations, and a model can copy it. */
+const EMPTY_PARENTHESES = / ?[(（][ ,;，、；]*[)）]/g;
 /** After the hyphen of "Notre-Dame", and beside Chinese and Japanese, which have no spaces. */
 const UNSPACED_LINE_BREAK = /(?<=\p{L}-|[、-ヿ一-鿿！-～])\n|\n(?=[、-ヿ一-鿿！-～])/gu;
 
