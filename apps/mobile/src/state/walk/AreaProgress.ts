@@ -2,7 +2,6 @@ import { noop } from 'es-toolkit/function/noop';
 import type { LocationFix } from '../../domain/location';
 import type { Sight } from '../../domain/sight';
 import { hasLeftTarget } from '../../domain/walk/detectArrival';
-import { getSide } from '../../domain/walk/side';
 import { findStopTour } from '../../domain/walk/stopTour';
 import { findStop, listPendingSights, setStopStatus, type Walk, type WalkStop } from '../../domain/walk/walk';
 import { getAnnouncementRangeMeters, isInsideArea, selectPassingTarget } from '../../domain/walk/wandering';
@@ -78,7 +77,7 @@ export class AreaProgress implements WalkProgress {
   createArrivalRequest(target: MonitoredTarget): SpeechRequest {
     const { walkAnnouncer, walkTracker } = this.dependencies;
     return walkAnnouncer.createArrivalRequest(this.initialWalk, target, () =>
-      getSide(walkTracker.store.getState().position, target.sight),
+      walkTracker.estimateSide(target.sight),
     );
   }
 

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { isPermissionGranted, type LocationFix } from '../../domain/location';
 import { runExclusively } from '../../domain/runExclusively';
 import { isAccurateFix } from '../../domain/walk/detectArrival';
-import { getHeadingDegrees, type Pose } from '../../domain/walk/side';
+import { estimateSide, getHeadingDegrees, type Pose, type Side } from '../../domain/walk/side';
 import type { LocationService, TrackingMode, TrackingOptions } from '../../services/LocationService';
 import type { LocationStore } from '../LocationStore';
 
@@ -62,6 +62,10 @@ export class WalkTracker {
 
   isManual(): boolean {
     return MANUAL_REASONS.some((reason) => reason === this.store.getState().status);
+  }
+
+  estimateSide(target: Coordinates): Side {
+    return estimateSide(this.recentFixes, target);
   }
 
   /** Applies changes made in system settings. Call it when the app returns to the foreground. */
