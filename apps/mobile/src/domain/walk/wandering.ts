@@ -1,4 +1,10 @@
-import { isLandmark, MAX_NEARBY_LIMIT, type NearbyRequest, type Place } from '@tour-guide/contracts';
+import {
+  isLandmark,
+  type Language,
+  MAX_NEARBY_LIMIT,
+  type NearbyRequest,
+  type Place,
+} from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters, sortByDistance } from '@tour-guide/geo';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { minBy } from 'es-toolkit/array/minBy';
@@ -40,9 +46,7 @@ export function createAreaPlan(
   const start = { lat, lng };
   const sights = selectAreaPlaces(places, start).map(createSight);
   const wasHeard = ({ id }: Sight): boolean =>
-    storedWalks.some(
-      (walk) => isArea(walk) && walk.language === language && findStop(walk, id)?.status === 'visited',
-    );
+    listAreas(storedWalks, language).some((area) => findStop(area, id)?.status === 'visited');
   return {
     start,
     areaRadiusMeters: radius,
@@ -66,6 +70,10 @@ function selectAreaPlaces(places: readonly Place[], center: Coordinates): Place[
   return orderBy(sourcedPlaces, [isLandmark, getWeight], ['desc', 'desc']).slice(0, MAX_SIGHT_COUNT);
 }
 
+export function listAreas(walks: readonly Walk[], language: Language): Walk[] {
+  return walks.filter((walk) => isArea(walk) && walk.language === language);
+}
+
 /** Returns the nearest area that is stored for these settings, if its center is within `maxDistanceMeters`. */
 export function findStoredArea(
   walks: readonly Walk[],
@@ -73,8 +81,8 @@ export function findStoredArea(
   { language, narrationLength }: Settings,
   maxDistanceMeters: number,
 ): Walk | undefined {
-  const areas = walks
-    .filter((walk) => isArea(walk) && walk.language === language && walk.narrationLength === narrationLength)
+  const areas = listAreas(walks, language)
+    .filter((area) => area.narrationLength === narrationLength)
     .filter(({ start }) => getDistanceMeters(start, center) <= maxDistanceMeters);
   return minBy(areas, ({ start }) => getDistanceMeters(start, center));
 }

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Coordinates } from '@tour-guide/geo';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { getWalkStatus } from '../../domain/walk/walk';
 import { isInsideArea } from '../../domain/walk/wandering';
 import { saveArea } from '../../state/walk/saveArea';
 import { useAppNavigation } from './routes';
@@ -29,7 +30,9 @@ export function useAreaStart(): AreaStart {
     void walkDownloader.downloadWalk(area.id);
     navigation.navigate('Walk', { walkId: area.id });
     const position = walkTracker.store.getState().position ?? locationStore.store.getState().fix;
-    if (position && isInsideArea(area, position)) await startWalk(area, t('area.start'));
+    // Starting a completed area would repeat its narrations, so its screen asks first.
+    if (position && isInsideArea(area, position) && getWalkStatus(area) !== 'completed')
+      await startWalk(area, t('area.start'));
     return 'saved';
   }
 

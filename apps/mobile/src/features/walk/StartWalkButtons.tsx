@@ -14,7 +14,9 @@ export function StartWalkButtons({ walk, isPlayable }: { walk: Walk; isPlayable:
   const startWalk = useWalkStart();
   const status = getWalkStatus(walk);
   const startLabel = t(
-    isArea(walk) ? 'area.start' : START_LABEL_KEYS[walk.isInProgress ? 'started' : status],
+    isArea(walk) && status !== 'completed'
+      ? 'area.start'
+      : START_LABEL_KEYS[walk.isInProgress ? 'started' : status],
   );
 
   async function restartWalk(): Promise<void> {

@@ -4,7 +4,12 @@ import type { Sight } from '../../domain/sight';
 import { hasLeftTarget } from '../../domain/walk/detectArrival';
 import { findStopTour } from '../../domain/walk/stopTour';
 import { findStop, listPendingSights, setStopStatus, type Walk, type WalkStop } from '../../domain/walk/walk';
-import { getAnnouncementRangeMeters, isInsideArea, selectPassingTarget } from '../../domain/walk/wandering';
+import {
+  getAnnouncementRangeMeters,
+  isInsideArea,
+  listAreas,
+  selectPassingTarget,
+} from '../../domain/walk/wandering';
 import { findPreparingItem, isSpeaking, listItems, type QueueState } from '../playback/queueState';
 import type { SpeechRequest } from '../playback/speechItem';
 import type { MonitoredTarget } from './ArrivalMonitor';
@@ -52,7 +57,7 @@ export class AreaProgress implements WalkProgress {
   handleFix(fix: LocationFix): void {
     const isInside = isInsideArea(this.initialWalk, fix);
     this.listener.onGuidanceChange(isInside ? null : { type: 'outsideArea', position: fix });
-    if (isInside && this.edgeState === 'notEntered') this.edgeState = 'entered';
+    if (isInside && this.edgeState === 'notEntered') this.enterArea(fix);
     if (isInside || this.edgeState !== 'entered') return;
     this.edgeState = 'announced';
     this.dependencies.walkAnnouncer.announceEvent(this.initialWalk, 'areaEdge');
@@ -95,13 +100,24 @@ export class AreaProgress implements WalkProgress {
     if (wasNarrationStarted) this.setStopStatus(id, 'skipped');
   }
 
+  /** Saved areas overlap, so the status applies to each one that has the sight. */
   setStopStatus(sightId: string, status: WalkStop['status']): void {
     const { arrivalMonitor, walkAnnouncer, walkStore, walkTracker } = this.dependencies;
-    walkStore.updateWalk(this.initialWalk.id, (walk) => setStopStatus(walk, sightId, status));
+    for (const area of listAreas(walkStore.getWalks(), this.initialWalk.language)) {
+      if (findStop(area, sightId))
+        walkStore.updateWalk(area.id, (walk) => setStopStatus(walk, sightId, status));
+    }
     arrivalMonitor.closeVisit(sightId);
     if (listPendingSights(this.getWalk()).length > 0) return;
     walkAnnouncer.announceWalkEnd(this.initialWalk, null);
     this.listener.onComplete(walkTracker.store.getState().position);
+  }
+
+  /** A visitor who listens to the sight in front of them and then presses "Guide me" has visited it. */
+  private enterArea(fix: LocationFix): void {
+    this.edgeState = 'entered';
+    const sight = this.dependencies.arrivalMonitor.getSightHeardBeforeStart();
+    if (sight && !hasLeftTarget(fix, this.createTarget(sight))) this.handleNarrationEnd(sight);
   }
 
   /** Android suspends the timer in the background, where the next fix takes its place. */

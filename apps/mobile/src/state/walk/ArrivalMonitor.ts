@@ -61,6 +61,7 @@ export class ArrivalMonitor {
   private handler: ArrivalHandler | null = null;
   private latestFix: LocationFix | null = null;
   private lastArrivalFix: LocationFix | null = null;
+  private sightHeardBeforeStart: Sight | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
     dependencies.speechQueue.subscribeToEnds((end) => this.handleSpeechEnd(end));
@@ -75,6 +76,7 @@ export class ArrivalMonitor {
     this.handler = null;
     this.latestFix = null;
     this.lastArrivalFix = null;
+    this.sightHeardBeforeStart = null;
     for (const sightId of this.visitsBySightId.keys()) this.closeVisit(sightId);
   }
 
@@ -86,6 +88,11 @@ export class ArrivalMonitor {
   /** Of any accuracy. */
   getLatestFix(): LocationFix | null {
     return this.latestFix;
+  }
+
+  /** Returns the sight of the last narration that ended while nothing was monitored. */
+  getSightHeardBeforeStart(): Sight | null {
+    return this.sightHeardBeforeStart;
   }
 
   /** Call it when the targets change, because a visitor who stands still causes no fix. */
@@ -155,8 +162,10 @@ export class ArrivalMonitor {
     const { tourStore, voiceStore } = this.dependencies;
     const tour = isNarrationItem(item) ? tourStore.getTour(item.tourId) : undefined;
     const isRead = outcome === 'failed' && voiceStore.isVoiceMissing(item.language);
-    if (tour?.status === 'ready' && (outcome === 'finished' || isRead))
-      this.handler?.handleNarrationEnd(tour.sight);
+    if (tour?.status === 'ready' && (outcome === 'finished' || isRead)) {
+      if (this.handler) this.handler.handleNarrationEnd(tour.sight);
+      else this.sightHeardBeforeStart = tour.sight;
+    }
 
     const visit = [...this.visitsBySightId.values()].find(({ itemId }) => itemId === item.id);
     if (!visit) return;

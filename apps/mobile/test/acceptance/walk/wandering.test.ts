@@ -1,8 +1,16 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { pressButton, openHistoryItem } from '../../support/app/interactions';
+import { createCoordinatesAt } from '../../../dev/fixtures/walks';
+import {
+  getButton,
+  goBack,
+  listenToSight,
+  openHistoryItem,
+  pressButton,
+} from '../../support/app/interactions';
+import { moveMap } from '../../support/app/mapInteractions';
 import { restartApp } from '../../support/app/renderApp';
 import { serializeRequests } from '../../support/app/serializeRequests';
-import { createSourcedSight, startArea, STREET_SIGHTS } from '../../support/app/startArea';
+import { createSourcedSight, renderAreaMap, startArea, STREET_SIGHTS } from '../../support/app/startArea';
 import { advanceTime } from '../../support/app/timers';
 import { finishAllSpeech, followPath, moveUser, visitStops } from '../../support/app/walkInteractions';
 
@@ -72,13 +80,54 @@ describe('between two sights', () => {
   });
 });
 
-test('does not repeat a story that the user has stopped', async () => {
-  const services = await startArea();
-  await moveUser(services, [0, 100]);
+describe('does not repeat a story', () => {
+  test('that the user has stopped', async () => {
+    const services = await startArea();
+    await moveUser(services, [0, 100]);
 
-  await pressButton('Stop playing');
+    await pressButton('Stop playing');
 
-  expect(await followPath(services, [0, 80], [0, 0], [0, 100])).toEqual([]);
+    expect(await followPath(services, [0, 80], [0, 0], [0, 100])).toEqual([]);
+  });
+
+  test('in an overlapping area that was saved beforehand', async () => {
+    const services = await renderAreaMap([...STREET_SIGHTS, createSourcedSight('Mill', [0, 1_500])]);
+    await moveMap(createCoordinatesAt([0, 1_200]));
+    await pressButton('Guide me');
+    await goBack();
+    await moveMap(createCoordinatesAt([0, 0]));
+    await pressButton('Guide me');
+    await visitStops(services, [0, 900], [0, 1_120]);
+
+    await pressButton('Guide me from here');
+
+    expect(await followPath(services, [0, 900])).not.toContain('About Palace.');
+  });
+
+  test('in a completed area, but offers to', async () => {
+    const services = await startArea([createSourcedSight('Gate', [0, 100])]);
+    await visitStops(services, [0, 100]);
+    await goBack();
+
+    await pressButton('Guide me');
+
+    expect(getButton('Walk again')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['is not repeated in front of its sight', 20, false],
+  ['still plays at a sight that was far away', 300, true],
+])('a story heard just before "Guide me" %s', async (_description, northMeters, isExpectedToPlay) => {
+  const services = await renderAreaMap([createSourcedSight('Mill', [0, northMeters])]);
+  await listenToSight('Mill');
+  await finishAllSpeech(services);
+  await goBack();
+  await pressButton('Guide me');
+
+  const texts = await followPath(services, [0, 0], [0, northMeters]);
+
+  expect(texts.includes('About Mill.')).toBe(isExpectedToPlay);
 });
 
 describe('at the edge of the area', () => {
