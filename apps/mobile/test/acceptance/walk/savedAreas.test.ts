@@ -69,6 +69,16 @@ test('"Guide me" inside a saved area starts it offline', async () => {
   expect(locationService.isTracking()).toBe(true);
 });
 
+test('"Guide me" inside a saved area starts it when the server is unreachable', async () => {
+  const { locationService, placesService } = await restartApp(await startArea());
+  await moveMap(createCoordinatesAt([0, 600]));
+  placesService.setBehavior({ failure: 'unreachable' });
+
+  await pressButton('Guide me');
+
+  expect(locationService.isTracking()).toBe(true);
+});
+
 test('pregenerated narrations need no generation', async () => {
   const { narrationService, placesService } = await renderAreaMap();
   for (const { id } of STREET_SIGHTS) placesService.setDetails(id, { narration: 'A stored story.' });
