@@ -31,9 +31,9 @@ describe('on a walk', () => {
     await pressButton('Read: Gate');
 
     await submitQuestion('Why?');
-    await moveUser(services, AT_TOWER);
+    const texts = await visitStops(services, AT_TOWER);
 
-    expect(await finishAllSpeech(services)).toEqual([
+    expect(texts).toEqual([
       ...ANSWER_SENTENCES,
       'About Gate.',
       'About Tower.',
@@ -57,12 +57,9 @@ describe('on a walk', () => {
     await moveUser(services, AT_GATE);
     await pressButton('Pause');
 
-    await moveUser(services, AT_TOWER);
+    const texts = await visitStops(services, AT_TOWER);
 
-    expect(await finishAllSpeech(services)).toEqual([
-      'About Tower.',
-      'Next stop: Palace, 800 metres to the north.',
-    ]);
+    expect(texts).toEqual(['About Tower.', 'Next stop: Palace, 800 metres to the north.']);
   });
 
   test('speaks a stop, and then the answer that was being prepared', async () => {

@@ -151,12 +151,9 @@ describe('the order of the stops', () => {
     const services = await renderWalkScreen({ walks: [createSamplePlan([], { stops })] });
     await pressButton('Continue walk');
 
-    await moveUser(services, AT_GATE);
+    const texts = await visitStops(services, AT_GATE);
 
-    expect(await finishAllSpeech(services)).toEqual([
-      'About Gate.',
-      'Next stop: Palace, 1 kilometre to the north-east.',
-    ]);
+    expect(texts).toEqual(['About Gate.', 'Next stop: Palace, 1 kilometre to the north-east.']);
   });
 });
 
@@ -190,12 +187,9 @@ test('plays a narration once when the visitor arrives while playing it by hand',
   await pressButton('Play');
   await goBack();
 
-  await moveUser(services, AT_GATE);
+  const texts = await visitStops(services, AT_GATE);
 
-  expect(await finishAllSpeech(services)).toEqual([
-    'About Gate.',
-    'Next stop: Tower, 600 metres to the east.',
-  ]);
+  expect(texts).toEqual(['About Gate.', 'Next stop: Tower, 600 metres to the east.']);
 });
 
 test('"Skip" and "Play now" name their stop under a playing narration', async () => {

@@ -31,11 +31,14 @@ export async function finishAllSpeech({ speechService }) {
   return texts;
 }
 
+/** Stays at each offset until the app is silent, and returns what it says. */
 export async function visitStops(services, ...offsets) {
+  const texts = [];
   for (const offset of offsets) {
     await moveUser(services, offset);
-    await finishAllSpeech(services);
+    texts.push(...(await finishAllSpeech(services)));
   }
+  return texts;
 }
 
 /** Walks through the offsets with a fix every 20 m and 16 s, and returns what the app says on the way. */
@@ -43,8 +46,7 @@ export async function followPath(services, ...offsets) {
   const texts = [];
   for (const offset of interpolateOffsets(offsets, 20)) {
     jest.setSystemTime(Date.now() + 16_000);
-    await moveUser(services, offset);
-    texts.push(...(await finishAllSpeech(services)));
+    texts.push(...(await visitStops(services, offset)));
   }
   return texts;
 }
