@@ -4,8 +4,6 @@ import type { SpeechService, Utterance } from '../../src/services/SpeechService'
 export interface FakeSpeechOptions {
   /** When set, each utterance finishes by itself at this reading speed; otherwise on `finishUtterance`. */
   charactersPerSecond?: number;
-  /** Whether `stop()` makes the current utterance fire `onDone`, as on iOS. Defaults to true. */
-  firesDoneAfterStop?: boolean;
 }
 
 export interface FakeSpeechService extends SpeechService {
@@ -19,10 +17,7 @@ export interface FakeSpeechService extends SpeechService {
   setVoiceLanguages: (languages: readonly Language[]) => void;
 }
 
-export function createFakeSpeechService({
-  charactersPerSecond,
-  firesDoneAfterStop = true,
-}: FakeSpeechOptions = {}): FakeSpeechService {
+export function createFakeSpeechService({ charactersPerSecond }: FakeSpeechOptions = {}): FakeSpeechService {
   const utterances: Utterance[] = [];
   const queue: Utterance[] = [];
   let voiceLanguages: readonly Language[] = LANGUAGES;
@@ -61,7 +56,8 @@ export function createFakeSpeechService({
     stop() {
       clearTimeout(finishTimer);
       const stoppedUtterance = queue.splice(0).at(0);
-      if (stoppedUtterance && firesDoneAfterStop) void Promise.resolve().then(stoppedUtterance.onDone);
+      // As on iOS, a stopped utterance still fires onDone.
+      if (stoppedUtterance) void Promise.resolve().then(stoppedUtterance.onDone);
     },
   };
 }

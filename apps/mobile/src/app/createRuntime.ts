@@ -1,4 +1,3 @@
-import { QueryClient } from '@tanstack/react-query';
 import type { QuestionDraft } from '../domain/followUp';
 import { createI18n } from '../i18n/createI18n';
 import type { Services } from '../services/Services';
@@ -16,28 +15,24 @@ import { announceFailures } from './announceFailures';
 import { createWalkTexts } from './createWalkTexts';
 
 export function createRuntime(services: Services): Runtime {
-  // By default TanStack Query retries three times and pauses while offline, which hides failures.
-  const queryClient = new QueryClient({
-    defaultOptions: { queries: { retry: false, networkMode: 'always' } },
-  });
   const locationStore = new LocationStore(services.locationService);
-  const tourRuntime = createTourRuntime(services, queryClient);
+  const tourRuntime = createTourRuntime(services);
+  const { queryClient, recordStorage, settingsStore, speechQueue, tourStore, writeQueue } = tourRuntime;
   const nearbyCache = new NearbyCache(
     queryClient,
     services.placesService,
     services.storageService,
-    tourRuntime.writeQueue,
+    writeQueue,
   );
-  const mapViewStore = new MapViewStore(tourRuntime.recordStorage, locationStore);
+  const mapViewStore = new MapViewStore(recordStorage, locationStore);
   const questionDrafts = new Map<string, QuestionDraft>();
 
-  const { settingsStore } = tourRuntime;
   const i18n = createI18n(settingsStore.getSettings().language);
   settingsStore.store.subscribe(({ language }) => {
     if (language !== i18n.language) void i18n.changeLanguage(language);
   });
 
-  announceFailures(tourRuntime.speechQueue, i18n);
+  announceFailures(speechQueue, i18n);
 
   const walkTexts = createWalkTexts(i18n, settingsStore);
   const walkRuntime = createWalkRuntime({ ...services, ...tourRuntime, locationStore, walkTexts });
@@ -50,7 +45,7 @@ export function createRuntime(services: Services): Runtime {
       locationStore.loadPermission(),
     ]);
     walkRuntime.walkDownloader.resumeDownloads();
-    await mapViewStore.restoreView(findFallbackArea(nearbyCache, tourRuntime.tourStore));
+    await mapViewStore.restoreView(findFallbackArea(nearbyCache, tourStore));
   }
 
   function clearCaches(): void {
@@ -70,7 +65,6 @@ export function createRuntime(services: Services): Runtime {
     locationStore,
     mapViewStore,
     nearbyCache,
-    queryClient,
     questionDrafts,
     thumbnailLoader: new ThumbnailLoader(services.placesService),
     initialization: loadState(),

@@ -35,8 +35,12 @@ export function createArea({ lat, lng }: Coordinates, radiusMeters = DEFAULT_RAD
   return { center: { lat, lng }, radiusMeters };
 }
 
+export function roundCenter(center: Coordinates): Coordinates {
+  return roundCoordinates(center, CENTER_DECIMAL_COUNT);
+}
+
 export function roundArea({ center, radiusMeters }: Area): Area {
-  return createArea(roundCoordinates(center, CENTER_DECIMAL_COUNT), radiusMeters);
+  return createArea(roundCenter(center), radiusMeters);
 }
 
 export function isInArea(point: Coordinates, { center, radiusMeters }: Area): boolean {
@@ -48,12 +52,7 @@ export function createNearbyRequest(
   language: Language,
   limit = DEFAULT_NEARBY_LIMIT,
 ): NearbyRequest {
-  return {
-    ...roundArea(area).center,
-    radius: area.radiusMeters,
-    limit,
-    language,
-  };
+  return { ...roundCenter(area.center), radius: area.radiusMeters, limit, language };
 }
 
 /** Returns the default radius, unless the map is zoomed out far enough to show a wider circle. */

@@ -11,7 +11,8 @@ export function createSight(place: Place): Sight {
 
 /** A bundled sight is famous enough to be told without a source, and a failure says nothing about a linked one. */
 export function isLittleKnown({ id, hasSource }: Sight, { sources, isPartial }: PlaceDetails): boolean {
-  return sources.length === 0 && !id.startsWith('bundled:') && !(isPartial && hasSource !== false);
+  if (sources.length > 0 || id.startsWith('bundled:')) return false;
+  return !isPartial || hasSource === false;
 }
 
 export function sortByProminence(sights: readonly Sight[]): Sight[] {

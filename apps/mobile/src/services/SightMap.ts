@@ -1,7 +1,7 @@
 import type { Coordinates } from '@tour-guide/geo';
 import type { ComponentType, ReactElement } from 'react';
-import type { MapRegion } from '../domain/mapRegion';
 import type { LabelOffset } from '../domain/layOutMarkerLabels';
+import type { MapRegion } from '../domain/mapRegion';
 
 interface MarkerLabel {
   /** Changes whenever `element` looks different or moves. */

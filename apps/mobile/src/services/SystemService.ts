@@ -5,7 +5,7 @@ export interface ConfirmationDialog {
   message: string;
   confirmLabel: string;
   cancelLabel: string;
-  isDestructive: boolean;
+  isDestructive?: boolean;
 }
 
 /** Single calls into the operating system. */

@@ -1,4 +1,3 @@
-import type { QueryClient } from '@tanstack/react-query';
 import type { i18n } from 'i18next';
 import type { QuestionDraft } from '../domain/followUp';
 import type { Services } from '../services/Services';
@@ -19,7 +18,6 @@ export interface Runtime extends Services, TourRuntime, WalkRuntime {
   locationStore: LocationStore;
   mapViewStore: MapViewStore;
   nearbyCache: NearbyCache;
-  queryClient: QueryClient;
   /** Unsent questions by tour id, so that leaving a tour loses no typed text. */
   questionDrafts: Map<string, QuestionDraft>;
   thumbnailLoader: ThumbnailLoader;

@@ -23,6 +23,7 @@ export interface TourRuntime {
   generationLimitStore: GenerationLimitStore;
   playbackController: PlaybackController;
   progressStore: ProgressStore;
+  queryClient: QueryClient;
   recordStorage: RecordStorage;
   settingsStore: SettingsStore;
   speechQueue: SpeechQueue;
@@ -37,7 +38,14 @@ export interface TourRuntime {
 }
 
 /** Connects the objects that store, generate and play tours. Screens share requests through `queryClient`. */
-export function createTourRuntime(services: Services, queryClient = new QueryClient()): TourRuntime {
+export function createTourRuntime(services: Services): TourRuntime {
+  // By default TanStack Query retries three times and pauses while offline, which hides failures.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { retry: false, networkMode: 'always' },
+      mutations: { networkMode: 'always' },
+    },
+  });
   const writeQueue = new WriteQueue();
   const recordStorage = new RecordStorage(services.storageService, writeQueue);
   const settingsStore = new SettingsStore(recordStorage, services.systemService.getLanguageTags());
@@ -75,6 +83,7 @@ export function createTourRuntime(services: Services, queryClient = new QueryCli
     detailsLoader,
     followUpGenerator: new FollowUpGenerator(dependencies),
     playbackController,
+    queryClient,
     recordStorage,
     speechQueue,
     tourDownloader: new TourDownloader(dependencies),

@@ -1,12 +1,12 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { createStopTour } from '../../dev/fixtures/tours';
 import { createSamplePlan, createSightAt } from '../../dev/fixtures/walks';
 import { getTexts } from '../support/app/getTexts';
 import { finishSentences, getButton, listenToSight, pressButton } from '../support/app/interactions';
 import { renderApp, renderMapScreen, renderTourScreen, renderWalkScreen } from '../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { flushUpdates } from '../support/app/timers';
-import { createStopTour } from '../support/launchRuntime';
 
 let timeStamp = 0;
 

@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { delay, range } from 'es-toolkit';
 import { SAMPLE_PHOTO } from '../../dev/fakes/sampleDetails';
-import { createAnsweredFollowUp, createReadyTour } from '../../dev/fixtures/tours';
-import { createSamplePlan, createSightAt } from '../../dev/fixtures/walks';
+import { createAnsweredFollowUp, createReadyTour, createStopTour } from '../../dev/fixtures/tours';
 import { createOnboardedServices } from '../support/app/createOnboardedServices';
-import { getTexts } from '../support/app/getTexts';
 import {
   getButton,
   goBack,
@@ -15,8 +13,6 @@ import {
 import { renderApp, renderMapScreen, renderTourScreen, restartApp } from '../support/app/renderApp';
 import { DOWNLOADED_WALK, GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { advanceTime } from '../support/app/timers';
-import { AT_GATE, finishAllSpeech, moveUser, startWalk } from '../support/app/walkInteractions';
-import { createStopTour } from '../support/launchRuntime';
 
 const READ_FAILURE = /^Some saved items couldn't be opened/;
 
@@ -123,8 +119,8 @@ describe('"Clear all"', () => {
     const tours = range(1_000).map((index) => createReadyTour({ id: `tour-${index}` }));
     const services = await renderMapScreen({ tours });
     for (const name of ['removeItem', 'multiRemove']) {
-      const remove = services.storageService[name];
-      services.storageService[name] = (keys) => delay(10).then(() => remove(keys));
+      const removeKeys = services.storageService[name];
+      services.storageService[name] = (keys) => delay(10).then(() => removeKeys(keys));
     }
 
     await clearHistory();
@@ -166,32 +162,4 @@ test('a retried tour is dated and ordered by when its story was made', async () 
   expect(screen.getAllByRole('button', { name: /question/ })[0]).toHaveAccessibleName(
     /^Gate January 7, 2027/,
   );
-});
-
-test('Portuguese counts "0 perguntas"', async () => {
-  await renderMapScreen({ tours: [createReadyTour()], settings: { language: 'pt' } });
-
-  await pressButton('Histórico');
-
-  expect(screen.getByText(/· 0 perguntas$/)).toBeOnTheScreen();
-});
-
-test('French says "1,1 kilomètre"', async () => {
-  const sights = [GATE, createSightAt('Well', [0, 1_300])];
-  const services = await startWalk({
-    walks: [createSamplePlan(sights, { language: 'fr' })],
-    tours: sights.map((sight) => createStopTour(sight, { language: 'fr' })),
-  });
-
-  await moveUser(services, AT_GATE);
-
-  expect((await finishAllSpeech(services)).at(-1)).toMatch(/1,1\skilomètre /);
-});
-
-test('German has one term for a walk', async () => {
-  await renderMapScreen({ settings: { language: 'de' } });
-
-  await pressButton('Spaziergang');
-
-  expect(getTexts(/planen$/)).toEqual(['Spaziergang planen']);
 });

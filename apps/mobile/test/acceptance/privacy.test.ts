@@ -1,3 +1,4 @@
+import { createStopTour } from '../../dev/fixtures/tours';
 import { addGridRoute, createSamplePlan } from '../../dev/fixtures/walks';
 import {
   finishSentences,
@@ -13,7 +14,6 @@ import { GATE, PALACE, TOWER } from '../support/app/sampleTown';
 import { serializeRequests } from '../support/app/serializeRequests';
 import { flushUpdates } from '../support/app/timers';
 import { followPath, startWalk } from '../support/app/walkInteractions';
-import { createStopTour } from '../support/launchRuntime';
 
 const USER_FIX = { lat: 41.899123, lng: 12.476789, accuracyMeters: 5 };
 const ROUNDED_USER_POSITION = ['41.899', '12.477'];

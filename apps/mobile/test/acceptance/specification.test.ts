@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { createReadyTour } from '../../dev/fixtures/tours';
+import { createReadyTour, createStopTour } from '../../dev/fixtures/tours';
 import { createSightAt } from '../../dev/fixtures/walks';
 import { getTexts } from '../support/app/getTexts';
 import {
+  changeLanguage,
   enterQuestion,
   finishSentences,
   getButton,
@@ -12,7 +13,6 @@ import {
   openHistoryItem,
   pressButton,
   pressRow,
-  selectOption,
   submitQuestion,
   typeSearchText,
 } from '../support/app/interactions';
@@ -20,7 +20,6 @@ import { getMapProps, getMarkerLabels, pressMarker } from '../support/app/mapInt
 import { renderApp, renderMapScreen, renderTourScreen, restartApp } from '../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { advanceTime } from '../support/app/timers';
-import { createStopTour } from '../support/launchRuntime';
 
 test('1. Fresh install, device language French: French is preselected, and confirming shows the permission screen', async () => {
   await renderApp(createFakeServices({ languageTags: ['fr-FR'] }));
@@ -131,9 +130,7 @@ test('8. Ready tour: Share opens the share sheet with the narration and the sigh
 
 test('9. Language set to Japanese: the narration and follow-up answers of a new tour are in Japanese', async () => {
   const { speechService } = await renderMapScreen();
-  await pressButton('Settings');
-  await pressButton(/English/);
-  await selectOption('日本語');
+  await changeLanguage('日本語');
   await goBack();
 
   await pressMarker('スペイン階段');

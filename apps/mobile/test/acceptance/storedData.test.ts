@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
-import { createReadyTour } from '../../dev/fixtures/tours';
+import { createReadyTour, createStopTour } from '../../dev/fixtures/tours';
 import { createOnboardedServices } from '../support/app/createOnboardedServices';
 import { getTextContent, getTexts } from '../support/app/getTexts';
 import {
@@ -18,7 +18,6 @@ import { getMarkerLabels } from '../support/app/mapInteractions';
 import { renderApp, renderMapScreen, renderTourScreen, restartApp } from '../support/app/renderApp';
 import { GATE, SAMPLE_TOWN, TOWER } from '../support/app/sampleTown';
 import { advanceTime, flushUpdates } from '../support/app/timers';
-import { createStopTour } from '../support/launchRuntime';
 
 const DAY_MS = 24 * 60 * 60 * 1_000;
 

@@ -127,7 +127,7 @@ test('starts in the background, on iOS without lock screen controls', async () =
   });
 });
 
-test('keeps the controls when the next track follows in the background', async () => {
+test('keeps the controls when the next item follows in the background', async () => {
   const { session, options } = await activateSession();
   setAppState('background');
 

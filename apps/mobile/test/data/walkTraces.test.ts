@@ -4,10 +4,11 @@ import { noop, range, sortBy } from 'es-toolkit';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 import { describe, expect, test } from 'vitest';
+import { createStopTour } from '../../dev/fixtures/tours';
 import { createFixAt, createSamplePlan, createSightAt, createSquareOutline } from '../../dev/fixtures/walks';
 import { createNarrationRequest } from '../../src/state/playback/speechItem';
 import { flushPromises } from '../support/flushPromises';
-import { createStopTour, launchRuntime } from '../support/launchRuntime';
+import { launchRuntime } from '../support/launchRuntime';
 
 const TRACE_DIRECTORY = join(process.env.DATA_DIRECTORY, 'traces');
 const NEAR_STOPS = { namePrefix: 'Near', minMeters: 0, maxMeters: 20 };

@@ -12,7 +12,7 @@ export async function startPlayback(overrides: Partial<Tour> = {}) {
   return runtime;
 }
 
-/** Finishes utterances until the current track ends. */
+/** Finishes utterances until the current item ends. */
 export function finishSpeech(speechService: FakeSpeechService) {
   while (speechService.queue.length > 0) speechService.finishUtterance();
 }

@@ -1,7 +1,8 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { createStopTour } from '../../dev/fixtures/tours';
 import { createFixAt, createSamplePlan, createSightAt } from '../../dev/fixtures/walks';
 import { flushPromises } from './flushPromises';
-import { createStopTour, launchRuntime } from './launchRuntime';
+import { launchRuntime } from './launchRuntime';
 
 export const GATE = createSightAt('Gate', [0, 200]);
 export const TOWER = createSightAt('Tower', [300, 200]);

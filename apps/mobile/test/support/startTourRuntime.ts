@@ -1,14 +1,11 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createFakeStorageService } from '../../dev/fakes/createFakeStorageService';
 import { createSampleDetails, createSampleSight } from '../../dev/fixtures/sights';
-import { createRuntime } from '../../src/app/createRuntime';
 import type { Tour } from '../../src/domain/tour';
 import { flushPromises } from './flushPromises';
+import { launchRuntime } from './launchRuntime';
 
-/**
- * Returns the runtime and the fake services behind them. To restart the app, pass the `storageService`
- * of an earlier runtime.
- */
+/** Launches the runtime with stored `tours`. To restart the app, pass the `storageService` of an earlier one. */
 export async function startTourRuntime({
   tours = new Array<Tour>(),
   storageService = createFakeStorageService(),
@@ -17,9 +14,8 @@ export async function startTourRuntime({
   const services = { ...createFakeServices({ languageTags }), storageService };
   services.placesService.setDetails(createSampleSight().id, createSampleDetails());
   await flushPromises();
-  const runtime = createRuntime(services);
-  await runtime.initialization;
+  const runtime = await launchRuntime(services);
   for (const tour of tours) runtime.tourStore.addTour(tour);
   await runtime.writeQueue.waitForWrites();
-  return { ...services, ...runtime };
+  return runtime;
 }

@@ -3,7 +3,7 @@ import { isRunningInExpoGo } from 'expo';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { runExclusively } from '../../domain/runExclusively';
+import { runWithLock } from '../../domain/runWithLock';
 import type { TrackingMode, TrackingOptions } from '../../services/LocationService';
 import { startForegroundUpdates, toLocationFix, UPDATE_OPTIONS } from './locationUpdates';
 
@@ -26,7 +26,7 @@ defineTask<{ locations: Location.LocationObject[] }>(TASK_NAME, async ({ data, e
 export function startTracking({ notification, onFix }: TrackingOptions): Promise<TrackingMode> {
   fixListener = onFix;
 
-  return runExclusively(mutex, async () => {
+  return runWithLock(mutex, async () => {
     // With location services off, Android registers the task and never runs it.
     if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are disabled');
 
@@ -42,7 +42,7 @@ export function startTracking({ notification, onFix }: TrackingOptions): Promise
 export function stopTracking(): Promise<void> {
   fixListener = null;
 
-  return runExclusively(mutex, async () => {
+  return runWithLock(mutex, async () => {
     await stopForegroundTracking();
     if (!isRunningInExpoGo() && (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))) {
       await Location.stopLocationUpdatesAsync(TASK_NAME);

@@ -9,7 +9,7 @@ const METERS_PER_SECOND: Record<WalkPace, number> = { normal: 1.25, relaxed: 0.9
 const LISTENING_SECONDS: Record<NarrationLength, number> = { short: 60, standard: 120 };
 const VIEWING_SECONDS = 60;
 
-interface Estimate {
+export interface Estimate {
   distanceMeters: number;
   durationSeconds: number;
 }

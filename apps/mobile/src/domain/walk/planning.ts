@@ -1,6 +1,6 @@
 import type { Category, WalkPlanRequest, WalkPlanResponse } from '@tour-guide/contracts';
 import { pick } from 'es-toolkit/object/pick';
-import { createArea, roundArea } from '../area';
+import { roundCenter } from '../area';
 import { createSight } from '../sight';
 import { estimateStopSeconds } from './estimateWalk';
 import type { WalkParameters, WalkPlan } from './walk';
@@ -23,9 +23,10 @@ export function createPlanRequest(options: WalkOptions): WalkPlanRequest {
       'pace',
       'interests',
       'shouldAvoidStairs',
+      'stopIds',
+      'includedPlaceIds',
     ]),
-    ...pick(options, ['stopIds', 'includedPlaceIds']),
-    start: roundArea(createArea(options.start)).center,
+    start: roundCenter(options.start),
     stopDurationSeconds: Math.round(estimateStopSeconds(options)),
   };
 }

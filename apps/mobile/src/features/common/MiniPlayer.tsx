@@ -18,7 +18,8 @@ export function MiniPlayer({ excludedTourId }: { excludedTourId?: string }): Rea
   const { playbackController, speechQueue } = useRuntime();
   const item = useStore(speechQueue.store, (queue) => findControlledItem(queue) ?? findPreparingItem(queue));
   const isPausedBySystem = useStore(speechQueue.store, (queue) => queue.isPausedBySystem);
-  if (item ? item.tourId === excludedTourId : !isPausedBySystem) return null;
+  if (!item && !isPausedBySystem) return null;
+  if (item && item.tourId === excludedTourId) return null;
 
   const isPaused = isPausedBySystem || item?.pauseReason !== null;
   const playButton = <PlayButton isPlaying={!isPaused} onPlay={() => playbackController.resumePlayback()} />;

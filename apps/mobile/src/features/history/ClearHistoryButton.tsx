@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../contexts/RuntimeContext';
 import { Button } from '../../ui/Button';
+import { useConfirmation } from '../common/useConfirmation';
 
 export function ClearHistoryButton({ onConfirm }: { onConfirm: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { systemService } = useRuntime();
+  const confirmAction = useConfirmation();
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await systemService.confirmAction({
+    const isConfirmed = await confirmAction({
       title: t('history.clearTitle'),
       message: t('history.clearMessage'),
       confirmLabel: t('history.clearAll'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) onConfirm();

@@ -44,7 +44,8 @@ export function useSightPhoto(sightId: string, details: PlaceDetails | undefined
   });
 
   if (storedPhoto) return storedPhoto;
-  if (!details?.photo || !(image ?? isFetching)) return null;
+  const isUnavailable = !image && !isFetching;
+  if (!details?.photo || isUnavailable) return null;
   return { uri: image && buildDataUri(image), credit: details.photo };
 }
 

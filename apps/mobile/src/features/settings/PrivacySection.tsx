@@ -6,18 +6,19 @@ import { Row } from '../../ui/Row';
 import { RowGroup } from '../../ui/RowGroup';
 import { Section } from '../../ui/Section';
 import { Notice } from '../common/Notice';
+import { useConfirmation } from '../common/useConfirmation';
 
 export function PrivacySection(): ReactElement {
   const { t } = useTranslation();
   const { dataDeleter, privacyPolicyUrl, systemService } = useRuntime();
+  const confirmAction = useConfirmation();
   const [hasDeletionFailed, setHasDeletionFailed] = useState(false);
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await systemService.confirmAction({
+    const isConfirmed = await confirmAction({
       title: t('settings.deleteTitle'),
       message: t('settings.deleteMessage'),
       confirmLabel: t('common.delete'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (isConfirmed) await dataDeleter.deleteAllData().catch(() => setHasDeletionFailed(true));

@@ -8,6 +8,7 @@ import type { Tour } from '../../domain/tour';
 import { Button } from '../../ui/Button';
 import { LoadingLabel } from '../common/LoadingLabel';
 import { Notice } from '../common/Notice';
+import { useConfirmation } from '../common/useConfirmation';
 
 interface Props {
   kind: 'narration' | 'answer';
@@ -18,8 +19,9 @@ interface Props {
 /** Reports `text` to the operator after a confirmation, and then shows the outcome in its place. */
 export function ReportButton({ kind, tour, text }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { reportService, systemService } = useRuntime();
-  const { mutate, status } = useMutation({ mutationFn: reportService?.sendReport, networkMode: 'always' });
+  const { reportService } = useRuntime();
+  const confirmAction = useConfirmation();
+  const { mutate, status } = useMutation({ mutationFn: reportService?.sendReport });
   if (!reportService) return null;
 
   function sendReport(): void {
@@ -27,12 +29,10 @@ export function ReportButton({ kind, tour, text }: Props): ReactElement | null {
   }
 
   async function confirmReport(): Promise<void> {
-    const isConfirmed = await systemService.confirmAction({
+    const isConfirmed = await confirmAction({
       title: t(`report.${kind}`),
       message: t('report.explanation'),
       confirmLabel: t('report.send'),
-      cancelLabel: t('common.cancel'),
-      isDestructive: false,
     });
     if (isConfirmed) sendReport();
   }

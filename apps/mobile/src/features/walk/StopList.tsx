@@ -14,8 +14,8 @@ import { RowGroup } from '../../ui/RowGroup';
 import { useAppNavigation } from '../common/routes';
 import { TourThumbnail } from '../common/TourThumbnail';
 import { DirectionsButton } from './DirectionsButton';
+import { useEstimateFormatter } from './formatterHooks';
 import { StopThumbnail } from './StopThumbnail';
-import { useEstimateFormatter } from './useEstimateFormatter';
 
 interface Props {
   plan: WalkPlan;

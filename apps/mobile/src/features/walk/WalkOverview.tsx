@@ -6,7 +6,7 @@ import { isArea, type WalkPlan } from '../../domain/walk/walk';
 import { formatWalkName } from '../../i18n/formatWalkName';
 import { AppText } from '../../ui/AppText';
 import { SPACING } from '../../ui/theme';
-import { useEstimateFormatter } from './useEstimateFormatter';
+import { useEstimateFormatter } from './formatterHooks';
 import { WalkMap } from './WalkMap';
 
 export function WalkOverview({ plan }: { plan: WalkPlan }): ReactElement {

@@ -12,20 +12,20 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { Notice } from '../common/Notice';
 import type { ScreenProps } from '../common/routes';
 import { Screen } from '../common/Screen';
-import { AreaCard } from './guidance/AreaCard';
 import { DownloadStatus } from './DownloadStatus';
+import { AreaCard } from './guidance/AreaCard';
 import { NextStopCard } from './guidance/NextStopCard';
-import { PlannerNotice } from './planning/PlannerNotice';
-import { StartWalkButtons } from './StartWalkButtons';
-import { StopList } from './StopList';
 import { TrackingNotice } from './guidance/TrackingNotice';
 import { TurnCard } from './guidance/TurnCard';
 import { useNextStop } from './guidance/useNextStop';
-import { useStopRemoval } from './planning/useStopRemoval';
 import { WalkControls } from './guidance/WalkControls';
+import { WalkSummary } from './guidance/WalkSummary';
+import { PlannerNotice } from './planning/PlannerNotice';
+import { useStopRemoval } from './planning/useStopRemoval';
+import { StartWalkButtons } from './StartWalkButtons';
+import { StopList } from './StopList';
 import { WalkMap } from './WalkMap';
 import { WalkOverview } from './WalkOverview';
-import { WalkSummary } from './guidance/WalkSummary';
 
 export function WalkScreen({ navigation, route }: ScreenProps<'Walk'>): ReactElement | null {
   const { t } = useTranslation();

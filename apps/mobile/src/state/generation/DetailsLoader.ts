@@ -11,15 +11,12 @@ const PHOTO_CACHE_TIME_MS = 60_000;
 /** As for the map. A smaller circle would often be sparse, which makes the backend wait for Wikipedia. */
 const SURROUNDINGS = { radius: DEFAULT_RADIUS_METERS, limit: DEFAULT_NEARBY_LIMIT };
 
-/** By default TanStack Query retries, and pauses while offline. Both would delay a narration. */
-const SINGLE_ATTEMPT = { retry: false, networkMode: 'always' } as const;
-
-type SightQuery<T> = typeof SINGLE_ATTEMPT & {
+interface SightQuery<T> {
   queryKey: string[];
   queryFn: () => Promise<T>;
   staleTime: number | ((query: { state: { data: T | undefined; dataUpdatedAt: number } }) => number);
   gcTime: number;
-};
+}
 
 /**
  * Shares details and photos between the sight sheet, which passes the queries to `useQuery`, and generation.
@@ -37,7 +34,6 @@ export class DetailsLoader {
     narrationLength: NarrationLength,
   ): SightQuery<PlaceDetails> {
     return {
-      ...SINGLE_ATTEMPT,
       queryKey: ['sight', sightId, 'details', language, narrationLength],
       queryFn: () => this.placesService.getDetails({ id: sightId, language, narrationLength }),
       staleTime: ({ state: { data, dataUpdatedAt } }) =>
@@ -50,7 +46,6 @@ export class DetailsLoader {
 
   getPhotoQuery(sightId: string): SightQuery<EncodedImage> {
     return {
-      ...SINGLE_ATTEMPT,
       queryKey: ['sight', sightId, 'photo'],
       queryFn: () => this.placesService.getPhoto(sightId),
       staleTime: Infinity,
@@ -70,7 +65,6 @@ export class DetailsLoader {
 
   async fetchPlacesAround({ id, lat, lng }: Place, language: Language): Promise<Place[]> {
     const { places } = await this.queryClient.query({
-      ...SINGLE_ATTEMPT,
       queryKey: ['sight', id, 'surroundings', language],
       queryFn: () => this.placesService.nearby({ lat, lng, ...SURROUNDINGS, language }),
       staleTime: DETAILS_CACHE_TIME_MS,
@@ -86,9 +80,5 @@ export class DetailsLoader {
   /** Resolves to null when the request fails, because a tour is usable without its photo. */
   loadPhoto(sightId: string): Promise<EncodedImage | null> {
     return this.queryClient.query(this.getPhotoQuery(sightId)).catch(() => null);
-  }
-
-  clearCache(): void {
-    this.queryClient.removeQueries({ queryKey: ['sight'] });
   }
 }

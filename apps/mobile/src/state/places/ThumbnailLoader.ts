@@ -1,5 +1,6 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { Semaphore } from 'es-toolkit/promise/semaphore';
+import { runWithLock } from '../../domain/runWithLock';
 import type { EncodedImage, PlacesService } from '../../services/PlacesService';
 
 /** A phone opens about four connections to one host, and sights and stories need the others. */
@@ -15,15 +16,11 @@ export class ThumbnailLoader {
     return {
       queryKey: ['thumbnail', sightId],
       staleTime: Infinity,
-      queryFn: async ({ signal }) => {
-        await this.semaphore.acquire();
-        try {
+      queryFn: ({ signal }) =>
+        runWithLock(this.semaphore, () => {
           signal.throwIfAborted();
-          return await this.placesService.getThumbnail(sightId, signal);
-        } finally {
-          this.semaphore.release();
-        }
-      },
+          return this.placesService.getThumbnail(sightId, signal);
+        }),
     };
   }
 }

@@ -3,8 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import type { AudioSessionService } from '../../services/AudioSessionService';
 import { applyQueueEvent, type QueueEvent, type SpeechEnd } from './applyQueueEvent';
 import { EMPTY_QUEUE, findPreparingItem, isSpeaking, type QueueState } from './queueState';
-import { createSpeechItem, type SpeechItem, type SpeechRequest } from './speechItem';
 import { type PlayerDependencies, SentencePlayer } from './SentencePlayer';
+import { createSpeechItem, type SpeechItem, type SpeechRequest } from './speechItem';
 
 interface Dependencies extends PlayerDependencies {
   audioSessionService: AudioSessionService;

@@ -1,5 +1,14 @@
-import { findControlledItem, listItems, type QueueState } from './queueState';
-import type { SpeechItem, SpeechOutcome } from './speechItem';
+import {
+  appendItem,
+  filterItems,
+  findControlledItem,
+  findItem,
+  isLoaded,
+  listItems,
+  type QueueState,
+  updateItem,
+} from './queueState';
+import { isTourItem, isUrgent, isUserRequest, type SpeechItem, type SpeechOutcome } from './speechItem';
 
 export type QueueEvent =
   | { type: 'add'; item: SpeechItem }
@@ -68,43 +77,50 @@ function applyRule(state: QueueState, event: QueueEvent): QueueState {
 }
 
 function addItem(previousState: QueueState, item: SpeechItem): QueueState {
-  const { waiting, ...rest } = item.kind === 'answer' ? overrideSystemPause(previousState) : previousState;
-  const state = { ...rest, waiting: [...waiting, item] };
-  const isReplayOfOtherTour =
-    item.kind === 'answer' && item.text !== null && item.tourId !== findControlledItem(state)?.tourId;
-  return item.kind === 'narration' || isReplayOfOtherTour
-    ? playItem(state, item.id)
-    : admitItem(state, item.id);
+  const isAnswer = item.kind === 'answer';
+  const state = appendItem(isAnswer ? overrideSystemPause(previousState) : previousState, item);
+  if (item.kind === 'narration') return playItem(state, item.id);
+
+  // An answer that already has its text comes from "Read aloud", and not from a new question.
+  const isReplay = isAnswer && item.text !== null;
+  if (isReplay && item.tourId !== findControlledItem(state)?.tourId) return playItem(state, item.id);
+  return admitItem(state, item.id);
 }
 
 /** Replaces the current item, those that it interrupted, and the user's requests about other tours. */
 function playItem(state: QueueState, itemId: number): QueueState {
   const item = findItem(state, itemId);
   if (!item) return state;
-  const waiting = state.waiting.filter(
-    (other) => other !== item && !other.hasStarted && (!isUserRequest(other) || other.tourId === item.tourId),
-  );
-  return item.text === null
-    ? { ...state, current: null, waiting: [...waiting, item], isPausedBySystem: false }
-    : { ...state, current: { ...item, pauseReason: null }, waiting, isPausedBySystem: false };
+  const isReplaced = (other: SpeechItem): boolean =>
+    other.hasStarted || (isUserRequest(other) && other.tourId !== item.tourId);
+  const waiting = state.waiting.filter((other) => other !== item && !isReplaced(other));
+  const clearedState = { ...state, current: null, waiting, isPausedBySystem: false };
+  if (item.text === null) return appendItem(clearedState, item);
+  return { ...clearedState, current: { ...item, pauseReason: null } };
 }
 
 /** Decides whether a waiting item interrupts the current one, replaces it, or keeps waiting. */
 function admitItem(state: QueueState, itemId: number): QueueState {
   const { current } = state;
   const item = state.waiting.find(({ id }) => id === itemId);
-  if (!current || !item || item.text === null || item.hasStarted || state.isPausedBySystem) return state;
+  if (!current || !item || state.isPausedBySystem) return state;
+  // An item without text cannot start yet, and an interrupted one waits for the current one to end.
+  if (item.text === null || item.hasStarted) return state;
 
   if (item.kind === 'answer' && item.tourId === current.tourId) return startAnswer(state, item, current);
   if (current.pauseReason === null) return state;
-  if (item.kind !== 'arrival' && item.kind !== 'narration') return startItem(state, item, current);
-  return startItem({ ...state, waiting: state.waiting.filter(({ hasStarted }) => !hasStarted) }, item);
+
+  const replacesPausedItem = item.kind === 'arrival' || item.kind === 'narration';
+  if (!replacesPausedItem) return startItem(state, item, current);
+  const unstartedItems = state.waiting.filter(({ hasStarted }) => !hasStarted);
+  return startItem({ ...state, waiting: unstartedItems }, item);
 }
 
 function admitWaitingItems(state: QueueState): QueueState {
   return state.waiting.map(({ id }) => id).reduce(admitItem, state);
 }
 
+/** Replaces another answer, or interrupts its narration, which resumes by itself only on a walk. */
 function startAnswer(state: QueueState, answer: SpeechItem, current: SpeechItem): QueueState {
   if (current.kind === 'answer') return startItem(state, answer);
   const pauseReason = current.pauseReason ?? (state.isWalkRunning ? null : 'answer');
@@ -127,15 +143,14 @@ function startSentence(state: QueueState): QueueState {
 /** A narration or an answer stays loaded, so that Play can try it again. */
 function failCurrentItem(state: QueueState): QueueState {
   const { current } = state;
-  return { ...state, current: current?.tourId === undefined ? null : { ...current, pauseReason: 'error' } };
+  return { ...state, current: current && isTourItem(current) ? { ...current, pauseReason: 'error' } : null };
 }
 
 /** Keeps only what Play should continue with: loaded narrations and answers, and waiting arrivals. */
 function pauseQueue(state: QueueState): QueueState {
-  const items = listItems(state).filter(
-    (item) =>
-      item.tourId !== undefined && (item === state.current || item.hasStarted || item.kind === 'arrival'),
-  );
+  const items = listItems(state)
+    .filter(isTourItem)
+    .filter((item) => isLoaded(state, item) || item.kind === 'arrival');
   const current = items.at(0);
   return { ...state, current: current ? { ...current, pauseReason: 'user' } : null, waiting: items.slice(1) };
 }
@@ -156,12 +171,13 @@ function overrideSystemPause(state: QueueState): QueueState {
   return state.isPausedBySystem ? { ...pauseQueue(state), isPausedBySystem: false } : state;
 }
 
-/** A narration that has started follows the visitor, unless they reach another sight during a system pause. */
+/** An expired item that has started is finished, unless a system pause has let it go out of date. */
 function dropExpiredItems(state: QueueState): QueueState {
-  const isAtSight = state.waiting.some(({ kind, isExpired }) => kind === 'arrival' && !isExpired);
+  const isAtOtherSight = state.waiting.some(({ kind, isExpired }) => kind === 'arrival' && !isExpired);
   return filterItems(state, ({ kind, hasStarted, isExpired }) => {
-    const isSuperseded = state.isPausedBySystem && (kind === 'turn' || isAtSight);
-    return !isExpired || (hasStarted && !isSuperseded);
+    if (!isExpired) return true;
+    const isOutdated = state.isPausedBySystem && (kind === 'turn' || isAtOtherSight);
+    return hasStarted && !isOutdated;
   });
 }
 
@@ -171,32 +187,6 @@ function advanceQueue(state: QueueState): QueueState {
   const nextItem = waiting.find(isUrgent) ?? waiting.find(({ text }) => text !== null);
   if (nextItem) return admitWaitingItems(startItem(state, nextItem));
   // On a walk the pause outlasts the items, or the next stop would play through the speaker.
-  return waiting.length > 0 || isWalkRunning ? state : { ...state, isPausedBySystem: false };
-}
-
-function isUserRequest({ kind }: SpeechItem): boolean {
-  return kind === 'narration' || kind === 'answer';
-}
-
-function isUrgent({ kind }: SpeechItem): boolean {
-  return kind === 'turn' || kind === 'notice';
-}
-
-function findItem(state: QueueState, itemId: number): SpeechItem | undefined {
-  return listItems(state).find(({ id }) => id === itemId);
-}
-
-function updateItem(state: QueueState, itemId: number | undefined, changes: Partial<SpeechItem>): QueueState {
-  const applyChanges = (item: SpeechItem): SpeechItem =>
-    item.id === itemId ? { ...item, ...changes } : item;
-  return {
-    ...state,
-    current: state.current && applyChanges(state.current),
-    waiting: state.waiting.map(applyChanges),
-  };
-}
-
-function filterItems(state: QueueState, isKept: (item: SpeechItem) => boolean): QueueState {
-  const { current, waiting } = state;
-  return { ...state, current: current && isKept(current) ? current : null, waiting: waiting.filter(isKept) };
+  if (waiting.length > 0 || isWalkRunning) return state;
+  return { ...state, isPausedBySystem: false };
 }

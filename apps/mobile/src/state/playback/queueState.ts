@@ -1,4 +1,4 @@
-import type { SpeechItem } from './speechItem';
+import { isTourItem, type SpeechItem } from './speechItem';
 
 /** Does not change when a sentence advances: `SentencePlayer` has the positions. */
 export interface QueueState {
@@ -26,16 +26,47 @@ export function isSpeaking({ current, isPausedBySystem }: QueueState): boolean {
   return current?.pauseReason === null && !isPausedBySystem;
 }
 
-/** Returns the current item and those that it interrupted. */
+/** Whether `item` is the current one, or one that it interrupted. */
+export function isLoaded(state: QueueState, item: SpeechItem): boolean {
+  return item === state.current || item.hasStarted;
+}
+
 export function listLoadedItems(state: QueueState): SpeechItem[] {
-  return listItems(state).filter((item) => item === state.current || item.hasStarted);
+  return listItems(state).filter((item) => isLoaded(state, item));
 }
 
 /** Returns the narration or answer that the controls refer to, also while a turn interrupts it. */
 export function findControlledItem(state: QueueState): SpeechItem | undefined {
-  return listLoadedItems(state).find(({ tourId }) => tourId !== undefined);
+  return listLoadedItems(state).find(isTourItem);
 }
 
 export function findPreparingItem({ waiting }: QueueState): SpeechItem | undefined {
   return waiting.find(({ text }) => text === null);
+}
+
+export function findItem(state: QueueState, itemId: number): SpeechItem | undefined {
+  return listItems(state).find(({ id }) => id === itemId);
+}
+
+export function updateItem(
+  state: QueueState,
+  itemId: number | undefined,
+  changes: Partial<SpeechItem>,
+): QueueState {
+  const applyChanges = (item: SpeechItem): SpeechItem =>
+    item.id === itemId ? { ...item, ...changes } : item;
+  return {
+    ...state,
+    current: state.current && applyChanges(state.current),
+    waiting: state.waiting.map(applyChanges),
+  };
+}
+
+export function filterItems(state: QueueState, isKept: (item: SpeechItem) => boolean): QueueState {
+  const { current, waiting } = state;
+  return { ...state, current: current && isKept(current) ? current : null, waiting: waiting.filter(isKept) };
+}
+
+export function appendItem(state: QueueState, item: SpeechItem): QueueState {
+  return { ...state, waiting: [...state.waiting, item] };
 }

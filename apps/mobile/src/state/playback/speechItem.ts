@@ -50,5 +50,18 @@ export function createAnswerRequest(tour: Tour, { id, answer }: FollowUp): Speec
 
 /** Whether the item's text is a tour's narration, be it requested by the user or by an arrival. */
 export function isNarrationItem(item: SpeechItem): item is SpeechItem & { tourId: string } {
-  return item.tourId !== undefined && item.kind !== 'answer';
+  return isTourItem(item) && item.kind !== 'answer';
+}
+
+/** Whether the item is a narration or an answer, as opposed to guidance. */
+export function isTourItem({ tourId }: SpeechItem): boolean {
+  return tourId !== undefined;
+}
+
+export function isUserRequest({ kind }: SpeechItem): boolean {
+  return kind === 'narration' || kind === 'answer';
+}
+
+export function isUrgent({ kind }: SpeechItem): boolean {
+  return kind === 'turn' || kind === 'notice';
 }

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { Mutex } from 'es-toolkit/promise/mutex';
 import { createStore } from 'zustand/vanilla';
-import { runExclusively } from '../../domain/runExclusively';
+import { runWithLock } from '../../domain/runWithLock';
 
 /** No event reports that the user has freed space. */
 const RETRY_INTERVAL_MS = 3_000;
@@ -45,7 +45,7 @@ export class WriteQueue {
 
   /** Runs `task` once, after the writes enqueued so far and before later ones. Rejects when `task` does. */
   runTask(task: () => Promise<void>): Promise<void> {
-    return runExclusively(this.mutex, () => task().finally(() => this.reportFailures()));
+    return runWithLock(this.mutex, () => task().finally(() => this.reportFailures()));
   }
 
   /** Resolves to true when `write` ran and succeeded. */

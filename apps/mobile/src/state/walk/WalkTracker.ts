@@ -2,7 +2,7 @@ import type { Coordinates } from '@tour-guide/geo';
 import { Mutex } from 'es-toolkit/promise/mutex';
 import { createStore } from 'zustand/vanilla';
 import { isPermissionGranted, type LocationFix } from '../../domain/location';
-import { runExclusively } from '../../domain/runExclusively';
+import { runWithLock } from '../../domain/runWithLock';
 import { isAccurateFix } from '../../domain/walk/detectArrival';
 import { estimateSide, getHeadingDegrees, type Pose, type Side } from '../../domain/walk/side';
 import type { LocationService, TrackingMode, TrackingOptions } from '../../services/LocationService';
@@ -70,7 +70,7 @@ export class WalkTracker {
 
   /** Applies changes made in system settings. Call it when the app returns to the foreground. */
   refreshTracking(): Promise<void> {
-    return runExclusively(this.mutex, async () => {
+    return runWithLock(this.mutex, async () => {
       const { options } = this;
       // Native location errors have no common type.
       const status = await this.applyOptions(options).catch((): TrackerStatus => 'unavailable');

@@ -118,16 +118,25 @@ describe('cache', () => {
     expect(getTexts(/^(Gate|Tower|Palace)$/)).toEqual(['Gate']);
   });
 
-  test('shows a partial result with a notice, and does not cache it as fresh', async () => {
-    const services = await createOnboardedServices(SAMPLE_TOWN);
-    services.placesService.setPartial(true);
-    await renderApp(services);
-    expect(screen.getByText('Some sights may be missing.')).toBeOnTheScreen();
-    expect(getMarkerLabels()).toEqual(['Gate', 'Palace', 'Tower']);
+  describe('a partial result', () => {
+    async function renderPartialResult() {
+      const services = await createOnboardedServices(SAMPLE_TOWN);
+      services.placesService.setPartial(true);
+      return renderApp(services);
+    }
 
-    const { placesService } = await restartApp(services);
+    test('is shown with a notice', async () => {
+      await renderPartialResult();
 
-    expect(placesService.requests.nearby).toHaveLength(1);
+      expect(screen.getByText('Some sights may be missing.')).toBeOnTheScreen();
+      expect(getMarkerLabels()).toEqual(['Gate', 'Palace', 'Tower']);
+    });
+
+    test('is not cached as fresh', async () => {
+      const { placesService } = await restartApp(await renderPartialResult());
+
+      expect(placesService.requests.nearby).toHaveLength(1);
+    });
   });
 });
 

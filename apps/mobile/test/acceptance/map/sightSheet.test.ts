@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { createStopTour } from '../../../dev/fixtures/tours';
 import { getTexts } from '../../support/app/getTexts';
 import {
+  changeLanguage,
   goBack,
   listenToSight,
   openSightSheet,
@@ -9,14 +11,12 @@ import {
   pressElement,
   pressLink,
   pressRow,
-  selectOption,
   typeSearchText,
 } from '../../support/app/interactions';
 import { pressMarker } from '../../support/app/mapInteractions';
 import { renderMapScreen } from '../../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN } from '../../support/app/sampleTown';
 import { advanceTime, flushUpdates } from '../../support/app/timers';
-import { createStopTour } from '../../support/launchRuntime';
 
 test('shows the name, local name, category, distance from the user and address', async () => {
   await renderMapScreen({ ...SAMPLE_TOWN, places: [{ ...GATE, localName: 'Porta', address: 'Via Alta 1' }] });
@@ -32,9 +32,7 @@ test('shows the name in the new language when that changes while the sheet is op
   await pressMarker('Gate');
   placesService.setDetails(GATE.id, { place: { ...GATE, name: 'Tor' } });
 
-  await pressButton('Settings');
-  await pressButton(/English/);
-  await selectOption('Deutsch');
+  await changeLanguage('Deutsch');
   await goBack();
 
   expect(screen.getByRole('heading', { name: 'Tor' })).toBeOnTheScreen();
@@ -219,17 +217,29 @@ describe('prefetch', () => {
     expect([...placesService.requests.details, ...narrationService.requests]).toEqual([]);
   });
 
-  test('fails silently, and "Listen" then makes an ordinary request', async () => {
-    const { narrationService } = await renderMapScreen(SAMPLE_TOWN);
-    narrationService.setBehavior({ failure: 'busy' });
-    await pressMarker('Gate');
-    await advanceTime(2_000);
-    expect(screen.queryByText(/try again/i)).toBeNull();
-    narrationService.setBehavior({});
+  describe('that has failed', () => {
+    async function failPrefetch() {
+      const services = await renderMapScreen(SAMPLE_TOWN);
+      services.narrationService.setBehavior({ failure: 'busy' });
+      await pressMarker('Gate');
+      await advanceTime(2_000);
+      return services;
+    }
 
-    await pressButton('Listen');
+    test('shows no error', async () => {
+      await failPrefetch();
 
-    expect(narrationService.requests.map(({ isPrefetch }) => Boolean(isPrefetch))).toEqual([true, false]);
-    expect(screen.getByText('This is a sample story.')).toBeOnTheScreen();
+      expect(screen.queryByText(/try again/i)).toBeNull();
+    });
+
+    test('lets "Listen" make an ordinary request', async () => {
+      const { narrationService } = await failPrefetch();
+      narrationService.setBehavior({});
+
+      await pressButton('Listen');
+
+      expect(narrationService.requests.map(({ isPrefetch }) => Boolean(isPrefetch))).toEqual([true, false]);
+      expect(screen.getByText('This is a sample story.')).toBeOnTheScreen();
+    });
   });
 });

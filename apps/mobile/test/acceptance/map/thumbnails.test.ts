@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { createStopTour } from '../../../dev/fixtures/tours';
 import { createSightAt } from '../../../dev/fixtures/walks';
 import { ServiceError } from '../../../src/services/ServiceError';
 import { createOnboardedServices } from '../../support/app/createOnboardedServices';
@@ -7,7 +8,6 @@ import { getMarkerLabels } from '../../support/app/mapInteractions';
 import { renderApp, renderMapScreen, renderWalkScreen, restartApp } from '../../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN, TOWER } from '../../support/app/sampleTown';
 import { flushUpdates } from '../../support/app/timers';
-import { createStopTour } from '../../support/launchRuntime';
 
 const PHOTO_CREDIT = { author: 'Sample author', license: 'CC0', pageUrl: 'https://example.org/photo' };
 const TOURS = [

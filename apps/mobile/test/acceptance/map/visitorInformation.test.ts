@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createStopTour } from '../../../dev/fixtures/tours';
 import { createSightAt } from '../../../dev/fixtures/walks';
 import { activateApp } from '../../support/app/appActivation';
 import { getTexts } from '../../support/app/getTexts';
@@ -7,7 +8,6 @@ import { pressMarker } from '../../support/app/mapInteractions';
 import { renderMapScreen, renderTourScreen } from '../../support/app/renderApp';
 import { GATE, SAMPLE_TOWN } from '../../support/app/sampleTown';
 import { advanceTime, flushUpdates } from '../../support/app/timers';
-import { createStopTour } from '../../support/launchRuntime';
 
 const UNKNOWN = {
   openingHoursToday: null,

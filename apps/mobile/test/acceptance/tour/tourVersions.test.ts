@@ -1,20 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { createSampleSource } from '../../../dev/fixtures/sights';
-import { createAnsweredFollowUp } from '../../../dev/fixtures/tours';
+import { createAnsweredFollowUp, createStopTour } from '../../../dev/fixtures/tours';
 import { getTexts } from '../../support/app/getTexts';
 import {
+  changeLanguage,
   getButton,
   goBack,
   listenToSight,
   openSightSheet,
   pressButton,
-  selectOption,
   submitQuestion,
 } from '../../support/app/interactions';
 import { renderMapScreen, renderTourScreen } from '../../support/app/renderApp';
 import { GATE, SAMPLE_TOWN } from '../../support/app/sampleTown';
 import { advanceTime, flushUpdates } from '../../support/app/timers';
-import { createStopTour } from '../../support/launchRuntime';
 
 const JAPANESE_GATE = { ...GATE, name: '雷門' };
 const JAPANESE_TOUR = createStopTour(JAPANESE_GATE, { language: 'ja', narration: '見てください。' });
@@ -92,17 +91,40 @@ test('a sentence with a year that the sources lack is not kept', async () => {
 });
 
 describe("the sight's name follows the language", () => {
-  test('"Retell in English" uses it in the title, the prompt, the share text and History', async () => {
-    const { narrationService, systemService } = await renderTourScreen(JAPANESE_TOUR, SAMPLE_TOWN);
+  describe('"Retell in English" uses it', () => {
+    async function retellInEnglish() {
+      const services = await renderTourScreen(JAPANESE_TOUR, SAMPLE_TOWN);
+      await pressButton('Retell in English');
+      return services;
+    }
 
-    await pressButton('Retell in English');
-    await pressButton('Share');
+    test('in the title', async () => {
+      await retellInEnglish();
 
-    expect(screen.getByRole('heading', { name: 'Gate' })).toBeOnTheScreen();
-    expect(narrationService.requests[0].user).not.toContain('雷門');
-    expect(systemService.calls.shares[0].message).toMatch(/^Gate\n/);
-    await goBack();
-    expect(getButton(/^Gate January 7/)).toBeOnTheScreen();
+      expect(screen.getByRole('heading', { name: 'Gate' })).toBeOnTheScreen();
+    });
+
+    test('in the prompt', async () => {
+      const { narrationService } = await retellInEnglish();
+
+      expect(narrationService.requests[0].user).not.toContain('雷門');
+    });
+
+    test('in the share text', async () => {
+      const { systemService } = await retellInEnglish();
+
+      await pressButton('Share');
+
+      expect(systemService.calls.shares[0].message).toMatch(/^Gate\n/);
+    });
+
+    test('in History', async () => {
+      await retellInEnglish();
+
+      await goBack();
+
+      expect(getButton(/^Gate January 7/)).toBeOnTheScreen();
+    });
   });
 
   test('"Retell in English" shows it while the story is being prepared', async () => {
@@ -118,9 +140,7 @@ describe("the sight's name follows the language", () => {
     const { placesService } = await renderMapScreen(SAMPLE_TOWN);
     await openSightSheet('Gate');
     placesService.setPlaces([{ ...GATE, name: 'Tor' }]);
-    await pressButton('Settings');
-    await pressButton(/English/);
-    await selectOption('Deutsch');
+    await changeLanguage('Deutsch');
     await goBack();
 
     await pressButton('Anhören');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createStopTour } from '../../../dev/fixtures/tours';
 import {
   addGridRoute,
   createSamplePlan,
@@ -8,7 +9,6 @@ import {
 import { openHistoryItem, pressButton } from '../../support/app/interactions';
 import { restartApp } from '../../support/app/renderApp';
 import { finishAllSpeech, followPath, moveUser, startWalk } from '../../support/app/walkInteractions';
-import { createStopTour } from '../../support/launchRuntime';
 
 // The path runs north to [0, 100], east to the gate, north to [200, 160], and east past the well to the tower.
 const GATE = createSightAt('Gate', [200, 100]);

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createStopTour } from '../../../dev/fixtures/tours';
 import { ServiceError } from '../../../src/services/ServiceError';
 import { activateApp } from '../../support/app/appActivation';
 import { getTexts } from '../../support/app/getTexts';
@@ -6,7 +7,6 @@ import { getButton, goBack, planWalk, pressButton, pressButtonTwice } from '../.
 import { renderMapScreen, restartApp } from '../../support/app/renderApp';
 import { GATE, SAMPLE_TOWN, TOWER } from '../../support/app/sampleTown';
 import { advanceTime, flushUpdates } from '../../support/app/timers';
-import { createStopTour } from '../../support/launchRuntime';
 
 async function renderPlanScreen(options = {}) {
   const services = await renderMapScreen({ ...SAMPLE_TOWN, ...options });
@@ -14,17 +14,32 @@ async function renderPlanScreen(options = {}) {
   return services;
 }
 
-test('shows progress, reuses an existing tour, and saves the photos of the others', async () => {
-  const { narrationService, photoFileService } = await renderPlanScreen({ tours: [createStopTour(GATE)] });
-  narrationService.setBehavior({ delayMs: 5_000 });
+describe('with one stop already stored', () => {
+  async function downloadOtherStops(behavior = {}) {
+    const services = await renderPlanScreen({ tours: [createStopTour(GATE)] });
+    services.narrationService.setBehavior(behavior);
+    await pressButton('Download walk');
+    return services;
+  }
 
-  await pressButton('Download walk');
-  expect(screen.getByRole('progressbar')).toHaveAccessibleName('Downloaded: 1 of 3');
+  test('counts it in the progress', async () => {
+    await downloadOtherStops({ delayMs: 5_000 });
 
-  await advanceTime(5_000);
-  expect(screen.getByText('Downloaded. This walk works offline.')).toBeOnTheScreen();
-  expect(narrationService.requests).toHaveLength(2);
-  expect(photoFileService.files.size).toBe(2);
+    expect(screen.getByRole('progressbar')).toHaveAccessibleName('Downloaded: 1 of 3');
+  });
+
+  test('generates only the others', async () => {
+    const { narrationService } = await downloadOtherStops();
+
+    expect(screen.getByText('Downloaded. This walk works offline.')).toBeOnTheScreen();
+    expect(narrationService.requests).toHaveLength(2);
+  });
+
+  test('saves the photos of the others', async () => {
+    const { photoFileService } = await downloadOtherStops();
+
+    expect(photoFileService.files.size).toBe(2);
+  });
 });
 
 test('can be cancelled, which aborts its requests', async () => {

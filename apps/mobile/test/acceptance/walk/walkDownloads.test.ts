@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { createStopTour } from '../../../dev/fixtures/tours';
 import { createSamplePlan, createSightAt } from '../../../dev/fixtures/walks';
 import { getTexts } from '../../support/app/getTexts';
 import {
@@ -13,7 +14,6 @@ import {
 import { renderMapScreen, renderWalkScreen, restartApp } from '../../support/app/renderApp';
 import { GATE, PALACE, SAMPLE_TOWN, TOWER } from '../../support/app/sampleTown';
 import { advanceTime } from '../../support/app/timers';
-import { createStopTour } from '../../support/launchRuntime';
 
 const OFFLINE_CLAIM = 'Downloaded. This walk works offline.';
 

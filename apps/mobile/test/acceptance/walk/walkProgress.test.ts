@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createStopTour } from '../../../dev/fixtures/tours';
 import { createSamplePlan, createSquareOutline } from '../../../dev/fixtures/walks';
 import { getButton, goBack, pressButton, pressRow } from '../../support/app/interactions';
 import { renderWalkScreen, restartApp } from '../../support/app/renderApp';
@@ -13,7 +14,6 @@ import {
   startWalk,
   visitStops,
 } from '../../support/app/walkInteractions';
-import { createStopTour } from '../../support/launchRuntime';
 
 describe('a stop still plays on arrival', () => {
   test('after the app was killed in its first sentence', async () => {

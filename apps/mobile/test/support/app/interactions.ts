@@ -97,3 +97,10 @@ export async function planWalk(...optionNames: string[]) {
 export async function finishSentences(speechService: FakeSpeechService, sentenceCount: number) {
   for (let index = 0; index < sentenceCount; index++) await flushUpdates(speechService.finishUtterance);
 }
+
+/** Changes the language from English, and stays in Settings. */
+export async function changeLanguage(languageName: string) {
+  await pressButton('Settings');
+  await pressButton(/English/);
+  await selectOption(languageName);
+}

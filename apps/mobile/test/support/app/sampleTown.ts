@@ -1,5 +1,5 @@
+import { createStopTour } from '../../../dev/fixtures/tours';
 import { createFixAt, createSamplePlan, createSightAt } from '../../../dev/fixtures/walks';
-import { createStopTour } from '../launchRuntime';
 
 // Offsets are meters east and north of the user. No two of these sights share a cluster.
 export const GATE = createSightAt('Gate', [0, 200], { category: 'monument' });

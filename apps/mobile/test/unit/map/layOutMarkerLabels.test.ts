@@ -1,6 +1,6 @@
 import { createSightAt } from '../../../dev/fixtures/walks';
-import { createRegion } from '../../../src/domain/mapRegion';
 import { layOutMarkerLabels } from '../../../src/domain/layOutMarkerLabels';
+import { createRegion } from '../../../src/domain/mapRegion';
 
 /** One point is one meter. The sights are in descending order of prominence. */
 function layOutLabels(...positions: [east: number, north: number][]) {

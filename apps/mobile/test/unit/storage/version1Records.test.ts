@@ -1,17 +1,15 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { createRuntime } from '../../../src/app/createRuntime';
+import { launchRuntime } from '../../support/launchRuntime';
 // Phones hold records like these, so the file never changes. A failure here calls for a migration.
 import records from './version1Records.json';
 
 jest.useFakeTimers();
 
-async function startWithVersion1Records() {
+function startWithVersion1Records() {
   const services = createFakeServices();
   const { items } = services.storageService;
   for (const [key, record] of Object.entries(records)) items.set(key, JSON.stringify(record));
-  const runtime = createRuntime(services);
-  await runtime.initialization;
-  return runtime;
+  return launchRuntime(services);
 }
 
 test('a version 1 tour opens whole', async () => {

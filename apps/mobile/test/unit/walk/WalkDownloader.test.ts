@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
+import { createStopTour } from '../../../dev/fixtures/tours';
 import { createSamplePlan, createSightAt } from '../../../dev/fixtures/walks';
 import { getDownloadProgress } from '../../../src/domain/walk/downloadProgress';
 import { findStopTour } from '../../../src/domain/walk/stopTour';
 import { removeStop } from '../../../src/domain/walk/walk';
 import { ServiceError } from '../../../src/services/ServiceError';
-import { createStopTour, launchRuntime } from '../../support/launchRuntime';
+import { launchRuntime } from '../../support/launchRuntime';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

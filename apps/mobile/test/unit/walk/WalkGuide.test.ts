@@ -1,5 +1,6 @@
 import { createSquareOutline } from '../../../dev/fixtures/walks';
 import { flushPromises } from '../../support/flushPromises';
+import { finishSpeech } from '../../support/startPlayback';
 import { GATE, PALACE, startSampleWalk, TOWER } from '../../support/startSampleWalk';
 
 describe('arrival', () => {
@@ -86,8 +87,9 @@ describe('arrival', () => {
     tourStore.deleteTour('tour-Gate');
 
     await emitFixAt([0, 200]);
+    finishSpeech(speechService);
 
-    expect(speechService.getCurrentText()).toBe('Gate is not downloaded.');
+    expect(speechService.utterances.at(-1).text).toBe("Its story isn't downloaded.");
     expect(narrationService.requests).toEqual([]);
   });
 
@@ -123,7 +125,7 @@ describe('queue', () => {
     await skipStops(TOWER);
     await finishUtterance();
 
-    expect(speechService.getCurrentText()).toBe('Next: Palace, 600 meters north.');
+    expect(speechService.getCurrentText()).toBe('Next stop: Palace, 600 metres to the north.');
   });
 
   test('replaces the narration on "play now"', async () => {
@@ -144,7 +146,7 @@ describe('announcements', () => {
 
     await finishUtterance();
 
-    expect(speechService.getCurrentText()).toBe('Next: Tower, 280 meters east.');
+    expect(speechService.getCurrentText()).toBe('Next stop: Tower, 280 metres to the east.');
   });
 
   test('measures from the stop that played last when location is denied', async () => {
@@ -155,7 +157,7 @@ describe('announcements', () => {
 
     await finishUtterance();
 
-    expect(speechService.getCurrentText()).toBe('Next: Tower, 300 meters east.');
+    expect(speechService.getCurrentText()).toBe('Next stop: Tower, 300 metres to the east.');
   });
 
   test('names the following stop after a skip', async () => {
@@ -163,7 +165,7 @@ describe('announcements', () => {
 
     await skipStops(GATE);
 
-    expect(speechService.getCurrentText()).toBe('Next: Tower.');
+    expect(speechService.getCurrentText()).toBe('Next stop: Tower.');
   });
 
   test('releases the audio session between stops', async () => {
@@ -175,8 +177,8 @@ describe('announcements', () => {
   });
 
   test.each([
-    [false, 'The end.'],
-    [true, 'The end, 200 meters south.'],
+    [false, 'That was the last stop.'],
+    [true, 'Your starting point is 200 metres to the south.'],
   ])('announces the end with isRoundTrip %s', async (isRoundTrip, expectedText) => {
     const { emitFixAt, finishUtterance, skipStops, speechService } = await startSampleWalk({
       plan: { isRoundTrip },
@@ -185,8 +187,9 @@ describe('announcements', () => {
     await emitFixAt([0, 200]);
 
     await finishUtterance();
+    finishSpeech(speechService);
 
-    expect(speechService.getCurrentText()).toBe(expectedText);
+    expect(speechService.utterances.at(-1).text).toBe(expectedText);
   });
 });
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useRuntime } from '../../../contexts/RuntimeContext';
 import { useIsLocationGranted } from '../../../contexts/stateHooks';
-import { createEnclosingRegion } from '../../../domain/mapRegion';
 import { LABEL_SIZE, layOutMarkerLabels } from '../../../domain/layOutMarkerLabels';
+import { createEnclosingRegion } from '../../../domain/mapRegion';
 import type { Sight } from '../../../domain/sight';
 import {
   canSeparateByZooming,
@@ -14,9 +14,9 @@ import {
 } from '../../../domain/SightClusterIndex';
 import type { MapMarker } from '../../../services/SightMap';
 import { SightMap } from '../../common/SightMap';
+import { useMapView } from '../useMapView';
 import { MarkerIcon } from './MarkerIcon';
 import { MarkerLabel } from './MarkerLabel';
-import { useMapView } from '../useMapView';
 
 const MAX_Z_INDEX = 100;
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Sight } from '../../../domain/sight';
 import { Button } from '../../../ui/Button';
 import { PlaceRow } from '../PlaceRow';
-import { Sheet, type SheetProps } from './Sheet';
 import { useSightDistances } from '../useSightDistances';
+import { Sheet, type SheetProps } from './Sheet';
 
 interface Props extends SheetProps {
   sights: Sight[];

@@ -12,6 +12,7 @@ import { SightPhoto } from '../../common/SightPhoto';
 import { useAnnouncement } from '../../common/useAnnouncement';
 import { formatPlaceSummary } from '../formatPlaceSummary';
 import { useSightPhoto } from '../photoHooks';
+import { useSightDistances } from '../useSightDistances';
 import { Sheet, type SheetProps } from './Sheet';
 import { SightActions } from './SightActions';
 import {
@@ -21,7 +22,6 @@ import {
   useTourPrefetch,
   useVisitorInformation,
 } from './sightHooks';
-import { useSightDistances } from '../useSightDistances';
 import { VisitorFacts } from './VisitorFacts';
 
 /** Wider than on the Tour screen, which leaves some of the map in view. */

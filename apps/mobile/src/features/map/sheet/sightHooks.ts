@@ -23,19 +23,19 @@ export function useSightDetails(sightId: string): UseQueryResult<PlaceDetails> {
 /** Follows the clock, because a sheet can stay open past closing time, or overnight. */
 export function useVisitorInformation(query: UseQueryResult<PlaceDetails>): CurrentVisitorInformation | null {
   const { data: details, dataUpdatedAt, isEnabled, refetch } = query;
-  const [clockTime, setClockTime] = useState(Date.now);
+  const [clockTimeMs, setClockTimeMs] = useState(Date.now);
 
   useEffect(() => {
-    const timer = setInterval(() => setClockTime(Date.now()), CLOCK_INTERVAL_MS);
+    const timer = setInterval(() => setClockTimeMs(Date.now()), CLOCK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
   useAppActivation(() => {
-    setClockTime(Date.now());
+    setClockTimeMs(Date.now());
     if (isEnabled && details && areHoursExpired(details, dataUpdatedAt, Date.now())) void refetch();
   });
 
   if (!details) return null;
-  return getCurrentVisitorInformation(details, dataUpdatedAt, Math.max(clockTime, dataUpdatedAt));
+  return getCurrentVisitorInformation(details, dataUpdatedAt, Math.max(clockTimeMs, dataUpdatedAt));
 }
 
 /** The sight may have been selected or saved in another language, or with its bundled position. */

@@ -6,7 +6,7 @@ import type { Sight } from '../../../domain/sight';
 import { AppText } from '../../../ui/AppText';
 import { useAnnouncement } from '../../common/useAnnouncement';
 import { DirectionsButton } from '../DirectionsButton';
-import { useCourseFormatter } from '../useCourseFormatter';
+import { useCourseFormatter } from '../formatterHooks';
 import { WalkCard } from './WalkCard';
 
 export function NextStopCard({ sight }: { sight: Sight }): ReactElement {

@@ -14,8 +14,7 @@ import type { Walk } from '../../../domain/walk/walk';
 import { formatTurn } from '../../../i18n/formatTurn';
 import { AppText } from '../../../ui/AppText';
 import { IconButton } from '../../../ui/IconButton';
-import { useCourseFormatter } from '../useCourseFormatter';
-import { useRoundedDistanceFormatter } from '../useEstimateFormatter';
+import { useCourseFormatter, useRoundedDistanceFormatter } from '../formatterHooks';
 import { WalkCard } from './WalkCard';
 
 const TURN_ICONS = { left: CornerUpLeft, right: CornerUpRight, back: Undo };

@@ -6,7 +6,7 @@ import type { Walk } from '../../../domain/walk/walk';
 import { AppText } from '../../../ui/AppText';
 import { useAnnouncement } from '../../common/useAnnouncement';
 import { DirectionsButton } from '../DirectionsButton';
-import { useCourseFormatter } from '../useCourseFormatter';
+import { useCourseFormatter } from '../formatterHooks';
 import { WalkCard } from './WalkCard';
 
 /** Closes a completed walk, with the way back from where the visitor has just completed it. */

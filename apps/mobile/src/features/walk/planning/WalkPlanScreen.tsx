@@ -11,11 +11,11 @@ import { Notice } from '../../common/Notice';
 import type { ScreenProps } from '../../common/routes';
 import { Screen } from '../../common/Screen';
 import { useVoiceConfirmation } from '../../common/useVoiceConfirmation';
-import { PlannerNotice } from './PlannerNotice';
 import { StopList } from '../StopList';
+import { WalkOverview } from '../WalkOverview';
+import { PlannerNotice } from './PlannerNotice';
 import { SuggestionList } from './SuggestionList';
 import { useWalkPlanner } from './useWalkPlanner';
-import { WalkOverview } from '../WalkOverview';
 
 export function WalkPlanScreen({ navigation, route }: ScreenProps<'WalkPlan'>): ReactElement {
   const { t } = useTranslation();

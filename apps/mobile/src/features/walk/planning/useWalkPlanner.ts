@@ -7,8 +7,5 @@ export type WalkPlanner = UseMutationResult<WalkPlanResponse, Error, WalkOptions
 
 export function useWalkPlanner(): WalkPlanner {
   const { walkService } = useRuntime();
-  return useMutation({
-    mutationFn: (options) => walkService.planWalk(createPlanRequest(options)),
-    networkMode: 'always',
-  });
+  return useMutation({ mutationFn: (options) => walkService.planWalk(createPlanRequest(options)) });
 }
