@@ -1,4 +1,4 @@
 export { applySurveyedPosition } from './applySurveyedPosition';
-export { localizeNames, type Names } from './localizeNames';
+export { isPronounceable, localizeNames, type Names } from './localizeNames';
 export { findBundledPlacesNearby, listBundledCities, localizeBundledRecord } from './places';
 export { type BundledRecord, getBundledRecords, isBundledCity } from './records';

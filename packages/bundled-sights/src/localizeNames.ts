@@ -19,6 +19,11 @@ function isInScriptOfLanguage(name: string, language: Language): boolean {
   return nonLatinLetters !== null && nonLatinLetters.every((letter) => script.test(letter));
 }
 
+/** Whether a voice for `language` can read `name`. Every voice reads Latin letters. */
+export function isPronounceable(name: string, language: Language): boolean {
+  return name.match(NON_LATIN_LETTERS) === null || isInScriptOfLanguage(name, language);
+}
+
 /**
  * Selects the name to show: the one in `language`; else the local name when it is in that language's script;
  * else the English name; else the local name. `localName` is null when it equals `name`.

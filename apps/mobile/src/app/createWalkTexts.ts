@@ -1,4 +1,5 @@
-import type { Language } from '@tour-guide/contracts';
+import { isPronounceable } from '@tour-guide/bundled-sights';
+import type { Language, Turn } from '@tour-guide/contracts';
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { i18n } from 'i18next';
 import type { Course } from '../domain/walk/course';
@@ -7,6 +8,14 @@ import { formatSpokenDistance } from '../i18n/formatDistance';
 import { formatTurn } from '../i18n/formatTurn';
 import type { SettingsStore } from '../state/SettingsStore';
 import type { WalkTexts } from '../state/walk/WalkTexts';
+
+/** A voice skips or garbles a script that is foreign to it. The screen keeps such a name, which matches the signs. */
+function omitUnpronounceableNames(turn: Turn, language: Language): Turn {
+  const [sightName, streetName] = [turn.sightName, turn.streetName].map((name) =>
+    name !== null && isPronounceable(name, language) ? name : null,
+  );
+  return { ...turn, sightName, streetName };
+}
 
 export function createWalkTexts(i18n: i18n, settingsStore: SettingsStore): WalkTexts {
   function formatCourse(language: Language, course: Course): { distance: string; direction: string } {
@@ -32,7 +41,9 @@ export function createWalkTexts(i18n: i18n, settingsStore: SettingsStore): WalkT
       courseToStart
         ? i18n.t('spoken.walkEndWithCourse', { lng: language, ...formatCourse(language, courseToStart) })
         : i18n.t('spoken.walkEnd', { lng: language }),
-    formatTurn: (language, turn) => formatTurn(i18n, turn, language),
+    formatTurn: (language, turn) => formatTurn(i18n, omitUnpronounceableNames(turn, language), language),
+    formatRouteSide: (language, side) =>
+      i18n.t('spoken.routeSide', { lng: language, side: formatSide(language, side) }),
     formatSightSide: (language, name, side) =>
       upperFirst(i18n.t('spoken.sightSide', { lng: language, name, side: formatSide(language, side) })),
     formatOffRoute: (language, course, side) =>

@@ -1,20 +1,30 @@
 import { type Coordinates, getDistanceMeters } from '@tour-guide/geo';
-import { type RoutePath, SAMPLE_INTERVAL_METERS } from './routePath';
-import { getHeadingDegrees, type Pose } from './side';
+import { getPathPose, type RoutePath, SAMPLE_INTERVAL_METERS } from './routePath';
+import type { Pose } from './side';
 
 /** Covers the far sidewalk of a wide street. */
 const ON_PATH_DISTANCE_METERS = 35;
-const HEADING_BASELINE_METERS = 20;
+/** A match is this uncertain, so a turn or a stop counts as passed only beyond it. */
+export const PASSING_TOLERANCE_METERS = 15;
+/** How far the match must move before the direction of travel changes. */
+const MIN_FORWARD_METERS = 20;
+const MIN_BACKWARD_METERS = 40;
 
 // The unit of a cost is one meter between a fix and its matched sample.
 /** Limits what one fix counts, so that a stray one cannot move the match far. */
 const MAX_FIX_COST = 60;
 const FORWARD_STEP_COST = 0.5 * SAMPLE_INTERVAL_METERS;
-const BACKWARD_STEP_COST = 2 * SAMPLE_INTERVAL_METERS;
+const BACKWARD_STEP_COST = 1.2 * SAMPLE_INTERVAL_METERS;
 const EXPECTED_LEG_COST = 10;
 
 export interface PathMatch extends Pose {
   offsetMeters: number;
+  /** Null after joining the path, until the visitor has moved along it. */
+  direction: 'forward' | 'backward' | null;
+}
+
+export function hasPassed(match: PathMatch, offsetMeters: number): boolean {
+  return match.offsetMeters > offsetMeters + PASSING_TOLERANCE_METERS;
 }
 
 /**
@@ -26,9 +36,12 @@ export class PathMatcher {
   /** By sample index, relative to the best match. */
   private costs: number[];
   private hasReachedPath = false;
+  private direction: PathMatch['direction'] = 'forward';
+  /** The farthest offset in `direction`, or where the visitor joined the path. Null while they are not on it. */
+  private referenceOffsetMeters: number | null = null;
 
   constructor(
-    private readonly path: RoutePath,
+    private path: RoutePath,
     legIndex: number,
   ) {
     this.costs = path.samples.map(() => Infinity);
@@ -42,6 +55,13 @@ export class PathMatcher {
       .map((offsetMeters) => Math.floor(offsetMeters / SAMPLE_INTERVAL_METERS));
     for (let index = startIndex; index <= endIndex; index++)
       this.costs[index] = Math.min(this.costs[index], EXPECTED_LEG_COST);
+  }
+
+  /** `path` must equal the current one up to the visitor's offset. */
+  replacePathAhead(path: RoutePath): void {
+    const matchedIndex = Math.min(this.costs.indexOf(Math.min(...this.costs)), path.samples.length - 1);
+    this.path = path;
+    this.costs = path.samples.map((_sample, index) => (index === matchedIndex ? 0 : Infinity));
   }
 
   /** Returns null while the visitor is not on the path. */
@@ -58,12 +78,24 @@ export class PathMatcher {
     // The way to the start can follow a later leg, which is no progress.
     this.hasReachedPath ||= isOnPath;
     if (this.hasReachedPath) this.costs = costs.map((cost) => cost - minCost);
-    if (!isOnPath) return null;
-    return {
-      ...samples[index],
-      headingDegrees: getHeadingDegrees(samples.slice(0, index), samples[index], HEADING_BASELINE_METERS),
-      offsetMeters: index * SAMPLE_INTERVAL_METERS,
-    };
+    if (!isOnPath) {
+      this.direction = null;
+      this.referenceOffsetMeters = null;
+      return null;
+    }
+    const offsetMeters = index * SAMPLE_INTERVAL_METERS;
+    this.updateDirection(offsetMeters);
+    return { ...getPathPose(this.path, offsetMeters), offsetMeters, direction: this.direction };
+  }
+
+  private updateDirection(offsetMeters: number): void {
+    this.referenceOffsetMeters ??= offsetMeters;
+    const advanceMeters = offsetMeters - this.referenceOffsetMeters;
+    const isForward = advanceMeters >= (this.direction === 'forward' ? 0 : MIN_FORWARD_METERS);
+    const isBackward = -advanceMeters >= (this.direction === 'backward' ? 0 : MIN_BACKWARD_METERS);
+    if (!isForward && !isBackward) return;
+    this.direction = isForward ? 'forward' : 'backward';
+    this.referenceOffsetMeters = offsetMeters;
   }
 }
 

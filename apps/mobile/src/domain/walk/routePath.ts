@@ -3,13 +3,16 @@ import {
   type Coordinates,
   findNearestPathPoint,
   getDistanceAlongPathMeters,
+  getDistanceMeters,
   getPathLengthMeters,
   type Position,
   Projection,
   toCoordinates,
 } from '@tour-guide/geo';
+import { getHeadingDegrees, type Pose } from './side';
 
 export const SAMPLE_INTERVAL_METERS = 5;
+const HEADING_BASELINE_METERS = 20;
 
 export interface PathTurn extends Turn {
   offsetMeters: number;
@@ -38,6 +41,34 @@ export function createRoutePath(legs: readonly Leg[]): RoutePath {
     }),
   );
   return { samples: samplePath(legs.flatMap(({ path }) => path)), legOffsetsMeters, turns };
+}
+
+function getSampleIndex({ samples }: RoutePath, offsetMeters: number): number {
+  return Math.min(Math.floor(offsetMeters / SAMPLE_INTERVAL_METERS), samples.length - 1);
+}
+
+export function getSampleAt(path: RoutePath, offsetMeters: number): Coordinates {
+  return path.samples[getSampleIndex(path, offsetMeters)];
+}
+
+/** Returns the pose of a visitor who has followed the path up to `offsetMeters`. */
+export function getPathPose(path: RoutePath, offsetMeters: number): Pose {
+  const sample = getSampleAt(path, offsetMeters);
+  const earlierSamples = path.samples.slice(0, getSampleIndex(path, offsetMeters));
+  return { ...sample, headingDegrees: getHeadingDegrees(earlierSamples, sample, HEADING_BASELINE_METERS) };
+}
+
+export function findNearestSample(
+  path: RoutePath,
+  position: Coordinates,
+  minOffsetMeters: number,
+  maxOffsetMeters: number,
+): Coordinates {
+  return path.samples
+    .slice(getSampleIndex(path, minOffsetMeters), getSampleIndex(path, maxOffsetMeters) + 1)
+    .reduce((nearest, sample) =>
+      getDistanceMeters(position, sample) < getDistanceMeters(position, nearest) ? sample : nearest,
+    );
 }
 
 function samplePath(path: readonly Position[]): Coordinates[] {

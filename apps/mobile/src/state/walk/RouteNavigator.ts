@@ -1,71 +1,87 @@
 import type { Leg } from '@tour-guide/contracts';
-import { findNearestPathPoint } from '@tour-guide/geo';
+import type { Coordinates } from '@tour-guide/geo';
 import type { LocationFix } from '../../domain/location';
-import { type PathMatch, PathMatcher } from '../../domain/walk/PathMatcher';
-import { createRoutePath, type PathTurn, type RoutePath } from '../../domain/walk/routePath';
+import { cutDeadEnd } from '../../domain/walk/cutDeadEnd';
+import { hasPassed, type PathMatch, PathMatcher } from '../../domain/walk/PathMatcher';
+import { createRoutePath, findNearestSample, getSampleAt, type RoutePath } from '../../domain/walk/routePath';
+import { getSide, type Pose } from '../../domain/walk/side';
 import type { Walk } from '../../domain/walk/walk';
-import type { ProgressDependencies, ProgressListener } from './WalkProgress';
+import { DeviationMonitor } from './DeviationMonitor';
+import { TurnAnnouncer } from './TurnAnnouncer';
+import type { Guidance, ProgressDependencies, ProgressListener } from './WalkProgress';
 
-/** Leaves room for the 10 m between two fixes, and for the sentence that is being spoken. */
-const TURN_LEAD_METERS = 35;
-/** A match is this uncertain, so a turn or a stop counts as passed only beyond it. */
-const PASSING_TOLERANCE_METERS = 15;
 const END_RADIUS_METERS = 30;
-const OFF_ROUTE_DISTANCE_METERS = 50;
-const OFF_ROUTE_FIX_COUNT = 3;
+/** How far along the path its direction is measured for a visitor who joins it. */
+const JOINING_BASELINE_METERS = 30;
 
-/** Follows the visitor along a routed walk, and gives the turns and the off-route warning. */
+/** Follows the visitor along a routed walk, and decides which directions apply. */
 export class RouteNavigator {
-  private readonly path: RoutePath;
-  private readonly matcher: PathMatcher;
-  private readonly announcedTurns: PathTurn[] = [];
+  private readonly deviationMonitor: DeviationMonitor;
+  private readonly turnAnnouncer: TurnAnnouncer;
+  private readonly plannedPath: RoutePath;
+  /** `plannedPath` without the dead ends of skipped stops. */
+  private path: RoutePath;
+  private matcher: PathMatcher;
   /** The leg to the first pending stop, or else the last leg. */
   private legIndex: number;
+  /** Null while the visitor is not on the path. */
   private match: PathMatch | null = null;
-  /** The fixes far from the path since the visitor was last on it. Null until they have reached it. */
-  private offRouteFixCount: number | null = null;
+  /** Where the visitor was last on the path. Null until they have reached it. */
+  private lastOffsetMeters: number | null = null;
 
   constructor(
     private readonly dependencies: ProgressDependencies,
     private readonly listener: ProgressListener,
-    private readonly legs: readonly Leg[],
+    legs: readonly Leg[],
     walk: Walk,
   ) {
-    this.path = createRoutePath(legs);
+    this.deviationMonitor = new DeviationMonitor(dependencies);
+    this.turnAnnouncer = new TurnAnnouncer(dependencies.walkAnnouncer);
+    this.plannedPath = createRoutePath(legs);
+    this.path = this.plannedPath;
     this.legIndex = this.findLegIndex(walk);
     this.matcher = new PathMatcher(this.path, this.legIndex);
   }
 
   /** A visitor who `isAtStop` is looking around it, and gets no warning. */
   handleFix(walk: Walk, fix: LocationFix, isAtStop: boolean): void {
-    const wasOnPath = this.match !== null;
-    this.match = this.matcher.matchPosition(fix);
-    const lastTurn = this.announcedTurns.at(-1);
-    if (wasOnPath !== (this.match !== null) || (lastTurn && this.hasPassed(lastTurn.offsetMeters))) {
-      this.dependencies.walkAnnouncer.expireDirection();
-    }
-
-    if (this.match) {
-      this.offRouteFixCount = 0;
-      this.updateNextTurn(walk, this.match);
-      return;
-    }
-    this.matcher.expectLeg(this.legIndex);
-    if (wasOnPath) this.listener.onGuidanceChange(null);
-    if (!isAtStop) this.checkOffRoute(walk, fix);
+    const match = this.matcher.matchPosition(fix);
+    if (match?.direction !== 'forward') this.turnAnnouncer.expireTurn();
+    if (match && !this.match) this.handleJoining(walk, match);
+    this.match = match;
+    this.listener.onGuidanceChange(
+      match ? this.guideAlongPath(walk, match, isAtStop) : this.guideToPath(walk, fix, isAtStop),
+    );
   }
 
   /** Call it when the status of a stop has changed. */
   handleProgress(walk: Walk): void {
     const legIndex = this.findLegIndex(walk);
+    if (legIndex < this.legIndex && this.path !== this.plannedPath) this.restorePath(legIndex);
+    if (legIndex > this.legIndex) this.turnAnnouncer.announceLegStart(walk, this.path, legIndex);
     if (legIndex !== this.legIndex) this.matcher.expectLeg(legIndex);
     this.legIndex = legIndex;
-    if (this.match) this.updateNextTurn(walk, this.match);
+    if (this.match?.direction === 'forward')
+      this.listener.onGuidanceChange(this.turnAnnouncer.updateNextTurn(walk, this.path, this.match));
   }
 
-  /** Null while the visitor is not on the path. */
-  getMatch(): PathMatch | null {
-    return this.match;
+  /** Spares the visitor a dead end that leads only to this stop. */
+  bypassStop(stopIndex: number): void {
+    if (stopIndex !== this.legIndex) return;
+    const path = cutDeadEnd(this.path, stopIndex, this.getReachedOffsetMeters());
+    if (path === this.path) return;
+    this.turnAnnouncer.expireTurn();
+    this.path = path;
+    this.matcher.replacePathAhead(path);
+  }
+
+  /** The path's heading has no noise, but is the visitor's only while they follow it. */
+  getPose(): Pose | null {
+    return this.match?.direction === 'forward' ? this.match : null;
+  }
+
+  isReversed(): boolean {
+    return this.match?.direction === 'backward';
   }
 
   /** Returns the sights whose stops the path has yet to reach, or null while the visitor is not on it. */
@@ -77,58 +93,72 @@ export class RouteNavigator {
       .map(({ sight }) => sight.id);
   }
 
-  /** Whether the visitor has reached the path and not yet its end. */
+  /** Whether the visitor has reached the path, and not yet the end toward which they are walking. */
   isUnderway(): boolean {
-    const remainingMeters = this.path.legOffsetsMeters[this.legs.length] - (this.match?.offsetMeters ?? 0);
-    return this.offRouteFixCount !== null && remainingMeters > END_RADIUS_METERS;
+    if (!this.match) return this.lastOffsetMeters !== null;
+    const endMeters = this.isReversed() ? 0 : Math.max(...this.path.legOffsetsMeters);
+    return Math.abs(endMeters - this.match.offsetMeters) > END_RADIUS_METERS;
   }
 
   private findLegIndex({ stops }: Walk): number {
     const stopIndex = stops.findIndex(({ status }) => status === 'pending');
-    return stopIndex === -1 ? this.legs.length - 1 : stopIndex;
+    return stopIndex === -1 ? this.path.legOffsetsMeters.length - 2 : stopIndex;
   }
 
-  private hasPassed(offsetMeters: number): boolean {
-    return this.match !== null && this.match.offsetMeters > offsetMeters + PASSING_TOLERANCE_METERS;
+  private getReachedOffsetMeters(): number {
+    return this.lastOffsetMeters ?? this.path.legOffsetsMeters[this.legIndex];
   }
 
-  private updateNextTurn(walk: Walk, match: PathMatch): void {
-    const turn = this.path.turns.find((other) =>
-      this.announcedTurns.includes(other)
-        ? other.offsetMeters > match.offsetMeters
-        : !this.hasPassed(other.offsetMeters),
-    );
-    if (!turn) {
-      this.listener.onGuidanceChange(null);
-      return;
-    }
-
-    const distanceMeters = Math.max(0, turn.offsetMeters - match.offsetMeters);
-    this.listener.onGuidanceChange({ type: 'turn', turn, distanceMeters });
-    if (distanceMeters > TURN_LEAD_METERS || this.announcedTurns.includes(turn)) return;
-    if (!this.hasStartedLeg(walk, turn.legIndex)) return;
-    this.announcedTurns.push(turn);
-    this.dependencies.walkAnnouncer.announceTurn(walk, turn);
+  private restorePath(legIndex: number): void {
+    this.turnAnnouncer.expireTurn();
+    this.path = this.plannedPath;
+    this.matcher = new PathMatcher(this.path, legIndex);
+    this.match = null;
+    this.lastOffsetMeters = null;
+    this.listener.onGuidanceChange(null);
   }
 
-  /** The way on from a stop is of use once its narration has ended, or once the visitor walks on. */
-  private hasStartedLeg({ stops }: Walk, legIndex: number): boolean {
-    if (legIndex === 0 || stops[legIndex - 1].status !== 'pending') return true;
-    return this.hasPassed(this.path.legOffsetsMeters[legIndex]);
-  }
-
-  private checkOffRoute(walk: Walk, fix: LocationFix): void {
-    if (this.offRouteFixCount === null) return;
+  private handleJoining(walk: Walk, match: PathMatch): void {
     const { walkAnnouncer, walkTracker } = this.dependencies;
-    const routePoint = findNearestPathPoint(this.legs[this.legIndex].path, fix).point;
-    const maxDistanceMeters = OFF_ROUTE_DISTANCE_METERS + (fix.accuracyMeters ?? 0);
-    if (this.legs.every(({ path }) => findNearestPathPoint(path, fix).distanceMeters > maxDistanceMeters)) {
-      this.offRouteFixCount += 1;
-      const { position } = walkTracker.store.getState();
-      if (position && this.offRouteFixCount === OFF_ROUTE_FIX_COUNT)
-        walkAnnouncer.announceOffRoute(walk, position, routePoint);
+    const wasAway = this.lastOffsetMeters === null || this.deviationMonitor.isDeviating();
+    this.deviationMonitor.endDeviation();
+    const side = getSide(
+      { ...match, headingDegrees: walkTracker.store.getState().position?.headingDegrees ?? null },
+      getSampleAt(this.path, match.offsetMeters + JOINING_BASELINE_METERS),
+    );
+    if (wasAway && side !== 'nearby') walkAnnouncer.announceRouteSide(walk, side);
+  }
+
+  private guideAlongPath(walk: Walk, match: PathMatch, isAtStop: boolean): Guidance | null {
+    this.lastOffsetMeters = match.offsetMeters;
+    if (match.direction === 'forward') {
+      this.deviationMonitor.endDeviation();
+      return this.turnAnnouncer.updateNextTurn(walk, this.path, match);
     }
-    if (this.offRouteFixCount >= OFF_ROUTE_FIX_COUNT)
-      this.listener.onGuidanceChange({ type: 'offRoute', position: fix, routePoint });
+    const isNextStopBehind = hasPassed(match, this.path.legOffsetsMeters[this.legIndex + 1]);
+    if (this.isReversed() && !isAtStop && !isNextStopBehind)
+      this.deviationMonitor.handleBackwardFix(walk, this.legIndex);
+    return this.deviationMonitor.isDeviating() ? { type: 'wrongWay' } : null;
+  }
+
+  private guideToPath(walk: Walk, fix: LocationFix, isAtStop: boolean): Guidance | null {
+    this.matcher.expectLeg(this.legIndex);
+    const routePoint = this.findRoutePoint(fix);
+    if (this.lastOffsetMeters === null) return { type: 'toRoute', position: fix, routePoint };
+    if (!isAtStop) this.deviationMonitor.handleOffPathFix(walk, fix, routePoint);
+    return this.deviationMonitor.isDeviating() ? { type: 'offRoute', position: fix, routePoint } : null;
+  }
+
+  /** Ignores the other legs: a wrong turn onto one of them does not lead to the next stop. */
+  private findRoutePoint(position: Coordinates): Coordinates {
+    const { legOffsetsMeters } = this.path;
+    const reachedMeters = this.getReachedOffsetMeters();
+    const offsetsMeters = [
+      ...legOffsetsMeters.slice(this.legIndex, this.legIndex + 2),
+      reachedMeters,
+      // During a narration the visitor can already be on the next leg.
+      legOffsetsMeters.find((offsetMeters) => offsetMeters > reachedMeters) ?? reachedMeters,
+    ];
+    return findNearestSample(this.path, position, Math.min(...offsetsMeters), Math.max(...offsetsMeters));
   }
 }

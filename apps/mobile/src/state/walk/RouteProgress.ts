@@ -62,7 +62,7 @@ export class RouteProgress implements WalkProgress {
   createArrivalRequest(target: MonitoredTarget): SpeechRequest {
     const { walkAnnouncer, walkTracker } = this.dependencies;
     return walkAnnouncer.createArrivalRequest(this.getWalk(), target, () => {
-      const side = getSide(this.navigator?.getMatch() ?? walkTracker.store.getState().position, target.sight);
+      const side = getSide(this.navigator?.getPose() ?? walkTracker.store.getState().position, target.sight);
       return side === 'nearby' ? null : side;
     });
   }
@@ -113,6 +113,8 @@ export class RouteProgress implements WalkProgress {
 
   setStopStatus(sightId: string, status: WalkStop['status']): void {
     const { arrivalMonitor } = this.dependencies;
+    if (status === 'skipped')
+      this.navigator?.bypassStop(this.getWalk().stops.findIndex(({ sight }) => sight.id === sightId));
     this.saveStatus(sightId, status);
     this.reachedSightIds.delete(sightId);
     arrivalMonitor.closeVisit(sightId);
@@ -132,10 +134,13 @@ export class RouteProgress implements WalkProgress {
     const nextSight = pendingSights.at(0);
     if (nextSight) {
       walkAnnouncer.announceNextStop(walk, nextSight, origin);
-    } else {
-      walkAnnouncer.announceWalkEnd(walk, origin);
-      if (!walk.isRoundTrip || !this.navigator?.isUnderway()) this.listener.onComplete(origin);
+      return;
     }
+    const isReturning = walk.isRoundTrip && this.navigator?.isUnderway();
+    // On a round trip that is walked backward, the missed stops are still to come.
+    if (isReturning && this.navigator?.isReversed()) return;
+    walkAnnouncer.announceWalkEnd(walk, origin);
+    if (!isReturning) this.listener.onComplete(origin);
   }
 
   /** On the path, a stop waits until those before it are passed. Elsewhere, straight lines are all that is known. */

@@ -52,7 +52,15 @@ export class WalkAnnouncer {
     );
   }
 
-  /** Drops the latest turn or off-route warning, unless it is being spoken. */
+  announceWrongWay(walk: Walk): void {
+    this.speakDirection(walk, this.walkTexts.formatEvent(walk.language, 'wrongWay'));
+  }
+
+  announceRouteSide(walk: Walk, side: Side): void {
+    this.speakDirection(walk, this.walkTexts.formatRouteSide(walk.language, side));
+  }
+
+  /** Drops the latest direction, unless it is being spoken. */
   expireDirection(): void {
     if (this.directionItemId === null) return;
     this.speechQueue.dispatchEvent({ type: 'expire', itemId: this.directionItemId });

@@ -14,7 +14,9 @@ import type { WalkTracker } from './WalkTracker';
 /** What the Walk screen says about the visitor's way. */
 export type Guidance =
   | { type: 'turn'; turn: Turn; distanceMeters: number }
-  | { type: 'offRoute'; position: Coordinates; routePoint: Coordinates }
+  | { type: 'wrongWay' }
+  /** `toRoute`: the visitor has not reached the route yet. */
+  | { type: 'toRoute' | 'offRoute'; position: Coordinates; routePoint: Coordinates }
   | { type: 'outsideArea'; position: Coordinates };
 
 /** One run of a walk: decides what plays, and records the statuses of its stops. */

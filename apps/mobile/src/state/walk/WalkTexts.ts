@@ -3,7 +3,7 @@ import type { Course } from '../../domain/walk/course';
 import type { Side } from '../../domain/walk/side';
 import type { TrackingOptions } from '../../services/LocationService';
 
-export type WalkEvent = 'backAtStart' | 'areaStart' | 'areaEdge';
+export type WalkEvent = 'wrongWay' | 'backAtStart' | 'areaStart' | 'areaEdge';
 
 /** The translated texts of a running walk. The `format` functions return complete sentences for speech. */
 export interface WalkTexts {
@@ -17,6 +17,7 @@ export interface WalkTexts {
   formatWalkEnd: (language: Language, courseToStart: Course | null) => string;
   formatTurn: (language: Language, turn: Turn) => string;
   formatSightSide: (language: Language, sightName: string, side: Side) => string;
+  formatRouteSide: (language: Language, side: Side) => string;
   formatOffRoute: (language: Language, courseToRoute: Course, side: Side) => string;
   formatEvent: (language: Language, event: WalkEvent) => string;
 }

@@ -8,31 +8,8 @@ import {
 } from '../../../dev/fixtures/walks';
 import { openHistoryItem, pressButton } from '../../support/app/interactions';
 import { restartApp } from '../../support/app/renderApp';
-import { finishAllSpeech, followPath, moveUser, startWalk } from '../../support/app/walkInteractions';
-
-// The path runs north to [0, 100], east to the gate, north to [200, 160], and east past the well to the tower.
-const GATE = createSightAt('Gate', [200, 100]);
-const WELL = createSightAt('Well', [400, 160]);
-const TOWER = createSightAt('Tower', [480, 240]);
-const STOPS = [
-  { sight: GATE, status: 'pending' },
-  { sight: WELL, status: 'pending' },
-  { sight: TOWER, status: 'pending', arrivalPoint: createCoordinatesAt([480, 160]) },
-];
-const TURN_TEXT = 'Turn right onto Sample Street.';
-
-async function startRoutedWalk(plan = addGridRoute(createSamplePlan([], { stops: STOPS }))) {
-  const services = await startWalk({
-    walks: [plan],
-    tours: [
-      createStopTour(GATE, { narration: 'It is old. It is tall.' }),
-      createStopTour(WELL),
-      createStopTour(TOWER),
-    ],
-  });
-  await finishAllSpeech(services);
-  return services;
-}
+import { GATE, startRoutedWalk, TURN_TEXT, WELL } from '../../support/app/startRoutedWalk';
+import { finishAllSpeech, followPath, moveUser } from '../../support/app/walkInteractions';
 
 describe('a turn', () => {
   test('is said once, shortly before it, also offline after a restart', async () => {
@@ -68,8 +45,10 @@ describe('a turn', () => {
 
     expect(await finishAllSpeech(services)).not.toContain(TURN_TEXT);
   });
+});
 
-  test("on leaving a stop waits for the end of that stop's story", async () => {
+describe('the turn out of a stop', () => {
+  function createPlanWithTurnAtGate() {
     const plan = addGridRoute(createSamplePlan([GATE, WELL]));
     plan.route.legs[1].turns.unshift({
       ...createCoordinatesAt([200, 100]),
@@ -77,11 +56,67 @@ describe('a turn', () => {
       sightName: 'Gate',
       streetName: null,
     });
-    const services = await startRoutedWalk(plan);
+    return plan;
+  }
 
-    const texts = await followPath(services, [200, 100]);
+  test('waits for the end of the story while the visitor stands short of the corner', async () => {
+    const services = await startRoutedWalk(createPlanWithTurnAtGate());
 
-    expect(texts.slice(0, 3)).toEqual(['It is old.', 'It is tall.', 'At Gate, turn left.']);
+    const texts = await followPath(services, [175, 100]);
+
+    expect(texts.slice(1, 4)).toEqual(['It is old.', 'It is tall.', 'At Gate, turn left.']);
+  });
+
+  test('is said during the story to a visitor who walks on', async () => {
+    const services = await startRoutedWalk(createPlanWithTurnAtGate());
+
+    await moveUser(services, [175, 100], [190, 100]);
+
+    const texts = await finishAllSpeech(services);
+    expect(texts.slice(0, texts.indexOf('It is tall.'))).toContain('At Gate, turn left.');
+  });
+
+  test('is followed by the side of the route when the story ends at the corner', async () => {
+    const services = await startRoutedWalk(createPlanWithTurnAtGate());
+
+    await moveUser(services, [175, 100], [200, 100]);
+
+    expect((await finishAllSpeech(services)).slice(-3, -1)).toEqual([
+      'It is tall.',
+      'The route continues on your left.',
+    ]);
+  });
+});
+
+describe('skipping a stop in a dead end', () => {
+  // The path runs north to the gate, back to [0, 160], and east to the well.
+  const FAR_GATE = createSightAt('Gate', [0, 400]);
+  const PLAN = addGridRoute(createSamplePlan([FAR_GATE, WELL]));
+
+  test('leads past its entrance', async () => {
+    const services = await startRoutedWalk(PLAN);
+
+    await pressButton('Skip: Gate');
+
+    expect((await followPath(services, [0, 0], [0, 160], [200, 160])).slice(1)).toEqual(['Turn right.']);
+  });
+
+  test('sends a visitor who is in it back', async () => {
+    const services = await startRoutedWalk(PLAN);
+    await followPath(services, [0, 0], [0, 260]);
+
+    await pressButton('Skip: Gate');
+
+    expect((await finishAllSpeech(services))[0]).toBe('Turn back.');
+  });
+
+  test('is undone by restoring the stop', async () => {
+    const services = await startRoutedWalk(PLAN);
+    await pressButton('Skip: Gate');
+
+    await pressButton('Restore Gate');
+
+    expect(await followPath(services, [0, 0], [0, 340])).toEqual(['Next stop: Gate.']);
   });
 });
 
@@ -102,23 +137,6 @@ test('a stop close behind an unreachable one plays', async () => {
   const texts = await followPath(services, [340, 160], [360, 115], [440, 115], [460, 160], [480, 160]);
 
   expect(texts.filter((text) => text.startsWith('About'))).toEqual(['About Tower.']);
-});
-
-describe('off the route', () => {
-  test('the visitor hears the way back once', async () => {
-    const services = await startRoutedWalk();
-
-    const texts = await followPath(services, [0, 20], [-200, 20]);
-
-    expect(texts).toEqual(['You have left the route.', 'It is behind you, 120 metres to the east.']);
-    expect(screen.getByText('You have left the route. It is 200 m to the east.')).toBeOnTheScreen();
-  });
-
-  test('a visitor who has not reached the route yet hears nothing', async () => {
-    const services = await startRoutedWalk();
-
-    expect(await followPath(services, [-200, 0], [-80, 0])).toEqual([]);
-  });
 });
 
 test('muted directions are shown but not spoken', async () => {

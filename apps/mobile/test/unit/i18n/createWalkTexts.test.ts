@@ -26,6 +26,17 @@ test.each([
   expect(createTexts().formatWalkEnd(language, course)).toBe(expectedText);
 });
 
+test.each([
+  ['en', '三年坂', 'Turn left.'],
+  ['ja', '율곡로3길', '左に曲がってください。'],
+  ['ja', '三年坂', '左に曲がって、三年坂を進んでください。'],
+  ['zh', 'La Rambla', '请左转，进入La Rambla。'],
+])('says in %s the street %s only if the voice can read it', (language, streetName, expectedText) => {
+  const turn = { turnDirection: 'left', sightName: null, streetName };
+
+  expect(createTexts().formatTurn(language, turn)).toBe(expectedText);
+});
+
 test('follows the units setting', () => {
   expect(createTexts({ unitSystem: 'imperial' }).formatNextStop('en', 'Gate', COURSE)).toBe(
     'Next stop: Gate, 810 feet to the north-east.',

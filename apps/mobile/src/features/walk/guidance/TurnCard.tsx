@@ -48,11 +48,18 @@ export function TurnCard({ walk: { areDirectionsMuted } }: { walk: Walk }): Reac
           <AppText variant="headline">{formatTurn(i18n, guidance.turn, language)}</AppText>
         </WalkCard>
       );
+    case 'wrongWay':
+      return (
+        <WalkCard icon={Undo} action={muteButton}>
+          <AppText variant="headline">{t('spoken.wrongWay')}</AppText>
+        </WalkCard>
+      );
+    case 'toRoute':
     case 'offRoute':
       return (
         <WalkCard icon={RouteOff} action={muteButton}>
           <AppText variant="headline">
-            {t('walk.offRoute', formatCourse(guidance.position, guidance.routePoint))}
+            {t(`walk.${guidance.type}`, formatCourse(guidance.position, guidance.routePoint))}
           </AppText>
         </WalkCard>
       );
