@@ -3,12 +3,16 @@ import { RoutingError } from './RoutingError';
 
 /** A stock server's limit on the locations of one pedestrian request. */
 export const MAX_LOCATION_COUNT = 50;
+/** For one walk, which usually needs about 10. */
+const MAX_REQUEST_COUNT = 80;
 
 /** What the routing requests of one walk share. */
 export interface RoutingContext {
   routingUrl: string;
   shouldAvoidStairs: boolean;
   signal: AbortSignal;
+  /** `callValhalla` increments it. */
+  requestCount: number;
 }
 
 const PEDESTRIAN_OPTIONS = {
@@ -17,6 +21,8 @@ const PEDESTRIAN_OPTIONS = {
   max_hiking_difficulty: 0,
   // Seconds of detour that are accepted to save one change of street.
   maneuver_penalty: 20,
+  // The same for a gate that is not mapped as open to the public.
+  gate_penalty: 300,
 };
 
 /** Only the type `wheelchair` excludes stairs. `step_penalty` takes them when there is no other way. */
@@ -26,11 +32,15 @@ const errorSchema = z.object({ error_code: z.int() });
 
 /** Rejects with a RoutingError. Coordinates go in the body, so that no access log holds them. */
 export async function callValhalla<Result>(
-  { routingUrl, shouldAvoidStairs, signal }: RoutingContext,
+  context: RoutingContext,
   action: 'locate' | 'route',
   parameters: object,
   schema: z.ZodType<Result>,
 ): Promise<Result> {
+  context.requestCount += 1;
+  if (context.requestCount > MAX_REQUEST_COUNT) throw new RoutingError('TOO_MANY_REQUESTS');
+
+  const { routingUrl, shouldAvoidStairs, signal } = context;
   const pedestrian = shouldAvoidStairs ? STEP_FREE_OPTIONS : PEDESTRIAN_OPTIONS;
   try {
     const response = await fetch(`${routingUrl}/${action}`, {

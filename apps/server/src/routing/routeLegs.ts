@@ -16,6 +16,11 @@ export interface LegPoint extends Coordinates {
   isJunction: boolean;
 }
 
+interface Waypoint extends Coordinates {
+  /** The route may use any way within this distance. By default it uses the nearest. */
+  radiusMeters?: number;
+}
+
 export interface RoutedLeg {
   points: LegPoint[];
   distanceMeters: number;
@@ -41,9 +46,14 @@ function decodeLeg({ shape, maneuvers }: z.infer<typeof legSchema>): RoutedLeg {
 }
 
 /** Resolves to null when any leg has no path. Valhalla does not say which. */
-async function requestLegs(context: RoutingContext, points: Coordinates[]): Promise<RoutedLeg[] | null> {
+async function requestLegs(context: RoutingContext, points: Waypoint[]): Promise<RoutedLeg[] | null> {
   // The points come from locatePublicPoints, which has checked their reachability.
-  const locations = points.map(({ lat, lng }) => ({ lat, lon: lng, minimum_reachability: 0 }));
+  const locations = points.map(({ lat, lng, radiusMeters }) => ({
+    lat,
+    lon: lng,
+    radius: radiusMeters,
+    minimum_reachability: 0,
+  }));
   const schema = z.object({ trip: z.object({ legs: z.array(legSchema).length(points.length - 1) }) });
   try {
     const { trip } = await callValhalla(
@@ -61,7 +71,7 @@ async function requestLegs(context: RoutingContext, points: Coordinates[]): Prom
 }
 
 /** Returns the legs between 2 to 50 consecutive points, up to the first point that cannot be reached on foot. */
-export async function routeLegs(context: RoutingContext, points: Coordinates[]): Promise<RoutedLeg[]> {
+export async function routeLegs(context: RoutingContext, points: Waypoint[]): Promise<RoutedLeg[]> {
   const legs = await requestLegs(context, points);
   if (legs) return legs;
   if (points.length === 2) return [];

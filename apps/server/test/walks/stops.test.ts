@@ -121,6 +121,15 @@ test("starts with the village although the next town's landmarks score higher", 
   expect(getStopNames(await planWalk({ durationMinutes: 38 }))).toEqual(['Near', 'Chapel', 'Castle']);
 });
 
+test('starts a round trip with the village, not with the distant farm', async () => {
+  const villageSights = [createSight('Chapel', 50, 80), createSight('Museum', -40, 40)];
+  await importPlaces([...villageSights, createSight('Farm', 1_300, -500)]);
+
+  const plan = await planWalk({ durationMinutes: 120, isRoundTrip: true });
+
+  expect(getStopNames(plan)).toEqual(['Museum', 'Chapel', 'Farm']);
+});
+
 test('keeps a round trip from a village out of the next town', async () => {
   await importPlaces([NEAR, FAR, ...NEXT_TOWN]);
 

@@ -85,6 +85,7 @@ test('reports an added sight to which there is no path', async () => {
 test.each([
   ['is 80 m away', getPosition(300, 80)],
   ['is private', { ...PALACE, isPrivate: true }],
+  ['is a private driveway with a name', { ...PALACE, isPrivate: true, isDriveway: true, name: 'Auffahrt' }],
   ['is a tunnel', { ...PALACE, isTunnel: true }],
   ['is cut off from the others', { ...PALACE, reachableNodeCount: 5 }],
 ])('leaves out a sight whose only way %s', async (_description, edge) => {
@@ -120,6 +121,17 @@ test('views a landmark from the public way in front of its private grounds', asy
   const { stops } = await planWalk({}, valhalla);
 
   expect(getDistanceMeters(stops[1].arrivalPoint, PALACE)).toBeCloseTo(70, 0);
+});
+
+test('views a landmark from the street, not from a slightly nearer path at the edge of its grounds', async () => {
+  await importPlaces([NEAR, { ...PALACE, prominence: 0.9 }]);
+  const path = getPosition(300, -85);
+  const street = { ...getPosition(300, 95), name: 'Schlossallee' };
+  const valhalla = await startPalaceRouter((radiusMeters) => (radiusMeters < 95 ? [path] : [path, street]));
+
+  const { stops } = await planWalk({}, valhalla);
+
+  expect(getDistanceMeters(stops[1].arrivalPoint, street)).toBeCloseTo(0, 0);
 });
 
 test('stops in front of a building in place of walking into its courtyard and back', async () => {

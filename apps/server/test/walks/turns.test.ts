@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { CENTER, createStreet, getPosition } from '../catalog/catalogFixtures';
 import { startFakeValhalla } from '../support/routing/startFakeValhalla';
-import { createOutline, createSight, isAt, useWalkPlanner } from './useWalkPlanner';
+import { createOutline, createSight, getStopNames, isAt, useWalkPlanner } from './useWalkPlanner';
 
 const { importPlaces, planWalk } = await useWalkPlanner();
 
@@ -75,6 +75,17 @@ test('a fork of 35° into another street is a turn', async () => {
   ).toHaveLength(1);
 });
 
+test('names the street into which the last meters of another one bend', async () => {
+  const turns = await findTurns([
+    [0, 0, 'Seeweg'],
+    [200, 0, 'Seeweg'],
+    [200, 25, 'Marktgasse'],
+    [200, 200],
+  ]);
+
+  expect(turns).toMatchObject([{ streetName: 'Marktgasse' }]);
+});
+
 test('names an unnamed sidewalk after the street beside it', async () => {
   const turns = await findTurns(RIGHT_CORNER, { streets: [createStreet('Hauptstraße', 210)] });
 
@@ -115,6 +126,12 @@ test('names a turn after the most prominent sight on the corner', async () => {
   expect(await findTurns(RIGHT_CORNER, { sights })).toMatchObject([{ sightName: 'Guardhouse' }]);
 });
 
+test('names a turn onto an unnamed way after a landmark 70 m away', async () => {
+  const sights = [createSight('Obelisk', 270, 0, { prominence: 0.9 })];
+
+  expect(await findTurns(RIGHT_CORNER, { sights })).toMatchObject([{ sightName: 'Obelisk' }]);
+});
+
 test.each([
   ['a plaque', { category: 'plaque' }],
   ['the park around it', { category: 'park', outline: createOutline(200, 600) }],
@@ -137,9 +154,24 @@ test('leaving a stop the way one came is a turn back at that sight', async () =>
 const ZIGZAG = range(21).map((index) => [30 * Math.ceil(index / 2), 30 * Math.floor(index / 2)]);
 
 test('says at most 7 turns a kilometer on a winding footpath', async () => {
-  expect(await findTurns(ZIGZAG)).toHaveLength(4);
+  expect(await findTurns(ZIGZAG.map((offsets) => [...offsets, 'Parkweg']))).toHaveLength(4);
+});
+
+test('leaves out the minor corners that nothing names', async () => {
+  expect(await findTurns(ZIGZAG)).toMatchObject([{ sightName: 'Gate' }]);
 });
 
 test('says every change of street, however many there are', async () => {
   expect(await findTurns(ZIGZAG.map((offsets, index) => [...offsets, `Lane ${index}`]))).toHaveLength(19);
+});
+
+test('plans again without a stop that takes too many changes of street', async () => {
+  const well = createSight('Well', 300, 300, { prominence: 0.9 });
+  await importPlaces([well, createSight('Gate', 600, 300), createSight('Mill', 1_050, 300)]);
+  const lanes = ZIGZAG.map((offsets, index) => ({ ...getPosition(...offsets), name: `Lane ${index}` }));
+  const valhalla = await startFakeValhalla({ findPath: (from, to) => (isAt(to, well) ? lanes : [from, to]) });
+
+  const plan = await planWalk({ durationMinutes: 40, stopDurationSeconds: 600 }, valhalla);
+
+  expect(getStopNames(plan)).toEqual(['Gate', 'Mill']);
 });

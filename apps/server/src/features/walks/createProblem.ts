@@ -5,12 +5,16 @@ import { isFeasible, type Problem } from './orienteering/route';
 import type { Candidate } from './selectCandidates';
 import { getWalkingSeconds, type WalkOptions } from './walkOptions';
 
+/** Of the two directions of a round trip, favors the one that reaches its first stop sooner. */
+const FIRST_LEG_WEIGHT = 1.001;
+
 /** Each cost is the seconds of walking to a node and of staying there. */
 function createCosts({ distancesMeters }: LegTable, options: WalkOptions): number[][] {
   return distancesMeters.map((row, from) =>
     row.map((distanceMeters, to) => {
       if (from === to || (to === 0 && !options.isRoundTrip)) return 0;
-      return getWalkingSeconds(distanceMeters, options) + (to === 0 ? 0 : options.stopDurationSeconds);
+      const walkingSeconds = (from === 0 ? FIRST_LEG_WEIGHT : 1) * getWalkingSeconds(distanceMeters, options);
+      return walkingSeconds + (to === 0 ? 0 : options.stopDurationSeconds);
     }),
   );
 }

@@ -1,26 +1,29 @@
-import { maxBy, minBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 import { insertNodes } from './orienteering/insertNodes';
 import {
   forceNodes,
   getRouteCost,
   getRouteScore,
-  getStopNodes,
   getUnvisitedNodes,
-  isFeasible,
   type Problem,
   type Route,
 } from './orienteering/route';
+import { fitRoute } from './orienteering/solveOrienteering';
 
 /** An extension this short usually fits, even where its estimate is far too low. */
 const EXTENSION_SECONDS = 600;
 
-/** Replaces the least valuable stop by a farther one that takes the route to `minCost`, if there is one. */
-function exchangeStop(problem: Problem, route: Route, minCost: number): Route {
-  const worstNode = minBy(getStopNodes(route), (node) => problem.scores[node]);
-  const baseRoute = route.filter((node) => node !== worstNode);
+/** Adds `node`, and removes as many other stops as that takes. */
+function forceStop(problem: Problem, route: Route, node: number): Route {
+  const scores = problem.scores.with(node, Infinity);
+  return fitRoute({ ...problem, scores }, forceNodes(problem, route, [node]));
+}
+
+/** Replaces the least valuable stops by a farther one that takes the route to `minCost`, if there is one. */
+function exchangeStops(problem: Problem, route: Route, minCost: number): Route {
   const routes = getUnvisitedNodes(problem, route)
-    .map((node) => forceNodes(problem, baseRoute, [node]))
-    .filter((candidate) => isFeasible(problem, candidate) && getRouteCost(problem, candidate) >= minCost);
+    .map((node) => forceStop(problem, route, node))
+    .filter((candidate) => getRouteCost(problem, candidate) >= minCost);
   return maxBy(routes, (candidate) => getRouteScore(problem, candidate)) ?? route;
 }
 
@@ -31,5 +34,5 @@ export function extendRoute(problem: Problem, route: Route, minCost: number): Ro
     const extendedRoute = insertNodes({ ...problem, costLimit }, route);
     if (extendedRoute.length > route.length) return extendedRoute;
   }
-  return cost < minCost ? exchangeStop(problem, route, minCost) : route;
+  return cost < minCost ? exchangeStops(problem, route, minCost) : route;
 }

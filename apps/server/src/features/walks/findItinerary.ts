@@ -25,7 +25,8 @@ export async function findItinerary(
   candidates: Candidate[],
   options: WalkOptions,
 ): Promise<Itinerary> {
-  const legTable = new LegTable(network, candidates);
+  const start = await network.findStart(candidates.map(({ arrivalPoint }) => arrivalPoint));
+  const legTable = new LegTable(network, start, candidates);
   const getWalkedNodes = (route: Route): Route => (options.isRoundTrip ? route : route.slice(0, -1));
   const nodesById = new Map(candidates.map(({ place }, index) => [place.id, index + 1]));
   const findNodes = (ids: string[]): number[] => uniq(ids).flatMap((id) => nodesById.get(id) ?? []);

@@ -21,11 +21,11 @@ const SOLVING_ROUND_INTERVAL = 3;
 /** The least and the most of the duration that a walk fills. */
 type ShareRange = [min: number, max: number];
 
-const MIN_SHARE = 0.82;
+export const MIN_DURATION_SHARE = 0.82;
 const SUFFICIENT_RANGE: ShareRange = [0.9, 1];
 /** In the order of preference: a slight overrun is better than a much shorter walk. */
 const ACCEPTED_RANGES: ShareRange[] = [
-  [MIN_SHARE, 1],
+  [MIN_DURATION_SHARE, 1],
   [1, 1.03],
   [0, 1],
 ];
@@ -87,7 +87,7 @@ export async function searchRoute(measureRoute: (route: Route) => Promise<Measur
   await removeOverrun();
 
   for (let count = 0; count < MAX_EXTENSION_COUNT && !isWalkInRange(attempt, SUFFICIENT_RANGE); count++) {
-    const route = extendRoute(attempt.problem, attempt.route, MIN_SHARE * attempt.problem.costLimit);
+    const route = extendRoute(attempt.problem, attempt.route, MIN_DURATION_SHARE * attempt.problem.costLimit);
     if (isEqual(route, attempt.route)) break;
     await tryRoute(route);
     await removeOverrun();

@@ -7,11 +7,10 @@ import {
   hasTurn,
   traceWays,
 } from '../../support/routing/measurePlan';
-import { planAllRealWalks } from '../../support/routing/realWalks';
+import { planAllRealWalks, WALK_STARTS } from '../../support/routing/realWalks';
 
 const walks = await planAllRealWalks();
 const legs = walks.flatMap(({ plan }) => plan.legs);
-const turns = legs.flatMap((leg) => leg.turns);
 
 describe.each(walks)('$name', ({ plan, durationMinutes }) => {
   test('is routed', () => {
@@ -37,12 +36,17 @@ test('every change of street has a turn to its side', async () => {
   expect(changes.filter((change) => !change.hasTurn)).toEqual([]);
 });
 
-test('there are at most 7 turns a kilometer', () => {
-  expect((1_000 * turns.length) / sumBy(walks, ({ plan }) => getWalkedMeters(plan))).toBeLessThanOrEqual(7);
-});
+describe.each(Object.keys(WALK_STARTS))('the walks from %s', (startName) => {
+  const plans = walks.filter((walk) => walk.startName === startName).map(({ plan }) => plan);
+  const turns = plans.flatMap((plan) => plan.legs).flatMap((leg) => leg.turns);
 
-test('at least 70% of the turns name a street or a sight', () => {
-  const namedTurns = turns.filter(({ streetName, sightName }) => streetName ?? sightName);
+  test('have at most 7 turns a kilometer', () => {
+    expect((1_000 * turns.length) / sumBy(plans, getWalkedMeters)).toBeLessThanOrEqual(7);
+  });
 
-  expect(namedTurns.length / turns.length).toBeGreaterThanOrEqual(0.7);
+  test('name a street or a sight at 70% of their turns or more', () => {
+    const namedTurns = turns.filter(({ streetName, sightName }) => streetName ?? sightName);
+
+    expect(namedTurns.length / turns.length).toBeGreaterThanOrEqual(0.7);
+  });
 });

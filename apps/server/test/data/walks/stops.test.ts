@@ -32,11 +32,11 @@ test("avoiding stairs removes them from Monaco's relaxed hour", async () => {
   expect(await measureStairsMeters(plan)).toBe(0);
 });
 
-test('the White House is seen from outside its fence', async () => {
+test('the White House is seen from Pennsylvania Avenue, outside its fence', async () => {
   const { stops } = await planRealWalk(WALK_STARTS['Washington, Lafayette Square']);
 
-  const { place, arrivalPoint } = stops.find((stop) => stop.place.name === 'White House');
-  expect(getDistanceMeters(place, arrivalPoint)).toBeGreaterThan(80);
+  const { arrivalPoint } = stops.find((stop) => stop.place.name === 'White House');
+  expect(getDistanceMeters({ lat: 38.8987, lng: -77.0365 }, arrivalPoint)).toBeLessThan(20);
 });
 
 test('the Reichstag and its dome are one stop', async () => {
@@ -100,6 +100,12 @@ test.each([BALZERS, TRIESENBERG])('two hours of nature from %j lead up no summit
 
   expect(plan.failure).toBeNull();
   expect(getStopNames(plan).join()).not.toMatch(/spitz|horn/i);
+});
+
+test('an hour in Vaduz is filled, although its center takes only 47 minutes', async () => {
+  const { durationSeconds } = await planRealWalk({ lat: 47.139, lng: 9.521 });
+
+  expect(durationSeconds).toBeGreaterThanOrEqual(2_880);
 });
 
 test('a step-free hour from the Rock of Monaco is filled, although its detours are long', async () => {

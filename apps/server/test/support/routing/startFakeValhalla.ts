@@ -12,6 +12,7 @@ interface FakeEdge extends Coordinates {
   name?: string;
   isPrivate?: boolean;
   isTunnel?: boolean;
+  isDriveway?: boolean;
   reachableNodeCount?: number;
 }
 
@@ -22,7 +23,7 @@ interface FakeNetwork {
   /** By default, a public way passes through every point. */
   findEdges?: (point: Coordinates, radiusMeters: number) => FakeEdge[];
   /** By default, a path leads north or south, then east or west. Null when there is none. */
-  findPath?: (from: Coordinates, to: Coordinates) => FakePath | null;
+  findPath?: (from: Coordinates, to: Coordinates, originRadiusMeters: number) => FakePath | null;
   /** Replaces every response. */
   failure?: { statusCode: number; body: unknown };
 }
@@ -37,6 +38,7 @@ function buildEdge({
   name,
   isPrivate = false,
   isTunnel = false,
+  isDriveway = false,
   reachableNodeCount = 100,
 }: FakeEdge) {
   return {
@@ -44,7 +46,12 @@ function buildEdge({
     correlated_lon: lng,
     outbound_reach: reachableNodeCount,
     edge_info: { names: name ? [name] : [] },
-    edge: { destination_only: isPrivate, tunnel: isTunnel, classification: { use: 'footway' } },
+    edge: {
+      destination_only: isPrivate,
+      tunnel: isTunnel,
+      access: { car: isDriveway },
+      classification: { use: isDriveway ? 'driveway' : 'footway' },
+    },
   };
 }
 
@@ -68,7 +75,9 @@ function buildResponse(
     const edgeLists = points.map((point, index) => findEdges(point, locations[index].radius));
     return { statusCode: 200, body: edgeLists.map((edges) => ({ edges: edges.map(buildEdge) })) };
   }
-  const paths = windowed(points, 2).map(([from, to]) => findPath(from, to));
+  const paths = windowed(points, 2).map(([from, to], index) =>
+    findPath(from, to, locations[index].radius ?? 0),
+  );
   if (paths.includes(null)) return { statusCode: 400, body: { error_code: 442 } };
   return { statusCode: 200, body: { trip: { legs: paths.map(buildLeg) } } };
 }

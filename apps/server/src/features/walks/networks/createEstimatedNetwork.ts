@@ -22,9 +22,9 @@ function estimateLeg([from, to]: Coordinates[]): RoutedLeg {
 export function createEstimatedNetwork(start: Coordinates): PathNetwork {
   return {
     isRouted: false,
-    start,
     detourFactor: DETOUR_FACTOR,
     findArrivalPoints: (sights) => Promise.resolve(getArrivalPoints(sights)),
+    findStart: () => Promise.resolve(start),
     findLegs: (points) => Promise.resolve(windowed(points, 2).map(estimateLeg)),
   };
 }

@@ -1,5 +1,5 @@
-import { type Coordinates, filterByRadius } from '@tour-guide/geo';
-import { difference, orderBy, partition, windowed } from 'es-toolkit';
+import { type Coordinates, filterByRadius, getBearingDegrees } from '@tour-guide/geo';
+import { windowed } from 'es-toolkit';
 import { getAngleDegrees, type Stretch } from './splitIntoStretches';
 
 const JUNCTION_RADIUS_METERS = 20;
@@ -7,8 +7,8 @@ const MIN_STREET_CHANGE_DEGREES = 30;
 const MIN_JUNCTION_DEGREES = 45;
 /** The simplified path of a curve has corners of up to this angle. */
 const MIN_SHARP_DEGREES = 60;
-const MIN_LONG_STRETCH_METERS = 35;
-const MAX_CORNERS_PER_KILOMETER = 7;
+const MIN_REVERSAL_DEGREES = 150;
+const MAX_APPROACH_METERS = 35;
 
 export interface NamedStretch extends Stretch {
   streetName: string | null;
@@ -22,10 +22,17 @@ export interface Corner extends Coordinates {
   after: NamedStretch;
 }
 
+/** Two stretches in line can have a sharp offset between them, such as the entrance of a square. */
+function getCornerDegrees(before: Stretch, after: Stretch): number {
+  const angleDegrees = getAngleDegrees(before.bearingDegrees, after.bearingDegrees);
+  if (Math.abs(angleDegrees) >= MIN_STREET_CHANGE_DEGREES) return angleDegrees;
+  return getAngleDegrees(before.bearingDegrees, getBearingDegrees(before.end, after.samplePoint));
+}
+
 function createCorner([before, after]: NamedStretch[]): Corner {
   const { lat, lng } = before.leg === after.leg ? before.end : after.leg.points[0];
   const nearPoints = filterByRadius(after.leg.points, { lat, lng }, JUNCTION_RADIUS_METERS);
-  const angleDegrees = getAngleDegrees(before.bearingDegrees, after.bearingDegrees);
+  const angleDegrees = getCornerDegrees(before, after);
   return {
     lat,
     lng,
@@ -36,16 +43,21 @@ function createCorner([before, after]: NamedStretch[]): Corner {
   };
 }
 
-function getShorterStretchMeters({ before, after }: Corner): number {
-  return Math.min(before.lengthMeters, after.lengthMeters);
+export function isAtStop({ before, after }: Corner): boolean {
+  return before.leg !== after.leg;
 }
 
-function isStreetChange({ before, after, isAtJunction }: Corner): boolean {
+/** Within a leg, even a hairpin leads onto another way. */
+export function isReversal(corner: Corner): boolean {
+  return isAtStop(corner) && Math.abs(corner.angleDegrees) >= MIN_REVERSAL_DEGREES;
+}
+
+export function isStreetChange({ before, after, isAtJunction }: Corner): boolean {
   const names = [before.streetName, after.streetName];
   return isAtJunction && !names.includes(null) && before.streetName !== after.streetName;
 }
 
-function isSharp({ angleDegrees }: Corner): boolean {
+export function isSharp({ angleDegrees }: Corner): boolean {
   return Math.abs(angleDegrees) >= MIN_SHARP_DEGREES;
 }
 
@@ -54,22 +66,17 @@ function isTurn(corner: Corner): boolean {
   return isSharp(corner) || (corner.isAtJunction && Math.abs(corner.angleDegrees) >= minDegrees);
 }
 
-function isMajor(corner: Corner): boolean {
-  if (isStreetChange(corner)) return true;
-  return isSharp(corner) && getShorterStretchMeters(corner) >= MIN_LONG_STRETCH_METERS;
+/** A short stretch that runs straight into a street counts as that street, so that the turn before it names it. */
+function extendApproach(stretch: NamedStretch, next: NamedStretch | undefined): NamedStretch {
+  if (!next?.streetName || stretch.lengthMeters > MAX_APPROACH_METERS) return stretch;
+  const angleDegrees = Math.abs(getAngleDegrees(stretch.bearingDegrees, next.bearingDegrees));
+  if (angleDegrees >= MIN_STREET_CHANGE_DEGREES) return stretch;
+  return { ...stretch, streetName: next.streetName, lengthMeters: stretch.lengthMeters + next.lengthMeters };
 }
 
-function getImportance(corner: Corner): number {
-  return Math.abs(corner.angleDegrees) * getShorterStretchMeters(corner);
-}
-
-/** Returns every major corner, and as many of the others as a listener can take on `distanceMeters`. */
-export function findCorners(stretches: NamedStretch[], distanceMeters: number): Corner[] {
-  const corners = windowed(stretches, 2).map(createCorner).filter(isTurn);
-  const [majorCorners, minorCorners] = partition(corners, isMajor);
-  const maxCount = Math.floor((MAX_CORNERS_PER_KILOMETER * distanceMeters) / 1_000);
-  const excessCorners = orderBy(minorCorners, ['isAtJunction', getImportance], ['desc']).slice(
-    Math.max(0, maxCount - majorCorners.length),
+export function findCorners(stretches: NamedStretch[]): Corner[] {
+  const extendedStretches = stretches.map((stretch, index) =>
+    extendApproach(stretch, stretches.at(index + 1)),
   );
-  return difference(corners, excessCorners);
+  return windowed(extendedStretches, 2).map(createCorner).filter(isTurn);
 }

@@ -4,21 +4,20 @@ import { queryStreets } from '../../../catalog/queries/queryStreets';
 import type { Queryable } from '../../../database/runWithPooledClient';
 import type { Itinerary } from '../findItinerary';
 import type { Sight } from '../Sight';
-import { type Corner, findCorners } from './findCorners';
+import { type Corner, findCorners, isAtStop, isReversal } from './findCorners';
 import { findSightName } from './findSightName';
 import { findStreetName, MAX_SIDEWALK_OFFSET_METERS } from './findStreetName';
+import { type NamedCorner, selectCorners } from './selectCorners';
 import { splitIntoStretches } from './splitIntoStretches';
 
-const MIN_REVERSAL_DEGREES = 150;
-
-function isAtStop({ before, after }: Corner): boolean {
-  return before.leg !== after.leg;
+function getTurnDirection(corner: Corner): Turn['turnDirection'] {
+  if (isReversal(corner)) return 'back';
+  return corner.angleDegrees > 0 ? 'right' : 'left';
 }
 
-function getTurnDirection(corner: Corner): Turn['turnDirection'] {
-  // Within a leg, even a hairpin leads onto another way.
-  if (isAtStop(corner) && Math.abs(corner.angleDegrees) >= MIN_REVERSAL_DEGREES) return 'back';
-  return corner.angleDegrees > 0 ? 'right' : 'left';
+function createTurn(corner: NamedCorner): Turn {
+  const { lat, lng, after, sightName } = corner;
+  return { lat, lng, turnDirection: getTurnDirection(corner), streetName: after.streetName, sightName };
 }
 
 /** Returns the turns of each leg. A turn on leaving a stop belongs to the leg that starts there. */
@@ -33,21 +32,19 @@ export async function findTurns(
   const streets = await queryStreets(client, samplePoints, MAX_SIDEWALK_OFFSET_METERS);
   const corners = findCorners(
     stretches.map((stretch) => ({ ...stretch, streetName: findStreetName(streets, stretch, language) })),
-    sumBy(legs, (leg) => leg.distanceMeters),
   );
 
-  const turnLists = legs.map((): Turn[] => []);
+  const namedCorners: NamedCorner[] = [];
   for (const corner of corners) {
-    const legIndex = legs.indexOf(corner.after.leg);
-    turnLists[legIndex].push({
-      lat: corner.lat,
-      lng: corner.lng,
-      turnDirection: getTurnDirection(corner),
-      streetName: corner.after.streetName,
-      sightName: isAtStop(corner)
-        ? stops[legIndex - 1].place.name
-        : await findSightName(client, sights, corner, language),
-    });
+    const sightName = isAtStop(corner)
+      ? stops[legs.indexOf(corner.after.leg) - 1].place.name
+      : await findSightName(client, sights, corner, language);
+    namedCorners.push({ ...corner, sightName });
   }
-  return turnLists;
+
+  const selectedCorners = selectCorners(
+    namedCorners,
+    sumBy(legs, (leg) => leg.distanceMeters),
+  );
+  return legs.map((leg) => selectedCorners.filter(({ after }) => after.leg === leg).map(createTurn));
 }
