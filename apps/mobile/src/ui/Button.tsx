@@ -10,12 +10,14 @@ interface Props extends TouchableProps {
   label: string;
   icon?: LucideIcon;
   variant?: ButtonVariant;
+  numberOfLines?: number;
 }
 
 export function Button({
   label,
   icon: Icon,
   variant = 'primary',
+  numberOfLines,
   style,
   ...touchableProps
 }: Props): ReactElement {
@@ -31,8 +33,8 @@ export function Button({
       ]}
       {...touchableProps}
     >
-      {Icon && <Icon size={20} color={colors[foreground]} />}
-      <AppText variant="headline" color={foreground} style={styles.label}>
+      {Icon && <Icon size={20} color={colors[foreground]} style={styles.icon} />}
+      <AppText variant="headline" color={foreground} numberOfLines={numberOfLines} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -50,5 +52,6 @@ const styles = StyleSheet.create({
   },
   filled: { minHeight: 50, paddingHorizontal: SPACING.lg, borderRadius: CORNER_RADIUS },
   floating: { minHeight: MIN_TOUCH_SIZE, borderRadius: MIN_TOUCH_SIZE / 2, boxShadow: FLOATING_SHADOW },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -50,6 +50,7 @@ export function WalkScreen({ navigation, route }: ScreenProps<'Walk'>): ReactEle
   ) : (
     <>
       <PlannerNotice planner={planner} />
+      {planner.isPending && <Notice message={t('plan.planning')} />}
       <StartWalkButtons walk={walk} isPlayable={downloadProgress.playableCount > 0 && !planner.isPending} />
     </>
   );

@@ -153,6 +153,14 @@ describe('editing', () => {
     expect(getListedNames()).toEqual(['Gate', 'Tower', 'Palace']);
   });
 
+  test('repeats the new total beside the download button', async () => {
+    await renderPlanScreen();
+
+    await pressButton('Remove Tower');
+
+    expect(getDistances()).toEqual(['1.6 km', '200 m', '1.4 km', '1.6 km']);
+  });
+
   test('allows no second edit and no download until the new route has arrived', async () => {
     const { walkService } = await renderPlanScreen();
     walkService.setBehavior({ delayMs: 2_000 });

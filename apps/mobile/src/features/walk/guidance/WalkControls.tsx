@@ -20,11 +20,17 @@ export function WalkControls({ walkId, nextStop }: { walkId: string; nextStop?: 
       <Button
         icon={Play}
         label={t('walk.playNow', { name })}
+        numberOfLines={1}
         disabled={!nextStop.tour}
         onPress={() => walkGuide.playStop(id)}
       />
       <ButtonRow>
-        <Button variant="plain" label={t('walk.skip', { name })} onPress={() => walkGuide.skipStop(id)} />
+        <Button
+          variant="plain"
+          label={t('walk.skip', { name })}
+          numberOfLines={1}
+          onPress={() => walkGuide.skipStop(id)}
+        />
         {endButton}
       </ButtonRow>
     </>

@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../contexts/RuntimeContext';
+import { estimateWalk } from '../../../domain/walk/estimateWalk';
 import { createPlan, type WalkOptions } from '../../../domain/walk/planning';
 import { Button } from '../../../ui/Button';
 import { ScrollContent } from '../../../ui/ScrollContent';
@@ -11,6 +12,7 @@ import { Notice } from '../../common/Notice';
 import type { ScreenProps } from '../../common/routes';
 import { Screen } from '../../common/Screen';
 import { useVoiceConfirmation } from '../../common/useVoiceConfirmation';
+import { useEstimateFormatter } from '../formatterHooks';
 import { StopList } from '../StopList';
 import { WalkOverview } from '../WalkOverview';
 import { PlannerNotice } from './PlannerNotice';
@@ -21,6 +23,7 @@ export function WalkPlanScreen({ navigation, route }: ScreenProps<'WalkPlan'>): 
   const { t } = useTranslation();
   const { walkDownloader, walkStore } = useRuntime();
   const confirmVoice = useVoiceConfirmation();
+  const formatEstimate = useEstimateFormatter();
   const planner = useWalkPlanner();
   const [isConfirming, setIsConfirming] = useState(false);
   const { options, response } = route.params;
@@ -55,6 +58,8 @@ export function WalkPlanScreen({ navigation, route }: ScreenProps<'WalkPlan'>): 
       footer={
         <>
           <PlannerNotice planner={planner} />
+          {/* An edit can change the total by much, and is made with the overview scrolled out of sight. */}
+          {planner.isSuccess && <Notice message={formatEstimate(estimateWalk(plan).total)} />}
           <Button
             icon={planner.isPending ? undefined : Download}
             label={t(planner.isPending ? 'plan.planning' : 'download.start')}
