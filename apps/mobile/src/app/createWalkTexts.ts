@@ -2,7 +2,7 @@ import { isPronounceable } from '@tour-guide/bundled-sights';
 import type { Language, Turn } from '@tour-guide/contracts';
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { i18n } from 'i18next';
-import type { Course } from '../domain/walk/course';
+import type { CompassDirection, Course } from '../domain/walk/course';
 import type { Side } from '../domain/walk/side';
 import { formatSpokenDistance } from '../i18n/formatDistance';
 import { formatTurn } from '../i18n/formatTurn';
@@ -18,11 +18,19 @@ function omitUnpronounceableNames(turn: Turn, language: Language): Turn {
 }
 
 export function createWalkTexts(i18n: i18n, settingsStore: SettingsStore): WalkTexts {
-  function formatCourse(language: Language, course: Course): { distance: string; direction: string } {
+  function formatDistance(language: Language, distanceMeters: number): string {
     const { unitSystem } = settingsStore.getSettings();
+    return formatSpokenDistance(i18n, distanceMeters, { language, unitSystem });
+  }
+
+  function formatDirection(language: Language, direction: CompassDirection): string {
+    return i18n.t(`directions.${direction}`, { lng: language });
+  }
+
+  function formatCourse(language: Language, course: Course): { distance: string; direction: string } {
     return {
-      distance: formatSpokenDistance(i18n, course.distanceMeters, { language, unitSystem }),
-      direction: i18n.t(`directions.${course.direction}`, { lng: language }),
+      distance: formatDistance(language, course.distanceMeters),
+      direction: formatDirection(language, course.direction),
     };
   }
 
@@ -36,12 +44,20 @@ export function createWalkTexts(i18n: i18n, settingsStore: SettingsStore): WalkT
       course
         ? i18n.t('spoken.nextStopWithCourse', { lng: language, name, ...formatCourse(language, course) })
         : i18n.t('spoken.nextStop', { lng: language, name }),
+    formatNextStopOnRoute: (language, name, distanceMeters) =>
+      i18n.t('spoken.nextStopOnRoute', {
+        lng: language,
+        name,
+        distance: formatDistance(language, distanceMeters),
+      }),
     formatMissingTour: (language, name) => i18n.t('spoken.missingTour', { lng: language, name }),
     formatWalkEnd: (language, courseToStart) =>
       courseToStart
         ? i18n.t('spoken.walkEndWithCourse', { lng: language, ...formatCourse(language, courseToStart) })
         : i18n.t('spoken.walkEnd', { lng: language }),
     formatTurn: (language, turn) => formatTurn(i18n, omitUnpronounceableNames(turn, language), language),
+    formatRouteDirection: (language, direction) =>
+      i18n.t('spoken.routeDirection', { lng: language, direction: formatDirection(language, direction) }),
     formatRouteSide: (language, side) =>
       i18n.t('spoken.routeSide', { lng: language, side: formatSide(language, side) }),
     formatSightSide: (language, name, side) =>

@@ -10,7 +10,7 @@ const COMPASS_DIRECTIONS = [
   'west',
   'northwest',
 ] as const;
-type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
+export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
 
 /** The straight line to a destination. */
 export interface Course {

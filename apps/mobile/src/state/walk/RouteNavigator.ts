@@ -1,6 +1,7 @@
 import type { Leg } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import type { LocationFix } from '../../domain/location';
+import { getCourse } from '../../domain/walk/course';
 import { cutDeadEnd } from '../../domain/walk/cutDeadEnd';
 import { hasPassed, type PathMatch, PathMatcher } from '../../domain/walk/PathMatcher';
 import { createRoutePath, findNearestSample, getSampleAt, type RoutePath } from '../../domain/walk/routePath';
@@ -80,6 +81,11 @@ export class RouteNavigator {
     return this.match?.direction === 'forward' ? this.match : null;
   }
 
+  /** The distance along the path to the next stop, negative beyond it. Null while the visitor is not on the path. */
+  getRemainingLegMeters(): number | null {
+    return this.match && this.path.legOffsetsMeters[this.legIndex + 1] - this.match.offsetMeters;
+  }
+
   isReversed(): boolean {
     return this.match?.direction === 'backward';
   }
@@ -122,11 +128,12 @@ export class RouteNavigator {
     const { walkAnnouncer, walkTracker } = this.dependencies;
     const wasAway = this.lastOffsetMeters === null || this.deviationMonitor.isDeviating();
     this.deviationMonitor.endDeviation();
-    const side = getSide(
-      { ...match, headingDegrees: walkTracker.store.getState().position?.headingDegrees ?? null },
-      getSampleAt(this.path, match.offsetMeters + JOINING_BASELINE_METERS),
-    );
-    if (wasAway && side !== 'nearby') walkAnnouncer.announceRouteSide(walk, side);
+    if (!wasAway) return;
+    const headingDegrees = walkTracker.store.getState().position?.headingDegrees ?? null;
+    const pointAhead = getSampleAt(this.path, match.offsetMeters + JOINING_BASELINE_METERS);
+    if (headingDegrees === null)
+      walkAnnouncer.announceRouteDirection(walk, getCourse(match, pointAhead).direction);
+    else walkAnnouncer.announceRouteSide(walk, getSide({ ...match, headingDegrees }, pointAhead));
   }
 
   private guideAlongPath(walk: Walk, match: PathMatch, isAtStop: boolean): Guidance | null {

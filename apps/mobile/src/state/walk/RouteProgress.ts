@@ -133,7 +133,10 @@ export class RouteProgress implements WalkProgress {
     const origin = walkTracker.store.getState().position ?? this.lastReachedSight;
     const nextSight = pendingSights.at(0);
     if (nextSight) {
-      walkAnnouncer.announceNextStop(walk, nextSight, origin);
+      // The path can set off away from the stop, so a compass direction would contradict the turns.
+      const distanceMeters = this.navigator?.getRemainingLegMeters() ?? 0;
+      if (distanceMeters > 0) walkAnnouncer.announceNextStopOnRoute(walk, nextSight, distanceMeters);
+      else walkAnnouncer.announceNextStop(walk, nextSight, origin);
       return;
     }
     const isReturning = walk.isRoundTrip && this.navigator?.isUnderway();

@@ -1,7 +1,7 @@
 import type { Turn } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import type { Sight } from '../../domain/sight';
-import { getCourse } from '../../domain/walk/course';
+import { type CompassDirection, getCourse } from '../../domain/walk/course';
 import { getSide, type Pose, type Side } from '../../domain/walk/side';
 import type { Walk } from '../../domain/walk/walk';
 import { createNarrationRequest, type SpeechRequest } from '../playback/speechItem';
@@ -25,6 +25,10 @@ export class WalkAnnouncer {
   announceNextStop(walk: Walk, sight: Sight, origin: Coordinates | null): void {
     const course = origin && getCourse(origin, sight);
     this.speakText(walk, this.walkTexts.formatNextStop(walk.language, sight.name, course));
+  }
+
+  announceNextStopOnRoute(walk: Walk, sight: Sight, distanceMeters: number): void {
+    this.speakText(walk, this.walkTexts.formatNextStopOnRoute(walk.language, sight.name, distanceMeters));
   }
 
   announceWalkEnd(walk: Walk, origin: Coordinates | null): void {
@@ -54,6 +58,10 @@ export class WalkAnnouncer {
 
   announceWrongWay(walk: Walk): void {
     this.speakDirection(walk, this.walkTexts.formatEvent(walk.language, 'wrongWay'));
+  }
+
+  announceRouteDirection(walk: Walk, direction: CompassDirection): void {
+    this.speakDirection(walk, this.walkTexts.formatRouteDirection(walk.language, direction));
   }
 
   announceRouteSide(walk: Walk, side: Side): void {

@@ -1,5 +1,5 @@
 import type { Language, Turn } from '@tour-guide/contracts';
-import type { Course } from '../../domain/walk/course';
+import type { CompassDirection, Course } from '../../domain/walk/course';
 import type { Side } from '../../domain/walk/side';
 import type { TrackingOptions } from '../../services/LocationService';
 
@@ -11,12 +11,14 @@ export interface WalkTexts {
   getNotification: () => TrackingOptions['notification'];
   /** `course` is null while the user's position is unknown. */
   formatNextStop: (language: Language, sightName: string, course: Course | null) => string;
+  formatNextStopOnRoute: (language: Language, sightName: string, distanceMeters: number) => string;
   /** For an arrival at a stop whose tour is not downloaded. */
   formatMissingTour: (language: Language, sightName: string) => string;
   /** `courseToStart` is null for a one-way walk, and while the user's position is unknown. */
   formatWalkEnd: (language: Language, courseToStart: Course | null) => string;
   formatTurn: (language: Language, turn: Turn) => string;
   formatSightSide: (language: Language, sightName: string, side: Side) => string;
+  formatRouteDirection: (language: Language, direction: CompassDirection) => string;
   formatRouteSide: (language: Language, side: Side) => string;
   formatOffRoute: (language: Language, courseToRoute: Course, side: Side) => string;
   formatEvent: (language: Language, event: WalkEvent) => string;

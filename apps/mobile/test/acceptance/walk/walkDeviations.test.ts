@@ -12,6 +12,7 @@ import { followPath, moveUser } from '../../support/app/walkInteractions';
 describe('off the route', () => {
   test('the visitor hears the way back once', async () => {
     const services = await startRoutedWalk();
+    await followPath(services, [0, 0]);
 
     const texts = await followPath(services, [0, 20], [-200, 20]);
 
@@ -73,8 +74,9 @@ describe('a visitor who walks the route backward', () => {
 
   test('is told so once', async () => {
     const services = await startRoutedWalk();
+    await followPath(services, [160, 100]);
 
-    expect(await followPath(services, [160, 100], [20, 100])).toEqual([
+    expect(await followPath(services, [140, 100], [20, 100])).toEqual([
       'You are going the wrong way.',
       'Turn back.',
     ]);

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { createStopTour } from '../../../dev/fixtures/tours';
 import {
   addGridRoute,
   createSamplePlan,
@@ -10,6 +9,18 @@ import { openHistoryItem, pressButton } from '../../support/app/interactions';
 import { restartApp } from '../../support/app/renderApp';
 import { GATE, startRoutedWalk, TURN_TEXT, WELL } from '../../support/app/startRoutedWalk';
 import { finishAllSpeech, followPath, moveUser } from '../../support/app/walkInteractions';
+
+test('a visitor at the start hears which way to set off', async () => {
+  const services = await startRoutedWalk();
+
+  expect(await followPath(services, [0, 0])).toEqual(['Head to the north.']);
+});
+
+test('the distance to the next stop is measured along the path', async () => {
+  const services = await startRoutedWalk();
+
+  expect(await followPath(services, [200, 100])).toContain('Next stop: Well, in 260 metres.');
+});
 
 describe('a turn', () => {
   test('is said once, shortly before it, also offline after a restart', async () => {
@@ -32,6 +43,7 @@ describe('a turn', () => {
 
   test('is said between two sentences of a story', async () => {
     const services = await startRoutedWalk();
+    await followPath(services, [160, 100]);
 
     await moveUser(services, [200, 100], [200, 120], [200, 140]);
 
@@ -61,6 +73,7 @@ describe('the turn out of a stop', () => {
 
   test('waits for the end of the story while the visitor stands short of the corner', async () => {
     const services = await startRoutedWalk(createPlanWithTurnAtGate());
+    await followPath(services, [160, 100]);
 
     const texts = await followPath(services, [175, 100]);
 
@@ -95,10 +108,14 @@ describe('skipping a stop in a dead end', () => {
 
   test('leads past its entrance', async () => {
     const services = await startRoutedWalk(PLAN);
+    await followPath(services, [0, 0]);
 
     await pressButton('Skip: Gate');
 
-    expect((await followPath(services, [0, 0], [0, 160], [200, 160])).slice(1)).toEqual(['Turn right.']);
+    expect(await followPath(services, [0, 20], [0, 160], [200, 160])).toEqual([
+      'Next stop: Well, in 540 metres.',
+      'Turn right.',
+    ]);
   });
 
   test('sends a visitor who is in it back', async () => {
@@ -116,7 +133,7 @@ describe('skipping a stop in a dead end', () => {
 
     await pressButton('Restore Gate');
 
-    expect(await followPath(services, [0, 0], [0, 340])).toEqual(['Next stop: Gate.']);
+    expect(await followPath(services, [0, 0], [0, 340])).toEqual(['Next stop: Gate.', 'Head to the north.']);
   });
 });
 

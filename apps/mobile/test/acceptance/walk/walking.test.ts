@@ -37,10 +37,11 @@ test('plans a walk, downloads it, goes offline, restarts, and plays each stop on
 
   expect(services.speechService.utterances.map(({ text }) => text)).toEqual([
     'Next stop: Gate.',
+    'Head to the east.',
     'This is the Gate.',
-    'Next stop: Tower, 600 metres to the east.',
+    'Next stop: Tower, in 600 metres.',
     'This is the Tower.',
-    'Next stop: Palace, 800 metres to the north.',
+    'Next stop: Palace, in 800 metres.',
     'This is the Palace.',
     'That was the last stop.',
   ]);

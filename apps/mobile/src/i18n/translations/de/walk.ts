@@ -59,6 +59,7 @@ export const walkTexts = {
   spoken: {
     nextStop: 'Nächste Station: {{name}}.',
     nextStopWithCourse: 'Nächste Station: {{name}}, {{distance}} {{direction}}.',
+    nextStopOnRoute: 'Nächste Station: {{name}}, noch {{distance}}.',
     missingTour: 'Station erreicht: {{name}}. Die Geschichte dazu ist nicht geladen.',
     walkEnd: 'Das war die letzte Station.',
     walkEndWithCourse: 'Das war die letzte Station. Dein Startpunkt liegt {{distance}} {{direction}}.',
@@ -74,6 +75,7 @@ export const walkTexts = {
     },
     sightSide: '{{side}}: {{name}}.',
     offRoute: 'Du hast die Route verlassen. Sie liegt {{side}}, {{distance}} {{direction}}.',
+    routeDirection: 'Die Route geht {{direction}} weiter.',
     routeSide: 'Die Route geht {{side}} weiter.',
     wrongWay: 'Du gehst in die falsche Richtung. Bitte kehre um.',
     backAtStart: 'Du bist wieder am Startpunkt.',

@@ -55,6 +55,7 @@ export const walkTexts = {
   spoken: {
     nextStop: 'Next stop: {{name}}.',
     nextStopWithCourse: 'Next stop: {{name}}, {{distance}} {{direction}}.',
+    nextStopOnRoute: 'Next stop: {{name}}, in {{distance}}.',
     missingTour: "You have reached {{name}}. Its story isn't downloaded.",
     walkEnd: 'That was the last stop.',
     walkEndWithCourse: 'That was the last stop. Your starting point is {{distance}} {{direction}}.',
@@ -70,6 +71,7 @@ export const walkTexts = {
     },
     sightSide: '{{side}}, {{name}}.',
     offRoute: 'You have left the route. It is {{side}}, {{distance}} {{direction}}.',
+    routeDirection: 'Head {{direction}}.',
     routeSide: 'The route continues {{side}}.',
     wrongWay: 'You are going the wrong way. Turn back.',
     backAtStart: 'You are back at the start.',

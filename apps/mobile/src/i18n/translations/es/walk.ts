@@ -57,6 +57,7 @@ export const walkTexts = {
   spoken: {
     nextStop: 'Próxima parada: {{name}}.',
     nextStopWithCourse: 'Próxima parada: {{name}}, a {{distance}} {{direction}}.',
+    nextStopOnRoute: 'Próxima parada: {{name}}, a {{distance}}.',
     missingTour: 'Has llegado a {{name}}. Su historia no está descargada.',
     walkEnd: 'Esa era la última parada.',
     walkEndWithCourse: 'Esa era la última parada. Tu punto de partida está a {{distance}} {{direction}}.',
@@ -72,6 +73,7 @@ export const walkTexts = {
     },
     sightSide: '{{side}}: {{name}}.',
     offRoute: 'Te has salido de la ruta. Está {{side}}, a {{distance}} {{direction}}.',
+    routeDirection: 'Dirígete {{direction}}.',
     routeSide: 'La ruta continúa {{side}}.',
     wrongWay: 'Vas en sentido contrario. Da la vuelta.',
     backAtStart: 'Has vuelto al punto de partida.',

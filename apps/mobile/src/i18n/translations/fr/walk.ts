@@ -58,6 +58,7 @@ export const walkTexts = {
   spoken: {
     nextStop: 'Prochaine étape : {{name}}.',
     nextStopWithCourse: 'Prochaine étape : {{name}}, à {{distance}} {{direction}}.',
+    nextStopOnRoute: 'Prochaine étape : {{name}}, dans {{distance}}.',
     missingTour: 'Étape atteinte : {{name}}. Son récit n’est pas téléchargé.',
     walkEnd: 'C’était la dernière étape.',
     walkEndWithCourse: 'C’était la dernière étape. Votre point de départ est à {{distance}} {{direction}}.',
@@ -73,6 +74,7 @@ export const walkTexts = {
     },
     sightSide: '{{side}} : {{name}}.',
     offRoute: 'Vous avez quitté l’itinéraire. Il est {{side}}, à {{distance}} {{direction}}.',
+    routeDirection: 'L’itinéraire continue {{direction}}.',
     routeSide: 'L’itinéraire continue {{side}}.',
     wrongWay: 'Vous allez dans le mauvais sens. Faites demi-tour.',
     backAtStart: 'Vous voilà de retour au point de départ.',

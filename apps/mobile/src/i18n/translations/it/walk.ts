@@ -57,6 +57,7 @@ export const walkTexts = {
   spoken: {
     nextStop: 'Prossima tappa: {{name}}.',
     nextStopWithCourse: 'Prossima tappa: {{name}}, {{distance}} {{direction}}.',
+    nextStopOnRoute: 'Prossima tappa: {{name}}, tra {{distance}}.',
     missingTour: 'Hai raggiunto {{name}}. La sua storia non è stata scaricata.',
     walkEnd: 'Questa era l’ultima tappa.',
     walkEndWithCourse: 'Questa era l’ultima tappa. Il punto di partenza si trova {{distance}} {{direction}}.',
@@ -72,6 +73,7 @@ export const walkTexts = {
     },
     sightSide: '{{side}}: {{name}}.',
     offRoute: 'Hai lasciato il percorso. Si trova {{side}}, {{distance}} {{direction}}.',
+    routeDirection: 'Dirigiti {{direction}}.',
     routeSide: 'Il percorso prosegue {{side}}.',
     wrongWay: 'Stai andando nella direzione sbagliata. Torna indietro.',
     backAtStart: 'Sei di nuovo al punto di partenza.',

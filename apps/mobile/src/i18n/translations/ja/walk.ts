@@ -56,6 +56,7 @@ export const walkTexts = {
   spoken: {
     nextStop: '次のスポットは{{name}}です。',
     nextStopWithCourse: '次のスポットは{{name}}、{{direction}}{{distance}}です。',
+    nextStopOnRoute: '次のスポットは{{name}}、{{distance}}先です。',
     missingTour: '{{name}}に到着しました。この場所の解説はダウンロードされていません。',
     walkEnd: 'ここが最後のスポットでした。',
     walkEndWithCourse: 'ここが最後のスポットでした。出発地点は{{direction}}{{distance}}です。',
@@ -71,6 +72,7 @@ export const walkTexts = {
     },
     sightSide: '{{side}}にあるのが{{name}}です。',
     offRoute: 'ルートから外れました。ルートは{{side}}、{{direction}}{{distance}}です。',
+    routeDirection: '{{direction}}進んでください。',
     routeSide: 'ルートは{{side}}に続いています。',
     wrongWay: '逆方向に進んでいます。引き返してください。',
     backAtStart: '出発地点に戻りました。',

@@ -56,6 +56,7 @@ export const walkTexts = {
   spoken: {
     nextStop: '다음 장소는 {{name}}입니다.',
     nextStopWithCourse: '다음 장소는 {{name}}, {{direction}} {{distance}}입니다.',
+    nextStopOnRoute: '다음 장소인 {{name}}까지 {{distance}} 남았습니다.',
     missingTour: '{{name}}에 도착했습니다. 이곳의 이야기는 다운로드되지 않았습니다.',
     walkEnd: '마지막 장소였습니다.',
     walkEndWithCourse: '마지막 장소였습니다. 출발 지점은 {{direction}} {{distance}}입니다.',
@@ -71,6 +72,7 @@ export const walkTexts = {
     },
     sightSide: '{{side}}에 있는 곳은 {{name}}입니다.',
     offRoute: '경로를 벗어났습니다. 경로는 {{side}}, {{direction}} {{distance}}입니다.',
+    routeDirection: '{{direction}} 가세요.',
     routeSide: '경로는 {{side}} 방향으로 이어집니다.',
     wrongWay: '반대 방향으로 가고 있습니다. 되돌아가세요.',
     backAtStart: '출발 지점으로 돌아왔습니다.',

@@ -56,6 +56,7 @@ export const walkTexts = {
   spoken: {
     nextStop: 'Volgende stop: {{name}}.',
     nextStopWithCourse: 'Volgende stop: {{name}}, {{distance}} {{direction}}.',
+    nextStopOnRoute: 'Volgende stop: {{name}}, over {{distance}}.',
     missingTour: 'Je bent bij {{name}}. Het verhaal hierover is niet gedownload.',
     walkEnd: 'Dat was de laatste stop.',
     walkEndWithCourse: 'Dat was de laatste stop. Je startpunt ligt {{distance}} {{direction}}.',
@@ -71,6 +72,7 @@ export const walkTexts = {
     },
     sightSide: '{{side}}: {{name}}.',
     offRoute: 'Je bent van de route af. Die ligt {{side}}, {{distance}} {{direction}}.',
+    routeDirection: 'Loop {{direction}}.',
     routeSide: 'De route gaat {{side}} verder.',
     wrongWay: 'Je loopt de verkeerde kant op. Keer om.',
     backAtStart: 'Je bent terug bij het startpunt.',

@@ -56,6 +56,7 @@ export const walkTexts = {
   spoken: {
     nextStop: 'Próxima parada: {{name}}.',
     nextStopWithCourse: 'Próxima parada: {{name}}, {{distance}} {{direction}}.',
+    nextStopOnRoute: 'Próxima parada: {{name}}, a {{distance}}.',
     missingTour: 'Você chegou a {{name}}. A história deste lugar não foi baixada.',
     walkEnd: 'Essa foi a última parada.',
     walkEndWithCourse: 'Essa foi a última parada. O seu ponto de partida fica {{distance}} {{direction}}.',
@@ -71,6 +72,7 @@ export const walkTexts = {
     },
     sightSide: '{{side}}: {{name}}.',
     offRoute: 'Você saiu da rota. Ela fica {{side}}, {{distance}} {{direction}}.',
+    routeDirection: 'A rota segue {{direction}}.',
     routeSide: 'A rota continua {{side}}.',
     wrongWay: 'Você está indo no sentido contrário. Dê meia-volta.',
     backAtStart: 'Você voltou ao ponto de partida.',

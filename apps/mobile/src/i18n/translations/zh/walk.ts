@@ -55,6 +55,7 @@ export const walkTexts = {
   spoken: {
     nextStop: '下一站：{{name}}。',
     nextStopWithCourse: '下一站：{{name}}，{{direction}}{{distance}}。',
+    nextStopOnRoute: '下一站：{{name}}，还有{{distance}}。',
     missingTour: '你已到达{{name}}。这一站的故事尚未下载。',
     walkEnd: '这是最后一站。',
     walkEndWithCourse: '这是最后一站。{{direction}}{{distance}}即可回到起点。',
@@ -70,6 +71,7 @@ export const walkTexts = {
     },
     sightSide: '{{side}}是{{name}}。',
     offRoute: '你已偏离路线。路线在{{side}}，{{direction}}{{distance}}即可返回。',
+    routeDirection: '请{{direction}}走。',
     routeSide: '请沿{{side}}的路线继续走。',
     wrongWay: '你走反了，请往回走。',
     backAtStart: '你已回到起点。',
