@@ -76,6 +76,31 @@ describe('a kind of place', () => {
   });
 });
 
+describe('a name that can also be read as a shorter one with a qualifier', () => {
+  test.each([
+    [
+      'Rambla de Catalunya',
+      0.35,
+      createCandidate('La Rambla', { prominence: 0.63, localities: ['Catalunya'] }),
+    ],
+    ['Monaco-Ville', 0.49, createCandidate('Monaco', { prominence: 1, category: 'settlement' })],
+    ['Tate Gallery', 0.3, createCandidate('Tate', { prominence: 0.7, category: 'museum' })],
+  ])('%s ranks first', (name, prominence, otherCandidate) => {
+    const candidates = [otherCandidate, createCandidate(name, { prominence })];
+
+    expect(searchNames(name, candidates)).toEqual([name, otherCandidate.place.id]);
+  });
+
+  test('ranks second when it is a minor sight beside a landmark', () => {
+    const candidates = [
+      createCandidate('Kranturm Lindau', { prominence: 0.2 }),
+      createCandidate('Kranturm', { prominence: 0.85 }),
+    ];
+
+    expect(searchNames('Kranturm Lindau', candidates)).toEqual(['Kranturm', 'Kranturm Lindau']);
+  });
+});
+
 describe('a creator', () => {
   const CANDIDATES = [
     createCandidate('Casa Milà', { prominence: 0.8, creators: ['Antoni Gaudí'] }),

@@ -1,7 +1,9 @@
 import { isLandmark } from '@tour-guide/contracts';
+import { difference } from 'es-toolkit/array/difference';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import type { SearchQuery } from '../normalize/normalizeQuery';
 import type { Candidate } from '../normalize/searchNames';
+import { isStopWord } from '../vocabulary/stopWords';
 import { findCorrection } from './findCorrection';
 import { getMinCorrectionProminence } from './getMinCorrectionProminence';
 import { isOfKind } from './placeKinds';
@@ -18,6 +20,8 @@ const NEARBY_KIND_SCORE = 1.5;
 /** For "Berlin Park", a place of that name comes before the parks of Berlin. */
 const KIND_IN_LOCALITY_SCORE = 0.1;
 const TYPO_PENALTY = 0.6;
+/** "Rambla de Catalunya" means that street, not La Rambla in Catalonia. A landmark still precedes its plaque. */
+const QUALIFIED_NAME_PENALTY = 0.35;
 
 export interface Match<Item> {
   place: Item;
@@ -33,13 +37,28 @@ function areWordsEqual(first: string[], second: string[]): boolean {
   return first.length === second.length && first.every((word, index) => word === second[index]);
 }
 
+function hasExactName({ names }: Candidate, { variants }: SearchQuery): boolean {
+  return variants.some((words) => names.some((name) => areWordsEqual(name.words, words)));
+}
+
+/** True when the query adds no locality, kind or other qualifier to the place's names. */
+function isMatchedByNamesAlone(candidate: Candidate, { variants }: SearchQuery): boolean {
+  return variants.some((words) => {
+    const nameWords = splitIntoSegments(candidate, words)
+      .filter(({ field }) => field === 'name')
+      .flatMap((segment) => segment.words);
+    return difference(words, nameWords).every(isStopWord);
+  });
+}
+
 function createMatch<Item extends RankedPlace>(
-  { place, names }: Candidate<Item>,
-  { variants, locationBias }: SearchQuery,
+  candidate: Candidate<Item>,
+  query: SearchQuery,
   matchScore: number,
 ): Match<Item> {
-  const isExact = variants.some((words) => names.some((name) => areWordsEqual(name.words, words)));
-  return { place, score: matchScore + place.prominence + scoreProximity(place, locationBias), isExact };
+  const { place } = candidate;
+  const score = matchScore + place.prominence + scoreProximity(place, query.locationBias);
+  return { place, score, isExact: hasExactName(candidate, query) };
 }
 
 function scoreName(candidate: Candidate, { variants }: SearchQuery): number {
@@ -78,10 +97,13 @@ function listLiteralMatches<Item extends RankedPlace>(
   candidates: Candidate<Item>[],
   query: SearchQuery,
 ): Match<Item>[] {
+  const isExactNameKnown = candidates.some((candidate) => hasExactName(candidate, query));
   return candidates.flatMap((candidate) => {
     const nameScore = scoreName(candidate, query);
-    if (nameScore > 0) return createMatch(candidate, query, nameScore);
-    return isKindInLocality(candidate, query) ? createMatch(candidate, query, KIND_IN_LOCALITY_SCORE) : [];
+    if (nameScore === 0 && !isKindInLocality(candidate, query)) return [];
+
+    const penalty = isExactNameKnown && !isMatchedByNamesAlone(candidate, query) ? QUALIFIED_NAME_PENALTY : 0;
+    return createMatch(candidate, query, (nameScore || KIND_IN_LOCALITY_SCORE) - penalty);
   });
 }
 
