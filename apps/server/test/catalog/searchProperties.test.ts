@@ -19,8 +19,7 @@ async function isFound(name: string, text: string) {
         ? [place]
         : [],
     findByCategory: async () => [],
-    findKnownEdits: async (groups) =>
-      groups.flatMap(({ edits }) => edits).filter((edit) => keys.some((key) => key.startsWith(edit))),
+    findKnownEdits: async (edits) => edits.filter((edit) => keys.some((key) => key.startsWith(edit))),
   };
   const query = normalizeQuery(simplifyHanCharacters(text), place);
   return rankCandidates((await retrievePlaces(index, query)).map(normalizePlace), query).length === 1;

@@ -46,8 +46,5 @@ export const BUNDLED_INDEX: PlaceIndex = {
     Promise.resolve(
       findBundledPlacesInCircle(center, radiusMeters).filter(({ category }) => categories.includes(category)),
     ),
-  findKnownEdits: (groups) =>
-    Promise.resolve(
-      groups.filter(({ stem }) => isKeyPrefix(stem)).flatMap(({ edits }) => edits.filter(isKeyPrefix)),
-    ),
+  findKnownEdits: (edits) => Promise.resolve(edits.filter(isKeyPrefix)),
 };

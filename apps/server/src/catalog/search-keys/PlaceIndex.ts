@@ -2,7 +2,6 @@ import type { Category } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import type { PlaceRecord } from '../catalogTypes';
 import type { KeyRange } from './keyRanges';
-import type { EditGroup } from './listEditGroups';
 
 /** The lookups that search needs of the catalog and of the bundled sights. */
 export interface PlaceIndex {
@@ -14,7 +13,7 @@ export interface PlaceIndex {
     radiusMeters: number,
   ) => Promise<PlaceRecord[]>;
   /** Returns the edits that start a key of `maxTier` or a lower tier, lowest tier first. */
-  findKnownEdits: (groups: EditGroup[], maxTier: number) => Promise<string[]>;
+  findKnownEdits: (edits: string[], maxTier: number) => Promise<string[]>;
 }
 
 export function combineIndexes(indexes: PlaceIndex[]): PlaceIndex {

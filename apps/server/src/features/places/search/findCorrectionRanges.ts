@@ -8,7 +8,7 @@ import {
 import { uniq } from 'es-toolkit';
 import type { PlaceRecord } from '../../../catalog/catalogTypes';
 import { buildPartRanges, type KeyRange } from '../../../catalog/search-keys/keyRanges';
-import { EDITED_LENGTH, listEditGroups } from '../../../catalog/search-keys/listEditGroups';
+import { EDITED_LENGTH, listEdits } from '../../../catalog/search-keys/listEdits';
 import { normalizePlaceNames } from '../../../catalog/search-keys/normalizeNames';
 import type { PlaceIndex } from '../../../catalog/search-keys/PlaceIndex';
 import { buildSearchKey, getTier } from '../../../catalog/search-keys/searchKeys';
@@ -67,7 +67,7 @@ async function findRanges(
   const { textBefore, mistypedText, textAfter } = phrase;
   if (!canHaveTypo(mistypedText)) return [];
 
-  const edits = await index.findKnownEdits(listEditGroups(mistypedText), getTier(minProminence));
+  const edits = await index.findKnownEdits(listEdits(mistypedText), getTier(minProminence));
   const corrections = uniq(edits).slice(0, MAX_CORRECTION_COUNT);
   // The corrected phrase is more selective than its word, but no key holds it when it includes a country or a kind.
   const phrases =

@@ -1,7 +1,7 @@
 import { getBundledRecords, isBundledCity } from '@tour-guide/bundled-sights';
 import { getDistanceMeters } from '@tour-guide/geo';
 import { type Candidate, listCountryAliases, type SearchName } from '@tour-guide/search';
-import { compact, groupBy, intersectionBy, memoize } from 'es-toolkit';
+import { compact, groupBy, intersectionBy, memoize, union } from 'es-toolkit';
 import { iso31661Alpha2ToAlpha3, iso31662 } from 'iso-3166';
 import type { PlaceRecord } from '../../../catalog/catalogTypes';
 import { listCountryNames } from '../../../catalog/countries';
@@ -65,10 +65,10 @@ export function normalizePlace(place: PlaceRecord): Candidate<PlaceRecord> {
   return {
     place,
     names: normalizePlaceNames(place),
-    localityNames: [
-      ...normalizeNames(compact([district, city]).flatMap((names) => Object.values(names))),
-      ...(countryCode ? listRegionNames(place, countryCode) : []),
-    ],
+    localityNames: union(
+      normalizeNames(compact([district, city]).flatMap((names) => Object.values(names))),
+      countryCode ? listRegionNames(place, countryCode) : [],
+    ),
     creatorNames: normalizeNames(creators),
   };
 }

@@ -10,12 +10,6 @@ const ALPHABETS = [
   'αβγδεζηθικλμνξοπρστυφχψω',
 ].map((alphabet) => Array.from(alphabet));
 
-/** The results of every edit at one position. Each starts with `stem`, the text before that position. */
-export interface EditGroup {
-  stem: string;
-  edits: string[];
-}
-
 /** Returns the letters that a typo in `text` can have replaced or omitted. CJK has too many to try each. */
 function listAlphabetLetters(text: string): string[] {
   if (hasCjkCharacter(text)) return [];
@@ -35,12 +29,11 @@ function listLeadingEdits(text: string, letters: string[]): string[] {
 }
 
 /** Returns the keys that are one edit away from `text`. */
-export function listEditGroups(text: string): EditGroup[] {
+export function listEdits(text: string): string[] {
   const letters = listAlphabetLetters(text);
   const characters = Array.from(text).slice(0, EDITED_LENGTH);
-  return characters.map((_character, index) => {
+  return characters.flatMap((_character, index) => {
     const stem = characters.slice(0, index).join('');
-    const endings = listLeadingEdits(text.slice(stem.length), letters);
-    return { stem, edits: endings.map((ending) => buildSearchKey([stem, ending])) };
+    return listLeadingEdits(text.slice(stem.length), letters).map((ending) => buildSearchKey([stem, ending]));
   });
 }
