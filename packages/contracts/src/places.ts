@@ -62,6 +62,10 @@ export function isLandmark({ prominence }: Pick<Place, 'prominence'>): boolean {
   return prominence >= LANDMARK_PROMINENCE;
 }
 
+export function isSettlement({ category }: Pick<Place, 'category'>): boolean {
+  return category === 'settlement';
+}
+
 export const nearbyRequestSchema = z.object({
   ...coordinatesSchema.shape,
   radius: z.number().min(1).max(MAX_RADIUS_METERS).describe('In meters'),

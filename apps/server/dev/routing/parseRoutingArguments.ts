@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { StartupError } from '../../src/StartupError';
+import { parseWithUsage } from '../../src/commands/parseOptions';
 import { getConfigPath } from './buildTiles';
 
 const USAGE = 'Usage: npm run dev:routing -- [--port PORT] [--directory DIRECTORY] FILE...';
@@ -17,7 +17,7 @@ interface RoutingArguments {
 }
 
 export function parseRoutingArguments(args: string[], workingDirectory: string): RoutingArguments {
-  try {
+  return parseWithUsage(USAGE, () => {
     const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
     if (!/^\d+$/.test(values.port) || Number(values.port) > 65_535) {
       throw new TypeError(`--port must be an integer from 0 to 65535, received "${values.port}"`);
@@ -31,8 +31,5 @@ export function parseRoutingArguments(args: string[], workingDirectory: string):
     const hasTiles = directory !== null && existsSync(getConfigPath(directory));
     if (extractPaths.length === 0 && !hasTiles) throw new TypeError('At least one FILE is required');
     return { extractPaths, port: Number(values.port), directory };
-  } catch (error) {
-    if (error instanceof TypeError) throw new StartupError(`${error.message.split(/\.\s/)[0]}. ${USAGE}`);
-    throw error;
-  }
+  });
 }

@@ -14,11 +14,8 @@ const FALLBACK_DEADLINE_MS = 2_600;
 export class ProviderCalls {
   isPartial = false;
   private readonly startTime = performance.now();
-  private readonly logger: Logger;
 
-  constructor(logger: Logger) {
-    this.logger = logger;
-  }
+  constructor(private readonly logger: Logger) {}
 
   callCatalog<Result>(runCall: (signal: AbortSignal) => Promise<Result>): Promise<Result | null> {
     return this.callProvider(runCall, CATALOG_DEADLINE_MS, 'database_failed');

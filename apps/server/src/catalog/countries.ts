@@ -29,3 +29,8 @@ export const listCountryNames = memoize((countryCode: string): string[] =>
 export function getCountryName(countryCode: string, language: Language): string {
   return listCountryNames(countryCode)[LANGUAGES.indexOf(language)];
 }
+
+/** Returns the ISO 639 code of the country's most likely language. */
+export function getMainLanguage(countryCode: string): string {
+  return new Intl.Locale('und', { region: countryCode }).maximize().language;
+}

@@ -3,9 +3,11 @@ import { findBundledPlace } from './bundled/bundledPlaces';
 import type { CatalogPlace } from './catalogTypes';
 import { resolveBundledPlaces } from './merging/resolvePlaces';
 import type { CatalogDependencies } from './PlaceDependencies';
-import type { FindSightRecord } from './PlaceProvider';
 import { ProviderCalls } from './ProviderCalls';
 import { querySightRecord } from './queries/querySightRecord';
+
+/** Resolves `osm:` and `bundled:` ids. `isPartial` is true when the database did not answer. */
+export type FindSightRecord = (id: string) => Promise<{ record: CatalogPlace | null; isPartial: boolean }>;
 
 async function queryResolvedRecord(client: Queryable, id: string): Promise<CatalogPlace | null> {
   const record = findBundledPlace(id) ?? (await querySightRecord(client, id));

@@ -1,10 +1,9 @@
 import { localizeNames } from '@tour-guide/bundled-sights';
-import type { Address, Language } from '@tour-guide/contracts';
+import { type Address, isSettlement, type Language } from '@tour-guide/contracts';
 import { compact, uniq } from 'es-toolkit';
 import { completeCity } from './bundled/completeCity';
 import type { Locality, Names, PlaceRecord } from './catalogTypes';
 import { getCountryName } from './countries';
-import { isSettlement } from './isSettlement';
 
 /** These languages write an address from the country down to the street. */
 const COUNTRY_FIRST_LANGUAGES: Language[] = ['zh', 'ja', 'ko'];

@@ -1,9 +1,8 @@
-import type { NearbyRequest } from '@tour-guide/contracts';
+import { isSettlement, type NearbyRequest } from '@tour-guide/contracts';
 import { getDistanceMeters, sortByDistance } from '@tour-guide/geo';
 import { difference, orderBy, partition, sortBy, union } from 'es-toolkit';
 import type { PlaceRecord } from './catalogTypes';
 import { hasSource } from './hasSource';
-import { isSettlement } from './isSettlement';
 
 /** The share of a full result that is selected by distance. */
 const NEAREST_SHARE = 0.25;

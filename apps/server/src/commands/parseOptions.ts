@@ -20,3 +20,13 @@ export function parseOptions<Options>(config: ParseArgsConfig, schema: z.ZodType
     throw new StartupError(`--${String(path[0])}: ${message}, received ${JSON.stringify(input)}`);
   }
 }
+
+/** Turns a TypeError of `parseArguments`, as `parseArgs` throws it, into a StartupError that ends in `usage`. */
+export function parseWithUsage<Arguments>(usage: string, parseArguments: () => Arguments): Arguments {
+  try {
+    return parseArguments();
+  } catch (error) {
+    if (error instanceof TypeError) throw new StartupError(`${error.message.split(/\.\s/)[0]}. ${usage}`);
+    throw error;
+  }
+}

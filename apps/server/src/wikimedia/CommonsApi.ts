@@ -38,13 +38,11 @@ const responseSchema = z.object({
 export class CommonsApi {
   private readonly loadImageInfo = createCachedLoader<ImageInfo | null>(IMAGE_INFO_CACHE_BYTES);
   private readonly loadImage = createCachedLoader<Download | null>(IMAGE_CACHE_BYTES);
-  private readonly client: WikimediaClient;
-  private readonly endpoint: string;
 
-  constructor(client: WikimediaClient, endpoint: string) {
-    this.client = client;
-    this.endpoint = endpoint;
-  }
+  constructor(
+    private readonly client: WikimediaClient,
+    private readonly endpoint: string,
+  ) {}
 
   /** Returns null when the file is missing, too narrow, not freely licensed or on a host that is not allowed. */
   async findCredit(fileName: string): Promise<PhotoCredit | null> {

@@ -76,13 +76,11 @@ function removeSearchSyntax(query: string): string {
 export class WikipediaApi {
   private readonly loadArticle = createCachedLoader<Article | null>(ARTICLE_CACHE_BYTES);
   private readonly loadPageList = createCachedLoader<Page[]>(PAGE_LIST_CACHE_BYTES);
-  private readonly client: WikimediaClient;
-  private readonly urlTemplate: string;
 
-  constructor(client: WikimediaClient, urlTemplate: string) {
-    this.client = client;
-    this.urlTemplate = urlTemplate;
-  }
+  constructor(
+    private readonly client: WikimediaClient,
+    private readonly urlTemplate: string,
+  ) {}
 
   /** Returns null for a missing page, a disambiguation page, and a section of another article. */
   async findArticle({ language, title }: ArticleReference): Promise<Article | null> {

@@ -1,6 +1,6 @@
 import type { BoundingBox, Coordinates } from '@tour-guide/geo';
 import { memoize } from 'es-toolkit';
-import { findCountryCode } from '../catalog/countries';
+import { findCountryCode, getMainLanguage } from '../catalog/countries';
 
 /** The editions that are large enough to be asked about their own countries in place of the English one. */
 const LOCAL_EDITIONS = new Set(
@@ -20,8 +20,7 @@ const LANGUAGE_REGIONS: (BoundingBox & { name: string; countryCode: string; edit
 ];
 
 const getCountryEdition = memoize((countryCode: string): string => {
-  const edition =
-    COUNTRY_EDITIONS[countryCode] ?? new Intl.Locale('und', { region: countryCode }).maximize().language;
+  const edition = COUNTRY_EDITIONS[countryCode] ?? getMainLanguage(countryCode);
   return LOCAL_EDITIONS.has(edition) ? edition : 'en';
 });
 

@@ -1,7 +1,11 @@
 import { Converter } from 'opencc-js/t2cn';
 import type { Entity } from './Entity';
 
-const convertToSimplified = Converter({ from: 't', to: 'cn' });
+const TRAILING_PARENTHESES = /(?<=\S)\s*[(（][^()（）]*[)）]$/;
+/** Spares "iMill", and Georgian, which has uppercase letters but does not start names with them. */
+const LOWERCASE_INITIAL = /^(?=\p{Script=Latin})\p{Ll}(?!\p{Lu})/u;
+
+export const convertToSimplified = Converter({ from: 't', to: 'cn' });
 
 /** Returns the label in exactly this language, or null. Chinese labels are in Simplified characters. */
 export function findLabel({ labels }: Pick<Entity, 'labels'>, language: string): string | null {
@@ -15,4 +19,9 @@ export function findReadableLabel(entity: Entity | null | undefined, language: s
   if (!entity) return null;
   const { labels } = entity;
   return findLabel(entity, language) ?? labels.mul ?? labels.en ?? Object.values(labels).at(0) ?? null;
+}
+
+/** Titles end in a qualifier, as in "Place Royale (Québec)", and labels such as "tour Eiffel" are lowercase. */
+export function formatName(text: string): string {
+  return text.replace(TRAILING_PARENTHESES, '').replace(LOWERCASE_INITIAL, (letter) => letter.toUpperCase());
 }

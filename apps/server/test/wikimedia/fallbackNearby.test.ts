@@ -59,6 +59,15 @@ test('names a sight without labels after its title, without the qualifier', asyn
   expect(names).toEqual(['Chapelle Sainte-Croix']);
 });
 
+test.each([
+  ['iMusée', 'iMusée'],
+  ['聖堂（ヨンヌ）', '聖堂'],
+])('names a sight with the label %s %s', async (label, expectedName) => {
+  const { names } = await findNames([createChurch('Église', { labels: { fr: label } })]);
+
+  expect(names).toEqual([expectedName]);
+});
+
 test('makes a sight with articles in 16 editions a landmark', async () => {
   const { pages, entities } = createPlaceFixtures([createChurch('Basilique')]);
   const editions = 'fr en de es it pt nl zh ja ko pl ru sv ca cs fi'.split(' ');

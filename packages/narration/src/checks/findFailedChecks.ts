@@ -1,15 +1,13 @@
 import type { Language } from '@tour-guide/contracts';
 import { franc } from 'franc-min';
 import { convertToPlainText } from '../plain-text/convertToPlainText';
-import { getTargetWordCount } from '../prompts/buildNarrationPrompt';
+import { getTargetWordCount, type NarrationInput } from '../prompts/buildNarrationPrompt';
 import { estimateWordCount } from '../prompts/promptLanguage';
 import { hasRepetitionLoop } from './hasRepetitionLoop';
 import { findUnsupportedYears } from './years/findUnsupportedYears';
 
 const CHECK_NAMES = ['language', 'length', 'markup', 'repetition', 'years'] as const;
 export type CheckName = (typeof CHECK_NAMES)[number];
-
-type PromptInput = Parameters<typeof getTargetWordCount>[0];
 
 const MIN_LENGTH_RATIO = 0.5;
 const MAX_LENGTH_RATIO = 1.5;
@@ -43,7 +41,7 @@ function isWrittenInLanguage(text: string, language: Language): boolean {
 }
 
 /** Returns the length of `plainText` as a multiple of the length that the prompt requested. */
-export function getLengthRatio(plainText: string, input: PromptInput): number {
+export function getLengthRatio(plainText: string, input: NarrationInput): number {
   const wordCount = CHARACTER_COUNT_LANGUAGES.includes(input.language)
     ? estimateWordCount(plainText, input.language)
     : plainText.split(/\s+/).filter((token) => /[\p{L}\p{N}]/u.test(token)).length;
@@ -55,7 +53,7 @@ function removeWhitespace(text: string): string {
 }
 
 /** Returns the checks that `text` fails as an answer to the narration prompt for `input`. */
-export function findFailedChecks(text: string, input: PromptInput): CheckName[] {
+export function findFailedChecks(text: string, input: NarrationInput): CheckName[] {
   const plainText = convertToPlainText(text);
   const lengthRatio = getLengthRatio(plainText, input);
   const isPassedByName: Record<CheckName, boolean> = {

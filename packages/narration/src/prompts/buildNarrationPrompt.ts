@@ -4,7 +4,7 @@ import { DATA_RULE, type ReferenceMaterial, FORMAT_RULE, formatSightElements } f
 import { estimateWordCount, formatClosingRequest, formatLanguageRule, formatLength } from './promptLanguage';
 import { getStorytellingRules } from './storytellingRules';
 
-interface NarrationPromptInput extends ReferenceMaterial {
+export interface NarrationInput extends ReferenceMaterial {
   sight: Place;
   language: Language;
   length: NarrationLength;
@@ -21,7 +21,7 @@ function isGeneralKnowledge({ id }: Place): boolean {
 }
 
 /** In English words. A model that is asked for more than the material supports invents the difference. */
-export function getTargetWordCount({ sight, length, facts, sources }: NarrationPromptInput): number {
+export function getTargetWordCount({ sight, length, facts, sources }: NarrationInput): number {
   if (isGeneralKnowledge(sight)) return FULL_WORD_COUNTS[length];
   const materialWordCount =
     sumBy(facts, (fact) => estimateWordCount(fact.value)) +
@@ -29,7 +29,7 @@ export function getTargetWordCount({ sight, length, facts, sources }: NarrationP
   return Math.min(FULL_WORD_COUNTS[length], MIN_WORD_COUNT + Math.round(materialWordCount));
 }
 
-function getContentRules({ sight, sources }: NarrationPromptInput): string[] {
+function getContentRules({ sight, sources }: NarrationInput): string[] {
   if (sources.length > 0) {
     return [
       ...getStorytellingRules(sight.id),
@@ -47,7 +47,7 @@ function getContentRules({ sight, sources }: NarrationPromptInput): string[] {
   ];
 }
 
-export function buildNarrationPrompt(input: NarrationPromptInput): GenerateRequest {
+export function buildNarrationPrompt(input: NarrationInput): GenerateRequest {
   const rules = [
     'You are a warm, precise tour guide, speaking to one visitor who is standing at the sight.',
     formatLanguageRule(input.language),

@@ -1,3 +1,4 @@
+import { isSettlement } from '@tour-guide/contracts';
 import type { Candidate } from '../normalize/searchNames';
 import { isStopWord, isWordForTerritory, isWordForWorks } from '../vocabulary/stopWords';
 
@@ -16,6 +17,6 @@ function isContractionInName(word: string, { names }: Candidate): boolean {
 /** True when a query can still describe the place although `word` matches none of its fields. */
 export function isOptionalWord(word: string, candidate: Candidate): boolean {
   if (isWordForWorks(word)) return candidate.creatorNames.length > 0;
-  if (isWordForTerritory(word)) return candidate.place.category === 'settlement';
+  if (isWordForTerritory(word)) return isSettlement(candidate.place);
   return isStopWord(word) || isContractionInName(word, candidate);
 }

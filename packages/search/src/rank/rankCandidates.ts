@@ -1,4 +1,4 @@
-import { isLandmark } from '@tour-guide/contracts';
+import { isLandmark, isSettlement } from '@tour-guide/contracts';
 import { difference } from 'es-toolkit/array/difference';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import type { SearchQuery } from '../normalize/normalizeQuery';
@@ -83,7 +83,7 @@ function listNearbyKindMatches<Item extends RankedPlace>(
     const nameScore = scoreName(candidate, query);
     const isWholeName = nameScore === PHRASE_SCORES.wholeName;
     if (!isNearby(place, query.locationBias)) {
-      const isWellKnown = isLandmark(place) || place.category === 'settlement';
+      const isWellKnown = isLandmark(place) || isSettlement(place);
       return isWholeName && isWellKnown ? createMatch(candidate, query, nameScore) : [];
     }
     const hasKind = isWholeName || (query.kindQuery !== null && isOfKind(candidate, query.kindQuery.kind));

@@ -1,8 +1,8 @@
 import { type BundledRecord, getBundledRecords } from '@tour-guide/bundled-sights';
+import { isSettlement } from '@tour-guide/contracts';
 import { type Coordinates, filterByRadius, getBoundingBoxes } from '@tour-guide/geo';
 import KDBush from 'kdbush';
 import type { CatalogPlace, PlaceRecord } from '../catalogTypes';
-import { isSettlement } from '../isSettlement';
 
 function createPlace(record: BundledRecord): CatalogPlace {
   const { id, lat, lng, category, prominence, names, aliases, countryCode } = record;

@@ -1,6 +1,6 @@
+import { isSettlement } from '@tour-guide/contracts';
 import { type Coordinates, sortByDistance } from '@tour-guide/geo';
 import type { Locality, Names } from '../catalogTypes';
-import { isSettlement } from '../isSettlement';
 import { findBundledPlacesInCircle } from './bundledPlaces';
 
 /** A point this close to the center of a major city is taken to be in it. */

@@ -1,10 +1,9 @@
-import type { Category } from '@tour-guide/contracts';
+import { type Category, isSettlement } from '@tour-guide/contracts';
 import { getDistanceMeters } from '@tour-guide/geo';
 import { isGenericWord } from '@tour-guide/search';
 import { compact, difference, intersection, isSubset, sortBy, uniq } from 'es-toolkit';
 import type { ArticleReference, PlaceRecord } from '../catalogTypes';
 import { isExtensive } from '../isExtensive';
-import { isSettlement } from '../isSettlement';
 import { normalizeNames } from '../search-keys/normalizeNames';
 
 export const MATCH_STRENGTHS = {

@@ -1,12 +1,11 @@
 import { applySurveyedPosition } from '@tour-guide/bundled-sights';
-import { MAX_NEARBY_LIMIT } from '@tour-guide/contracts';
-import type { Coordinates } from '@tour-guide/geo';
+import { isSettlement, MAX_NEARBY_LIMIT } from '@tour-guide/contracts';
 import { compact, difference, uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../../database/runWithPooledClient';
 import { BUNDLED_PLACES, findBundledPlace, findBundledPlacesInCircle } from '../bundled/bundledPlaces';
 import type { PlaceRecord } from '../catalogTypes';
-import { isSettlement } from '../isSettlement';
+import { queryCatalogState } from '../queries/queryCatalogState';
 import { queryNearbyRecords } from '../queries/queryNearbyRecords';
 import { queryRecordsByKey } from '../queries/queryRecordsByKey';
 import { buildPhraseRanges } from '../search-keys/keyRanges';
@@ -21,19 +20,8 @@ interface ResolvedBundledPlace {
   catalogId: string | null;
 }
 
-interface CatalogState {
-  checksum: string;
-  /** Wikimedia's positions of the narrated sights. */
-  positionsById: Partial<Record<string, Coordinates | null>> | null;
-}
-
-const SELECT_CATALOG_STATE = `
-  SELECT (SELECT md5(coalesce(string_agg(checksum, '' ORDER BY revision), '')) FROM regions) AS checksum,
-    (SELECT json_object_agg(sight_id, surveyed_position) FROM narrated_sights WHERE sight_id = ANY($1))
-      AS "positionsById"`;
-
 // A pairing reads a hundred places. The key holds the catalog's checksum, so an import takes effect at once.
-const duplicatesByKey = new LRUCache<string, PlaceRecord[]>({ max: BUNDLED_PLACES.length });
+const pairingsByKey = new LRUCache<string, { duplicate?: PlaceRecord }>({ max: BUNDLED_PLACES.length });
 
 function findBundledNeighbors(place: PlaceRecord): PlaceRecord[] {
   return findBundledPlacesInCircle(place, getMaxDuplicateDistanceMeters(place));
@@ -53,12 +41,23 @@ function queryCatalogNeighbors(client: Queryable, place: PlaceRecord): Promise<P
   });
 }
 
-/** Returns one place or none. All the neighbors compete, so the result does not depend on what a request found. */
-async function queryCatalogDuplicates(client: Queryable, bundledPlace: PlaceRecord): Promise<PlaceRecord[]> {
-  const catalogNeighbors = await queryCatalogNeighbors(client, bundledPlace);
-  return pairDuplicates(catalogNeighbors, findBundledNeighbors(bundledPlace))
-    .filter(({ second }) => second === bundledPlace)
-    .map(({ first }) => first);
+/** All the neighbors compete, so the result does not depend on what a request found. */
+async function findCatalogDuplicate(
+  client: Queryable,
+  bundledPlace: PlaceRecord,
+  checksum: string,
+): Promise<PlaceRecord | undefined> {
+  const key = `${checksum} ${bundledPlace.id}`;
+  const cachedPairing = pairingsByKey.get(key);
+  if (cachedPairing) return cachedPairing.duplicate;
+
+  const pairs = pairDuplicates(
+    await queryCatalogNeighbors(client, bundledPlace),
+    findBundledNeighbors(bundledPlace),
+  );
+  const duplicate = pairs.find(({ second }) => second === bundledPlace)?.first;
+  pairingsByKey.set(key, { duplicate });
+  return duplicate;
 }
 
 /** Returns the bundled places among `places`, and the others that could be duplicates of one. */
@@ -95,18 +94,10 @@ export async function resolveBundledPlaces(
   const bundledPlaces = listRelatedBundledPlaces(places);
   if (bundledPlaces.length === 0) return resultsById;
 
-  const { rows } = await client.query<CatalogState>({
-    name: 'catalog_state',
-    text: SELECT_CATALOG_STATE,
-    values: [bundledPlaces.map(({ id }) => id)],
-  });
-  const [{ checksum, positionsById }] = rows;
+  const bundledIds = bundledPlaces.map(({ id }) => id);
+  const { checksum, positionsById } = await queryCatalogState(client, bundledIds);
   for (const bundledPlace of bundledPlaces) {
-    const key = `${checksum} ${bundledPlace.id}`;
-    const duplicates = duplicatesByKey.get(key) ?? (await queryCatalogDuplicates(client, bundledPlace));
-    duplicatesByKey.set(key, duplicates);
-
-    const duplicate = duplicates.at(0);
+    const duplicate = await findCatalogDuplicate(client, bundledPlace, checksum);
     if (duplicate) {
       const result = { place: combineDuplicates(bundledPlace, duplicate), catalogId: duplicate.id };
       resultsById.set(bundledPlace.id, result).set(duplicate.id, result);

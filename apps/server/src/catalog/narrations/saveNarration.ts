@@ -1,5 +1,6 @@
-import type { Language, NarrationLength, PhotoCredit, PlaceDetails } from '@tour-guide/contracts';
+import type { PhotoCredit, PlaceDetails } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
+import type { NarrationInput } from '@tour-guide/narration';
 import type { Pool } from 'pg';
 
 /** What a narration is written from. */
@@ -18,9 +19,7 @@ export interface NarratedSight {
   photo: (PhotoImage & { credit: PhotoCredit; thumbnail: PhotoImage | null }) | null;
 }
 
-interface Narration extends NarrationMaterial {
-  language: Language;
-  length: NarrationLength;
+interface Narration extends Omit<NarrationInput, 'sight'> {
   text: string;
 }
 

@@ -1,8 +1,7 @@
-import { buildNarrationPrompt, convertToPlainText } from '@tour-guide/narration';
+import { buildNarrationPrompt, convertToPlainText, type NarrationInput } from '@tour-guide/narration';
 import { findFailedChecks } from '@tour-guide/narration/checks';
 import { ApiError } from '../../http/ApiError';
 import { type TextModel, UnusableAnswerError } from '../../model/TextModel';
-import type { NarrationInput } from './planSight';
 
 /** No visitor is waiting, so a slow local model may take as long as Node's fetch waits for a response. */
 const GENERATION_TIMEOUT_MS = 300_000;

@@ -1,8 +1,8 @@
+import { isSettlement } from '@tour-guide/contracts';
 import { orderBy } from 'es-toolkit';
 import type { Pool } from 'pg';
 import { BUNDLED_PLACES } from '../../catalog/bundled/bundledPlaces';
 import type { PlaceRecord } from '../../catalog/catalogTypes';
-import { isSettlement } from '../../catalog/isSettlement';
 import { resolvePlaces } from '../../catalog/merging/resolvePlaces';
 import { queryLinkedSights } from '../../catalog/narrations/queryLinkedSights';
 import { StartupError } from '../../StartupError';

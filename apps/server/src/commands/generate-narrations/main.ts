@@ -1,3 +1,4 @@
+import type { NarrationInput } from '@tour-guide/narration';
 import type { Pool } from 'pg';
 import { createSightRecordFinder } from '../../catalog/createSightRecordFinder';
 import { createNarrationReader } from '../../catalog/narrations/NarrationReader';
@@ -14,7 +15,7 @@ import { runWithCatalog } from '../runWithCatalog';
 import { generateCheckedText } from './generateCheckedText';
 import { listCandidates } from './listCandidates';
 import { type NarrationOptions, parseNarrationOptions, USAGE } from './parseNarrationOptions';
-import type { NarrationInput, NarrationJob } from './planSight';
+import type { NarrationJob } from './planSight';
 import { formatEstimate, formatSkipped } from './reports';
 import { runJobs } from './runJobs';
 import { isServiceFailure, RunProgress } from './RunProgress';

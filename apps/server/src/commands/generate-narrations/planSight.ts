@@ -1,9 +1,10 @@
-import type { Language, NarrationLength, Place } from '@tour-guide/contracts';
+import type { Language } from '@tour-guide/contracts';
+import type { NarrationInput } from '@tour-guide/narration';
 import type { CatalogPlace } from '../../catalog/catalogTypes';
+import type { FindSightRecord } from '../../catalog/createSightRecordFinder';
 import { localizePlace } from '../../catalog/localizePlace';
 import type { NarrationReader } from '../../catalog/narrations/NarrationReader';
 import type { NarratedSight, NarrationMaterial } from '../../catalog/narrations/saveNarration';
-import type { FindSightRecord } from '../../catalog/PlaceProvider';
 import { ApiError } from '../../http/ApiError';
 import { findPhotoFileName } from '../../wikimedia/details/findPhotoFileName';
 import { findSurveyedPosition } from '../../wikimedia/details/findSurveyedPosition';
@@ -20,12 +21,6 @@ export interface PlanDependencies {
   wikimedia: Wikimedia;
   findSightRecord: FindSightRecord;
   narrationReader: NarrationReader;
-}
-
-export interface NarrationInput extends NarrationMaterial {
-  sight: Place;
-  language: Language;
-  length: NarrationLength;
 }
 
 export interface NarrationJob {

@@ -1,6 +1,5 @@
-import { buildNarrationPrompt, getTargetWordCount } from '@tour-guide/narration';
+import { buildNarrationPrompt, getTargetWordCount, type NarrationInput } from '@tour-guide/narration';
 import { sumBy } from 'es-toolkit';
-import type { NarrationInput } from './planSight';
 import type { RunProgress } from './RunProgress';
 
 /** Counting UTF-8 bytes suits Latin letters, and also Chinese, Japanese and Korean at three bytes a character. */

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { groupBy, uniq } from 'es-toolkit';
 import { normalizeRegionName } from '../../catalog/normalizeRegionName';
 import { StartupError } from '../../StartupError';
+import { parseWithUsage } from '../parseOptions';
 
 export const USAGE = 'Usage: npm run import:osm -- [--region NAME] [--force] FILE...';
 
@@ -25,7 +26,7 @@ export interface ImportArguments {
 }
 
 export function parseImportArguments(args: string[], workingDirectory: string): ImportArguments {
-  try {
+  return parseWithUsage(USAGE, () => {
     const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
     if (positionals.length === 0 && !values.help) throw new TypeError('At least one FILE is required');
     if (values.region?.trim() === '') throw new TypeError('--region must not be empty');
@@ -36,10 +37,7 @@ export function parseImportArguments(args: string[], workingDirectory: string): 
       region: normalizeRegionName(values.region ?? getDefaultRegionName(path)),
     }));
     return { files, isForced: values.force, isHelpRequested: values.help };
-  } catch (error) {
-    if (error instanceof TypeError) throw new StartupError(`${error.message.split(/\.\s/)[0]}. ${USAGE}`);
-    throw error;
-  }
+  });
 }
 
 /** `*.pbf` can match an old and a new download. Together they would keep the old names and the deleted sights. */

@@ -1,12 +1,11 @@
 import { localizeNames } from '@tour-guide/bundled-sights';
-import type { Address, ReverseRequest } from '@tour-guide/contracts';
+import { type Address, isSettlement, type ReverseRequest } from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters, sortByDistance } from '@tour-guide/geo';
 import { type BoundarySide, canBeInLocality, getLocalityFromBoundaries } from '../../catalog/boundaries';
 import { findBundledPlacesInCircle } from '../../catalog/bundled/bundledPlaces';
 import { completeCity } from '../../catalog/bundled/completeCity';
 import type { Locality, PlaceRecord } from '../../catalog/catalogTypes';
 import { type AddressParts, buildAddress } from '../../catalog/formatAddress';
-import { isSettlement } from '../../catalog/isSettlement';
 import type { CatalogDependencies } from '../../catalog/PlaceDependencies';
 import { ProviderCalls } from '../../catalog/ProviderCalls';
 import { queryBoundarySides } from '../../catalog/queries/queryBoundarySides';
@@ -84,7 +83,8 @@ export async function findAddress(
   request: ReverseRequest,
 ): Promise<Address | null> {
   const calls = new ProviderCalls(logger);
-  const parts = (await calls.queryCatalog(pool, (client) => queryAddressParts(client, request))) ?? {
+  const catalogParts = await calls.queryCatalog(pool, (client) => queryAddressParts(client, request));
+  const parts = catalogParts ?? {
     ...getCityLocality(request, [], findNearestBundledPlace(request)),
     street: null,
   };

@@ -1,5 +1,5 @@
+import type { FindSightRecord } from '../../catalog/createSightRecordFinder';
 import type { NarrationReader } from '../../catalog/narrations/NarrationReader';
-import type { FindSightRecord } from '../../catalog/PlaceProvider';
 import type { Logger } from '../../http/Logger';
 import type { Wikimedia } from '../../wikimedia/Wikimedia';
 

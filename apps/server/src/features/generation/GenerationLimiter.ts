@@ -11,7 +11,7 @@ import { UsageCounter } from './UsageCounter';
 const PREFETCH_USABLE_SHARE = 0.5;
 const CONCURRENCY_RETRY_AFTER_MS = 5_000;
 
-interface Requester {
+interface GenerationRequest {
   client: Client;
   isPrefetch: boolean;
 }
@@ -36,7 +36,7 @@ export class GenerationLimiter {
    * refunded to the limits per day. It stays in the limit per minute, which bounds the rate of such calls.
    */
   async runGeneration(
-    { client, isPrefetch }: Requester,
+    { client, isPrefetch }: GenerationRequest,
     generateText: (onUnbilled: RefundGeneration) => Promise<string>,
   ): Promise<string> {
     const usableShare = isPrefetch ? PREFETCH_USABLE_SHARE : 1;

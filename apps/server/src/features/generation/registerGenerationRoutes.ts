@@ -56,12 +56,12 @@ export function registerGenerationRoutes(
 
   server.post('/generate', { schema, bodyLimit: BODY_LIMIT_BYTES }, async (request, reply) => {
     const signal = createAbortSignal(reply, logger);
-    const requester = {
+    const generationRequest = {
       client: identifyClient(request),
       isPrefetch: isPrefetchRequest(request),
     };
     try {
-      const text = await limiter.runGeneration(requester, (onUnbilled) =>
+      const text = await limiter.runGeneration(generationRequest, (onUnbilled) =>
         model.generateText(request.body, signal, onUnbilled),
       );
       return { text };

@@ -43,10 +43,8 @@ export async function findNearbyPlaces(
   const { radius, categories, language } = request;
   const calls = new ProviderCalls(logger);
   const bundledPlaces = findBundledPlacesInCircle(request, radius);
-  const area = (await calls.queryCatalog(pool, (client) => queryArea(client, request, bundledPlaces))) ?? {
-    places: bundledPlaces,
-    isSparse: true,
-  };
+  const catalogArea = await calls.queryCatalog(pool, (client) => queryArea(client, request, bundledPlaces));
+  const area = catalogArea ?? { places: bundledPlaces, isSparse: true };
   const fallbackPlaces =
     fallbackProvider && area.isSparse
       ? await calls.callFallback(() => fallbackProvider.findNearby(request))

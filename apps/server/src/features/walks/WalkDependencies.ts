@@ -1,6 +1,6 @@
 import type { NearbyRequest, PlacesResponse } from '@tour-guide/contracts';
+import type { FindSightRecord } from '../../catalog/createSightRecordFinder';
 import type { CatalogDependencies } from '../../catalog/PlaceDependencies';
-import type { FindSightRecord } from '../../catalog/PlaceProvider';
 
 export interface WalkDependencies extends CatalogDependencies {
   /** The handler of /places/nearby, so that a stop has the id and the name of its marker on the map. */

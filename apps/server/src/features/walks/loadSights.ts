@@ -1,4 +1,5 @@
 import {
+  isSettlement,
   MAX_NEARBY_LIMIT,
   MAX_RADIUS_METERS,
   type NearbyRequest,
@@ -7,7 +8,6 @@ import {
 } from '@tour-guide/contracts';
 import { filterByRadius } from '@tour-guide/geo';
 import { clamp, compact, difference, unionBy } from 'es-toolkit';
-import { isSettlement } from '../../catalog/isSettlement';
 import { localizePlace } from '../../catalog/localizePlace';
 import { queryPlaceAreas } from '../../catalog/queries/queryPlaceAreas';
 import { TYPICAL_DETOUR_FACTOR } from './networks/PathNetwork';

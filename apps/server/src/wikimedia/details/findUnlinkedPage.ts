@@ -5,9 +5,9 @@ import type { PlaceRecord } from '../../catalog/catalogTypes';
 import { getMatchStrength, MATCH_STRENGTHS } from '../../catalog/merging/getMatchStrength';
 import { getUnlistedClassIds } from '../classifyEntity';
 import { type Entity, hasClaim } from '../Entity';
-import { formatName } from '../fallback/buildCandidate';
 import { findCategory } from '../fallback/findCategory';
 import { findPagesInCircle, type LocatedPage } from '../fallback/findPagesInCircle';
+import { formatName } from '../labels';
 import type { EntitiesById } from '../WikidataApi';
 import type { Wikimedia } from '../Wikimedia';
 

@@ -1,12 +1,12 @@
 import type { PlaceProvider } from '../../catalog/PlaceProvider';
 import type { Wikimedia } from '../Wikimedia';
-import { findNearbyCandidates } from './findNearbyCandidates';
-import { searchCandidates } from './searchCandidates';
+import { findNearbyRecords } from './findNearbyRecords';
+import { searchRecords } from './searchRecords';
 
 /** A call continues when its route stops waiting, and fills the cache for the next one. */
 export function createWikipediaPlaceProvider(wikimedia: Wikimedia): PlaceProvider {
   return {
-    findNearby: (request) => findNearbyCandidates(wikimedia, request),
-    searchPlaces: (request) => searchCandidates(wikimedia, request),
+    findNearby: (request) => findNearbyRecords(wikimedia, request),
+    searchPlaces: (request) => searchRecords(wikimedia, request),
   };
 }

@@ -1,7 +1,8 @@
 import { type Language, LANGUAGES } from '@tour-guide/contracts';
 import { isEqual, memoize } from 'es-toolkit';
-import { Converter } from 'opencc-js/t2cn';
 import type { Names } from '../../../catalog/catalogTypes';
+import { getMainLanguage } from '../../../catalog/countries';
+import { convertToSimplified } from '../../../wikimedia/labels';
 import { findFirstValue, getFirstValue, getValues, type Tags } from './tags';
 
 const SIMPLIFIED_CHINESE_KEYS = ['name:zh-Hans', 'name:zh-CN'];
@@ -40,12 +41,11 @@ const MULTILINGUAL_COUNTRIES: Partial<Record<string, Language[]>> = {
   LU: ['fr', 'de'],
 };
 
-const convertToSimplified = Converter({ from: 't', to: 'cn' });
-
-const getLocalLanguages = memoize((countryCode: string): Language[] => {
-  const mainLanguage = new Intl.Locale('und', { region: countryCode }).maximize().language;
-  return MULTILINGUAL_COUNTRIES[countryCode] ?? LANGUAGES.filter((language) => language === mainLanguage);
-});
+const getLocalLanguages = memoize(
+  (countryCode: string): Language[] =>
+    MULTILINGUAL_COUNTRIES[countryCode] ??
+    LANGUAGES.filter((language) => language === getMainLanguage(countryCode)),
+);
 
 export function isOnlyLocalLanguage(language: Language, countryCode: string | null): boolean {
   return countryCode !== null && isEqual(getLocalLanguages(countryCode), [language]);

@@ -1,6 +1,6 @@
+import { isSettlement } from '@tour-guide/contracts';
 import { omitBy } from 'es-toolkit';
 import type { CatalogPlace } from '../../../catalog/catalogTypes';
-import { isSettlement } from '../../../catalog/isSettlement';
 import type { WikidataItem } from './requestItems';
 
 /** The names that the map gives the linked sights of each city. */

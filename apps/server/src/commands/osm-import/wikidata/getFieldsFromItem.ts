@@ -1,8 +1,7 @@
-import { type Language, LANGUAGES } from '@tour-guide/contracts';
+import { isSettlement, type Language, LANGUAGES } from '@tour-guide/contracts';
 import { compact, difference, uniq } from 'es-toolkit';
 import type { CatalogPlace, Names } from '../../../catalog/catalogTypes';
-import { isSettlement } from '../../../catalog/isSettlement';
-import { findLabel } from '../../../wikimedia/labels';
+import { findLabel, formatName } from '../../../wikimedia/labels';
 import { raiseProminence } from '../sights/getProminence';
 import { isOnlyLocalLanguage } from '../tags/names';
 import { cleanText } from '../tags/tags';
@@ -11,7 +10,6 @@ import type { WikidataItem } from './requestItems';
 const MAX_ALIASES_PER_LANGUAGE = 5;
 const CJK_LANGUAGES: Language[] = ['zh', 'ja', 'ko'];
 const LATIN_TEXT = /^[\p{Script=Latin}\P{L}]+$/u;
-const TRAILING_PARENTHESES = /(?<=\S)\s*[(（][^()（）]*[)）]$/;
 /** Unlike the second part of "Vilnius - Old Town", this is too long to be part of a name. */
 const SUBTITLE = / [-–] .{35,}$/;
 
@@ -41,14 +39,13 @@ export function getFieldsFromItem(place: CatalogPlace, item: WikidataItem): Item
   };
 }
 
-/** A label can be written as in a sentence, "piazza Venezia", or as an article's title, "Nikolaikirche (Berlin)". */
+/** A label can also have a subtitle, or end in its city, as in "Nikolaikirche, Berlin". */
 function convertToName(label: string, { city }: CatalogPlace): string {
-  const title = cleanText(label).replace(TRAILING_PARENTHESES, '').replace(SUBTITLE, '');
+  const title = formatName(cleanText(label)).replace(SUBTITLE, '');
   const citySuffix = (city ? Object.values(city) : [])
     .map((name) => `, ${name}`)
     .find((suffix) => title.endsWith(suffix));
-  const name = citySuffix ? title.slice(0, -citySuffix.length) : title;
-  return name.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
+  return citySuffix ? title.slice(0, -citySuffix.length) : title;
 }
 
 function isBetterName(name: string, place: CatalogPlace, language: Language): boolean {

@@ -1,11 +1,11 @@
 import { getBundledRecords, isBundledCity } from '@tour-guide/bundled-sights';
+import { isSettlement } from '@tour-guide/contracts';
 import { getDistanceMeters } from '@tour-guide/geo';
 import { type Candidate, listCountryAliases, type SearchName } from '@tour-guide/search';
 import { compact, groupBy, intersectionBy, memoize, union } from 'es-toolkit';
 import { iso31661Alpha2ToAlpha3, iso31662 } from 'iso-3166';
 import type { PlaceRecord } from '../../../catalog/catalogTypes';
 import { listCountryNames } from '../../../catalog/countries';
-import { isSettlement } from '../../../catalog/isSettlement';
 import { normalizeNames, normalizePlaceNames } from '../../../catalog/search-keys/normalizeNames';
 
 /** The map's city can be a part of the one that visitors know, as Westminster is of London. */

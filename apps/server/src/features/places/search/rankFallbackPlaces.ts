@@ -1,6 +1,6 @@
+import { isSettlement } from '@tour-guide/contracts';
 import { type Match, rankCandidates, type SearchQuery } from '@tour-guide/search';
 import type { PlaceRecord } from '../../../catalog/catalogTypes';
-import { isSettlement } from '../../../catalog/isSettlement';
 import { normalizePlace } from './normalizePlace';
 
 /** Wikipedia's settlements have about this much less prominence than the catalog's, yet York must precede New York. */

@@ -1,9 +1,9 @@
+import { isSettlement } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
 import { type SearchQuery, trimStopWords } from '@tour-guide/search';
 import { maxBy, range, uniq, uniqBy } from 'es-toolkit';
 import type { PlaceRecord } from '../../../catalog/catalogTypes';
 import { getSearchCell, getSearchCellsAround } from '../../../catalog/grids';
-import { isSettlement } from '../../../catalog/isSettlement';
 import {
   buildPartRanges,
   buildPhraseRanges,

@@ -1,6 +1,5 @@
-import { isLandmark, type Language, type Place } from '@tour-guide/contracts';
+import { isLandmark, isSettlement, type Language, type Place } from '@tour-guide/contracts';
 import { maxBy, partition } from 'es-toolkit';
-import { isSettlement } from '../../../catalog/isSettlement';
 import { localizePlace } from '../../../catalog/localizePlace';
 import { queryNearbyRecords } from '../../../catalog/queries/queryNearbyRecords';
 import type { Queryable } from '../../../database/runWithPooledClient';

@@ -9,7 +9,7 @@ import { type Entity, getItemIds } from '../Entity';
 import { findReadableLabel } from '../labels';
 import type { Wikimedia } from '../Wikimedia';
 import type { Page } from '../WikipediaApi';
-import { buildCandidate } from './buildCandidate';
+import { buildPlaceRecord } from './buildPlaceRecord';
 import { loadPageEntities } from './loadPageEntities';
 
 const MAX_EDITION_COUNT = 2;
@@ -36,7 +36,7 @@ function getAreaIds(entity: Entity): string[] {
 }
 
 /** Returns the sights and settlements that match the query, best first, each with its area and country. */
-export async function searchCandidates(
+export async function searchRecords(
   { wikipedia, wikidata }: Wikimedia,
   request: SearchRequest,
 ): Promise<PlaceRecord[]> {
@@ -51,11 +51,11 @@ export async function searchCandidates(
   );
 
   return pageEntities.flatMap(({ page, entity }) => {
-    const candidate = buildCandidate(page, entity, labels);
-    if (!candidate) return [];
+    const record = buildPlaceRecord(page, entity, labels);
+    if (!record) return [];
     const [areaName] = getAreaIds(entity).map((id) => findReadableLabel(labels.get(id), language));
     const city = areaName ? { local: areaName } : null;
     // A title such as "York, Pennsylvania" holds the region that a query can name.
-    return [{ ...candidate, aliases: [page.title], city, countryCode: findCountryCode(candidate) }];
+    return [{ ...record, aliases: [page.title], city, countryCode: findCountryCode(record) }];
   });
 }

@@ -1,11 +1,11 @@
 import { type Category, LANGUAGES } from '@tour-guide/contracts';
 import type { Coordinates } from '@tour-guide/geo';
-import { clamp, round, upperFirst } from 'es-toolkit';
+import { clamp, round } from 'es-toolkit';
 import { BUNDLED_PLACES } from '../../catalog/bundled/bundledPlaces';
 import type { Names, PlaceRecord } from '../../catalog/catalogTypes';
 import { findLocalEdition } from '../editions';
 import { type Entity, getCoordinates, getPopulation, hasClaim } from '../Entity';
-import { findLabel } from '../labels';
+import { findLabel, formatName } from '../labels';
 import type { EntitiesById } from '../WikidataApi';
 import type { Page } from '../WikipediaApi';
 import { findCategory } from './findCategory';
@@ -27,13 +27,6 @@ function computeProminence(entity: Entity, category: Category): number {
   return MIN_PROMINENCE + PROMINENCE_PER_EDITION_DOUBLING * Math.log2(editionCount) + heritageProminence;
 }
 
-/** Titles end in a qualifier, as in "Place Royale (Québec)", and labels such as "tour Eiffel" are lowercase. */
-export function formatName(text: string): string {
-  const name = text.replace(/ \([^()]*\)$/, '');
-  // Georgian has uppercase letters, but does not start names with them.
-  return /^\p{Script=Latin}/u.test(name) ? upperFirst(name) : name;
-}
-
 function buildNames(page: Page, entity: Entity, point: Coordinates): Names {
   const edition = findLocalEdition(point);
   const localName = findLabel(entity, edition) ?? entity.articleTitles[edition] ?? entity.labels.mul;
@@ -51,7 +44,7 @@ function findBundledCategory({ articleTitles }: Entity): Category | undefined {
 }
 
 /** Returns null when the page is not about a sight or a settlement on Earth. */
-export function buildCandidate(page: Page, entity: Entity, classes: EntitiesById): PlaceRecord | null {
+export function buildPlaceRecord(page: Page, entity: Entity, classes: EntitiesById): PlaceRecord | null {
   const point = page.coordinates ?? getCoordinates(entity);
   const category = findCategory(entity, classes) ?? findBundledCategory(entity);
   if (!point || !category) return null;

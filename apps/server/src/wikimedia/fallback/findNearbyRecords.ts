@@ -5,7 +5,7 @@ import type { PlaceRecord } from '../../catalog/catalogTypes';
 import { getUnlistedClassIds } from '../classifyEntity';
 import { ENTITY_BATCH_SIZE } from '../WikidataApi';
 import type { Wikimedia } from '../Wikimedia';
-import { buildCandidate } from './buildCandidate';
+import { buildPlaceRecord } from './buildPlaceRecord';
 import { findPagesInCircle, type LocatedPage } from './findPagesInCircle';
 import { loadPageEntities } from './loadPageEntities';
 
@@ -20,7 +20,7 @@ function selectPages(pages: LocatedPage[], center: Coordinates): LocatedPage[] {
 }
 
 /** Returns the sights and settlements within the radius. The caller applies `limit`. */
-export async function findNearbyCandidates(
+export async function findNearbyRecords(
   { wikipedia, wikidata }: Wikimedia,
   request: NearbyRequest,
 ): Promise<PlaceRecord[]> {
@@ -29,5 +29,5 @@ export async function findNearbyCandidates(
   const classes = await wikidata.findLabels(
     pageEntities.flatMap(({ entity }) => getUnlistedClassIds(entity)),
   );
-  return compact(pageEntities.map(({ page, entity }) => buildCandidate(page, entity, classes)));
+  return compact(pageEntities.map(({ page, entity }) => buildPlaceRecord(page, entity, classes)));
 }

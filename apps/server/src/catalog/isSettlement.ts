@@ -1,5 +1,0 @@
-import type { Place } from '@tour-guide/contracts';
-
-export function isSettlement({ category }: Pick<Place, 'category'>): boolean {
-  return category === 'settlement';
-}
