@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../../apps/server/test/support/createTestDatabase';
-import { runImportCommand } from '../../apps/server/test/support/osm/runImportCommand';
+import { runImportCommand } from '../../apps/server/test/support/runCommand';
 import { startModelServer } from '../../apps/server/test/support/startModelServer';
 import { startServerProcess } from '../../apps/server/test/support/startServerProcess';
 import { launchChromium } from '../support/launchChromium';

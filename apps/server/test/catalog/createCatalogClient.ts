@@ -1,6 +1,7 @@
 import type { Address, Place } from '@tour-guide/contracts';
 import { noop } from 'es-toolkit';
 import type { Pool } from 'pg';
+import type { PlaceRecord } from '../../src/catalog/catalogTypes';
 import { createSightRecordFinder } from '../../src/catalog/createSightRecordFinder';
 import type { PlaceProvider } from '../../src/catalog/PlaceProvider';
 import { registerAddressRoutes } from '../../src/features/addresses/registerAddressRoutes';
@@ -38,4 +39,10 @@ export async function createCatalogClient(pool: Pool, fallbackProvider: PlacePro
     findAddress: async (body = {}): Promise<Address | null> => (await postReverse(body)).json().address,
     findSightRecord: createSightRecordFinder({ pool, logger }),
   };
+}
+
+/** Like `createCatalogClient`, with a fallback that answers every request with `places`. */
+export function createClientWithFallback(pool: Pool, places: PlaceRecord[]) {
+  const getPlaces = async () => places;
+  return createCatalogClient(pool, { findNearby: getPlaces, searchPlaces: getPlaces });
 }

@@ -6,7 +6,7 @@ import {
   createPlaceRow,
   createSettlement,
 } from './catalogFixtures';
-import { createCatalogClient } from './createCatalogClient';
+import { createCatalogClient, createClientWithFallback } from './createCatalogClient';
 import { useCatalog } from './useCatalog';
 
 const { pool, importPlaces } = await useCatalog();
@@ -22,11 +22,6 @@ const SURVEYED_COLOSSEUM = createFallbackPlace('', {
   lat: 41.8909,
   lng: 12.4929,
 });
-
-function createClientWithFallback(places) {
-  const getPlaces = async () => places;
-  return createCatalogClient(pool, { findNearby: getPlaces, searchPlaces: getPlaces });
-}
 
 test('nearby for a rare category does not ask the fallback where the catalog has ten other sights', async () => {
   await importPlaces(createPlaceRow('Well', 10, 10, { category: 'artwork' }));
@@ -82,14 +77,16 @@ test.each([
 ])('a submitted search puts the city %s from the fallback before %s', async (cityName, sightName) => {
   await importPlaces([createPlace(sightName, { prominence: 0.6 })]);
   const city = createFallbackPlace(cityName, { lat: 0, lng: 0, category: 'settlement', prominence: 0.55 });
-  const client = await createClientWithFallback([city]);
+  const client = await createClientWithFallback(pool, [city]);
 
   expect((await client.searchNames(cityName, { isSubmitted: true, locationBias: CENTER }))[0]).toBe(cityName);
 });
 
 test('a sight that only the fallback finds by the typed name has the id and name of its catalog duplicate', async () => {
   await importPlaces([createPlace('Kranturm', { id: 'osm:n1', wikidataId: 'Q1' })]);
-  const client = await createClientWithFallback([createFallbackPlace('Crane Tower', { wikidataId: 'Q1' })]);
+  const client = await createClientWithFallback(pool, [
+    createFallbackPlace('Crane Tower', { wikidataId: 'Q1' }),
+  ]);
 
   expect(await client.searchPlaces('crane tower', { isSubmitted: true })).toMatchObject([
     { id: 'osm:n1', name: 'Kranturm' },
@@ -97,7 +94,7 @@ test('a sight that only the fallback finds by the typed name has the id and name
 });
 
 test('nearby gives a bundled sight the position from the fallback', async () => {
-  const client = await createClientWithFallback([SURVEYED_COLOSSEUM]);
+  const client = await createClientWithFallback(pool, [SURVEYED_COLOSSEUM]);
 
   expect(await client.findNearby({ lat: 41.8902, lng: 12.4922, radius: 120 })).toMatchObject([
     { id: 'bundled:rome-colosseum', name: 'Colosseum', lat: 41.8909, lng: 12.4929 },
@@ -105,7 +102,7 @@ test('nearby gives a bundled sight the position from the fallback', async () => 
 });
 
 test('search gives a bundled sight the position from the fallback', async () => {
-  const client = await createClientWithFallback([SURVEYED_COLOSSEUM]);
+  const client = await createClientWithFallback(pool, [SURVEYED_COLOSSEUM]);
 
   expect(await client.searchPlaces('colosse', { isSubmitted: true })).toMatchObject([
     { id: 'bundled:rome-colosseum', name: 'Colosseum', lat: 41.8909, lng: 12.4929 },

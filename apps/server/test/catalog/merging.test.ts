@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import type { PlaceRecord } from '../../src/catalog/catalogTypes';
 import { createFallbackPlace, createPlace, createSettlement, getPosition } from './catalogFixtures';
-import { createCatalogClient } from './createCatalogClient';
+import { createClientWithFallback } from './createCatalogClient';
 import { useCatalog } from './useCatalog';
 
 const { pool, importPlaces, findNearby, searchPlaces } = await useCatalog();
@@ -10,8 +10,7 @@ const COLOSSEUM = { lat: 41.8902, lng: 12.4922 };
 const AROUND_COLOSSEUM = { ...COLOSSEUM, radius: 100 };
 
 async function findNearbyIds(fallbackPlaces: PlaceRecord[], body = {}) {
-  const getPlaces = async () => fallbackPlaces;
-  const client = await createCatalogClient(pool, { findNearby: getPlaces, searchPlaces: getPlaces });
+  const client = await createClientWithFallback(pool, fallbackPlaces);
   return (await client.findNearby(body)).map(({ id }) => id).sort();
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createFallbackPlace, createPlace, createPlaceRow, getPosition } from './catalogFixtures';
-import { createCatalogClient } from './createCatalogClient';
+import { createClientWithFallback } from './createCatalogClient';
 import { useCatalog } from './useCatalog';
 
 const { pool, importPlaces, findNearby, findNearbyNames } = await useCatalog();
@@ -27,16 +27,14 @@ test('a bundled sight has a source', async () => {
 });
 
 test('a sight from Wikipedia has a source', async () => {
-  const findPlaces = async () => [createFallbackPlace('Well')];
-  const client = await createCatalogClient(pool, { findNearby: findPlaces, searchPlaces: findPlaces });
+  const client = await createClientWithFallback(pool, [createFallbackPlace('Well')]);
 
   expect(await client.findNearby()).toMatchObject([{ name: 'Well', hasSource: true }]);
 });
 
 test('an unlinked sight has a source when Wikipedia lists it too', async () => {
   await importPlaces([createPlace('Well', { id: 'osm:n1' })]);
-  const findPlaces = async () => [createFallbackPlace('Well', { article: ARTICLE })];
-  const client = await createCatalogClient(pool, { findNearby: findPlaces, searchPlaces: findPlaces });
+  const client = await createClientWithFallback(pool, [createFallbackPlace('Well', { article: ARTICLE })]);
 
   expect(await client.findNearby()).toMatchObject([{ id: 'osm:n1', hasSource: true }]);
 });

@@ -84,6 +84,14 @@ test('refuses to remove more than half of a region', async () => {
   await expect(importPlaces(places.slice(0, 1))).rejects.toThrow(
     'The import would remove 2 of the 3 places of region "main", which is more than half. Check the file, or pass --force.',
   );
+});
+
+test('a refused refresh leaves the region as it was', async () => {
+  const places = createPlaceRow('Well', 3, 10);
+  await importPlaces(places);
+
+  await Promise.allSettled([importPlaces(places.slice(0, 1))]);
+
   expect(await findNearbyNames()).toEqual(['Well 1', 'Well 2', 'Well 3']);
 });
 

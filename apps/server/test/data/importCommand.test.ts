@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { expect, test } from 'vitest';
-import { runImportCommand } from '../support/osm/runImportCommand';
+import { runImportCommand } from '../support/runCommand';
 import { useTestDatabase } from '../support/useTestDatabase';
 
 const OSM_DIRECTORY = resolve(process.env.DATA_DIRECTORY, 'osm');

@@ -7,7 +7,7 @@ import { migrateDatabase } from '../../src/database/migrateDatabase';
 import { runWithClient } from '../../src/database/runWithClient';
 import { createTestApp } from '../support/createTestApp';
 import { createTestDatabaseUrl, dropDatabase } from '../support/createTestDatabase';
-import { runCommand, runImportCommand } from '../support/osm/runImportCommand';
+import { runCommand, runImportCommand } from '../support/runCommand';
 import { startWikimediaServer } from '../support/wikimedia/startWikimediaServer';
 
 const OSM_DIRECTORY = resolve(process.env.DATA_DIRECTORY, 'osm');
@@ -66,7 +66,7 @@ test('serves addresses', async () => {
 test('lists its regions', async () => {
   const { databaseUrl } = await serveReleasedCatalog();
 
-  const { stdout } = await runCommand('list-regions', [], { DATABASE_URL: databaseUrl });
+  const { stdout } = await runCommand('list:regions', [], { DATABASE_URL: databaseUrl });
 
   expect(stdout.match(/(?<=Region )\w+/g)).toEqual(['kyoto', 'monaco', 'rome']);
 });

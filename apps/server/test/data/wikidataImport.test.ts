@@ -6,7 +6,7 @@ import { queryNearbyRecords } from '../../src/catalog/queries/queryNearbyRecords
 import { querySightRecord } from '../../src/catalog/queries/querySightRecord';
 import { selectNearbySights } from '../../src/catalog/selectNearbySights';
 import { createCatalogClient } from '../catalog/createCatalogClient';
-import { runImportCommand } from '../support/osm/runImportCommand';
+import { runImportCommand } from '../support/runCommand';
 import { useTestDatabase } from '../support/useTestDatabase';
 import { startWikimediaServer } from '../support/wikimedia/startWikimediaServer';
 

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { evaluateCase } from '../../eval/evaluateCase';
 import { createEvaluationCases } from '../../eval/evaluationCases';
 import { createModelTestApp } from '../support/createModelTestApp';
+import { createErrorBehavior } from '../support/startModelServer';
 import { useTestDatabase } from '../support/useTestDatabase';
 
 const database = await useTestDatabase();
@@ -37,7 +38,7 @@ test('does not check the years of a famous sight that has no source', async () =
 
 test.each([
   ['generation_failed', { finishReason: 'length' }],
-  ['rate_limited', { rawResponse: { statusCode: 429, headers: { 'retry-after': '3600' }, body: '{}' } }],
+  ['rate_limited', createErrorBehavior(429, { 'retry-after': '3600' })],
 ])('reports the failure %s', async (expectedFailure, behavior) => {
   expect((await evaluateKind('obscure', { behavior })).failure).toBe(expectedFailure);
 });

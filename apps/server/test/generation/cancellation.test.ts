@@ -25,7 +25,7 @@ async function disconnectDuringGeneration({ app, modelServer }) {
 }
 
 test('a client that disconnects cancels its model call', async () => {
-  const testApp = await createModelTestApp(database.url, { behavior: { delayMs: 15_000 } });
+  const testApp = await createModelTestApp(database.url, { behavior: { delayMs: Infinity } });
 
   await disconnectDuringGeneration(testApp);
 
@@ -33,7 +33,7 @@ test('a client that disconnects cancels its model call', async () => {
 });
 
 test('a disconnect is not logged as a model failure', async () => {
-  const testApp = await createModelTestApp(database.url, { behavior: { delayMs: 15_000 } });
+  const testApp = await createModelTestApp(database.url, { behavior: { delayMs: Infinity } });
 
   await disconnectDuringGeneration(testApp);
 
@@ -41,7 +41,7 @@ test('a disconnect is not logged as a model failure', async () => {
 });
 
 test('a cancelled call no longer counts as open', async () => {
-  const options = { behavior: { delayMs: 15_000 }, environment: { MAX_CONCURRENT_GENERATIONS: '1' } };
+  const options = { behavior: { delayMs: Infinity }, environment: { MAX_CONCURRENT_GENERATIONS: '1' } };
   const testApp = await createModelTestApp(database.url, options);
   await disconnectDuringGeneration(testApp);
   testApp.modelServer.setBehavior({});
@@ -50,7 +50,7 @@ test('a cancelled call no longer counts as open', async () => {
 });
 
 test('a call that is cancelled after it was sent stays counted', async () => {
-  const options = { behavior: { delayMs: 15_000 }, environment: { RATE_LIMIT_GENERATE_PER_DAY: '1' } };
+  const options = { behavior: { delayMs: Infinity }, environment: { RATE_LIMIT_GENERATE_PER_DAY: '1' } };
   const testApp = await createModelTestApp(database.url, options);
 
   await disconnectDuringGeneration(testApp);

@@ -1,13 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { createModelTestApp } from '../support/createModelTestApp';
+import { createErrorBehavior } from '../support/startModelServer';
 import { useTestDatabase } from '../support/useTestDatabase';
 
 const database = await useTestDatabase();
-
-function createErrorBehavior(statusCode, headers = {}, code = 'error') {
-  const body = JSON.stringify({ type: 'error', error: { type: code, code, message: 'Failed.' } });
-  return { rawResponse: { statusCode, headers, body } };
-}
 
 describe.each(['anthropic', 'openai', 'openai-compatible'])('%s', (provider) => {
   const createApp = (behavior) => createModelTestApp(database.url, { provider, behavior });

@@ -3,6 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { createModelTestApp } from '../support/createModelTestApp';
 import { repeatRequest } from '../support/repeatRequest';
 import { SAMPLE_PROMPT } from '../support/requestBodies';
+import { createErrorBehavior } from '../support/startModelServer';
 import { useTestDatabase } from '../support/useTestDatabase';
 import { waitUntil } from '../support/waitUntil';
 import { getStoredCount } from './getStoredCount';
@@ -14,10 +15,7 @@ beforeEach(async () => {
 });
 
 function createFailingApp(statusCode, environment = {}) {
-  return createModelTestApp(database.url, {
-    behavior: { rawResponse: { statusCode, body: '{}' } },
-    environment,
-  });
+  return createModelTestApp(database.url, { behavior: createErrorBehavior(statusCode), environment });
 }
 
 test.each([

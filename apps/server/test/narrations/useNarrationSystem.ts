@@ -2,7 +2,7 @@ import { beforeEach, onTestFinished } from 'vitest';
 import { CENTER, createPlace } from '../catalog/catalogFixtures';
 import { useCatalog } from '../catalog/useCatalog';
 import { createTestApp } from '../support/createTestApp';
-import { runNarrationCommand } from '../support/runNarrationCommand';
+import { runNarrationCommand } from '../support/runCommand';
 import { SAMPLE_NARRATION } from '../support/sampleNarration';
 import { startModelServer } from '../support/startModelServer';
 import { startWikimediaServer } from '../support/wikimedia/startWikimediaServer';

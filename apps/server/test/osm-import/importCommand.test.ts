@@ -5,8 +5,8 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { writeCatalog } from '../../src/catalog/writer/writeCatalog';
 import { readExtract } from '../../src/commands/osm-import/readExtract';
 import { createTestDatabase, createTestDatabaseUrl, dropDatabase } from '../support/createTestDatabase';
-import { runImportCommand } from '../support/osm/runImportCommand';
 import { TestMap } from '../support/osm/TestMap';
+import { runImportCommand } from '../support/runCommand';
 import { startDatabaseProxy } from '../support/startDatabaseProxy';
 import { waitUntil } from '../support/waitUntil';
 

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { removeRegion } from '../../src/catalog/writer/removeRegion';
 import { createPlace, createPlaceRow, createStreet } from '../catalog/catalogFixtures';
 import { useCatalog } from '../catalog/useCatalog';
-import { runCommand } from '../support/osm/runImportCommand';
+import { runCommand } from '../support/runCommand';
 
 const { url, pool, importPlaces, dumpRows, findNearbyNames } = await useCatalog();
 const environment = { DATABASE_URL: url };
@@ -11,7 +11,7 @@ test('list:regions prints each region with its counts', async () => {
   await importPlaces(createPlaceRow('Well', 2, 10), { region: 'north', streets: [createStreet('Weg', 0)] });
   await importPlaces([createPlace('Mill')], { region: 'east' });
 
-  const { stdout } = await runCommand('list-regions', [], environment);
+  const { stdout } = await runCommand('list:regions', [], environment);
 
   expect(stdout).toBe('Region east: places 1, streets 0\nRegion north: places 2, streets 1');
 });
@@ -19,13 +19,13 @@ test('list:regions prints each region with its counts', async () => {
 test('remove:region deletes every row of the region, however its name is typed', async () => {
   await importPlaces([createPlace('Well')], { region: 'zürich', streets: [createStreet('Weg', 0)] });
 
-  await runCommand('remove-region', [' Zu\u0308rich'], environment);
+  await runCommand('remove:region', [' Zu\u0308rich'], environment);
 
   expect(await dumpRows()).toEqual([]);
 });
 
 test('remove:region names an unknown region in one line', async () => {
-  expect(await runCommand('remove-region', ['atlantis'], environment)).toMatchObject({
+  expect(await runCommand('remove:region', ['atlantis'], environment)).toMatchObject({
     exitCode: 1,
     stderr: 'No region is named "atlantis". See npm run list:regions.',
   });

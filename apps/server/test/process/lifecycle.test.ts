@@ -44,18 +44,18 @@ describe('the production server', () => {
     await expect(startProductionServer(environment)).rejects.toThrow(expectedOutput);
   });
 
-  test('names the database address that it tried, without the password, and what to set', async () => {
+  test.each([
+    [
+      'the address that it tried, without the password',
+      /code 1: Cannot use PostgreSQL at postgres:\/\/me@127\.0\.0\.1:\d+\/db:(?!.*secret)/s,
+    ],
+    ['the variable to set', /set DATABASE_URL/],
+  ])('without its database, names %s', async (_description, expectedOutput) => {
     const proxy = await startDatabaseProxy(database.url);
     proxy.setMode('reset');
-    const { host } = new URL(proxy.url);
+    const environment = { DATABASE_URL: `postgres://me:secret@${new URL(proxy.url).host}/db` };
 
-    const error = await startProductionServer({ DATABASE_URL: `postgres://me:secret@${host}/db` }).catch(
-      String,
-    );
-
-    expect(error).toContain(`code 1: Cannot use PostgreSQL at postgres://me@${host}/db:`);
-    expect(error).toContain('set DATABASE_URL');
-    expect(error).not.toContain('secret');
+    await expect(startProductionServer(environment)).rejects.toThrow(expectedOutput);
   });
 
   test('names the port when it is in use', async () => {
@@ -68,13 +68,14 @@ describe('the production server', () => {
 
   test('finishes a request in flight and exits with 0, even after a second SIGTERM', async () => {
     const { server, modelServer } = await startProductionServer();
-    modelServer.setBehavior({ text: 'Look up.', delayMs: 2_000 });
+    modelServer.setBehavior({ text: 'Look up.', delayMs: Infinity });
     const response = server.postJson('/generate', SAMPLE_PROMPT);
     await modelServer.waitForCall();
 
     void server.stop();
     await waitUntil(() => isRefusingConnections(server));
     const exitCode = server.stop();
+    modelServer.releaseCalls();
 
     expect(await (await response).json()).toEqual({ text: 'Look up.' });
     expect(await exitCode).toBe(0);
@@ -132,16 +133,16 @@ describe('the development server', () => {
     expect((await response.json()).text).toContain('This is sample text');
   });
 
-  test('allows cross-origin requests only from loopback pages', async () => {
+  test.each([
+    ['http://localhost:8081', 'http://localhost:8081'],
+    ['http://localhost.example', null],
+  ])('answers a page at %s with the allowed origin %s', async (origin, expectedOrigin) => {
     const server = await startDevelopmentServer();
-    const getAllowedOrigin = async (origin) => {
-      const headers = { origin, 'access-control-request-method': 'POST' };
-      const response = await fetch(`${server.url}/generate`, { method: 'OPTIONS', headers });
-      return response.headers.get('access-control-allow-origin');
-    };
+    const headers = { origin, 'access-control-request-method': 'POST' };
 
-    expect(await getAllowedOrigin('http://localhost:8081')).toBe('http://localhost:8081');
-    expect(await getAllowedOrigin('http://localhost.example')).toBeNull();
+    const response = await fetch(`${server.url}/generate`, { method: 'OPTIONS', headers });
+
+    expect(response.headers.get('access-control-allow-origin')).toBe(expectedOrigin);
   });
 });
 

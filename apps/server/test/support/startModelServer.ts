@@ -22,6 +22,11 @@ interface ModelCall {
 
 export type ModelServer = Awaited<ReturnType<typeof startModelServer>>;
 
+export function createErrorBehavior(statusCode: number, headers = {}, code = 'error'): ModelBehavior {
+  const body = JSON.stringify({ type: 'error', error: { type: code, code, message: 'Failed.' } });
+  return { rawResponse: { statusCode, headers, body } };
+}
+
 function sendResponse(response: ServerResponse, path: string, behavior: ModelBehavior): void {
   const { text = 'This is sample text.', finishReason = 'stop', rawResponse } = behavior;
   response.writeHead(rawResponse?.statusCode ?? 200, {

@@ -1,29 +1,13 @@
-import { execa } from 'execa';
-import rootManifest from '../../../../package.json';
-import { VARIABLE_NAMES } from '../../src/config';
 import type { Environment } from '../../src/readEnvironment';
+import { runCommand } from './runCommand';
 
-export const ROOT_DIRECTORY = new URL('../../../..', import.meta.url);
-
-/** Each script begins with `exec`, so the shell's process id and signals are the server's. */
-const ENTRY_POINT_COMMANDS = {
-  production: rootManifest.scripts.start,
-  development: rootManifest.scripts['dev:server'],
-};
-
-// An empty variable hides the value that the developer's shell or .env gives it.
-export const DEFAULT_ENVIRONMENT = {
-  ...Object.fromEntries(VARIABLE_NAMES.map((name) => [name, ''])),
-  HOST: '127.0.0.1',
-  PORT: '0',
-  WIKIMEDIA_ENABLED: 'false',
-};
+const SCRIPTS_BY_ENTRY_POINT = { production: 'start', development: 'dev:server' } as const;
 
 interface ServerProcessOptions {
   databaseUrl: string;
   environment?: Environment;
   /** Only the development entry point has CORS and the fake model. */
-  entryPoint?: keyof typeof ENTRY_POINT_COMMANDS;
+  entryPoint?: keyof typeof SCRIPTS_BY_ENTRY_POINT;
 }
 
 export interface ServerProcess {
@@ -39,13 +23,9 @@ export interface ServerProcess {
 /** Runs the real server on a free loopback port. Rejects with the exit code and output if it does not start. */
 export async function startServerProcess(options: ServerProcessOptions): Promise<ServerProcess> {
   const { databaseUrl, environment, entryPoint = 'production' } = options;
-  const subprocess = execa(ENTRY_POINT_COMMANDS[entryPoint], {
-    shell: true,
-    cwd: ROOT_DIRECTORY,
-    env: { ...DEFAULT_ENVIRONMENT, DATABASE_URL: databaseUrl, ...environment },
-    all: true,
-    reject: false,
-    forceKillAfterDelay: 30_000,
+  const subprocess = runCommand(SCRIPTS_BY_ENTRY_POINT[entryPoint], [], {
+    DATABASE_URL: databaseUrl,
+    ...environment,
   });
 
   let output = '';

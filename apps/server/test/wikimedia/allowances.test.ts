@@ -114,6 +114,7 @@ describe('the connections', () => {
     [['places'], 2],
     [['thumbnail', 'photo', 'places'], 2],
     [['details'], 3],
+    [['command'], 3],
   ])('give %j at most %i at a time', (purposes, expectedCount) => {
     const { startRequests } = createTestClient();
 

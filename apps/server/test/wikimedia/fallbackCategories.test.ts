@@ -23,8 +23,8 @@ async function findCategory(
     { language: 'it', title: 'Luogo', coordinates: ROME, classIds, claims },
   ]);
   const { placeProvider } = await createTestWikimedia({ pages, entities: [...entities, ...classes] });
-  const candidates = await placeProvider.findNearby({ ...ROME, radius: 100, limit: 40, language: 'en' });
-  return candidates.at(0)?.category ?? null;
+  const records = await placeProvider.findNearby({ ...ROME, radius: 100, limit: 40, language: 'en' });
+  return records.at(0)?.category ?? null;
 }
 
 test.each([

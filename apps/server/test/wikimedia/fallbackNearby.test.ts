@@ -17,8 +17,8 @@ function offsetVillage(northMeters: number, eastMeters: number) {
 
 async function findNames(places: PlaceFixture[], radius = 1_500) {
   const { placeProvider, server } = await createTestWikimedia(createPlaceFixtures(places));
-  const candidates = await placeProvider.findNearby({ ...REQUEST, radius });
-  return { names: candidates.map(({ names }) => names.local).sort(), requestCount: server.requests.length };
+  const records = await placeProvider.findNearby({ ...REQUEST, radius });
+  return { names: records.map(({ names }) => names.local).sort(), requestCount: server.requests.length };
 }
 
 test('returns a sight of the local edition with its names from Wikidata', async () => {

@@ -1,10 +1,14 @@
-import { type Coordinates, getDistanceMeters, toRadians, wrapLongitude } from '@tour-guide/geo';
+import {
+  type Coordinates,
+  getDistanceMeters,
+  METERS_PER_DEGREE,
+  toRadians,
+  wrapLongitude,
+} from '@tour-guide/geo';
 import { clamp } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { type Circle, findCoveringCells, splitCell } from '../../src/wikimedia/fallback/gridCells';
-
-const METERS_PER_DEGREE = 111_195;
 
 function createDecimalArbitrary(limit: number) {
   return fc.integer({ min: -limit * 10_000, max: limit * 10_000 }).map((value) => value / 10_000);

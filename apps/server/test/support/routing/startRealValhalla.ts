@@ -1,18 +1,8 @@
-import { execa } from 'execa';
-
-const ROOT_DIRECTORY = new URL('../../../../..', import.meta.url);
-
-/** Runs what `npm run dev:routing` runs. */
-function runRoutingCommand(args: string[]) {
-  return execa(process.execPath, ['--import', 'tsx', 'apps/server/dev/routing/main.ts', ...args], {
-    cwd: ROOT_DIRECTORY,
-    reject: false,
-  });
-}
+import { runCommand } from '../runCommand';
 
 /** Builds tiles from the extracts and serves them on a free port. The caller stops it. */
 export async function startRealValhalla(extractPaths: string[]) {
-  const subprocess = runRoutingCommand(['--port', '0', ...extractPaths]);
+  const subprocess = runCommand('dev:routing', ['--port', '0', ...extractPaths], {});
   const url = await new Promise<string>((resolve, reject) => {
     subprocess.stdout.on('data', (chunk) => {
       const match = /ROUTING_URL=(\S+)/.exec(String(chunk));
@@ -21,9 +11,9 @@ export async function startRealValhalla(extractPaths: string[]) {
     void subprocess.then(({ stderr }) => reject(new Error(stderr)));
   });
 
-  async function stop() {
+  async function stopValhalla() {
     subprocess.kill();
     await subprocess;
   }
-  return { url, stop };
+  return { url, stop: stopValhalla };
 }

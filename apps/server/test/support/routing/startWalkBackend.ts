@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { createTestDatabase } from '../createTestDatabase';
-import { runImportCommand } from '../osm/runImportCommand';
+import { runImportCommand } from '../runCommand';
 import { startServerProcess } from '../startServerProcess';
 import { startRealValhalla } from './startRealValhalla';
 
@@ -10,7 +10,7 @@ export async function startWalkBackend(dataDirectory: string) {
   const extractDirectory = resolve(dataDirectory, 'osm');
   const extractPaths = (await readdir(extractDirectory)).map((name) => resolve(extractDirectory, name));
   const cleanups: (() => Promise<unknown>)[] = [];
-  async function stop() {
+  async function stopBackend() {
     for (const runCleanup of cleanups.toReversed()) await runCleanup();
   }
 
@@ -29,9 +29,9 @@ export async function startWalkBackend(dataDirectory: string) {
       entryPoint: 'development',
     });
     cleanups.push(server.stop);
-    return { apiUrl: server.url, routingUrl: valhalla.url, stop };
+    return { apiUrl: server.url, routingUrl: valhalla.url, stop: stopBackend };
   } catch (error) {
-    await stop();
+    await stopBackend();
     throw error;
   }
 }
