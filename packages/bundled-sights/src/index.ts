@@ -1,4 +1,4 @@
 export { applySurveyedPosition } from './applySurveyedPosition';
 export { isPronounceable, localizeNames, type Names } from './localizeNames';
 export { findBundledPlacesNearby, listBundledCities, localizeBundledRecord } from './places';
-export { type BundledRecord, getBundledRecords, isBundledCity } from './records';
+export { type BundledRecord, getBundledRecords } from './records';

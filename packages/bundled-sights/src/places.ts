@@ -1,11 +1,11 @@
-import type { Language, NearbyRequest, Place } from '@tour-guide/contracts';
+import { isSettlement, type Language, type NearbyRequest, type Place } from '@tour-guide/contracts';
 import { filterByRadius, sortByDistance } from '@tour-guide/geo';
 import { localizeNames } from './localizeNames';
-import { type BundledRecord, getBundledRecords, isBundledCity } from './records';
+import { type BundledRecord, getBundledRecords } from './records';
 
 /** Returns the city of a sight, or the country of a city. */
 function formatAddress(record: BundledRecord, language: Language): string {
-  return localizeNames(isBundledCity(record) ? record.country : record.city, language).name;
+  return localizeNames(isSettlement(record) ? record.country : record.city, language).name;
 }
 
 export function localizeBundledRecord(record: BundledRecord, language: Language): Place {
@@ -24,7 +24,7 @@ export function localizeBundledRecord(record: BundledRecord, language: Language)
 /** Returns the `limit` most prominent sights within `radius`, nearest first. */
 export function findBundledPlacesNearby(request: NearbyRequest): Place[] {
   const sights = filterByRadius(getBundledRecords(), request, request.radius)
-    .filter((record) => !isBundledCity(record))
+    .filter((record) => !isSettlement(record))
     .sort((first, second) => second.prominence - first.prominence)
     .slice(0, request.limit);
   return sortByDistance(sights, request).map((record) => localizeBundledRecord(record, request.language));
@@ -34,7 +34,7 @@ export function findBundledPlacesNearby(request: NearbyRequest): Place[] {
 export function listBundledCities(language: Language): Place[] {
   const collator = new Intl.Collator(language);
   return getBundledRecords()
-    .filter(isBundledCity)
+    .filter(isSettlement)
     .map((city) => localizeBundledRecord(city, language))
     .sort((first, second) => collator.compare(first.name, second.name));
 }

@@ -73,7 +73,3 @@ export function getBundledRecords(): readonly BundledRecord[] {
   records ??= cities.flatMap(createCityRecords);
   return records;
 }
-
-export function isBundledCity(record: BundledRecord): boolean {
-  return record.category === 'settlement';
-}

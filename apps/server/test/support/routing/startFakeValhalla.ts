@@ -93,7 +93,7 @@ export async function startFakeValhalla(network: FakeNetwork = {}) {
     response.writeHead(statusCode).end(JSON.stringify(body));
   });
   const port = await listenOnLoopback(server);
-  const close = () => server.close().closeAllConnections();
-  onTestFinished(close);
-  return { environment: { ROUTING_URL: `http://127.0.0.1:${port}` }, network, requests, close };
+  const closeServer = () => server.close().closeAllConnections();
+  onTestFinished(closeServer);
+  return { environment: { ROUTING_URL: `http://127.0.0.1:${port}` }, network, requests, close: closeServer };
 }

@@ -1,4 +1,4 @@
-import { getBundledRecords, isBundledCity } from '@tour-guide/bundled-sights';
+import { getBundledRecords } from '@tour-guide/bundled-sights';
 import { isSettlement } from '@tour-guide/contracts';
 import { getDistanceMeters } from '@tour-guide/geo';
 import { type Candidate, listCountryAliases, type SearchName } from '@tour-guide/search';
@@ -12,7 +12,7 @@ import { normalizeNames, normalizePlaceNames } from '../../../catalog/search-key
 const BUNDLED_CITY_RADIUS_METERS = 15_000;
 
 const BUNDLED_CITIES = getBundledRecords()
-  .filter(isBundledCity)
+  .filter(isSettlement)
   .map((city) => ({
     city,
     names: normalizeNames([
