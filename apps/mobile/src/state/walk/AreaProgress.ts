@@ -13,10 +13,13 @@ import {
 import { findPreparingItem, isSpeaking, listItems, type QueueState } from '../playback/queueState';
 import type { SpeechRequest } from '../playback/speechItem';
 import type { MonitoredTarget } from './ArrivalMonitor';
+import { Countdown } from './Countdown';
 import type { ProgressDependencies, ProgressListener, WalkProgress } from './WalkProgress';
 
 /** The silence between two narrations. */
 const COOLDOWN_MS = 15_000;
+/** For this long after the start, a sight waits for the download of a more prominent one beside it. */
+const DOWNLOAD_WAIT_MS = 20_000;
 
 function hasTourItem(queue: QueueState): boolean {
   return listItems(queue).some(({ tourId }) => tourId !== undefined);
@@ -31,8 +34,8 @@ function isBusy(queue: QueueState): boolean {
 export class AreaProgress implements WalkProgress {
   private lastTarget: MonitoredTarget | null = null;
   private edgeState: 'notEntered' | 'entered' | 'announced' = 'notEntered';
-  private cooldownEndTimeMs = 0;
-  private cooldownTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly cooldown = new Countdown(() => this.dependencies.arrivalMonitor.checkTargets());
+  private readonly downloadWait = new Countdown(() => this.dependencies.arrivalMonitor.checkTargets());
   private unsubscribeFromQueue: () => void = noop;
 
   constructor(
@@ -44,14 +47,16 @@ export class AreaProgress implements WalkProgress {
   startGuiding(): void {
     const { speechQueue, walkAnnouncer } = this.dependencies;
     this.unsubscribeFromQueue = speechQueue.store.subscribe((queue, previousQueue) => {
-      if (isBusy(previousQueue) && !isBusy(queue)) this.startCooldown();
+      if (isBusy(previousQueue) && !isBusy(queue)) this.cooldown.startCountdown(COOLDOWN_MS);
     });
+    this.downloadWait.startCountdown(DOWNLOAD_WAIT_MS);
     walkAnnouncer.announceEvent(this.initialWalk, 'areaStart');
   }
 
   stopGuiding(): void {
     this.unsubscribeFromQueue();
-    clearTimeout(this.cooldownTimer);
+    this.cooldown.stopCountdown();
+    this.downloadWait.stopCountdown();
   }
 
   handleFix(fix: LocationFix): void {
@@ -67,16 +72,19 @@ export class AreaProgress implements WalkProgress {
     const { arrivalMonitor, speechQueue, walkTracker } = this.dependencies;
     const { position } = walkTracker.store.getState();
     const queue = speechQueue.store.getState();
-    if (!position || isBusy(queue) || Date.now() < this.cooldownEndTimeMs) return [];
+    if (!position || isBusy(queue) || this.cooldown.isRunning()) return [];
     const isPausedAtSight =
       hasTourItem(queue) && this.lastTarget && !hasLeftTarget(position, this.lastTarget);
     if (isPausedAtSight) return [];
 
     const targets = listPendingSights(this.getWalk())
       .map((sight) => this.createTarget(sight))
-      .filter(({ sight, tour }) => tour && !arrivalMonitor.hasVisit(sight.id));
+      .filter(
+        ({ sight, tour }) =>
+          (tour !== undefined || this.downloadWait.isRunning()) && !arrivalMonitor.hasVisit(sight.id),
+      );
     const target = selectPassingTarget(targets, position);
-    return target ? [target] : [];
+    return target?.tour ? [target] : [];
   }
 
   createArrivalRequest(target: MonitoredTarget): SpeechRequest {
@@ -118,17 +126,6 @@ export class AreaProgress implements WalkProgress {
     this.edgeState = 'entered';
     const sight = this.dependencies.arrivalMonitor.getSightHeardBeforeStart();
     if (sight && !hasLeftTarget(fix, this.createTarget(sight))) this.handleNarrationEnd(sight);
-  }
-
-  /** Android suspends the timer in the background, where the next fix takes its place. */
-  private startCooldown(): void {
-    this.cooldownEndTimeMs = Date.now() + COOLDOWN_MS;
-    clearTimeout(this.cooldownTimer);
-    this.cooldownTimer = setTimeout(() => {
-      // A timer can fire a millisecond before the clock reaches its time.
-      this.cooldownEndTimeMs = 0;
-      this.dependencies.arrivalMonitor.checkTargets();
-    }, COOLDOWN_MS);
   }
 
   private createTarget(sight: Sight): MonitoredTarget {

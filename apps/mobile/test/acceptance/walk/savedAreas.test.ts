@@ -8,7 +8,7 @@ import { moveMap } from '../../support/app/mapInteractions';
 import { restartApp } from '../../support/app/renderApp';
 import { createSourcedSight, renderAreaMap, startArea, STREET_SIGHTS } from '../../support/app/startArea';
 import { advanceTime } from '../../support/app/timers';
-import { followPath, moveUser } from '../../support/app/walkInteractions';
+import { followPath, moveUser, visitStops } from '../../support/app/walkInteractions';
 
 /** Each is 20 m farther north and less prominent than the one before. */
 function createSights(count) {
@@ -42,6 +42,21 @@ test('a story plays before the last download has ended', async () => {
 
   expect(screen.getByText('Downloaded: 4 of 6')).toBeOnTheScreen();
   expect(services.speechService.getCurrentText()).toBe('Near you, Sight 0.');
+});
+
+test.each([
+  ['waits for a landmark that is downloaded soon', 5_000, 10_000, 'Near you, Cathedral.'],
+  ['does not wait for one that takes long', 15_000, 20_000, 'Near you, Sight 0.'],
+])('the first story %s', async (_description, delayMs, elapsedMs, expectedText) => {
+  const cathedral = createSourcedSight('Cathedral', [0, 90], { prominence: 0.9 });
+  const services = await renderAreaMap([...createSights(4), cathedral]);
+  services.narrationService.setBehavior({ delayMs });
+  await pressButton('Guide me');
+  await visitStops(services, [0, 0]);
+
+  await advanceTime(elapsedMs);
+
+  expect(services.speechService.getCurrentText()).toBe(expectedText);
 });
 
 test('an area elsewhere is saved for later', async () => {
