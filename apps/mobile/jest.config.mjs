@@ -34,6 +34,8 @@ function createProject(displayName, preset, testDirectories) {
 
 export default {
   testTimeout: 60_000,
+  // On a busy machine a worker needs more than the default 500 ms to exit, which Jest reports as a leak.
+  workerGracefulExitTimeout: 5_000,
   projects: [
     createProject('unit', iosPreset, ['unit']),
     createProject('ios', iosPreset, ['adapters', 'acceptance']),
