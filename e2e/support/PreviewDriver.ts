@@ -22,9 +22,13 @@ export class PreviewDriver {
     return locators.reduce((union, locator) => union.or(locator)).last();
   }
 
-  async pressControl(name: string | RegExp): Promise<void> {
-    // The app ignores a press that closely follows another one at the same position.
+  /** The app ignores a press that closely follows another one at the same position. */
+  async waitForDoubleTapInterval(): Promise<void> {
     await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  }
+
+  async pressControl(name: string | RegExp): Promise<void> {
+    await this.waitForDoubleTapInterval();
     await this.getControl(name).click();
   }
 
