@@ -36,5 +36,5 @@ export function useAreaStart(): AreaStart {
     return 'saved';
   }
 
-  return useMutation({ mutationFn: startArea, networkMode: 'always' });
+  return useMutation({ mutationFn: startArea });
 }

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { getWalkStatus, isArea, resetProgress, type Walk } from '../../domain/walk/walk';
 import { Button } from '../../ui/Button';
+import { useConfirmation } from '../common/useConfirmation';
 import { useWalkStart } from '../common/useWalkStart';
 
 const START_LABEL_KEYS = { planned: 'walk.start', started: 'walk.resume', completed: 'walk.repeat' } as const;
 
 export function StartWalkButtons({ walk, isPlayable }: { walk: Walk; isPlayable: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { systemService, walkStore } = useRuntime();
+  const { walkStore } = useRuntime();
+  const confirmAction = useConfirmation();
   const startWalk = useWalkStart();
   const status = getWalkStatus(walk);
   const startLabel = t(
@@ -20,11 +22,10 @@ export function StartWalkButtons({ walk, isPlayable }: { walk: Walk; isPlayable:
   );
 
   async function restartWalk(): Promise<void> {
-    const isConfirmed = await systemService.confirmAction({
+    const isConfirmed = await confirmAction({
       title: t('walk.startOver'),
       message: t('walk.startOverMessage'),
       confirmLabel: t('walk.startOver'),
-      cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

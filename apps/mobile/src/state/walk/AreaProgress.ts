@@ -11,7 +11,7 @@ import {
   selectPassingTarget,
 } from '../../domain/walk/wandering';
 import { findPreparingItem, isSpeaking, listItems, type QueueState } from '../playback/queueState';
-import type { SpeechRequest } from '../playback/speechItem';
+import { isTourItem, type SpeechRequest } from '../playback/speechItem';
 import type { MonitoredTarget } from './ArrivalMonitor';
 import { Countdown } from './Countdown';
 import type { ProgressDependencies, ProgressListener, WalkProgress } from './WalkProgress';
@@ -22,7 +22,7 @@ const COOLDOWN_MS = 15_000;
 const DOWNLOAD_WAIT_MS = 20_000;
 
 function hasTourItem(queue: QueueState): boolean {
-  return listItems(queue).some(({ tourId }) => tourId !== undefined);
+  return listItems(queue).some(isTourItem);
 }
 
 /** Whether a narration or an answer is being spoken or is about to be. */
