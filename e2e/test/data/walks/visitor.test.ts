@@ -31,7 +31,7 @@ describe('a visitor who follows the path hears every stop once, and no off-route
       const expectedIds = plan.stops.map(({ sight }) => sight.id);
       expect(listSightIds('The narration starts.')).toEqual(expectedIds);
       expect(listSightIds('The narration ends.')).toEqual(expectedIds);
-      expect(sentences.map(({ text }) => text)).not.toContain('You have left the route.');
+      expect(sentences.filter(({ text }) => /left the route|wrong way/.test(text))).toEqual([]);
     },
   );
 });

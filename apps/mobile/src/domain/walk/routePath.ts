@@ -13,6 +13,7 @@ import { getHeadingDegrees, type Pose } from './side';
 
 export const SAMPLE_INTERVAL_METERS = 5;
 const HEADING_BASELINE_METERS = 20;
+const STREET_WIDTH_METERS = 35;
 
 export interface PathTurn extends Turn {
   offsetMeters: number;
@@ -56,6 +57,16 @@ export function getPathPose(path: RoutePath, offsetMeters: number): Pose {
   const sample = getSampleAt(path, offsetMeters);
   const earlierSamples = path.samples.slice(0, getSampleIndex(path, offsetMeters));
   return { ...sample, headingDegrees: getHeadingDegrees(earlierSamples, sample, HEADING_BASELINE_METERS) };
+}
+
+/** Whether the path passes the point at `offsetMeters` a second time. */
+export function hasOtherPass(path: RoutePath, offsetMeters: number): boolean {
+  const point = getSampleAt(path, offsetMeters);
+  return path.samples.some(
+    (sample, index) =>
+      Math.abs(index * SAMPLE_INTERVAL_METERS - offsetMeters) > 2 * STREET_WIDTH_METERS &&
+      getDistanceMeters(point, sample) <= STREET_WIDTH_METERS,
+  );
 }
 
 export function findNearestSample(

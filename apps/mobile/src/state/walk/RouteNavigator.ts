@@ -4,7 +4,13 @@ import type { LocationFix } from '../../domain/location';
 import { getCourse } from '../../domain/walk/course';
 import { cutDeadEnd } from '../../domain/walk/cutDeadEnd';
 import { hasPassed, type PathMatch, PathMatcher } from '../../domain/walk/PathMatcher';
-import { createRoutePath, findNearestSample, getSampleAt, type RoutePath } from '../../domain/walk/routePath';
+import {
+  createRoutePath,
+  findNearestSample,
+  getSampleAt,
+  hasOtherPass,
+  type RoutePath,
+} from '../../domain/walk/routePath';
 import { getSide, type Pose } from '../../domain/walk/side';
 import type { Walk } from '../../domain/walk/walk';
 import { DeviationMonitor } from './DeviationMonitor';
@@ -143,7 +149,8 @@ export class RouteNavigator {
       return this.turnAnnouncer.updateNextTurn(walk, this.path, match);
     }
     const isNextStopBehind = hasPassed(match, this.path.legOffsetsMeters[this.legIndex + 1]);
-    if (this.isReversed() && !isAtStop && !isNextStopBehind)
+    // On a street that the path uses in both directions, the visitor can be on the other pass.
+    if (this.isReversed() && !isAtStop && !isNextStopBehind && !hasOtherPass(this.path, match.offsetMeters))
       this.deviationMonitor.handleBackwardFix(walk, this.legIndex);
     return this.deviationMonitor.isDeviating() ? { type: 'wrongWay' } : null;
   }

@@ -82,6 +82,14 @@ describe('a visitor who walks the route backward', () => {
     ]);
   });
 
+  test('is not sent back on a street that the route uses in both directions', async () => {
+    const plan = createSamplePlan([createSightAt('Gate', [0, 2_000]), WELL]);
+    const services = await startRoutedWalk(addGridRoute(plan));
+    await followPath(services, [0, 500]);
+
+    expect(await followPath(services, [0, 480], [0, 300])).toEqual([]);
+  });
+
   test('hears the side of a sight as they see it', async () => {
     const stops = [
       { sight: GATE, status: 'pending', arrivalPoint: createCoordinatesAt([200, 160]) },
