@@ -1,5 +1,6 @@
 import type { WalkPlanResponse } from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters, toPosition } from '@tour-guide/geo';
+import { vi } from 'vitest';
 import type { CatalogPlace } from '../../src/catalog/catalogTypes';
 import { CENTER, createPlace, getPosition } from '../catalog/catalogFixtures';
 import { useCatalog } from '../catalog/useCatalog';
@@ -38,6 +39,8 @@ export function getStopNames({ stops }: WalkPlanResponse) {
 /** Plans through the real app: by default one hour, one way, from CENTER, without a router. */
 export async function useWalkPlanner() {
   const { url, importPlaces } = await useCatalog();
+  // On a loaded machine, a plan could otherwise pass its routing timeout and be estimated.
+  vi.spyOn(AbortSignal, 'timeout').mockImplementation(() => new AbortController().signal);
 
   async function postPlan(body = {}, { environment = {} } = {}) {
     const { postJson, logLines } = await createTestApp({ databaseUrl: url, environment });
