@@ -101,11 +101,12 @@ describe('the entity of the Eiffel Tower', () => {
   const replayEntity = ({ parameters }: { parameters: Record<string, string> }) =>
     parameters.ids === 'Q243' ? { body: readRecording('wikidata-Q243') } : undefined;
 
-  test('supplies the dates and the current height', async () => {
+  test('supplies the description, the dates and the current height', async () => {
     const { getDetails, server } = await createDetailsApp();
     server.setInterceptor(replayEntity);
 
     expect((await getDetails({ id: 'wikidata:Q243' })).facts).toEqual([
+      { name: 'short description', value: 'tower located on the Champ de Mars in Paris, France' },
       { name: 'inception', value: '1887-01-28' },
       { name: 'opening date', value: '1889-03-31, 1889-05-15' },
       { name: 'height', value: '330 m' },
