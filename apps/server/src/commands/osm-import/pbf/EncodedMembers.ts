@@ -20,12 +20,10 @@ export class EncodedMembers {
   decodeMembers(): RelationMember[] {
     const types = this.fields.types.decodeValues();
     const roles = this.fields.roles.decodeValues();
-    return this.fields.ids
-      .decodeDeltas()
-      .map((id, index) => ({
-        type: MEMBER_TYPES[types[index]],
-        id,
-        role: this.strings.getString(roles[index]),
-      }));
+    return this.fields.ids.decodeDeltas().map((id, index) => ({
+      type: MEMBER_TYPES[types[index]],
+      id,
+      role: this.strings.getString(roles[index]),
+    }));
   }
 }
