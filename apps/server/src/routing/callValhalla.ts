@@ -1,3 +1,4 @@
+import { toMerged } from 'es-toolkit';
 import { z } from 'zod';
 import { RoutingError } from './RoutingError';
 
@@ -6,10 +7,13 @@ export const MAX_LOCATION_COUNT = 50;
 /** For one walk, which usually needs about 10. */
 const MAX_REQUEST_COUNT = 80;
 
+/** `avoid` takes stairs only where there is no other way, and `exclude` never. */
+export type StairsPolicy = 'allow' | 'avoid' | 'exclude';
+
 /** What the routing requests of one walk share. */
 export interface RoutingContext {
   routingUrl: string;
-  shouldAvoidStairs: boolean;
+  stairsPolicy: StairsPolicy;
   signal: AbortSignal;
   /** `callValhalla` increments it. */
   requestCount: number;
@@ -19,14 +23,15 @@ const PEDESTRIAN_OPTIONS = {
   use_ferry: 0,
   // Leaves out every way that has a hiking grade.
   max_hiking_difficulty: 0,
-  // Seconds of detour that are accepted to save one change of street.
-  maneuver_penalty: 20,
-  // The same for a gate that is not mapped as open to the public.
+  // Seconds of detour that are accepted to avoid a gate that is not mapped as open to the public.
   gate_penalty: 300,
 };
 
-/** Only the type `wheelchair` excludes stairs. `step_penalty` takes them when there is no other way. */
-const STEP_FREE_OPTIONS = { ...PEDESTRIAN_OPTIONS, type: 'wheelchair' };
+const STAIRS_OPTIONS: Record<StairsPolicy, object> = {
+  allow: {},
+  avoid: { step_penalty: 1_800 },
+  exclude: { type: 'wheelchair' },
+};
 
 const errorSchema = z.object({ error_code: z.int() });
 
@@ -40,13 +45,13 @@ export async function callValhalla<Result>(
   context.requestCount += 1;
   if (context.requestCount > MAX_REQUEST_COUNT) throw new RoutingError('TOO_MANY_REQUESTS');
 
-  const { routingUrl, shouldAvoidStairs, signal } = context;
-  const pedestrian = shouldAvoidStairs ? STEP_FREE_OPTIONS : PEDESTRIAN_OPTIONS;
+  const { routingUrl, stairsPolicy, signal } = context;
+  const pedestrian = { ...PEDESTRIAN_OPTIONS, ...STAIRS_OPTIONS[stairsPolicy] };
   try {
     const response = await fetch(`${routingUrl}/${action}`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json', 'X-Client-Id': 'ai-tour-guide' },
-      body: JSON.stringify({ ...parameters, costing: 'pedestrian', costing_options: { pedestrian } }),
+      body: JSON.stringify(toMerged(parameters, { costing: 'pedestrian', costing_options: { pedestrian } })),
       signal,
     });
     const body: unknown = await response.json();

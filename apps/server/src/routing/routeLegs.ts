@@ -6,6 +6,7 @@ import { callValhalla, type RoutingContext } from './callValhalla';
 import { RoutingError } from './RoutingError';
 
 const POLYLINE_DECIMAL_COUNT = 6;
+const DEFAULT_TURN_PENALTY_SECONDS = 20;
 /** Unconnected regions, no way near a location, and no path. */
 const NO_PATH_CODES = new Set(['VALHALLA_170', 'VALHALLA_171', 'VALHALLA_442']);
 
@@ -46,7 +47,11 @@ function decodeLeg({ shape, maneuvers }: z.infer<typeof legSchema>): RoutedLeg {
 }
 
 /** Resolves to null when any leg has no path. Valhalla does not say which. */
-async function requestLegs(context: RoutingContext, points: Waypoint[]): Promise<RoutedLeg[] | null> {
+async function requestLegs(
+  context: RoutingContext,
+  points: Waypoint[],
+  turnPenaltySeconds: number,
+): Promise<RoutedLeg[] | null> {
   // The points come from locatePublicPoints, which has checked their reachability.
   const locations = points.map(({ lat, lng, radiusMeters }) => ({
     lat,
@@ -59,7 +64,11 @@ async function requestLegs(context: RoutingContext, points: Waypoint[]): Promise
     const { trip } = await callValhalla(
       context,
       'route',
-      { locations, directions_type: 'maneuvers' },
+      {
+        locations,
+        directions_type: 'maneuvers',
+        costing_options: { pedestrian: { maneuver_penalty: turnPenaltySeconds } },
+      },
       schema,
     );
     // use_ferry is only a penalty.
@@ -70,14 +79,21 @@ async function requestLegs(context: RoutingContext, points: Waypoint[]): Promise
   }
 }
 
-/** Returns the legs between 2 to 50 consecutive points, up to the first point that cannot be reached on foot. */
-export async function routeLegs(context: RoutingContext, points: Waypoint[]): Promise<RoutedLeg[]> {
-  const legs = await requestLegs(context, points);
+/**
+ * Returns the legs between 2 to 50 consecutive points, up to the first point that cannot be reached on foot.
+ * `turnPenaltySeconds` is the detour that is accepted to save one change of street.
+ */
+export async function routeLegs(
+  context: RoutingContext,
+  points: Waypoint[],
+  turnPenaltySeconds: number = DEFAULT_TURN_PENALTY_SECONDS,
+): Promise<RoutedLeg[]> {
+  const legs = await requestLegs(context, points, turnPenaltySeconds);
   if (legs) return legs;
   if (points.length === 2) return [];
 
   const middleIndex = Math.floor(points.length / 2);
-  const firstLegs = await routeLegs(context, points.slice(0, middleIndex + 1));
+  const firstLegs = await routeLegs(context, points.slice(0, middleIndex + 1), turnPenaltySeconds);
   if (firstLegs.length < middleIndex) return firstLegs;
-  return [...firstLegs, ...(await routeLegs(context, points.slice(middleIndex)))];
+  return [...firstLegs, ...(await routeLegs(context, points.slice(middleIndex), turnPenaltySeconds))];
 }

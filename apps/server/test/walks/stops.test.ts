@@ -102,6 +102,19 @@ test('plans one stop for a building and the sight inside it', async () => {
   expect(getStopNames(await planWalk())).toEqual(['Near', 'Parliament']);
 });
 
+test.each([
+  ['theater', ['Near', 'Casino']],
+  ['museum', ['Near', 'Casino', 'Other']],
+])(
+  'with a %s mapped as a point 40 m from an indoor sight, the stops are %j',
+  async (category, expectedNames) => {
+    const casino = createSight('Casino', 300, 0, { category: 'building', prominence: 0.7 });
+    await importPlaces([NEAR, casino, createSight('Other', 340, 0, { category })]);
+
+    expect(getStopNames(await planWalk())).toEqual(expectedNames);
+  },
+);
+
 test('plans a stop each for a park and the statue inside it', async () => {
   const park = createSight('Park', 300, 0, { category: 'park', outline: createOutline(300, 100) });
   await importPlaces([park, createSight('Statue', 340)]);

@@ -157,6 +157,16 @@ test('asks for step-free ways in every request when the user avoids stairs', asy
   ]);
 });
 
+test('plans with a penalty on stairs when no step-free path leaves the start', async () => {
+  await importPlaces([NEAR, FAR]);
+  const valhalla = await startFakeValhalla({ hasStepFreePaths: false });
+
+  const plan = await planWalk({ shouldAvoidStairs: true }, valhalla);
+
+  expect(plan).toMatchObject({ isRouted: true, failure: null });
+  expect(valhalla.requests.at(-1).body.costing_options.pedestrian.step_penalty).toBe(1_800);
+});
+
 test("routes the largest plan within a stock server's limit of 50 locations", async () => {
   await importPlaces(createPlaceRow('Statue', 150, 30));
 

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { CENTER, createStreet, getPosition } from '../catalog/catalogFixtures';
-import { startFakeValhalla } from '../support/routing/startFakeValhalla';
+import { findGridPath, startFakeValhalla } from '../support/routing/startFakeValhalla';
 import { createOutline, createSight, getStopNames, isAt, useWalkPlanner } from './useWalkPlanner';
 
 const { importPlaces, planWalk } = await useWalkPlanner();
@@ -105,6 +105,14 @@ test('does not name a way after a street that it crosses', async () => {
   expect(turns).toMatchObject([{ streetName: null }]);
 });
 
+test("prefers the catalog's street on the path to the name at which the maneuver began", async () => {
+  const points = RIGHT_CORNER.map((offsets) => [...offsets, 'Seeweg']);
+
+  const turns = await findTurns(points, { streets: [createStreet('Hauptstraße', 200)] });
+
+  expect(turns).toMatchObject([{ streetName: 'Hauptstraße' }]);
+});
+
 test("translates the street's name", async () => {
   const streets = [createStreet('세종대로', 200, { names: { local: '세종대로', en: 'Sejong-daero' } })];
 
@@ -130,6 +138,17 @@ test('names a turn onto an unnamed way after a landmark 70 m away', async () => 
   const sights = [createSight('Obelisk', 270, 0, { prominence: 0.9 })];
 
   expect(await findTurns(RIGHT_CORNER, { sights })).toMatchObject([{ sightName: 'Obelisk' }]);
+});
+
+test.each([
+  ['a building 50 m away', 270, 40],
+  ['the grounds whose boundary is 20 m away', 480, 600],
+])('names a turn onto an unnamed way after %s', async (_description, metersNorth, widthMeters) => {
+  const sights = [
+    createSight('Palace', metersNorth, 0, { outline: createOutline(metersNorth, widthMeters) }),
+  ];
+
+  expect(await findTurns(RIGHT_CORNER, { sights })).toMatchObject([{ sightName: 'Palace' }]);
 });
 
 test.each([
@@ -163,6 +182,21 @@ test('leaves out the minor corners that nothing names', async () => {
 
 test('says every change of street, however many there are', async () => {
   expect(await findTurns(ZIGZAG.map((offsets, index) => [...offsets, `Lane ${index}`]))).toHaveLength(19);
+});
+
+test('takes a detour that saves changes of street before it gives up a stop', async () => {
+  const well = createSight('Well', 300, 300);
+  await importPlaces([well, createSight('Gate', 600, 300)]);
+  const lanes = ZIGZAG.map((offsets, index) => ({ ...getPosition(...offsets), name: `Lane ${index}` }));
+  const valhalla = await startFakeValhalla({
+    findPath: (from, to, _radiusMeters, turnPenaltySeconds) =>
+      isAt(to, well) && turnPenaltySeconds < 60 ? lanes : findGridPath(from, to),
+  });
+
+  const plan = await planWalk({ durationMinutes: 20 }, valhalla);
+
+  expect(getStopNames(plan)).toEqual(['Well', 'Gate']);
+  expect(plan.legs[0].turns).toHaveLength(1);
 });
 
 test('plans again without a stop that takes too many changes of street', async () => {

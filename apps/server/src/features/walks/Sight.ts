@@ -1,9 +1,10 @@
-import type { Outline, Place } from '@tour-guide/contracts';
+import type { Category, Outline, Place } from '@tour-guide/contracts';
 import { type Coordinates, getDistanceMeters, getOutlineDistanceMeters } from '@tour-guide/geo';
 import type { PlaceAreas } from '../../catalog/queries/queryPlaceAreas';
 
 export const MIN_STOP_SPACING_METERS = 20;
 const MAX_BUILDING_RADIUS_METERS = 150;
+const OPEN_AIR_CATEGORIES = new Set<Category>(['square', 'park', 'nature']);
 
 export interface Sight {
   place: Place;
@@ -34,6 +35,10 @@ export function isSummit(sight: Sight): boolean {
 /** True for an area that is larger than a building, such as a park or a palace's grounds. */
 export function isSite({ radiusMeters }: Sight): boolean {
   return radiusMeters > MAX_BUILDING_RADIUS_METERS;
+}
+
+export function isBuilding(sight: Sight): boolean {
+  return sight.outline.length > 0 && !isSite(sight) && !OPEN_AIR_CATEGORIES.has(sight.place.category);
 }
 
 /** Returns the distance to the sight's point or outline, whichever is nearer, and 0 inside the outline. */

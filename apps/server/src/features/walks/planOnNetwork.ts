@@ -75,5 +75,12 @@ async function createPlan(
 
 export async function planOnNetwork(input: PlanInput, network: PathNetwork): Promise<WalkPlanResponse> {
   const candidates = await selectCandidates(network, input.sights, input.options);
-  return planWithFewTurns((subset) => createPlan(input, network, subset), candidates, input.options);
+  const firstPlan = await createPlan(input, network, candidates);
+  const simpleNetwork = { ...network, findLegs: network.findSimpleLegs };
+  return planWithFewTurns(
+    firstPlan,
+    (subset) => createPlan(input, simpleNetwork, subset),
+    candidates,
+    input.options,
+  );
 }

@@ -1,5 +1,6 @@
 import type { WalkPlanResponse } from '@tour-guide/contracts';
 import { ApiError } from '../../http/ApiError';
+import type { StairsPolicy } from '../../routing/callValhalla';
 import { RoutingError } from '../../routing/RoutingError';
 import { loadSights } from './loadSights';
 import { createEstimatedNetwork } from './networks/createEstimatedNetwork';
@@ -18,12 +19,16 @@ async function planOnStreets(input: PlanInput): Promise<WalkPlanResponse | null>
 
   const { start, shouldAvoidStairs } = input.options;
   const signal = AbortSignal.timeout(ROUTING_TIMEOUT_MS);
+  const planWithPolicy = async (stairsPolicy: StairsPolicy): Promise<WalkPlanResponse | null> => {
+    const network = await createStreetNetwork({ routingUrl, stairsPolicy, signal, requestCount: 0 }, start);
+    return network && planOnNetwork(input, network);
+  };
+
   try {
-    const network = await createStreetNetwork(
-      { routingUrl, shouldAvoidStairs, signal, requestCount: 0 },
-      start,
-    );
-    return network && (await planOnNetwork(input, network));
+    if (!shouldAvoidStairs) return await planWithPolicy('allow');
+    const stepFreePlan = await planWithPolicy('exclude');
+    // shouldAvoidStairs is a preference, so a walk with few stairs is better than none.
+    return stepFreePlan?.failure === null ? stepFreePlan : await planWithPolicy('avoid');
   } catch (error) {
     if (!(error instanceof RoutingError)) throw error;
     logger.logError('routing_failed', error);

@@ -1,49 +1,60 @@
 import type { WalkPlanResponse } from '@tour-guide/contracts';
-import { maxBy, sumBy } from 'es-toolkit';
+import { difference, maxBy, orderBy, sumBy } from 'es-toolkit';
 import { RoutingError } from '../../routing/RoutingError';
 import { MIN_DURATION_SHARE } from './searchRoute';
 import type { Candidate } from './selectCandidates';
 import { getMaxTurnCount } from './turns/selectCorners';
 import { getRequiredIds, type WalkOptions } from './walkOptions';
 
-const MAX_RETRY_COUNT = 3;
+const MAX_RETRY_COUNT = 7;
 
 function countExcessTurns(legs: WalkPlanResponse['legs']): number {
   return sumBy(legs, (leg) => leg.turns.length) - getMaxTurnCount(sumBy(legs, (leg) => leg.distanceMeters));
 }
 
-/** Removes the stop whose two legs have the most excess turns for its score. */
-function removeCostliestStop(candidates: Candidate[], { stops, legs }: WalkPlanResponse): Candidate[] {
-  const costliestStop = maxBy(candidates, ({ place, score }) => {
-    const index = stops.findIndex((stop) => stop.place.id === place.id);
-    return index === -1 ? -Infinity : countExcessTurns(legs.slice(index, index + 2)) / score;
+/** Returns the `count` stops whose two legs have the most excess turns for their score. Never the most prominent. */
+function findCostliestStops(
+  candidates: Candidate[],
+  { stops, legs }: WalkPlanResponse,
+  count: number,
+): Candidate[] {
+  const mainStop = maxBy(stops, ({ place }) => place.prominence);
+  const entries = candidates.flatMap((candidate) => {
+    const index = stops.findIndex(({ place }) => place.id === candidate.place.id);
+    if (index === -1 || stops[index] === mainStop) return [];
+    return { candidate, cost: countExcessTurns(legs.slice(index, index + 2)) / candidate.score };
   });
-  return candidates.filter((candidate) => candidate !== costliestStop);
+  return orderBy(entries, ['cost'], ['desc'])
+    .slice(0, count)
+    .map(({ candidate }) => candidate);
 }
 
 /**
  * The lanes of an old town can have more changes of street than a listener can take. Such a walk is planned again
- * with other stops, unless the user chose some. The first plan stays when no retry is simple and long enough.
+ * by `createSimplePlan`, first with all candidates and then with fewer each time, unless the user chose stops.
+ * `firstPlan` stays when no retry is simple and long enough.
  */
 export async function planWithFewTurns(
-  createPlan: (candidates: Candidate[]) => Promise<WalkPlanResponse>,
+  firstPlan: WalkPlanResponse,
+  createSimplePlan: (candidates: Candidate[]) => Promise<WalkPlanResponse>,
   allCandidates: Candidate[],
   options: WalkOptions,
 ): Promise<WalkPlanResponse> {
-  const firstPlan = await createPlan(allCandidates);
   if (countExcessTurns(firstPlan.legs) <= 0 || getRequiredIds(options).length > 0) return firstPlan;
 
   const minSeconds = MIN_DURATION_SHARE * options.durationMinutes * 60;
-  let [plan, candidates] = [firstPlan, allCandidates];
-  for (let retryCount = 0; retryCount < MAX_RETRY_COUNT; retryCount++) {
-    candidates = removeCostliestStop(candidates, plan);
-    try {
-      plan = await createPlan(candidates);
-    } catch (error) {
-      if (error instanceof RoutingError) return firstPlan;
-      throw error;
+  let candidates = allCandidates;
+  try {
+    for (let retryCount = 1; retryCount <= MAX_RETRY_COUNT; retryCount++) {
+      const plan = await createSimplePlan(candidates);
+      if (countExcessTurns(plan.legs) <= 0 && plan.durationSeconds >= minSeconds) return plan;
+      if (plan.failure) break;
+
+      const removalCount = Math.min(retryCount, Math.ceil(plan.stops.length / 2));
+      candidates = difference(candidates, findCostliestStops(candidates, plan, removalCount));
     }
-    if (countExcessTurns(plan.legs) <= 0 && plan.durationSeconds >= minSeconds) return plan;
+  } catch (error) {
+    if (!(error instanceof RoutingError)) throw error;
   }
   return firstPlan;
 }

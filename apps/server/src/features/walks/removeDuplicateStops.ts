@@ -1,14 +1,25 @@
 import type { Category } from '@tour-guide/contracts';
 import { getDistanceMeters } from '@tour-guide/geo';
 import { uniqWith } from 'es-toolkit';
-import { isNearSight, isSite, MIN_STOP_SPACING_METERS, type Sight } from './Sight';
+import { isBuilding, isNearSight, MIN_STOP_SPACING_METERS, type Sight } from './Sight';
 
-const OPEN_AIR_CATEGORIES = new Set<Category>(['square', 'park', 'nature']);
+const INDOOR_CATEGORIES = new Set<Category>(['building', 'landmark', 'museum', 'theater']);
+const THEATER_BUILDING_RADIUS_METERS = 45;
 /** A portal or a relief is often mapped just outside its building. */
 const FACADE_MARGIN_METERS = 3;
 
-function isBuilding(sight: Sight): boolean {
-  return sight.outline.length > 0 && !isSite(sight) && !OPEN_AIR_CATEGORIES.has(sight.place.category);
+/**
+ * The catalog lacks the outline of a building that is no sight itself. One that holds a theater is large, so an
+ * indoor sight that is mapped as a point near the theater's point is taken to lie in it.
+ */
+function sharesTheaterBuilding(first: Sight, second: Sight): boolean {
+  return (
+    (first.place.category === 'theater' || second.place.category === 'theater') &&
+    [first, second].every(
+      ({ place, outline }) => outline.length === 0 && INDOOR_CATEGORIES.has(place.category),
+    ) &&
+    getDistanceMeters(first.place, second.place) <= THEATER_BUILDING_RADIUS_METERS
+  );
 }
 
 /** Of the sights that stand side by side or share one of the buildings among `allSights`, keeps the first. */
@@ -22,6 +33,7 @@ export function removeDuplicateStops(sights: Sight[], allSights: Sight[]): Sight
     entries,
     (first, second) =>
       getDistanceMeters(first.sight.place, second.sight.place) < MIN_STOP_SPACING_METERS ||
+      sharesTheaterBuilding(first.sight, second.sight) ||
       first.buildings.some((building) => second.buildings.includes(building)),
   ).map(({ sight }) => sight);
 }

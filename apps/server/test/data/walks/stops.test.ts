@@ -45,6 +45,18 @@ test('the Reichstag and its dome are one stop', async () => {
   expect(names.filter((name) => name.startsWith('Reichstag'))).toHaveLength(1);
 });
 
+test("Monaco's Casino and its Opera are one stop", async () => {
+  const names = getStopNames(await planRealWalk({ lat: 43.739, lng: 7.427 }, { durationMinutes: 30 }));
+
+  expect(names.filter((name) => /Op[eé]ra/.test(name))).toEqual(['Monte-Carlo Casino and Opera House']);
+});
+
+test("avoiding stairs still gives a walk from Utrecht's station, which no step-free path leaves", async () => {
+  const plan = await planRealWalk({ lat: 52.089, lng: 5.109 }, { shouldAvoidStairs: true });
+
+  expect(plan).toMatchObject({ isRouted: true, failure: null });
+});
+
 test('the Pergamon Museum is marked as closed', async () => {
   const { stops } = await planRealWalk(MUSEUM_ISLAND);
 

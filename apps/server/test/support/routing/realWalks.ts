@@ -32,7 +32,6 @@ export async function planAllRealWalks() {
         const name = `${startName}, ${durationMinutes} min, ${isRoundTrip ? 'round trip' : 'one way'}`;
         walks.push({
           name,
-          startName,
           durationMinutes,
           plan: await planRealWalk(start, { durationMinutes, isRoundTrip }),
         });

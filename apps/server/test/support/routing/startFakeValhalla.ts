@@ -23,7 +23,14 @@ interface FakeNetwork {
   /** By default, a public way passes through every point. */
   findEdges?: (point: Coordinates, radiusMeters: number) => FakeEdge[];
   /** By default, a path leads north or south, then east or west. Null when there is none. */
-  findPath?: (from: Coordinates, to: Coordinates, originRadiusMeters: number) => FakePath | null;
+  findPath?: (
+    from: Coordinates,
+    to: Coordinates,
+    originRadiusMeters: number,
+    turnPenaltySeconds: number,
+  ) => FakePath | null;
+  /** True by default. */
+  hasStepFreePaths?: boolean;
   /** Replaces every response. */
   failure?: { statusCode: number; body: unknown };
 }
@@ -65,8 +72,8 @@ function buildLeg(path: FakePath) {
 
 function buildResponse(
   url,
-  { locations },
-  { findEdges = (point) => [point], findPath = findGridPath }: FakeNetwork,
+  { locations, costing_options: { pedestrian } },
+  { findEdges = (point) => [point], findPath = findGridPath, hasStepFreePaths = true }: FakeNetwork,
 ) {
   if (locations.length > MAX_LOCATION_COUNT) return { statusCode: 400, body: { error_code: 150 } };
 
@@ -76,9 +83,10 @@ function buildResponse(
     return { statusCode: 200, body: edgeLists.map((edges) => ({ edges: edges.map(buildEdge) })) };
   }
   const paths = windowed(points, 2).map(([from, to], index) =>
-    findPath(from, to, locations[index].radius ?? 0),
+    findPath(from, to, locations[index].radius ?? 0, pedestrian.maneuver_penalty),
   );
-  if (paths.includes(null)) return { statusCode: 400, body: { error_code: 442 } };
+  const isBlockedByStairs = pedestrian.type === 'wheelchair' && !hasStepFreePaths;
+  if (isBlockedByStairs || paths.includes(null)) return { statusCode: 400, body: { error_code: 442 } };
   return { statusCode: 200, body: { trip: { legs: paths.map(buildLeg) } } };
 }
 

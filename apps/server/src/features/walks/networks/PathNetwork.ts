@@ -16,4 +16,6 @@ export interface PathNetwork {
   findStart: (arrivalPoints: Coordinates[]) => Promise<Coordinates>;
   /** Returns the legs between consecutive points, up to the first point that cannot be reached. */
   findLegs: (points: Coordinates[]) => Promise<RoutedLeg[]>;
+  /** Like `findLegs`, but accepts long detours that save changes of street. */
+  findSimpleLegs: (points: Coordinates[]) => Promise<RoutedLeg[]>;
 }

@@ -19,12 +19,17 @@ function estimateLeg([from, to]: Coordinates[]): RoutedLeg {
   return { points, distanceMeters };
 }
 
+function estimateLegs(points: Coordinates[]): Promise<RoutedLeg[]> {
+  return Promise.resolve(windowed(points, 2).map(estimateLeg));
+}
+
 export function createEstimatedNetwork(start: Coordinates): PathNetwork {
   return {
     isRouted: false,
     detourFactor: DETOUR_FACTOR,
     findArrivalPoints: (sights) => Promise.resolve(getArrivalPoints(sights)),
     findStart: () => Promise.resolve(start),
-    findLegs: (points) => Promise.resolve(windowed(points, 2).map(estimateLeg)),
+    findLegs: estimateLegs,
+    findSimpleLegs: estimateLegs,
   };
 }

@@ -17,6 +17,7 @@ const MAX_NEAREST_WAY_METERS = 80;
 const MAX_START_OFFSET_METERS = 200;
 /** A piece of the network with this many sights is enough for a walk. */
 const CONNECTED_SIGHT_COUNT = 10;
+const HIGH_TURN_PENALTY_SECONDS = 150;
 
 function getViewingDistanceMeters({ place }: Sight): number {
   return isLandmark(place) ? LANDMARK_VIEWING_DISTANCE_METERS : VIEWING_DISTANCE_METERS;
@@ -87,5 +88,6 @@ export async function createStreetNetwork(
     findArrivalPoints: (sights) => findArrivalPoints(context, sights),
     findStart: (arrivalPoints) => connectStart(context, start, arrivalPoints),
     findLegs: (points) => routeLegs(context, points),
+    findSimpleLegs: (points) => routeLegs(context, points, HIGH_TURN_PENALTY_SECONDS),
   };
 }

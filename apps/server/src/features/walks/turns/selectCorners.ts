@@ -6,6 +6,7 @@ const MIN_NAMED_SHARE = 0.7;
 /** Between short streets, a lesser angle still feels like walking straight on. */
 const MIN_SHORT_STREET_DEGREES = 50;
 const MIN_LONG_STRETCH_METERS = 35;
+const MIN_BLOCK_METERS = 80;
 
 export interface NamedCorner extends Corner {
   sightName: string | null;
@@ -23,9 +24,14 @@ function isMajor(corner: Corner): boolean {
   return isSharp(corner) && joinsLongStretches(corner);
 }
 
+/** Needs a turn even where the name stays, as around a square. */
+function isBlockCorner(corner: Corner): boolean {
+  return corner.isAtJunction && isSharp(corner) && getShorterStretchMeters(corner) >= MIN_BLOCK_METERS;
+}
+
 function isRequired(corner: Corner): boolean {
   if (isReversal(corner)) return joinsLongStretches(corner);
-  if (!isStreetChange(corner)) return false;
+  if (!isStreetChange(corner)) return isBlockCorner(corner);
   return joinsLongStretches(corner) || Math.abs(corner.angleDegrees) >= MIN_SHORT_STREET_DEGREES;
 }
 
@@ -60,7 +66,7 @@ function limitUnnamedShare(corners: NamedCorner[]): NamedCorner[] {
   return excessCount > 0 ? difference(corners, minorCorners.slice(-excessCount)) : corners;
 }
 
-/** Returns every change of street, and as many of the other corners as a listener can take on `distanceMeters`. */
+/** Returns every change of street and block corner, and as many others as a listener can take on `distanceMeters`. */
 export function selectCorners(corners: NamedCorner[], distanceMeters: number): NamedCorner[] {
   return limitUnnamedShare(limitDensity(corners, distanceMeters));
 }
