@@ -68,14 +68,13 @@ export class PathMatcher {
   matchPosition(position: Coordinates): PathMatch | null {
     const { samples } = this.path;
     const distancesMeters = samples.map((sample) => getDistanceMeters(position, sample));
-    const costs = addMovementCosts(this.costs).map(
-      (cost, index) => cost + Math.min(distancesMeters[index], MAX_FIX_COST),
-    );
+    // The way to the expected leg can follow a later one, which is no progress.
+    const priorCosts = this.hasReachedPath ? addMovementCosts(this.costs) : this.costs;
+    const costs = priorCosts.map((cost, index) => cost + Math.min(distancesMeters[index], MAX_FIX_COST));
     const minCost = costs.reduce((first, second) => Math.min(first, second));
     const index = costs.indexOf(minCost);
     const isOnPath = distancesMeters[index] <= ON_PATH_DISTANCE_METERS;
 
-    // The way to the start can follow a later leg, which is no progress.
     this.hasReachedPath ||= isOnPath;
     if (this.hasReachedPath) this.costs = costs.map((cost) => cost - minCost);
     if (!isOnPath) {

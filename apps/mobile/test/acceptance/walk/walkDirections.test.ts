@@ -16,6 +16,17 @@ test('a visitor at the start hears which way to set off', async () => {
   expect(await followPath(services, [0, 0])).toEqual(['Head to the north.']);
 });
 
+test('a visitor who starts on the second leg is not sent away from the first stop', async () => {
+  const stops = [createSightAt('Gate', [0, 100]), createSightAt('Mill', [0, 400])].map((sight) => ({
+    sight,
+    status: 'pending',
+  }));
+  const services = await startRoutedWalk(addGridRoute(createSamplePlan([], { stops })));
+
+  expect(await followPath(services, [0, 160])).toEqual([]);
+  expect(screen.getByText(/^The route is .+ to the south/)).toBeOnTheScreen();
+});
+
 test('the distance to the next stop is measured along the path', async () => {
   const services = await startRoutedWalk();
 
