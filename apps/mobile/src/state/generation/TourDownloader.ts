@@ -63,6 +63,11 @@ export class TourDownloader {
     }
   }
 
+  async hasPregeneratedNarration(request: TourRequest): Promise<boolean> {
+    const details = await this.dependencies.detailsLoader.loadDetails(request);
+    return Boolean(details?.narration);
+  }
+
   private async findOrGenerateTour(request: TourRequest, signal: AbortSignal): Promise<Tour> {
     const { generationRegistry, networkService, tourStore } = this.dependencies;
     const previousTour = findTour(tourStore.getTours(), request, 'ready');

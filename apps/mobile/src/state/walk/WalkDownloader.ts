@@ -21,7 +21,7 @@ import type { WalkStore } from './WalkStore';
 
 const MAX_CONCURRENT_REQUESTS = 4;
 const RETRY_DELAYS_MS = [10_000, 30_000, 90_000];
-/** Covers a per-minute limit. A longer `Retry-After` is a daily limit, which fails the remaining stops. */
+/** Covers a per-minute limit. A longer `Retry-After` is a daily limit, which fails the stops that need the model. */
 const MAX_RATE_LIMIT_WAIT_MS = 90_000;
 
 interface Dependencies {
@@ -37,6 +37,8 @@ interface Dependencies {
 interface DownloadContext {
   walk: Walk;
   signal: AbortSignal;
+  /** Limits this download's entries in the shared queue, so that a later download does not wait for all its stops. */
+  semaphore: Semaphore;
   /** When the server accepts requests again. */
   retryTimeMs: number;
   /** A stop has failed for a reason that passes, such as a lost connection. */
@@ -49,7 +51,7 @@ export class WalkDownloader {
 
   private readonly controllersByWalkId = new Map<string, AbortController>();
   private readonly retryTimersByWalkId = new Map<string, ReturnType<typeof setTimeout>>();
-  private readonly semaphore = new Semaphore(MAX_CONCURRENT_REQUESTS);
+  private readonly sharedSemaphore = new Semaphore(MAX_CONCURRENT_REQUESTS);
 
   constructor(private readonly dependencies: Dependencies) {
     dependencies.walkStore.store.subscribe(() => this.cancelDeletedWalks());
@@ -66,7 +68,8 @@ export class WalkDownloader {
     this.controllersByWalkId.set(walkId, controller);
     this.setPending(walkId, true);
     this.store.setState({ [walkId]: { isActive: true, requestStatuses: {}, failure: null } });
-    const context = { walk, signal: controller.signal, retryTimeMs: 0, isInterrupted: false };
+    const semaphore = new Semaphore(MAX_CONCURRENT_REQUESTS);
+    const context = { walk, signal: controller.signal, semaphore, retryTimeMs: 0, isInterrupted: false };
     const releaseScreen = systemService.keepScreenOn();
     await Promise.all(
       this.getSightsToDownload(walk).map((sight) => this.downloadStop(context, sight)),
@@ -124,7 +127,8 @@ export class WalkDownloader {
 
   private async downloadStop(context: DownloadContext, sight: Sight): Promise<void> {
     this.setRequestStatus(context, sight, 'queued');
-    await this.semaphore.acquire();
+    await context.semaphore.acquire();
+    await this.sharedSemaphore.acquire();
     try {
       if (this.isStopRemoved(context.walk.id, sight)) return;
       const failure = await this.requestWithRetries(context, sight);
@@ -135,7 +139,8 @@ export class WalkDownloader {
       // Cancellation rejects the wait for the rate limit.
       if (!context.signal.aborted) throw error;
     } finally {
-      this.semaphore.release();
+      this.sharedSemaphore.release();
+      context.semaphore.release();
     }
   }
 
@@ -143,6 +148,7 @@ export class WalkDownloader {
     context: DownloadContext,
     sight: Sight,
   ): Promise<GenerationFailure | null> {
+    const { tourDownloader } = this.dependencies;
     const request = createStopRequest(context.walk, sight);
     // Phones that share an address take turns at its rate limit, so the number of attempts has no bound.
     for (;;) {
@@ -150,6 +156,8 @@ export class WalkDownloader {
       while (context.retryTimeMs > Date.now()) {
         const waitMs = context.retryTimeMs - Date.now();
         if (waitMs > MAX_RATE_LIMIT_WAIT_MS) {
+          context.signal.throwIfAborted();
+          if (await tourDownloader.hasPregeneratedNarration(request)) break;
           context.isInterrupted = true;
           return 'busy';
         }
@@ -158,7 +166,7 @@ export class WalkDownloader {
       }
 
       this.setRequestStatus(context, sight, 'downloading');
-      const result = await this.dependencies.tourDownloader.downloadTour(request, context.signal);
+      const result = await tourDownloader.downloadTour(request, context.signal);
       if (result.status !== 'failed') return null;
       if (result.retryAfterMs === null) {
         context.isInterrupted ||= result.isTransient;

@@ -104,6 +104,33 @@ test('pregenerated narrations need no generation', async () => {
   expect(narrationService.requests).toEqual([]);
 });
 
+test('a pregenerated narration is downloaded after the daily limit has refused other sights', async () => {
+  const sights = createSights(6);
+  const { narrationService, placesService } = await renderAreaMap(sights);
+  narrationService.setBehavior({ failure: 'busy', retryAfterMs: 3_600_000 });
+  placesService.setDetails(sights[5].id, { narration: 'A stored story.' });
+
+  await pressButton('Guide me');
+
+  expect(screen.getByText('Downloaded: 1 of 6')).toBeOnTheScreen();
+});
+
+test('a later download does not wait for the end of an earlier one', async () => {
+  const { narrationService } = await renderAreaMap([
+    ...createSights(20),
+    createSourcedSight('Mill', [0, 5_000]),
+  ]);
+  narrationService.setBehavior({ delayMs: 5_000 });
+  await pressButton('Guide me');
+  await goBack();
+  await moveMap(createCoordinatesAt([0, 5_000]));
+
+  await pressButton('Guide me');
+  await advanceTime(10_000);
+
+  expect(screen.getByText('Downloaded. This walk works offline.')).toBeOnTheScreen();
+});
+
 test('pressing "Guide me" twice, and again later, saves one area', async () => {
   await renderAreaMap();
 
