@@ -1,3 +1,4 @@
+import { isSettlement } from '@tour-guide/contracts';
 import { noop } from 'es-toolkit/function/noop';
 import type { LocationFix } from '../../domain/location';
 import type { Sight } from '../../domain/sight';
@@ -15,6 +16,7 @@ import { isTourItem, type SpeechRequest } from '../playback/speechItem';
 import type { MonitoredTarget } from './ArrivalMonitor';
 import { Countdown } from './Countdown';
 import type { ProgressDependencies, ProgressListener, WalkProgress } from './WalkProgress';
+import { isTracking } from './WalkTracker';
 
 /** The silence between two narrations. */
 const COOLDOWN_MS = 15_000;
@@ -37,6 +39,7 @@ export class AreaProgress implements WalkProgress {
   private readonly cooldown = new Countdown(() => this.dependencies.arrivalMonitor.checkTargets());
   private readonly downloadWait = new Countdown(() => this.dependencies.arrivalMonitor.checkTargets());
   private unsubscribeFromQueue: () => void = noop;
+  private unsubscribeFromTracker: () => void = noop;
 
   constructor(
     private readonly dependencies: ProgressDependencies,
@@ -45,16 +48,21 @@ export class AreaProgress implements WalkProgress {
   ) {}
 
   startGuiding(): void {
-    const { speechQueue, walkAnnouncer } = this.dependencies;
+    const { speechQueue, walkAnnouncer, walkTracker } = this.dependencies;
     this.unsubscribeFromQueue = speechQueue.store.subscribe((queue, previousQueue) => {
       if (isBusy(previousQueue) && !isBusy(queue)) this.cooldown.startCountdown(COOLDOWN_MS);
     });
+    // `areaStart` says that narrations start by themselves, which is true only with location updates.
+    this.unsubscribeFromTracker = walkTracker.store.subscribe((tracker, previousTracker) => {
+      if (isTracking(tracker) && !isTracking(previousTracker))
+        walkAnnouncer.announceEvent(this.initialWalk, 'areaStart');
+    });
     this.downloadWait.startCountdown(DOWNLOAD_WAIT_MS);
-    walkAnnouncer.announceEvent(this.initialWalk, 'areaStart');
   }
 
   stopGuiding(): void {
     this.unsubscribeFromQueue();
+    this.unsubscribeFromTracker();
     this.cooldown.stopCountdown();
     this.downloadWait.stopCountdown();
   }
@@ -90,7 +98,7 @@ export class AreaProgress implements WalkProgress {
   createArrivalRequest(target: MonitoredTarget): SpeechRequest {
     const { walkAnnouncer, walkTracker } = this.dependencies;
     return walkAnnouncer.createArrivalRequest(this.initialWalk, target, () =>
-      walkTracker.estimateSide(target.sight),
+      isSettlement(target.sight) ? 'nearby' : walkTracker.estimateSide(target.sight),
     );
   }
 

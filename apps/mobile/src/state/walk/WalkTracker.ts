@@ -32,6 +32,10 @@ interface Dependencies {
   locationStore: LocationStore;
 }
 
+export function isTracking({ status }: TrackerState): boolean {
+  return status === 'background' || status === 'foreground';
+}
+
 /** Runs the location updates of a walk. */
 export class WalkTracker {
   readonly store = createStore<TrackerState>(() => ({ status: 'stopped', position: null }));
@@ -87,8 +91,8 @@ export class WalkTracker {
       return manualReason ?? 'stopped';
     }
 
-    const { status } = this.store.getState();
-    if (status === 'background' || status === 'foreground') return status;
+    const state = this.store.getState();
+    if (isTracking(state)) return state.status;
 
     await locationService.stopTracking();
     return locationService.startTracking({ ...options, onFix: (fix) => this.handleFix(fix) });

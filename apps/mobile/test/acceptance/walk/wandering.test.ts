@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createCoordinatesAt } from '../../../dev/fixtures/walks';
 import {
@@ -48,6 +49,41 @@ test.each([
   expect(await followPath(services, [0, farMeters])).toEqual([]);
 
   expect(await followPath(services, [0, nearMeters])).toContain('About Sight.');
+});
+
+test('names no side for the town that the visitor is in', async () => {
+  const places = [createSourcedSight('Vaduz', [-30, 100], { category: 'settlement' })];
+  const services = await renderAreaMap(places);
+  // Unlike the fake, the server returns the settlement in an area with few sights.
+  jest.spyOn(services.placesService, 'nearby').mockResolvedValue({ places, isPartial: false });
+
+  await pressButton('Guide me');
+
+  expect(await followPath(services, [0, 0], [0, 100])).toContain('Near you, Vaduz.');
+});
+
+describe.each([
+  ['precise', true],
+  ['approximate', false],
+])('with %s location, the promise that stories start by themselves', (permission, isExpected) => {
+  async function startAreaWithPermission() {
+    const services = await renderAreaMap();
+    services.locationService.setState({ permission });
+    await pressButton('Guide me');
+    return services;
+  }
+
+  test(`is spoken: ${isExpected}`, async () => {
+    const texts = await finishAllSpeech(await startAreaWithPermission());
+
+    expect(texts.includes('Stories start as you pass the sights.')).toBe(isExpected);
+  });
+
+  test(`is shown: ${isExpected}`, async () => {
+    await startAreaWithPermission();
+
+    expect(screen.queryByText(/Stories start as you pass/) !== null).toBe(isExpected);
+  });
 });
 
 describe('between two sights', () => {

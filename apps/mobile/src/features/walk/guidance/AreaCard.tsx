@@ -12,11 +12,14 @@ import { useAreaStart } from '../../common/useAreaStart';
 import { WalkCard } from './WalkCard';
 
 /** Explains a running area, and offers the next one beyond its edge. */
-export function AreaCard(): ReactElement {
+export function AreaCard(): ReactElement | null {
   const { t } = useTranslation();
-  const { guidance } = useStore(useRuntime().walkGuide.guidanceStore);
+  const { walkGuide, walkTracker } = useRuntime();
+  const { guidance } = useStore(walkGuide.guidanceStore);
+  const isManual = useStore(walkTracker.store, () => walkTracker.isManual());
   const areaStart = useAreaStart();
   useAnnouncement(guidance?.type === 'outsideArea' ? t('area.outside') : null);
+  if (isManual) return null;
 
   if (guidance?.type !== 'outsideArea') {
     return (
