@@ -55,6 +55,17 @@ test('crossing to the other sidewalk is no turn', async () => {
   ).toEqual([]);
 });
 
+test('a left turn that first leads right to a crossing is one left turn', async () => {
+  const turns = await findTurns([
+    [0, 0, 'Seeweg'],
+    [200, 0, 'Marktgasse'],
+    [205, 25, 'Marktgasse'],
+    [210, -200],
+  ]);
+
+  expect(turns).toMatchObject([{ turnDirection: 'left', streetName: 'Marktgasse' }]);
+});
+
 test('a street that changes its name and runs straight on has no turn', async () => {
   expect(
     await findTurns([
@@ -190,7 +201,9 @@ test('takes a detour that saves changes of street before it gives up a stop', as
   const lanes = ZIGZAG.map((offsets, index) => ({ ...getPosition(...offsets), name: `Lane ${index}` }));
   const valhalla = await startFakeValhalla({
     findPath: (from, to, _radiusMeters, turnPenaltySeconds) =>
-      isAt(to, well) && turnPenaltySeconds < 60 ? lanes : findGridPath(from, to),
+      isAt(to, well) && turnPenaltySeconds < 60
+        ? lanes
+        : findGridPath(from, to).map((point) => ({ ...point, name: 'Ring' })),
   });
 
   const plan = await planWalk({ durationMinutes: 20 }, valhalla);

@@ -3,13 +3,18 @@ import { difference, maxBy, orderBy, sumBy } from 'es-toolkit';
 import { RoutingError } from '../../routing/RoutingError';
 import { MIN_DURATION_SHARE } from './searchRoute';
 import type { Candidate } from './selectCandidates';
-import { getMaxTurnCount } from './turns/selectCorners';
+import { getMaxTurnCount, MIN_NAMED_SHARE } from './turns/selectCorners';
 import { getRequiredIds, type WalkOptions } from './walkOptions';
 
 const MAX_RETRY_COUNT = 7;
 
+/** Counts the turns beyond the limit on the share without a name, or else beyond that on their density. */
 function countExcessTurns(legs: WalkPlanResponse['legs']): number {
-  return sumBy(legs, (leg) => leg.turns.length) - getMaxTurnCount(sumBy(legs, (leg) => leg.distanceMeters));
+  const turns = legs.flatMap((leg) => leg.turns);
+  const namedCount = turns.filter(({ streetName, sightName }) => streetName ?? sightName).length;
+  const maxCount = getMaxTurnCount(sumBy(legs, (leg) => leg.distanceMeters));
+  const unnamedExcessCount = turns.length - namedCount / MIN_NAMED_SHARE;
+  return unnamedExcessCount > 0 ? unnamedExcessCount : turns.length - maxCount;
 }
 
 /** Returns the `count` stops whose two legs have the most excess turns for their score. Never the most prominent. */
@@ -30,9 +35,9 @@ function findCostliestStops(
 }
 
 /**
- * The lanes of an old town can have more changes of street than a listener can take. Such a walk is planned again
- * by `createSimplePlan`, first with all candidates and then with fewer each time, unless the user chose stops.
- * `firstPlan` stays when no retry is simple and long enough.
+ * The lanes of an old town can have more changes of street than a listener can take, and the paths of a garden too
+ * few names. Such a walk is planned again by `createSimplePlan`, first with all candidates and then with fewer each
+ * time, unless the user chose stops. `firstPlan` stays when no retry is simple and long enough.
  */
 export async function planWithFewTurns(
   firstPlan: WalkPlanResponse,

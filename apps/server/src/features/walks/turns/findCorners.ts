@@ -74,7 +74,16 @@ function extendApproach(stretch: NamedStretch, next: NamedStretch | undefined): 
   return { ...stretch, streetName: next.streetName, lengthMeters: stretch.lengthMeters + next.lengthMeters };
 }
 
-export function findCorners(stretches: NamedStretch[]): Corner[] {
+/** True for a short stretch that a hairpin takes back, as on the way to a crossing. It points away from the turn. */
+function isShortDetour(stretch: Stretch, next: Stretch | undefined): boolean {
+  if (next?.leg !== stretch.leg || stretch.lengthMeters > MAX_APPROACH_METERS) return false;
+  return Math.abs(getAngleDegrees(stretch.bearingDegrees, next.bearingDegrees)) >= MIN_REVERSAL_DEGREES;
+}
+
+export function findCorners(allStretches: NamedStretch[]): Corner[] {
+  const stretches = allStretches.filter(
+    (stretch, index) => !isShortDetour(stretch, allStretches.at(index + 1)),
+  );
   const extendedStretches = stretches.map((stretch, index) =>
     extendApproach(stretch, stretches.at(index + 1)),
   );

@@ -2,7 +2,7 @@ import { difference, orderBy, partition } from 'es-toolkit';
 import { type Corner, isReversal, isSharp, isStreetChange } from './findCorners';
 
 const MAX_TURNS_PER_KILOMETER = 7;
-const MIN_NAMED_SHARE = 0.7;
+export const MIN_NAMED_SHARE = 0.7;
 /** Between short streets, a lesser angle still feels like walking straight on. */
 const MIN_SHORT_STREET_DEGREES = 50;
 const MIN_LONG_STRETCH_METERS = 35;
