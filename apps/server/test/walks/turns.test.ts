@@ -66,6 +66,17 @@ test('a left turn that first leads right to a crossing is one left turn', async 
   expect(turns).toMatchObject([{ turnDirection: 'left', streetName: 'Marktgasse' }]);
 });
 
+test('a right turn that first leads past the corner to a crossing is one right turn', async () => {
+  const turns = await findTurns([
+    [0, 0, 'Seeweg'],
+    [225, 0, 'Seeweg'],
+    [200, 8, 'Marktgasse'],
+    [200, 200],
+  ]);
+
+  expect(turns).toMatchObject([{ turnDirection: 'right', streetName: 'Marktgasse' }]);
+});
+
 test('a street that changes its name and runs straight on has no turn', async () => {
   expect(
     await findTurns([

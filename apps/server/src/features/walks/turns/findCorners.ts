@@ -74,16 +74,18 @@ function extendApproach(stretch: NamedStretch, next: NamedStretch | undefined): 
   return { ...stretch, streetName: next.streetName, lengthMeters: stretch.lengthMeters + next.lengthMeters };
 }
 
-/** True for a short stretch that a hairpin takes back, as on the way to a crossing. It points away from the turn. */
-function isShortDetour(stretch: Stretch, next: Stretch | undefined): boolean {
-  if (next?.leg !== stretch.leg || stretch.lengthMeters > MAX_APPROACH_METERS) return false;
-  return Math.abs(getAngleDegrees(stretch.bearingDegrees, next.bearingDegrees)) >= MIN_REVERSAL_DEGREES;
+/** True for a short stretch at a hairpin, as to a crossing and back. It points away from the turn. */
+function isShortDetour(stretch: Stretch, index: number, stretches: Stretch[]): boolean {
+  if (stretch.lengthMeters > MAX_APPROACH_METERS) return false;
+  return stretches
+    .slice(Math.max(0, index - 1), index + 2)
+    .filter(({ leg }) => leg === stretch.leg)
+    .map(({ bearingDegrees }) => Math.abs(getAngleDegrees(stretch.bearingDegrees, bearingDegrees)))
+    .some((angleDegrees) => angleDegrees >= MIN_REVERSAL_DEGREES);
 }
 
 export function findCorners(allStretches: NamedStretch[]): Corner[] {
-  const stretches = allStretches.filter(
-    (stretch, index) => !isShortDetour(stretch, allStretches.at(index + 1)),
-  );
+  const stretches = allStretches.filter((stretch, index) => !isShortDetour(stretch, index, allStretches));
   const extendedStretches = stretches.map((stretch, index) =>
     extendApproach(stretch, stretches.at(index + 1)),
   );
