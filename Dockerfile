@@ -1,4 +1,4 @@
-# The API server and the import command. This image has never been built; see docs/deployment.md.
+# The API server and the operator's commands. See docs/deployment.md.
 FROM node:24-slim
 ENV NODE_ENV=production
 WORKDIR /app

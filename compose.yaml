@@ -1,4 +1,4 @@
-# One API server with PostgreSQL and Valhalla. This file has never been run; see docs/deployment.md.
+# One API server with PostgreSQL and Valhalla. See docs/deployment.md.
 services:
   api:
     build: .
