@@ -9,7 +9,7 @@ export function isMapAvailable(): boolean {
   );
 }
 
-/** Google is reported to reject Expo Go's key, which leaves the map black (react-native-maps issue 5888). */
+/** Google is reported to reject Expo Go's key, which leaves the map black. See docs/app-release.md. */
 export function isMapUnreliable(): boolean {
   return Platform.OS === 'android' && isRunningInExpoGo();
 }
