@@ -36,6 +36,8 @@ export default {
   testTimeout: 60_000,
   // On a busy machine a worker needs more than the default 500 ms to exit, which Jest reports as a leak.
   workerGracefulExitTimeout: 5_000,
+  // On two cores, one process would otherwise run every file and grow to 2.5 GB.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('unit', iosPreset, ['unit']),
     createProject('ios', iosPreset, ['adapters', 'acceptance']),
